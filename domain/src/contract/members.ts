@@ -1,0 +1,91 @@
+import { z } from "zod";
+
+import { ADMIN, endpoint, EVERY_ROLE, OFFICE, type Role, ROLES } from "./endpoint";
+import { editFields, email, id, instant, optionalText, recordFields } from "./fields";
+import { pageOf, pageQuery } from "./paging";
+
+export const INVITATION_DAYS = 14;
+export const MEMBER_STATUSES = ["invited", "active", "removed"] as const;
+export const ROLE_LABELS: Record<Role, string> = { admin: "Admin", staff: "Staff", driver: "Driver" };
+
+export const memberInput = z.object({ email, role: z.enum(ROLES), name: optionalText(80).optional() });
+
+export const memberSchema = z.object({
+	...recordFields,
+	operatorId: id,
+	userId: id.nullable(),
+	email: z.string(),
+	name: z.string(),
+	role: z.enum(ROLES),
+	status: z.enum(MEMBER_STATUSES),
+	invitationExpiresAt: instant.nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberLabel = (member: Pick<Member, "name" | "email">): string => member.name || member.email;
+
+const driverSchema = z.object({ id, name: z.string(), status: z.enum(MEMBER_STATUSES), updatedAt: instant });
+
+export const memberEndpoints = {
+	list: endpoint({
+		method: "GET",
+		path: "/members",
+		summary: "List members and invitations",
+		access: ADMIN,
+		query: pageQuery.extend({ status: z.enum(MEMBER_STATUSES).optional() }),
+		reply: pageOf(memberSchema),
+	}),
+	invite: endpoint({
+		method: "POST",
+		path: "/members",
+		summary: "Invite a person, or renew their invitation",
+		access: ADMIN,
+		body: memberInput,
+		reply: memberSchema,
+		status: 201,
+	}),
+	read: endpoint({
+		method: "GET",
+		path: "/members/:id",
+		summary: "Read a member",
+		access: ADMIN,
+		reply: memberSchema,
+	}),
+	update: endpoint({
+		method: "PATCH",
+		path: "/members/:id",
+		summary: "Change a member's role or name",
+		access: ADMIN,
+		body: memberInput.omit({ email: true }).partial().extend(editFields),
+		reply: memberSchema,
+	}),
+	remove: endpoint({
+		method: "DELETE",
+		path: "/members/:id",
+		summary: "Remove a member and end their sign-ins",
+		access: ADMIN,
+	}),
+	drivers: endpoint({
+		method: "GET",
+		path: "/drivers",
+		summary: "List the drivers who can be put on a trip",
+		access: OFFICE,
+		query: pageQuery,
+		reply: pageOf(driverSchema),
+	}),
+	leave: endpoint({ method: "POST", path: "/me/leave", summary: "Leave the company", access: EVERY_ROLE }),
+	acknowledge: endpoint({
+		method: "POST",
+		path: "/me/acknowledge",
+		summary: "Confirm that the company just joined is the right one",
+		access: EVERY_ROLE,
+	}),
+	join: endpoint({
+		method: "POST",
+		path: "/me/join",
+		summary: "Accept one of several invitations",
+		access: "user",
+		body: z.object({ invitationId: id }),
+		reply: memberSchema,
+	}),
+};

@@ -1,0 +1,49 @@
+import { HOUR, type Instant, MINUTE } from "../calendar";
+import type { TripState } from "../contract/trips";
+
+export const AUTO_START_AFTER = 15 * MINUTE;
+const AUTO_END_GRACE = 6 * HOUR;
+
+export interface TripTimes {
+	departAt: Instant;
+	arriveAt: Instant;
+	startedAt: Instant | null;
+}
+
+export interface TripRun extends TripTimes {
+	state: TripState;
+	endedAt: Instant | null;
+	startedAutomatically: boolean;
+	endedAutomatically: boolean;
+	untracked: boolean;
+}
+
+/** The fields that an event changes; empty when it changes nothing. */
+export type RunChange = Partial<Omit<TripRun, "departAt" | "arriveAt">>;
+
+export const isOpen = (state: TripState): boolean => state === "scheduled" || state === "in_progress";
+
+/** When a trip completes by itself: its duration plus 6 h after the later of its departure and its real start. */
+export const automaticDeadline = ({ departAt, arriveAt, startedAt }: TripTimes): Instant =>
+	Math.max(departAt, startedAt ?? departAt) + (arriveAt - departAt) + AUTO_END_GRACE;
+
+/** A Start that arrives late corrects an automatic or missing time, and never undoes a cancellation. */
+export const startByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunChange => {
+	if (trip.state === "cancelled" || (trip.startedAt !== null && !trip.startedAutomatically)) return {};
+	return {
+		state: trip.state === "scheduled" ? "in_progress" : trip.state,
+		startedAt: Math.min(pressedAt, now, trip.endedAt ?? now),
+		startedAutomatically: false,
+		untracked: false,
+	};
+};
+
+export const endByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunChange => {
+	if (trip.state === "cancelled" || (trip.state === "completed" && !trip.endedAutomatically)) return {};
+	return {
+		state: "completed",
+		endedAt: Math.max(Math.min(pressedAt, now), trip.startedAt ?? 0),
+		endedAutomatically: false,
+		untracked: trip.startedAt === null,
+	};
+};
