@@ -1,0 +1,212 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"tries_left" integer NOT NULL,
+	"requests" integer NOT NULL,
+	"counted_from" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"external_ref" text,
+	"seats" integer NOT NULL,
+	"segment" text NOT NULL,
+	"channel" text NOT NULL,
+	"status" text DEFAULT 'confirmed' NOT NULL,
+	"from_stop_id" uuid NOT NULL,
+	"from_stop_name" text NOT NULL,
+	"to_stop_id" uuid NOT NULL,
+	"to_stop_name" text NOT NULL,
+	"fare_paid" bigint NOT NULL,
+	"quoted_total" bigint NOT NULL,
+	"offer_id" uuid,
+	"discount" bigint DEFAULT 0 NOT NULL,
+	"steps" jsonb NOT NULL,
+	"booked_at" timestamp with time zone NOT NULL,
+	"cancelled_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "daily_sales" (
+	"operator_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"seats" integer NOT NULL,
+	"revenue" bigint NOT NULL,
+	CONSTRAINT "daily_sales_operator_id_day_pk" PRIMARY KEY("operator_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "buses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"reg_no" text NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"ac" boolean NOT NULL,
+	"seats" integer NOT NULL,
+	"amenities" text[] DEFAULT '{}' NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "channel_keys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"revoked_at" timestamp with time zone,
+	CONSTRAINT "channel_keys_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"user_id" uuid,
+	"email" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"invitation_expires_at" timestamp with time zone,
+	"just_joined" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"name" text NOT NULL,
+	"base_city" text NOT NULL,
+	"tax_id" text,
+	"deletion_requested_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "route_plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"distance_km" double precision NOT NULL,
+	"duration_min" integer NOT NULL,
+	"stops" jsonb NOT NULL,
+	"road_line" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	"origin_state" text,
+	"destination" text NOT NULL,
+	"destination_state" text,
+	"route_key" text NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"fare" bigint NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"bus_id" uuid NOT NULL,
+	"driver_member_id" uuid,
+	"earlier_driver_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"series_id" uuid,
+	"depart_at" timestamp with time zone NOT NULL,
+	"arrive_at" timestamp with time zone NOT NULL,
+	"travel_date" date NOT NULL,
+	"base_fare" bigint NOT NULL,
+	"fare_set_by_hand" boolean DEFAULT false NOT NULL,
+	"seats" integer NOT NULL,
+	"seats_sold" integer DEFAULT 0 NOT NULL,
+	"revenue" bigint DEFAULT 0 NOT NULL,
+	"state" text DEFAULT 'scheduled' NOT NULL,
+	"started_at" timestamp with time zone,
+	"ended_at" timestamp with time zone,
+	"started_automatically" boolean DEFAULT false NOT NULL,
+	"ended_automatically" boolean DEFAULT false NOT NULL,
+	"untracked" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"key" text PRIMARY KEY NOT NULL,
+	"operator_id" uuid,
+	"request_hash" text NOT NULL,
+	"reply" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"next_run_at" timestamp with time zone NOT NULL,
+	"runs" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_bus_id_buses_id_fk" FOREIGN KEY ("bus_id") REFERENCES "public"."buses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_member_id_members_id_fk" FOREIGN KEY ("driver_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bookings_operator_id_booked_at_id_index" ON "bookings" USING btree ("operator_id","booked_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_trip_id_index" ON "bookings" USING btree ("trip_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_operator_id_external_ref_index" ON "bookings" USING btree ("operator_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "buses_operator_id_reg_no_index" ON "buses" USING btree ("operator_id","reg_no");--> statement-breakpoint
+CREATE INDEX "buses_operator_id_name_id_index" ON "buses" USING btree ("operator_id","name","id");--> statement-breakpoint
+CREATE INDEX "channel_keys_operator_id_index" ON "channel_keys" USING btree ("operator_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_operator_id_email_index" ON "members" USING btree ("operator_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_company" ON "members" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "members_email_index" ON "members" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "photos_operator_id_created_at_index" ON "photos" USING btree ("operator_id","created_at");--> statement-breakpoint
+CREATE INDEX "route_plans_route_id_index" ON "route_plans" USING btree ("route_id");--> statement-breakpoint
+CREATE INDEX "routes_operator_id_origin_destination_id_index" ON "routes" USING btree ("operator_id","origin","destination","id");--> statement-breakpoint
+CREATE INDEX "trips_operator_id_depart_at_id_index" ON "trips" USING btree ("operator_id","depart_at","id");--> statement-breakpoint
+CREATE INDEX "trips_route_id_depart_at_index" ON "trips" USING btree ("route_id","depart_at");--> statement-breakpoint
+CREATE INDEX "trips_bus_id_depart_at_index" ON "trips" USING btree ("bus_id","depart_at");--> statement-breakpoint
+CREATE INDEX "trips_driver_member_id_depart_at_index" ON "trips" USING btree ("driver_member_id","depart_at");--> statement-breakpoint
+CREATE INDEX "trips_open" ON "trips" USING btree ("depart_at") WHERE trips.state in ('scheduled', 'in_progress');--> statement-breakpoint
+CREATE INDEX "trips_running" ON "trips" USING btree ("operator_id") WHERE state = 'in_progress';

@@ -1,0 +1,23 @@
+#!/usr/bin/env node
+import { type Command, runMain } from "./commands/command";
+import { serve } from "./commands/serve";
+import { readConfig } from "./platform/config";
+import { StartError } from "./platform/start-error";
+
+const commands = new Map<string, Command>(Object.entries({ serve }));
+
+const usage = [
+	"Usage: bus-console [command]",
+	...[...commands].map(
+		([name, { takes, summary }]) => `  ${[name, ...takes].join(" ").padEnd(28)}${summary}`,
+	),
+	"Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL and others.",
+].join("\n");
+
+await runMain(async () => {
+	const [name = "serve", ...args] = process.argv.slice(2);
+	if (["help", "--help", "-h"].includes(name)) return console.log(usage);
+	const command = commands.get(name);
+	if (command?.takes.length !== args.length) throw new StartError(usage);
+	await command.run(readConfig(process.env), args);
+});

@@ -1,0 +1,62 @@
+import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { and, eq } from "drizzle-orm";
+
+import { ownedBy } from "../../platform/access/tenancy";
+import { keyset } from "../../platform/database/keyset";
+import { conflict } from "../../platform/http/errors";
+import { route } from "../../platform/http/route";
+import type { Module } from "../../platform/module";
+import { lockTrip, readTrip } from "../trips/queries";
+import { cancelBookings } from "./cancel";
+import { bookingView, type NamedBooking, readBooking, selectBookings } from "./queries";
+import { priceTicket, quoteView } from "./quote";
+import { sellSeats } from "./sell";
+import { bookings } from "./tables";
+
+const newestFirst = keyset<NamedBooking>({
+	by: [bookings.bookedAt, bookings.id],
+	keyOf: ({ booking }) => [booking.bookedAt, booking.id],
+	updatedAt: bookings.updatedAt,
+	descending: true,
+});
+
+const list = route(bookingEndpoints.list, async ({ db, actor, query }) => {
+	const rows = await selectBookings(db)
+		.where(
+			and(
+				ownedBy(bookings, actor),
+				query.tripId ? eq(bookings.tripId, query.tripId) : undefined,
+				query.channel ? eq(bookings.channel, query.channel) : undefined,
+				query.status ? eq(bookings.status, query.status) : undefined,
+				newestFirst.where(query),
+			),
+		)
+		.orderBy(...newestFirst.order)
+		.limit(query.limit + 1);
+	return newestFirst.page(rows, query, bookingView);
+});
+
+const read = route(bookingEndpoints.read, ({ db, params }) => readBooking(db, params.id));
+
+const quote = route(bookingEndpoints.quote, async ({ db, params, query, now }) =>
+	quoteView(await priceTicket(db, await readTrip(db, params.id), query, now)),
+);
+
+const sell = route(bookingEndpoints.sell, async ({ db, params, body, now }) => {
+	const booking = await sellSeats(db, await lockTrip(db, params.id), body, { channel: "counter" }, now);
+	return readBooking(db, booking.id);
+});
+
+const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
+	const booking = await readBooking(db, params.id);
+	if (booking.channel !== "counter")
+		throw conflict(
+			"marketplace_booking",
+			"A marketplace booking is cancelled by the marketplace, or with its trip.",
+		);
+	await lockTrip(db, booking.tripId);
+	await cancelBookings(db, eq(bookings.id, booking.id), now);
+	return readBooking(db, booking.id);
+});
+
+export const bookingsModule: Module = { routes: [list, read, quote, sell, cancel] };

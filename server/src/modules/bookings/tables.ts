@@ -1,0 +1,60 @@
+import { BOOKING_CHANNELS, BOOKING_STATUSES } from "@bus-console/domain/contract/bookings";
+import { type PriceStep, SEGMENTS } from "@bus-console/domain/contract/pricing";
+import { sql } from "drizzle-orm";
+import {
+	date,
+	index,
+	integer,
+	jsonb,
+	pgTable,
+	primaryKey,
+	text,
+	uniqueIndex,
+	uuid,
+} from "drizzle-orm/pg-core";
+
+import { instant, paise } from "../../platform/database/columns";
+import { operatorId, tenantColumns } from "../operators/tables";
+import { trips } from "../trips/tables";
+
+export const bookings = pgTable(
+	"bookings",
+	{
+		...tenantColumns(),
+		tripId: uuid()
+			.notNull()
+			.references(() => trips.id),
+		externalRef: text(),
+		seats: integer().notNull(),
+		segment: text({ enum: SEGMENTS }).notNull(),
+		channel: text({ enum: BOOKING_CHANNELS }).notNull(),
+		status: text({ enum: BOOKING_STATUSES }).notNull().default("confirmed"),
+		fromStopId: uuid().notNull(),
+		fromStopName: text().notNull(),
+		toStopId: uuid().notNull(),
+		toStopName: text().notNull(),
+		farePaid: paise().notNull(),
+		quotedTotal: paise().notNull(),
+		offerId: uuid(),
+		/** What the offer took off the whole booking. */
+		discount: paise().notNull().default(0),
+		steps: jsonb().$type<PriceStep[]>().notNull(),
+		bookedAt: instant().notNull(),
+		cancelledAt: instant(),
+	},
+	(table) => [
+		index().on(table.operatorId, table.bookedAt, table.id),
+		index().on(table.tripId),
+		uniqueIndex()
+			.on(table.operatorId, table.externalRef)
+			.where(sql`external_ref is not null`),
+	],
+);
+export type BookingRow = typeof bookings.$inferSelect;
+
+/** Totals of the confirmed bookings by the day they were made, so the Dashboard reads one row. */
+export const dailySales = pgTable(
+	"daily_sales",
+	{ operatorId: operatorId(), day: date().notNull(), seats: integer().notNull(), revenue: paise().notNull() },
+	(table) => [primaryKey({ columns: [table.operatorId, table.day] })],
+);

@@ -1,0 +1,17 @@
+import { pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant, recordColumns } from "../../platform/database/columns";
+
+export const operators = pgTable("operators", {
+	...recordColumns(),
+	name: text().notNull(),
+	baseCity: text().notNull(),
+	taxId: text(),
+	deletionRequestedAt: instant(),
+});
+export type OperatorRow = typeof operators.$inferSelect;
+
+/** The column of every tenant table. It has no foreign key, which would cost each insert a lock on one hot row. */
+export const operatorId = () => uuid().notNull();
+
+export const tenantColumns = () => ({ ...recordColumns(), operatorId: operatorId() });

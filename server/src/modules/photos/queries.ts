@@ -1,0 +1,21 @@
+import { and, inArray } from "drizzle-orm";
+
+import { ownedBy } from "../../platform/access/tenancy";
+import type { Db } from "../../platform/database/database";
+import { invalid } from "../../platform/http/errors";
+import { photos } from "./tables";
+
+/** Counts instead of reading, since each row holds a picture. `ids` must be distinct. */
+export const requireOwnPhotos = async (
+	db: Db,
+	tenant: { operatorId: string },
+	ids: string[],
+	field: string,
+): Promise<void> => {
+	if (
+		ids.length > 0 &&
+		(await db.$count(photos, and(ownedBy(photos, tenant), inArray(photos.id, ids)))) < ids.length
+	) {
+		throw invalid({ [field]: "A picture is missing. Add it again." });
+	}
+};

@@ -1,0 +1,42 @@
+import type { Stop } from "@bus-console/domain/contract/routes";
+import type { RoadLine } from "@bus-console/domain/geo";
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { newId, paise } from "../../platform/database/columns";
+import { operatorId, tenantColumns } from "../operators/tables";
+
+/** One version of a route's way. It never changes, so a trip keeps the stops that it ran with. */
+export const routePlans = pgTable(
+	"route_plans",
+	{
+		id: uuid().primaryKey().$defaultFn(newId),
+		operatorId: operatorId(),
+		routeId: uuid().notNull(),
+		distanceKm: doublePrecision().notNull(),
+		durationMin: integer().notNull(),
+		stops: jsonb().$type<Stop[]>().notNull(),
+		roadLine: jsonb().$type<RoadLine>(),
+	},
+	(table) => [index().on(table.routeId)],
+);
+export type PlanRow = typeof routePlans.$inferSelect;
+
+export const routes = pgTable(
+	"routes",
+	{
+		...tenantColumns(),
+		origin: text().notNull(),
+		originState: text(),
+		destination: text().notNull(),
+		destinationState: text(),
+		/** `cityPairKey` of the two cities. */
+		routeKey: text().notNull(),
+		planId: uuid()
+			.notNull()
+			.references(() => routePlans.id),
+		fare: paise().notNull(),
+		archived: boolean().notNull().default(false),
+	},
+	(table) => [index().on(table.operatorId, table.origin, table.destination, table.id)],
+);
+export type RouteRow = typeof routes.$inferSelect;

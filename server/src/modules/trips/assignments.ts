@@ -1,0 +1,59 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import { countOf } from "@bus-console/domain/words";
+import { and, eq, type SQL, sql } from "drizzle-orm";
+
+import { type Db, uuidArray } from "../../platform/database/database";
+import { touched } from "../../platform/database/records";
+import { conflict } from "../../platform/http/errors";
+import type { BusRow } from "../buses/tables";
+import { repriceTrips } from "../fares/trip-fares";
+import { lockTrips } from "./queries";
+import { isOpenTrip, type TripRow, trips } from "./tables";
+
+export const isAmong = (rows: Pick<TripRow, "id">[]): SQL =>
+	sql`${trips.id} = any(${uuidArray(rows.map((row) => row.id))})`;
+
+export const hasTrips = async (db: Db, which: SQL): Promise<boolean> =>
+	(await db.select({ id: trips.id }).from(trips).where(which).limit(1)).length > 0;
+
+export const refuseIfTripsAhead = async (db: Db, which: SQL, noun: "bus" | "route"): Promise<void> => {
+	const count = await db.$count(trips, and(which, isOpenTrip));
+	if (count > 0)
+		throw conflict(
+			"has_future_trips",
+			`This ${noun} has ${countOf(count, "scheduled or running trip")}. Cancel or move them first.`,
+		);
+};
+
+/** Brings a bus's scheduled trips in line with its seats and class. The operator must be locked. */
+export const applyBusToTrips = async (
+	db: Db,
+	bus: BusRow,
+	{ confirmFewerSeats, now }: { confirmFewerSeats: boolean; now: Instant },
+): Promise<void> => {
+	const scheduled = await lockTrips(db, and(eq(trips.busId, bus.id), eq(trips.state, "scheduled")));
+	const oversold = scheduled.filter((trip) => trip.seats !== bus.seats && trip.seatsSold > bus.seats);
+	if (oversold.length > 0 && !confirmFewerSeats) {
+		throw conflict(
+			"fewer_seats_than_sold",
+			`More than ${countOf(bus.seats, "seat")} are sold on ${countOf(oversold.length, "trip")}. Those bookings stay, and sales close.`,
+		);
+	}
+	await db
+		.update(trips)
+		.set({ seats: bus.seats, ...touched(trips, now) })
+		.where(isAmong(scheduled));
+	await repriceTrips(db, bus, eq(trips.busId, bus.id), now);
+};
+
+/** Takes a member off the trips that have not started. The operator must be locked. */
+export const unassignDriver = async (db: Db, member: { id: string }, now: Instant): Promise<void> => {
+	const scheduled = await lockTrips(
+		db,
+		and(eq(trips.driverMemberId, member.id), eq(trips.state, "scheduled")),
+	);
+	await db
+		.update(trips)
+		.set({ driverMemberId: null, ...touched(trips, now) })
+		.where(isAmong(scheduled));
+};

@@ -1,0 +1,59 @@
+import { TRIP_STATES } from "@bus-console/domain/contract/trips";
+import { sql } from "drizzle-orm";
+import { boolean, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant, paise } from "../../platform/database/columns";
+import { buses } from "../buses/tables";
+import { members } from "../members/tables";
+import { tenantColumns } from "../operators/tables";
+import { routePlans, routes } from "../routes/tables";
+
+/** Written out, not as parameters, so that the planner can use the partial indexes. */
+export const isOpenTrip = sql`trips.state in ('scheduled', 'in_progress')`;
+
+export const trips = pgTable(
+	"trips",
+	{
+		...tenantColumns(),
+		routeId: uuid()
+			.notNull()
+			.references(() => routes.id),
+		planId: uuid()
+			.notNull()
+			.references(() => routePlans.id),
+		busId: uuid()
+			.notNull()
+			.references(() => buses.id),
+		driverMemberId: uuid().references(() => members.id),
+		/** Those who handed the trip over, and may still send what they recorded. */
+		earlierDriverIds: uuid().array().notNull().default([]),
+		seriesId: uuid(),
+		departAt: instant().notNull(),
+		arriveAt: instant().notNull(),
+		/** The day of `departAt` in IST. */
+		travelDate: date().notNull(),
+		baseFare: paise().notNull(),
+		fareSetByHand: boolean().notNull().default(false),
+		seats: integer().notNull(),
+		/** Totals of the confirmed bookings. */
+		seatsSold: integer().notNull().default(0),
+		revenue: paise().notNull().default(0),
+		state: text({ enum: TRIP_STATES }).notNull().default("scheduled"),
+		startedAt: instant(),
+		endedAt: instant(),
+		startedAutomatically: boolean().notNull().default(false),
+		endedAutomatically: boolean().notNull().default(false),
+		untracked: boolean().notNull().default(false),
+	},
+	(table) => [
+		index().on(table.operatorId, table.departAt, table.id),
+		index().on(table.routeId, table.departAt),
+		index().on(table.busId, table.departAt),
+		index().on(table.driverMemberId, table.departAt),
+		index("trips_open").on(table.departAt).where(isOpenTrip),
+		index("trips_running")
+			.on(table.operatorId)
+			.where(sql`state = 'in_progress'`),
+	],
+);
+export type TripRow = typeof trips.$inferSelect;

@@ -1,0 +1,35 @@
+import type { Access, Role } from "@bus-console/domain/contract/endpoint";
+
+interface Person {
+	userId: string;
+	email: string;
+	tokenHash: string;
+}
+
+export interface UserActor extends Person {
+	kind: "user";
+}
+
+export interface MemberActor extends Person {
+	kind: "member";
+	memberId: string;
+	operatorId: string;
+	role: Role;
+}
+
+export interface ChannelActor {
+	kind: "channel";
+	keyId: string;
+	operatorId: string;
+}
+
+export type PersonActor = UserActor | MemberActor;
+export type Actor = PersonActor | ChannelActor;
+
+export type ActorFor<A extends Access> = A extends "public"
+	? undefined
+	: A extends "user"
+		? PersonActor
+		: A extends "channel"
+			? ChannelActor
+			: MemberActor;

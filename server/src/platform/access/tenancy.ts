@@ -1,0 +1,63 @@
+import { and, eq, getTableName, type SQL, sql } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+
+import { trips } from "../../modules/trips/tables";
+import { type Db, lockNamed, rowsOf } from "../database/database";
+import { invalid, notFound } from "../http/errors";
+import type { ChannelActor, MemberActor } from "./actors";
+
+type Tenant = Pick<MemberActor, "operatorId">;
+type TenantTable = PgTable & { id: PgColumn; operatorId: PgColumn };
+
+/** Every query on a tenant's table starts from this, or from an `:id` that the guard has checked. */
+export const ownedBy = (table: { operatorId: PgColumn }, { operatorId }: Tenant): SQL =>
+	eq(table.operatorId, operatorId);
+
+/** The table that a path's `:id` belongs to: /fare-rules/:id is in fare_rules. */
+export const tableOfPath = (path: string): string | undefined =>
+	/\/([\w-]+)\/:id\b/.exec(path)?.[1]?.replaceAll("-", "_");
+
+/** Another operator's record, or a trip that is not this driver's, answers as if it did not exist. */
+export const requireReachable = async (
+	db: Db,
+	table: string,
+	id: string,
+	actor: MemberActor | ChannelActor,
+): Promise<void> => {
+	const isDriverOnTrip = actor.kind === "member" && actor.role === "driver" && table === getTableName(trips);
+	const rows = await rowsOf(
+		db,
+		sql`select 1 from ${sql.identifier(table)} where id = ${id} and operator_id = ${actor.operatorId}
+			${isDriverOnTrip ? sql`and driver_member_id = ${actor.memberId}` : sql``}`,
+	);
+	if (rows.length === 0) throw notFound();
+};
+
+/** The records that a body names. Any that is not this operator's, or fails `usable`, is a 422 at `field`. */
+export const referencedRows = async <Table extends TenantTable>(
+	db: Db,
+	tenant: Tenant,
+	{
+		table,
+		ids,
+		field,
+		message,
+		usable,
+	}: { table: Table; ids: readonly string[]; field: string; message: string; usable?: SQL },
+): Promise<Table["$inferSelect"][]> => {
+	const wanted = [...new Set(ids)];
+	if (wanted.length === 0) return [];
+	const rows = await db
+		.select()
+		.from(table as PgTable)
+		.where(and(ownedBy(table, tenant), sql`${table.id} = any(${sql.param(wanted)}::uuid[])`, usable));
+	if (rows.length < wanted.length) throw invalid({ [field]: message });
+	return rows as Table["$inferSelect"][];
+};
+
+/**
+ * Makes one operator's edits of its fleet, people, routes, fares, offers and timetable take turns.
+ * Locks are always taken in this order: the operator, trips by id, then anything else.
+ */
+export const lockOperator = (db: Db, { operatorId }: Tenant): Promise<void> =>
+	lockNamed(db, `operator:${operatorId}`);

@@ -1,0 +1,38 @@
+import { sql } from "drizzle-orm";
+import { readMigrationFiles } from "drizzle-orm/migrator";
+
+import { MIGRATIONS_DIR } from "../paths";
+import { StartError } from "../start-error";
+import { type Database, type Db, lockNamed, only, rowsOf } from "./database";
+
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
+
+/** The format of stored data: the number of migrations applied. */
+export const FORMAT_VERSION = migrations.length;
+
+export const refuseNewerFormat = (version: number): void => {
+	if (version <= FORMAT_VERSION) return;
+	throw new StartError(
+		`This data is in format ${version}, from a newer Bus Console; this one reads up to format ${FORMAT_VERSION}. Upgrade to open it. Nothing was changed.`,
+	);
+};
+
+/** Call inside a transaction. Processes that start together take turns. */
+export const migrateTo = async (db: Db, target: number): Promise<void> => {
+	await lockNamed(db, "migrations");
+	await db.execute(sql`create table if not exists format_versions (version integer primary key)`);
+	const { version } = only(
+		await rowsOf<{ version: number }>(
+			db,
+			sql`select coalesce(max(version), 0) as version from format_versions`,
+		),
+	);
+	refuseNewerFormat(version);
+	for (const [index, migration] of migrations.slice(version, target).entries()) {
+		for (const statement of migration.sql) await db.execute(sql.raw(statement));
+		await db.execute(sql`insert into format_versions values (${version + index + 1})`);
+	}
+};
+
+export const migrate = (database: Database): Promise<void> =>
+	database.transaction((db) => migrateTo(db, FORMAT_VERSION));

@@ -1,0 +1,90 @@
+import { readFileSync } from "node:fs";
+
+import { MAX_PHOTO_BYTES } from "@bus-console/domain/contract/photos";
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+
+import type { Config } from "../config";
+import { databaseErrorOf } from "../database/database";
+import type { Services } from "../services";
+import { toApiError, tooManyRequests } from "./errors";
+import { mountRoute } from "./mount";
+import type { Route } from "./route";
+import { securityHeaders } from "./security-headers";
+import { serveConsole } from "./web";
+
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+const OPENAPI_PATH = "/api/openapi.json";
+
+/** A failed query's own message lists its parameters, so only the driver's cause is logged. */
+const withoutSecrets = (error: Error): { type: string; message: string; stack: string } => {
+	const { code, message = "" } = databaseErrorOf(error);
+	const frames = (error.stack ?? "").split("\n").filter((line) => line.startsWith("    at "));
+	return { type: code ?? error.name, message, stack: frames.join("\n") };
+};
+
+export const createApp = (config: Config): FastifyInstance => {
+	const { TLS_CERT, TLS_KEY, TRUST_PROXY } = config;
+	return fastify({
+		...(TLS_CERT && TLS_KEY && { https: { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) } }),
+		logger: { level: config.LOG_LEVEL, serializers: { err: withoutSecrets } },
+		logController: new LogController({ disableRequestLogging: config.LOG_LEVEL !== "debug" }),
+		trustProxy:
+			typeof TRUST_PROXY === "number" ? (_address: string, hop: number) => hop < TRUST_PROXY : TRUST_PROXY,
+		bodyLimit: MAX_BODY_BYTES,
+		requestTimeout: 60_000,
+	} as FastifyServerOptions);
+};
+
+const parseBodies = async (app: FastifyInstance): Promise<void> => {
+	const parseJson = app.getDefaultJsonParser("error", "error");
+	// Many clients name JSON even when a call such as "cancel" has nothing to send.
+	app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) =>
+		text === "" ? done(null, undefined) : parseJson(request, text, done),
+	);
+	app.addContentTypeParser("text/csv", { parseAs: "string" }, app.defaultTextParser);
+	await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, parts: 10 } });
+};
+
+export const mountApi = async (app: FastifyInstance, services: Services, routes: Route[]): Promise<void> => {
+	app.decorateRequest("actor");
+	// Each call is checked against its contract in mountRoute; Fastify only carries the schemas to OpenAPI.
+	app.setValidatorCompiler(() => () => true);
+	app.setSerializerCompiler(() => JSON.stringify);
+	app.setErrorHandler((error, request, reply) => {
+		const { statusCode, body } = toApiError(error);
+		if (statusCode >= 500)
+			request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
+		return reply.code(statusCode).send(body);
+	});
+	app.addHook("onRoute", ({ url, config }) => {
+		if (url.startsWith("/api") && url !== OPENAPI_PATH && !config?.endpoint) {
+			throw new Error(`${url} declares no access rule; add it to the contract`);
+		}
+	});
+
+	await parseBodies(app);
+	await app.register(helmet, securityHeaders(services.config));
+	await app.register(rateLimit, {
+		max: services.config.REQUESTS_PER_MINUTE,
+		timeWindow: "1 minute",
+		errorResponseBuilder: (_request, { after }) =>
+			tooManyRequests(`Too many requests. Try again in ${after}.`),
+	});
+	await app.register(swagger, {
+		transform: jsonSchemaTransform,
+		openapi: {
+			openapi: "3.1.0",
+			info: { title: "Bus Console API", version: "1" },
+			components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
+		},
+	});
+
+	for (const route of routes) mountRoute(app, services, route);
+	app.get(OPENAPI_PATH, { schema: { hide: true } }, async () => app.swagger());
+	await serveConsole(app);
+};

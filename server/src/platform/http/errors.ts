@@ -1,0 +1,83 @@
+import { type ErrorBody, type FieldErrors, fieldErrorsOf } from "@bus-console/domain/contract/errors";
+import type { z } from "zod";
+
+import { databaseErrorOf } from "../database/database";
+
+export class ApiError extends Error {
+	constructor(
+		readonly statusCode: number,
+		readonly body: ErrorBody,
+	) {
+		super(body.message);
+	}
+}
+
+export const unauthorized = (): ApiError =>
+	new ApiError(401, { code: "unauthorized", message: "Sign in again." });
+
+export const forbidden = (message = "Not allowed"): ApiError =>
+	new ApiError(403, { code: "forbidden", message });
+
+export const notFound = (): ApiError =>
+	new ApiError(404, { code: "not_found", message: "This does not exist, or has been deleted." });
+
+export const conflict = (code: string, message: string, details?: object): ApiError =>
+	new ApiError(409, { code, message, ...details });
+
+export const invalid = (fields: FieldErrors): ApiError =>
+	new ApiError(422, {
+		code: "invalid",
+		message: Object.values(fields)[0] ?? "Check what you entered.",
+		fields,
+	});
+
+export const tooManyRequests = (message: string): ApiError =>
+	new ApiError(429, { code: "too_many_requests", message });
+
+export const unavailable = (code: string, message: string): ApiError => new ApiError(503, { code, message });
+
+export const found = <Row>(rows: Row[]): Row => {
+	if (rows[0] === undefined) throw notFound();
+	return rows[0];
+};
+
+/** Also for checking a record as it would be after a PATCH. */
+export const validated = <Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> => {
+	const parsed = schema.safeParse(value);
+	if (!parsed.success) throw invalid(fieldErrorsOf(parsed.error));
+	return parsed.data;
+};
+
+const CLIENT_FAULTS: Record<number, ErrorBody> = {
+	413: { code: "too_large", message: "This is too large to send." },
+	415: { code: "unsupported_type", message: "This call does not take that Content-Type." },
+};
+
+const CONNECTION_LOST = /^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT)/;
+
+export const toApiError = (error: unknown): ApiError => {
+	if (error instanceof ApiError) return error;
+	const { statusCode = 500, message } = error as { statusCode?: number; message: string };
+	if (statusCode >= 400 && statusCode < 500) {
+		return new ApiError(statusCode, CLIENT_FAULTS[statusCode] ?? { code: "bad_request", message });
+	}
+	const cause = databaseErrorOf(error);
+	// Class 22 is PostgreSQL refusing a value, such as a forged cursor's.
+	if (cause.code?.startsWith("22"))
+		return invalid({ "": "One of the values is out of range or cannot be stored" });
+	if (
+		CONNECTION_LOST.test(cause.code ?? "") ||
+		/^Connection terminated|connection error|timeout exceeded when trying to connect/.test(
+			cause.message ?? "",
+		)
+	) {
+		return unavailable(
+			"database_unavailable",
+			"The server cannot reach its database. Try again in a moment.",
+		);
+	}
+	return new ApiError(500, {
+		code: "server_error",
+		message: "Something went wrong on the server. Try again.",
+	});
+};

@@ -1,0 +1,24 @@
+import type { FastifyHelmetOptions } from "@fastify/helmet";
+
+import { type Config, isEncrypted } from "../config";
+
+export const securityHeaders = (config: Config): FastifyHelmetOptions => {
+	const tileHost = /^https?:\/\/[^/]+/.exec(config.MAP_TILE_URL ?? "")?.[0].replace("{s}", "*");
+	return {
+		contentSecurityPolicy: {
+			useDefaults: false,
+			directives: {
+				defaultSrc: ["'self'"],
+				// React Native for Web and Leaflet write their styles at run time.
+				styleSrc: ["'self'", "'unsafe-inline'"],
+				imgSrc: ["'self'", "data:", "blob:", ...(tileHost ? [tileHost] : [])],
+				connectSrc: ["'self'", "data:", "blob:"],
+				objectSrc: ["'none'"],
+				baseUri: ["'none'"],
+				formAction: ["'self'"],
+				frameAncestors: ["'none'"],
+			},
+		},
+		strictTransportSecurity: isEncrypted(config),
+	};
+};

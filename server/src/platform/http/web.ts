@@ -1,0 +1,31 @@
+import { existsSync } from "node:fs";
+
+import fastifyStatic from "@fastify/static";
+import type { FastifyInstance } from "fastify";
+
+import { WEB_DIR } from "../paths";
+import { notFound } from "./errors";
+
+/** Serves the console's build, and its page for every path that the app routes itself. */
+export const serveConsole = async (app: FastifyInstance): Promise<void> => {
+	const isBuilt = existsSync(WEB_DIR);
+	if (isBuilt) {
+		await app.register(fastifyStatic, {
+			root: WEB_DIR,
+			preCompressed: true,
+			cacheControl: false,
+			setHeaders: (response, path) => {
+				const isNamedByContent = /[.-][\da-f]{32}\b/.test(path);
+				response.header(
+					"cache-control",
+					isNamedByContent ? "public, max-age=31536000, immutable" : "no-cache",
+				);
+			},
+		});
+	}
+	app.setNotFoundHandler((request, reply) => {
+		const isPage = request.method === "GET" && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);
+		if (isBuilt && isPage) return reply.sendFile("index.html");
+		throw notFound();
+	});
+};
