@@ -1,0 +1,91 @@
+import { busEndpoints } from "@bus-console/domain/contract/buses";
+import sharp from "sharp";
+
+import { button, expect, field, test, words } from "./fixtures";
+
+test("check 2: a duplicate registration number is refused at its field, and nothing is saved or lost", async ({
+	page,
+	company,
+	open,
+}) => {
+	await company.addBus({ regNo: "KA01AB1234" });
+	await open(company.admin, "/buses");
+	await button(page, "Add bus").click();
+	await field(page, "Registration number").fill("ka-01 ab 1234");
+	await field(page, "Name").fill("Second bus");
+	await field(page, "Seats").fill("36");
+	await button(page, "Save bus").click();
+
+	await expect(words(page, "KA01AB1234 is already in your fleet")).toBeVisible();
+	await expect(field(page, "Name")).toHaveValue("Second bus");
+	expect((await company.admin.call(busEndpoints.list)).items).toHaveLength(1);
+
+	await field(page, "Registration number").fill("22 BH 1234 AB");
+	await button(page, "Save bus").click();
+	await expect(words(page, "22BH1234AB")).toBeVisible();
+});
+
+test("leaving a changed form asks first, from the app's back button and from the browser's", async ({
+	page,
+	company,
+	open,
+}) => {
+	await open(company.admin, "/buses");
+	await button(page, "Add bus").click();
+	await field(page, "Name").fill("Half typed");
+	await page.goBack();
+	await button(page, "Keep editing").click();
+	await expect(field(page, "Name")).toHaveValue("Half typed");
+	await expect(page).toHaveURL(/buses\/edit/);
+
+	await button(page, "Back").click();
+	await button(page, "Discard").click();
+	await expect(words(page, "No buses yet")).toBeVisible();
+});
+
+test("a large photo is shrunk before it is sent, and is kept with the bus", async ({
+	page,
+	company,
+	open,
+	server,
+}) => {
+	const bus = await company.addBus();
+	await open(company.admin, `/buses/edit/${bus.id}`);
+	const buffer = await sharp({ create: { width: 4000, height: 3000, channels: 3, background: "navy" } })
+		.png()
+		.toBuffer();
+	const chooser = page.waitForEvent("filechooser");
+	await button(page, "Add photos").click();
+	await (await chooser).setFiles({ name: "bus.png", mimeType: "image/png", buffer });
+	await expect(button(page, "Remove photo 1")).toBeVisible();
+	await button(page, "Save bus").click();
+	await expect(words(page, "Bus saved")).toBeVisible();
+
+	const [photoId] = (await company.admin.call(busEndpoints.read, { id: bus.id })).photoIds;
+	const stored = await (await fetch(`${server.origin}/api/photos/${photoId}`)).arrayBuffer();
+	expect(await sharp(stored).metadata()).toMatchObject({ format: "jpeg", width: 1600, height: 1200 });
+});
+
+test("a bus with a future trip cannot be deleted", async ({ page, company, open }) => {
+	const trip = await company.addTrip();
+	await open(company.admin, `/buses/edit/${trip.busId}`);
+	await button(page, "Delete bus").click();
+	await button(page, "Delete").click();
+	await expect(words(page, "This bus has 1 scheduled or running trip")).toBeVisible();
+});
+
+test("the second of two admins editing one bus is told, and keeps what they typed", async ({
+	page,
+	company,
+	open,
+}) => {
+	const bus = await company.addBus();
+	await open(company.admin, `/buses/edit/${bus.id}`);
+	await field(page, "Name").fill("Mine");
+	await company.admin.call(busEndpoints.update, { id: bus.id, body: { name: "Theirs" } });
+	await button(page, "Save bus").click();
+	await expect(words(page, "Someone else changed this")).toBeVisible();
+	await button(page, "Keep editing").click();
+	await expect(field(page, "Name")).toHaveValue("Mine");
+	expect((await company.admin.call(busEndpoints.read, { id: bus.id })).name).toBe("Theirs");
+});

@@ -1,0 +1,60 @@
+import type { ExpoConfig } from "expo/config";
+
+const NAVY = "#1C2C7B";
+const APP_ID = process.env.APP_ID ?? "org.busconsole.app";
+const { API_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+
+const LOCATION_REASON = "Bus Console shares the bus's position with your office while your trip is running.";
+
+const config: ExpoConfig = {
+	name: "Bus Console",
+	slug: "bus-console",
+	scheme: "busconsole",
+	version: "0.1.0",
+	icon: "./src/assets/icon.png",
+	userInterfaceStyle: "automatic",
+	ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+	android: {
+		package: APP_ID,
+		allowBackup: false,
+		adaptiveIcon: { foregroundImage: "./src/assets/mark.png", backgroundColor: NAVY },
+		// expo-task-manager schedules a job that survives restarts, and crashes without this.
+		permissions: ["RECEIVE_BOOT_COMPLETED"],
+	},
+	web: { output: "single", favicon: "./src/assets/icon.png" },
+	extra: {
+		apiUrl: API_URL,
+		hasMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+	},
+	plugins: [
+		"expo-font",
+		"expo-secure-store",
+		"@react-native-community/datetimepicker",
+		["expo-splash-screen", { image: "./src/assets/mark.png", imageWidth: 200, backgroundColor: NAVY }],
+		[
+			"expo-image-picker",
+			{
+				photosPermission: "Bus Console uses the pictures that you choose for your buses and banners.",
+				cameraPermission: false,
+				microphonePermission: false,
+			},
+		],
+		[
+			"expo-location",
+			{
+				locationWhenInUsePermission: `${LOCATION_REASON} It can also place a stop where you stand.`,
+				locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
+				locationAlwaysPermission: LOCATION_REASON,
+				isIosBackgroundLocationEnabled: true,
+				isAndroidBackgroundLocationEnabled: true,
+				isAndroidForegroundServiceEnabled: true,
+			},
+		],
+		[
+			"react-native-maps",
+			{ androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+		],
+	],
+};
+
+export default config;

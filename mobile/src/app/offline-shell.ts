@@ -1,0 +1,2 @@
+/** A phone has the app installed. Only the web build needs keeping for offline use. */
+export const keepAppForOffline = (): void => {};

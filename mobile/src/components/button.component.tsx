@@ -1,0 +1,95 @@
+import { Button as KittenButton } from "@ui-kitten/components";
+import { type ReactElement, useContext, useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { Icon, type IconName } from "./icon.component";
+import { OfflineContext } from "./offline.context";
+import { Row } from "./stack.component";
+import { Text } from "./text.component";
+import { textColor, type Tone, TOUCH_SIZE, useColors } from "./theme";
+import { Touchable } from "./touchable.component";
+
+export interface Action {
+	label: string;
+	icon?: IconName;
+	/** While a promise that this returns is pending, the control is busy and ignores presses. */
+	onPress(): unknown;
+	/** It changes data, so it is switched off while offline. */
+	edits?: boolean;
+	disabled?: boolean;
+	tone?: "primary" | "danger" | "success";
+}
+
+export const useIsDisabled = ({ edits, disabled }: Pick<Action, "edits" | "disabled">): boolean =>
+	Boolean((useContext(OfflineContext) && edits) || disabled);
+
+interface ButtonProps extends Action {
+	appearance?: "filled" | "outline" | "ghost";
+	size?: "small" | "medium" | "giant";
+	isBusy?: boolean;
+	accessibilityLabel?: string;
+}
+
+export const Button = (props: ButtonProps): ReactElement => {
+	const { label, icon, onPress, tone = "primary", appearance = "filled", size = "medium" } = props;
+	const color = useColors();
+	const [isPending, setIsPending] = useState(false);
+	const isDisabled = useIsDisabled(props);
+	const isBusy = isPending || props.isBusy;
+	const enabledTone = appearance === "filled" ? "control" : tone;
+	const labelTone = isDisabled ? "hint" : enabledTone;
+
+	const onButtonPress = (): void => {
+		const result = isBusy ? undefined : onPress();
+		if (!(result instanceof Promise)) return;
+		setIsPending(true);
+		void result.finally(() => setIsPending(false));
+	};
+
+	return (
+		<KittenButton
+			accessibilityRole="button"
+			accessibilityLabel={props.accessibilityLabel ?? label}
+			aria-busy={isBusy}
+			status={tone}
+			appearance={appearance}
+			disabled={isDisabled}
+			onPress={onButtonPress}
+			style={[styles.pill, styles[size]]}
+		>
+			{() => (
+				<Row style={styles.content}>
+					{isBusy ? (
+						<ActivityIndicator aria-hidden color={color(textColor(labelTone as Tone))} />
+					) : (
+						icon && <Icon name={icon} tone={labelTone} size={20} />
+					)}
+					<Text variant={size === "giant" ? "title" : "strong"} tone={labelTone} style={styles.label}>
+						{label}
+					</Text>
+				</Row>
+			)}
+		</KittenButton>
+	);
+};
+
+export const IconButton = (action: Action & { icon: IconName }): ReactElement => (
+	<Touchable
+		accessibilityLabel={action.label}
+		disabled={useIsDisabled(action)}
+		onPress={() => action.onPress()}
+		style={styles.iconButton}
+	>
+		<Icon name={action.icon} tone={action.tone ?? "primary"} size={24} />
+	</Touchable>
+);
+
+const styles = StyleSheet.create({
+	pill: { borderRadius: 999, paddingVertical: 6 },
+	small: { minHeight: TOUCH_SIZE, paddingHorizontal: 14 },
+	medium: { minHeight: 48, paddingHorizontal: 20 },
+	giant: { minHeight: 64, paddingHorizontal: 24 },
+	content: { flexShrink: 1 },
+	label: { flexShrink: 1, textAlign: "center" },
+	iconButton: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import FlashMessage, { hideMessage, showMessage } from "react-native-flash-message";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { asFailure } from "@/services/api-failure";
+
+import { Text } from "./text.component";
+import { CONTENT_WIDTH, RADIUS, THEMES } from "./theme";
+import { Touchable } from "./touchable.component";
+
+type FlashTone = "success" | "danger" | "primary";
+
+/** A message at the top that goes by itself. */
+export const flash = (message: string, tone: FlashTone = "success", onPress?: () => void): void => {
+	showMessage({
+		message,
+		onPress,
+		backgroundColor: (THEMES.light as Record<string, string>)[`color-${tone}-500`],
+		duration: tone === "success" ? 2500 : 6000,
+	});
+	AccessibilityInfo.announceForAccessibility(message);
+};
+
+/** Runs an action that has no form, and flashes how it went. True if it worked. */
+export const attempt = async (work: () => Promise<unknown>, doneMessage?: string): Promise<boolean> => {
+	try {
+		await work();
+		if (doneMessage) flash(doneMessage);
+		return true;
+	} catch (error) {
+		flash(asFailure(error).message, "danger");
+		return false;
+	}
+};
+
+const Banner = ({ message }: { message: Parameters<typeof showMessage>[0] }): ReactElement => (
+	<Touchable
+		accessibilityRole="alert"
+		onPress={() => {
+			hideMessage();
+			message.onPress?.();
+		}}
+		style={[
+			styles.banner,
+			{ backgroundColor: message.backgroundColor, marginTop: useSafeAreaInsets().top + 6 },
+		]}
+	>
+		<Text variant="strong" tone="control">
+			{message.message}
+		</Text>
+	</Touchable>
+);
+
+export const FlashHost = (): ReactElement => (
+	<FlashMessage position="top" MessageComponent={Banner as never} />
+);
+
+const styles = StyleSheet.create({
+	banner: {
+		alignSelf: "center",
+		width: "94%",
+		maxWidth: CONTENT_WIDTH / 1.5,
+		paddingVertical: 11,
+		paddingHorizontal: 16,
+		borderRadius: RADIUS,
+	},
+});

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { type Action, useIsDisabled } from "./button.component";
+import { Icon } from "./icon.component";
+import { Row, Stack } from "./stack.component";
+import { Text } from "./text.component";
+import { TOUCH_SIZE } from "./theme";
+import { Touchable } from "./touchable.component";
+
+interface ListRowProps extends Omit<Action, "onPress"> {
+	detail?: string;
+	/** On the right. A row that can be pressed shows an arrow unless this is given. */
+	accessory?: ReactNode;
+	onPress?(): unknown;
+}
+
+export const ListRow = (props: ListRowProps): ReactElement => {
+	const {
+		label,
+		detail,
+		icon,
+		tone,
+		onPress,
+		accessory = onPress && <Icon name="chevron-forward" tone="hint" size={18} />,
+	} = props;
+	const isDisabled = useIsDisabled(props);
+	const Frame = onPress ? Touchable : View;
+	return (
+		<Frame {...(onPress && { onPress: () => onPress(), disabled: isDisabled })} style={styles.row}>
+			{icon && <Icon name={icon} tone={tone ?? "primary"} />}
+			<Stack grow gap={0}>
+				<Text tone={tone}>{label}</Text>
+				{detail ? (
+					<Text variant="caption" tone="hint">
+						{detail}
+					</Text>
+				) : null}
+			</Stack>
+			{accessory}
+		</Frame>
+	);
+};
+
+/** A name on the left and its value on the right. */
+export const Fact = ({
+	label,
+	value,
+	isTotal,
+}: {
+	label: string;
+	value: string;
+	isTotal?: boolean;
+}): ReactElement => (
+	<Row spread gap={16} style={styles.fact}>
+		<Text variant={isTotal ? "strong" : "body"} tone={isTotal ? "basic" : "hint"} style={styles.factLabel}>
+			{label}
+		</Text>
+		<Text variant={isTotal ? "strong" : "body"} style={styles.factValue}>
+			{value}
+		</Text>
+	</Row>
+);
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: TOUCH_SIZE },
+	fact: { alignItems: "flex-start" },
+	factLabel: { flexShrink: 1 },
+	factValue: { maxWidth: "65%", textAlign: "right" },
+});

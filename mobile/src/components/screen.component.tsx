@@ -1,0 +1,148 @@
+import { NavigationContext } from "@react-navigation/native";
+import { Layout } from "@ui-kitten/components";
+import { type ReactElement, type ReactNode, useContext, useEffect } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { Loadable } from "@/services/loadable";
+
+import { type Action, Button, IconButton } from "./button.component";
+import { Icon, type IconName } from "./icon.component";
+import { AboveKeyboard, FormScrollView } from "./keyboard.component";
+import { OfflineContext } from "./offline.context";
+import { Row } from "./stack.component";
+import { canShow, Loaded } from "./states.component";
+import { Text } from "./text.component";
+import { CONTENT_WIDTH, createStyles, GUTTER, TOUCH_SIZE, useIsWide, useStyles } from "./theme";
+
+export type BarAction = (Action & { icon: IconName }) | false | undefined;
+
+interface ScreenProps {
+	title: string;
+	/** At most two: icons on a phone, labelled in a wide window. */
+	actions?: BarAction[];
+	/** Stays in view at the foot, above the keyboard: the screen's main button. */
+	footer?: ReactNode;
+	/** "scroll" is a padded column of readable width. "fill" gives the whole area to a list or map. */
+	body?: "scroll" | "fill";
+	/** Takes the place of going back, for a step inside one screen. */
+	onBackPress?(): void;
+	children?: ReactNode;
+}
+
+const OfflineBanner = (): ReactElement => (
+	<Row accessibilityRole="alert" style={useStyles(themedStyles).offline}>
+		<Icon name="cloud-offline-outline" tone="warning" size={18} />
+		<Text variant="label" tone="warning">
+			Offline: showing saved data, read-only
+		</Text>
+	</Row>
+);
+
+export const Screen = ({
+	title,
+	actions = [],
+	footer,
+	body = "scroll",
+	onBackPress,
+	children,
+}: ScreenProps): ReactElement => {
+	const styles = useStyles(themedStyles);
+	const insets = useSafeAreaInsets();
+	const isWide = useIsWide();
+	const navigation = useContext(NavigationContext);
+	const isTab = navigation?.getState().type === "tab";
+	const goBack = onBackPress ?? (!isTab && navigation?.canGoBack() ? navigation.goBack : undefined);
+	const shownActions = actions.filter((action) => !!action);
+	const side = isWide ? styles.wideSide : { width: TOUCH_SIZE * Math.max(1, shownActions.length) };
+	useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
+	return (
+		<Layout level="2" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+			<Layout style={[styles.bar, { paddingTop: insets.top, minHeight: 56 + insets.top }]}>
+				<View style={side}>{goBack && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}</View>
+				<Text
+					accessibilityRole="header"
+					variant="title"
+					numberOfLines={2}
+					style={[styles.title, !isWide && styles.fill]}
+				>
+					{title}
+				</Text>
+				<Row gap={0} style={[side, styles.actions]}>
+					{shownActions.map((action) =>
+						isWide ? (
+							<Button key={action.label} appearance="ghost" size="small" {...action} />
+						) : (
+							<IconButton key={action.label} {...action} />
+						),
+					)}
+				</Row>
+			</Layout>
+			{useContext(OfflineContext) && <OfflineBanner />}
+			{body === "fill" ? (
+				<View style={styles.fill}>{children}</View>
+			) : (
+				<FormScrollView
+					tabIndex={0}
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={styles.column}
+				>
+					{children}
+				</FormScrollView>
+			)}
+			{footer ? (
+				<AboveKeyboard>
+					<Layout style={[styles.footer, { paddingBottom: isTab ? 0 : insets.bottom }]}>
+						<View style={[styles.column, styles.footerColumn]}>{footer}</View>
+					</Layout>
+				</AboveKeyboard>
+			) : (
+				!isTab && <View style={{ height: insets.bottom }} />
+			)}
+		</Layout>
+	);
+};
+
+/** For a screen whose title, actions or form depend on a record: `children` draws the whole `Screen`. */
+export const LoadedScreen = <Data,>({
+	title,
+	query,
+	children,
+}: {
+	title: string;
+	query: Loadable<Data>;
+	children(data: Data): ReactElement;
+}): ReactElement =>
+	canShow(query.data, query.failure) ? (
+		children(query.data)
+	) : (
+		<Screen title={title}>
+			<Loaded query={query}>{() => null}</Loaded>
+		</Screen>
+	);
+
+export const contentColumn = {
+	width: "100%",
+	maxWidth: CONTENT_WIDTH,
+	alignSelf: "center",
+	padding: GUTTER,
+} as const;
+
+const themedStyles = createStyles({
+	fill: { flex: 1 },
+	bar: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingHorizontal: 6,
+		borderBottomWidth: 1,
+		borderColor: "border-basic-color-3",
+	},
+	title: { flexShrink: 1, textAlign: "center" },
+	wideSide: { flex: 1, minWidth: 280 },
+	actions: { justifyContent: "flex-end" },
+	offline: { justifyContent: "center", padding: 8, backgroundColor: "tint-warning" },
+	column: { ...contentColumn, gap: 12 },
+	footer: { borderTopWidth: 1, borderColor: "border-basic-color-3" },
+	footerColumn: { gap: 8, paddingVertical: 10 },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import RawSheet from "react-native-raw-bottom-sheet";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "../button.component";
+import { Row, Stack } from "../stack.component";
+import { Text } from "../text.component";
+import { createStyles, GUTTER, useStyles } from "../theme";
+
+export interface SheetProps {
+	title: string;
+	onClose(): void;
+	/** Stays in view below the scrolling content. */
+	footer?: ReactNode;
+	children?: ReactNode;
+}
+
+export const SheetFrame = ({ title, onClose, footer, children }: SheetProps): ReactElement => {
+	const styles = useStyles(themedStyles);
+	const { bottom } = useSafeAreaInsets();
+	return (
+		<RawSheet
+			closeDuration={0}
+			onClose={onClose}
+			customModalProps={{
+				visible: true,
+				onRequestClose: onClose,
+				accessibilityLabel: title,
+				statusBarTranslucent: true,
+			}}
+			customStyles={{ wrapper: styles.backdrop, container: [styles.sheet, { paddingBottom: bottom }] }}
+		>
+			<Row style={styles.header}>
+				<Stack grow>
+					<Text accessibilityRole="header" variant="title">
+						{title}
+					</Text>
+				</Stack>
+				<IconButton icon="close" label="Close" onPress={onClose} />
+			</Row>
+			<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+				{children}
+			</ScrollView>
+			{footer ? <View style={styles.content}>{footer}</View> : null}
+		</RawSheet>
+	);
+};
+
+const themedStyles = createStyles({
+	backdrop: { backgroundColor: "backdrop" },
+	sheet: {
+		height: "auto",
+		maxHeight: "90%",
+		maxWidth: 560,
+		alignSelf: "center",
+		borderTopLeftRadius: 20,
+		borderTopRightRadius: 20,
+		backgroundColor: "background-basic-color-1",
+	},
+	header: { paddingTop: 8, paddingLeft: GUTTER, paddingRight: 6 },
+	content: { gap: 12, paddingTop: 4, padding: GUTTER },
+});

@@ -1,0 +1,44 @@
+import { bookingScreens } from "@/scenes/bookings/screens";
+import { busScreens } from "@/scenes/buses/screens";
+import { campaignScreens } from "@/scenes/campaigns/screens";
+import { channelScreens } from "@/scenes/channel/screens";
+import { demoScreens } from "@/scenes/demo/screens";
+import { driverScreens } from "@/scenes/driver/screens";
+import { fareScreens } from "@/scenes/fares/screens";
+import { homeScreens } from "@/scenes/home/screens";
+import { insightScreens } from "@/scenes/insights/screens";
+import { liveScreens } from "@/scenes/live/screens";
+import { memberScreens } from "@/scenes/members/screens";
+import { noticeScreens } from "@/scenes/notices/screens";
+import { offerScreens } from "@/scenes/offers/screens";
+import { reportScreens } from "@/scenes/reports/screens";
+import { reviewScreens } from "@/scenes/reviews/screens";
+import { routeScreens } from "@/scenes/routes/screens";
+import { settingsScreens } from "@/scenes/settings/screens";
+import { TAB_NAMES } from "@/scenes/shared/modules";
+import type { ScreenEntry } from "@/scenes/shared/screens";
+import { tripScreens } from "@/scenes/trips/screens";
+
+export const ALL_SCREENS: ScreenEntry[] = [
+	driverScreens,
+	homeScreens,
+	tripScreens,
+	liveScreens,
+	offerScreens,
+	routeScreens,
+	fareScreens,
+	busScreens,
+	bookingScreens,
+	reviewScreens,
+	insightScreens,
+	reportScreens,
+	campaignScreens,
+	noticeScreens,
+	settingsScreens,
+	memberScreens,
+	channelScreens,
+	demoScreens,
+].flat();
+
+export const TAB_SCREENS = TAB_NAMES.flatMap((name) => ALL_SCREENS.filter((entry) => entry.name === name));
+export const STACK_SCREENS = ALL_SCREENS.filter((entry) => !TAB_SCREENS.includes(entry));

@@ -1,0 +1,60 @@
+import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType, ReactElement } from "react";
+
+import { Button } from "@/components/button.component";
+import { Screen } from "@/components/screen.component";
+import { Loaded } from "@/components/states.component";
+import { CreateCompanyScene } from "@/scenes/auth/create-company.component";
+import { SignInScene } from "@/scenes/auth/sign-in.component";
+import { signOut } from "@/store/session";
+import { useAppSelector } from "@/store/store";
+import { AccountContext } from "@/store/use-account";
+import { useQuery } from "@/store/use-query";
+
+import { CompanyNavigator } from "./company.navigator";
+import { useNavigationTheme } from "./use-navigation-theme";
+
+const Stack = createNativeStackNavigator();
+
+/** Has no links of its own, so the address that was asked for is still there after signing in. */
+const Entrance = ({ scene }: { scene: ComponentType }): ReactElement => (
+	<NavigationContainer theme={useNavigationTheme()} documentTitle={{ formatter: () => "Bus Console" }}>
+		<Stack.Navigator screenOptions={{ headerShown: false }}>
+			<Stack.Screen name="Entrance" component={scene} />
+		</Stack.Navigator>
+	</NavigationContainer>
+);
+
+const SignedIn = (): ReactElement => {
+	const query = useQuery(authEndpoints.account, {});
+	const account = query.data;
+	if (!account) {
+		return (
+			<Screen
+				title="Bus Console"
+				footer={query.failure && <Button appearance="ghost" label="Sign out" onPress={signOut} />}
+			>
+				<Loaded query={query}>{() => null}</Loaded>
+			</Screen>
+		);
+	}
+	const { member } = account;
+	return (
+		<AccountContext value={account}>
+			{member ? (
+				<CompanyNavigator key={member.id + member.role} role={member.role} />
+			) : (
+				<Entrance scene={CreateCompanyScene} />
+			)}
+		</AccountContext>
+	);
+};
+
+export const AppNavigator = (): ReactElement =>
+	useAppSelector((state) => state.session.status) === "signedIn" ? (
+		<SignedIn />
+	) : (
+		<Entrance scene={SignInScene} />
+	);

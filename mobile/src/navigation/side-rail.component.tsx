@@ -1,0 +1,71 @@
+import type { Role } from "@bus-console/domain/contract/endpoint";
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon } from "@/components/icon.component";
+import { Logo } from "@/components/logo.component";
+import { Row } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+import { createStyles, RADIUS, TOUCH_SIZE, useStyles } from "@/components/theme";
+import { Touchable } from "@/components/touchable.component";
+import { type ModuleName, MODULES } from "@/scenes/shared/modules";
+
+interface SideRailProps {
+	role: Role;
+	current: string | undefined;
+	onModulePress(name: ModuleName): void;
+}
+
+export const SideRail = ({ role, current, onModulePress }: SideRailProps): ReactElement => {
+	const styles = useStyles(themedStyles);
+	return (
+		<ScrollView
+			role="navigation"
+			style={styles.rail}
+			contentContainerStyle={[styles.content, { paddingTop: useSafeAreaInsets().top }]}
+		>
+			<Row gap={10} style={styles.brand}>
+				<Logo size={32} />
+				<Text variant="strong">Bus Console</Text>
+			</Row>
+			{MODULES.filter(({ roles }) => roles.includes(role)).map(({ name, icon }) => (
+				<Touchable
+					key={name}
+					accessibilityRole="link"
+					accessibilityLabel={name}
+					aria-current={name === current ? "page" : undefined}
+					onPress={() => onModulePress(name)}
+					style={[styles.item, name === current && styles.current]}
+				>
+					<Icon name={icon} tone={name === current ? "primary" : "hint"} size={20} />
+					<Text variant={name === current ? "strong" : "body"} tone={name === current ? "primary" : "basic"}>
+						{name}
+					</Text>
+				</Touchable>
+			))}
+		</ScrollView>
+	);
+};
+
+const themedStyles = createStyles({
+	rail: {
+		flexGrow: 0,
+		flexShrink: 0,
+		width: 208,
+		borderRightWidth: 1,
+		borderColor: "border-basic-color-3",
+		backgroundColor: "background-basic-color-1",
+	},
+	content: { gap: 2, padding: 10 },
+	brand: { height: 56, marginBottom: 8, paddingHorizontal: 6 },
+	item: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		minHeight: TOUCH_SIZE,
+		paddingHorizontal: 12,
+		borderRadius: RADIUS,
+	},
+	current: { backgroundColor: "tint-primary" },
+});

@@ -1,0 +1,51 @@
+import { memberEndpoints, ROLE_LABELS } from "@bus-console/domain/contract/members";
+import { operatorEndpoints, operatorInput } from "@bus-console/domain/contract/operator";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/button.component";
+import { Card } from "@/components/card.component";
+import { attempt } from "@/components/flash.component";
+import { SaveBar } from "@/components/form/save-bar.component";
+import { ListRow } from "@/components/list-row.component";
+import { CompanyFields } from "@/layouts/auth/company-fields.component";
+import { WelcomeFrame } from "@/layouts/auth/welcome-frame.component";
+import { useEditor } from "@/scenes/shared/use-editor";
+import { signOut } from "@/store/session";
+import { useAccount } from "@/store/use-account";
+import { useMutation } from "@/store/use-mutation";
+
+export const CreateCompanyScene = (): ReactElement => {
+	const { email, invitations } = useAccount();
+	const [create, join] = [useMutation(operatorEndpoints.create), useMutation(memberEndpoints.join)];
+	const editor = useEditor({
+		schema: operatorInput,
+		defaultValues: { name: "", baseCity: "", taxId: "" },
+		asksBeforeLeaving: false,
+		save: (body) => create({ body }),
+		// The account is read again after any save, and then opens the Dashboard.
+		onSaved: () => {},
+	});
+	return (
+		<WelcomeFrame
+			title={invitations.length > 0 ? "Choose your company" : "Create company"}
+			message={`Signed in as ${email}`}
+		>
+			{invitations.length > 0 && (
+				<Card title="You are invited to">
+					{invitations.map(({ id, companyName, role }) => (
+						<ListRow
+							key={id}
+							label={companyName}
+							detail={ROLE_LABELS[role]}
+							edits
+							onPress={() => attempt(() => join({ body: { invitationId: id } }))}
+						/>
+					))}
+				</Card>
+			)}
+			<CompanyFields control={editor.control} />
+			<SaveBar editor={editor} label="Create company" />
+			<Button appearance="ghost" size="small" label="Sign out" onPress={signOut} />
+		</WelcomeFrame>
+	);
+};

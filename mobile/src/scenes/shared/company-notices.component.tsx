@@ -1,0 +1,57 @@
+import { memberEndpoints, ROLE_LABELS } from "@bus-console/domain/contract/members";
+import { systemEndpoints } from "@bus-console/domain/contract/system";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/button.component";
+import { Card } from "@/components/card.component";
+import { attempt } from "@/components/flash.component";
+import { Notice } from "@/components/notice.component";
+import { Columns } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+import { useAccount } from "@/store/use-account";
+import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
+
+import { useLeaveCompany } from "./use-leave-company";
+
+/** The top of every role's home: the demo's label, the company just joined, and a pending deletion. */
+export const CompanyNotices = (): ReactElement => {
+	const navigation = useNavigation();
+	const { company, member, justJoined } = useAccount();
+	const settings = useQuery(systemEndpoints.settings, {}).data;
+	const acknowledge = useMutation(memberEndpoints.acknowledge);
+	const leave = useLeaveCompany();
+	return (
+		<>
+			{settings?.isStandIn && (
+				<Notice
+					tone="warning"
+					icon="flask-outline"
+					message="Demo: sample data, gone when it stops."
+					action={{ label: "Switches", onPress: () => navigation.navigate("DemoSwitches") }}
+				/>
+			)}
+			{justJoined && member && (
+				<Card title={`You have joined ${company?.name}`}>
+					<Text tone="hint">Your role: {ROLE_LABELS[member.role]}</Text>
+					<Columns minWidth={150}>
+						<Button label="That's right" edits onPress={() => attempt(() => acknowledge({}))} />
+						<Button label="Not my company" appearance="outline" edits onPress={leave} />
+					</Columns>
+				</Card>
+			)}
+			{company?.deletionRequestedAt && (
+				<Notice
+					tone="danger"
+					message="This company has asked for its data to be deleted. Sales are stopped."
+					action={
+						member?.role === "admin"
+							? { label: "Review", onPress: () => navigation.navigate("DataDeletion") }
+							: undefined
+					}
+				/>
+			)}
+		</>
+	);
+};

@@ -1,0 +1,1 @@
+export const uploadPart = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();

@@ -1,0 +1,30 @@
+import type { Page } from "@bus-console/domain/contract/paging";
+import { type BaseQueryFn, createApi } from "@reduxjs/toolkit/query/react";
+
+import { type ApiRequest, send } from "@/services/api-client.service";
+import { type ApiFailure, asFailure } from "@/services/api-failure";
+
+export interface Read extends ApiRequest {
+	/** Not worth keeping for offline use. */
+	isFleeting?: boolean;
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request) =>
+	send(request).then(
+		(data) => ({ data }),
+		(error: unknown) => ({ error: asFailure(error) }),
+	);
+
+/** The cache of everything read. The hooks beside this file give it the contract's types. */
+export const api = createApi({
+	baseQuery,
+	keepUnusedDataFor: 24 * 60 * 60,
+	refetchOnMountOrArgChange: true,
+	endpoints: (build) => ({
+		read: build.query<unknown, Read>({ query: (request) => request }),
+		readPages: build.infiniteQuery<Page<unknown>, Read, string | null>({
+			infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+			query: ({ queryArg, pageParam }) => ({ ...queryArg, query: { ...queryArg.query, cursor: pageParam } }),
+		}),
+	}),
+});

@@ -1,0 +1,101 @@
+import { execSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+
+import { build } from "esbuild";
+
+const WEB_DIR = "dist/web";
+const WEB_STAMP = "dist/web.stamp";
+const WEB_SOURCES = [
+	"domain/src",
+	"mobile/src",
+	"mobile/public",
+	"mobile/index.ts",
+	"mobile/app.config.ts",
+	"package-lock.json",
+	"scripts/build.ts",
+];
+
+const filesUnder = (path: string): string[] =>
+	statSync(path).isDirectory()
+		? readdirSync(path)
+				.sort()
+				.flatMap((name) => filesUnder(join(path, name)))
+		: [path];
+
+const fingerprint = (paths: string[]): string =>
+	paths
+		.flatMap(filesUnder)
+		.filter((file) => !/\.test\.|[\\/]testing[\\/]/.test(file))
+		.reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash("sha256"))
+		.digest("hex");
+
+const buildServer = async (): Promise<void> => {
+	for (const name of existsSync("dist") ? readdirSync("dist") : [])
+		if (name.endsWith(".js")) rmSync(join("dist", name));
+	await build({
+		entryPoints: { cli: "server/src/cli.ts", demo: "server/src/stand-in/main.ts" },
+		outdir: "dist",
+		bundle: true,
+		splitting: true,
+		platform: "node",
+		format: "esm",
+		target: "node20",
+		define: { BUNDLED: "true" },
+		external: Object.keys(JSON.parse(readFileSync("package.json", "utf8")).dependencies),
+	});
+};
+
+/** The page comes from the network when there is one, so an upgrade shows on the next load. */
+const addServiceWorker = async (): Promise<void> => {
+	const { generateSW } = await import("workbox-build");
+	await generateSW({
+		globDirectory: WEB_DIR,
+		globPatterns: ["**/*.{html,js,css,ttf,png,ico}"],
+		globIgnores: [],
+		directoryIndex: null,
+		dontCacheBustURLsMatching: /[\da-f]{32}/,
+		maximumFileSizeToCacheInBytes: 8_000_000,
+		swDest: join(WEB_DIR, "service-worker.js"),
+		inlineWorkboxRuntime: true,
+		sourcemap: false,
+		skipWaiting: true,
+		clientsClaim: true,
+		runtimeCaching: [
+			{
+				urlPattern: ({ request }) => request.mode === "navigate",
+				handler: "NetworkOnly",
+				options: { precacheFallback: { fallbackURL: "index.html" } },
+			},
+		],
+	});
+};
+
+const buildWeb = async (): Promise<void> => {
+	console.log("Building the web console. The first time takes a minute or two.");
+	rmSync(WEB_DIR, { recursive: true, force: true });
+	execSync(`npx expo export --platform web --output-dir ../${WEB_DIR}`, {
+		cwd: "mobile",
+		stdio: ["ignore", "ignore", "inherit"],
+		env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
+	});
+	await addServiceWorker();
+	for (const file of filesUnder(WEB_DIR).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+		const content = readFileSync(file);
+		writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+		writeFileSync(
+			`${file}.br`,
+			brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+		);
+	}
+};
+
+await buildServer();
+const stamp = fingerprint(WEB_SOURCES);
+if (!existsSync(WEB_STAMP) || !existsSync(WEB_DIR) || readFileSync(WEB_STAMP, "utf8") !== stamp) {
+	rmSync(WEB_STAMP, { force: true });
+	await buildWeb();
+	writeFileSync(WEB_STAMP, stamp);
+}
