@@ -166,7 +166,8 @@ CREATE TABLE "trips" (
 	"ended_at" timestamp with time zone,
 	"started_automatically" boolean DEFAULT false NOT NULL,
 	"ended_automatically" boolean DEFAULT false NOT NULL,
-	"untracked" boolean DEFAULT false NOT NULL
+	"untracked" boolean DEFAULT false NOT NULL,
+	"change_id" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -205,6 +206,8 @@ CREATE INDEX "photos_operator_id_created_at_index" ON "photos" USING btree ("ope
 CREATE INDEX "route_plans_route_id_index" ON "route_plans" USING btree ("route_id");--> statement-breakpoint
 CREATE INDEX "routes_operator_id_origin_destination_id_index" ON "routes" USING btree ("operator_id","origin","destination","id");--> statement-breakpoint
 CREATE INDEX "trips_operator_id_depart_at_id_index" ON "trips" USING btree ("operator_id","depart_at","id");--> statement-breakpoint
+CREATE INDEX "trips_operator_id_change_id_index" ON "trips" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "trips_series_id_depart_at_index" ON "trips" USING btree ("series_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_route_id_depart_at_index" ON "trips" USING btree ("route_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_bus_id_depart_at_index" ON "trips" USING btree ("bus_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_driver_member_id_depart_at_index" ON "trips" USING btree ("driver_member_id","depart_at");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { TRIP_STATES } from "@bus-console/domain/contract/trips";
 import { sql } from "drizzle-orm";
 import { boolean, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
+import { changeColumn } from "../../platform/database/change-column";
 import { instant, paise } from "../../platform/database/columns";
 import { buses } from "../buses/tables";
 import { members } from "../members/tables";
@@ -44,9 +45,12 @@ export const trips = pgTable(
 		startedAutomatically: boolean().notNull().default(false),
 		endedAutomatically: boolean().notNull().default(false),
 		untracked: boolean().notNull().default(false),
+		changeId: changeColumn(),
 	},
 	(table) => [
 		index().on(table.operatorId, table.departAt, table.id),
+		index().on(table.operatorId, table.changeId),
+		index().on(table.seriesId, table.departAt),
 		index().on(table.routeId, table.departAt),
 		index().on(table.busId, table.departAt),
 		index().on(table.driverMemberId, table.departAt),
