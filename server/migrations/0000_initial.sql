@@ -70,6 +70,48 @@ CREATE TABLE "buses" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "banner_events" (
+	"operator_id" uuid NOT NULL,
+	"event_id" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "banner_events_operator_id_event_id_pk" PRIMARY KEY("operator_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_txns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"impressions" integer NOT NULL,
+	"clicks" integer NOT NULL,
+	"amount" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "campaigns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"image_id" uuid NOT NULL,
+	"headline" text NOT NULL,
+	"origin" text NOT NULL,
+	"origin_state" text,
+	"destination" text NOT NULL,
+	"destination_state" text,
+	"route_key" text NOT NULL,
+	"from_day" date NOT NULL,
+	"to_day" date NOT NULL,
+	"daily_budget" bigint NOT NULL,
+	"status" text NOT NULL,
+	"impressions" bigint DEFAULT 0 NOT NULL,
+	"clicks" integer DEFAULT 0 NOT NULL,
+	"spend" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "channel_keys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -113,6 +155,31 @@ CREATE TABLE "photos" (
 	"operator_id" uuid NOT NULL,
 	"jpeg" "bytea" NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"change_id" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"external_ref" text NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"rating" integer NOT NULL,
+	"comment" text NOT NULL,
+	"reply" text,
+	"flagged" boolean DEFAULT false NOT NULL,
+	"read" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "route_ratings" (
+	"operator_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"reviews" integer NOT NULL,
+	"stars" integer NOT NULL,
+	CONSTRAINT "route_ratings_operator_id_route_id_pk" PRIMARY KEY("operator_id","route_id")
 );
 --> statement-breakpoint
 CREATE TABLE "route_plans" (
@@ -186,7 +253,9 @@ CREATE TABLE "job_runs" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_txns" ADD CONSTRAINT "campaign_txns_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -198,11 +267,24 @@ CREATE INDEX "bookings_trip_id_index" ON "bookings" USING btree ("trip_id");--> 
 CREATE UNIQUE INDEX "bookings_operator_id_external_ref_index" ON "bookings" USING btree ("operator_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "buses_operator_id_reg_no_index" ON "buses" USING btree ("operator_id","reg_no");--> statement-breakpoint
 CREATE INDEX "buses_operator_id_name_id_index" ON "buses" USING btree ("operator_id","name","id");--> statement-breakpoint
+CREATE INDEX "banner_events_created_at_index" ON "banner_events" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "campaign_txns_campaign_id_date_index" ON "campaign_txns" USING btree ("campaign_id","date");--> statement-breakpoint
+CREATE INDEX "campaign_txns_operator_id_date_id_index" ON "campaign_txns" USING btree ("operator_id","date","id");--> statement-breakpoint
+CREATE INDEX "campaigns_operator_id_created_at_id_index" ON "campaigns" USING btree ("operator_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "campaigns_operator_id_route_key_to_day_index" ON "campaigns" USING btree ("operator_id","route_key","to_day");--> statement-breakpoint
 CREATE INDEX "channel_keys_operator_id_index" ON "channel_keys" USING btree ("operator_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_operator_id_email_index" ON "members" USING btree ("operator_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_company" ON "members" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "members_email_index" ON "members" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "photos_operator_id_created_at_index" ON "photos" USING btree ("operator_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_operator_id_external_ref_index" ON "reviews" USING btree ("operator_id","external_ref");--> statement-breakpoint
+CREATE INDEX "reviews_operator_id_change_id_index" ON "reviews" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "reviews_operator_id_created_at_id_index" ON "reviews" USING btree ("operator_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_operator_id_rating_created_at_id_index" ON "reviews" USING btree ("operator_id","rating","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_route_id_created_at_id_index" ON "reviews" USING btree ("route_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_trip_id_index" ON "reviews" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "reviews_unreplied" ON "reviews" USING btree ("operator_id","created_at","id") WHERE reviews.reply is null;--> statement-breakpoint
+CREATE INDEX "reviews_unread" ON "reviews" USING btree ("operator_id") WHERE not reviews.read;--> statement-breakpoint
 CREATE INDEX "route_plans_route_id_index" ON "route_plans" USING btree ("route_id");--> statement-breakpoint
 CREATE INDEX "routes_operator_id_origin_destination_id_index" ON "routes" USING btree ("operator_id","origin","destination","id");--> statement-breakpoint
 CREATE INDEX "trips_operator_id_depart_at_id_index" ON "trips" USING btree ("operator_id","depart_at","id");--> statement-breakpoint

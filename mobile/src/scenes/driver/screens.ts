@@ -1,4 +1,6 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { DriverScene } from "./driver.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -6,4 +8,4 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-export const driverScreens: ScreenEntry[] = [];
+export const driverScreens: ScreenEntry[] = [screen("Driver", "", ["driver"], DriverScene)];

@@ -1,0 +1,41 @@
+import { toIso } from "@bus-console/domain/calendar";
+import type { Review } from "@bus-console/domain/contract/reviews";
+import { and, eq, type SQL } from "drizzle-orm";
+
+import { ownedBy } from "../../platform/access/tenancy";
+import type { Db } from "../../platform/database/database";
+import { recordView } from "../../platform/database/records";
+import { found } from "../../platform/http/errors";
+import { routes } from "../routes/tables";
+import { trips } from "../trips/tables";
+import { isUnread, reviews } from "./tables";
+
+export const selectReviews = (db: Db) =>
+	db
+		.select({
+			review: reviews,
+			origin: routes.origin,
+			destination: routes.destination,
+			departAt: trips.departAt,
+		})
+		.from(reviews)
+		.innerJoin(trips, eq(trips.id, reviews.tripId))
+		.innerJoin(routes, eq(routes.id, reviews.routeId));
+export type NamedReview = Awaited<ReturnType<typeof selectReviews>>[number];
+
+export const reviewView = ({
+	review: { editedAt, changeId, ...row },
+	departAt,
+	...names
+}: NamedReview): Review => ({
+	...row,
+	...recordView(row),
+	...names,
+	departAt: toIso(departAt),
+});
+
+export const readReview = async (db: Db, which: SQL | undefined): Promise<Review> =>
+	reviewView(found(await selectReviews(db).where(which)));
+
+export const countUnreadReviews = async (db: Db, tenant: { operatorId: string }): Promise<number> =>
+	db.$count(reviews, and(ownedBy(reviews, tenant), isUnread));
