@@ -139,6 +139,27 @@ CREATE TABLE "members" (
 	"just_joined" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notice_readers" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"choices" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"read_up_to_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	"message" text NOT NULL,
+	"trip_id" uuid,
+	"offer_id" uuid,
+	"review_id" uuid,
+	"campaign_id" uuid,
+	"read_by_member_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "operators" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -255,6 +276,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaign_txns" ADD CONSTRAINT "campaign_txns_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_readers" ADD CONSTRAINT "notice_readers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -276,6 +298,9 @@ CREATE INDEX "channel_keys_operator_id_index" ON "channel_keys" USING btree ("op
 CREATE UNIQUE INDEX "members_operator_id_email_index" ON "members" USING btree ("operator_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_company" ON "members" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "members_email_index" ON "members" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_operator_id_key_index" ON "notices" USING btree ("operator_id","key");--> statement-breakpoint
+CREATE INDEX "notices_operator_id_id_index" ON "notices" USING btree ("operator_id","id");--> statement-breakpoint
+CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "photos_operator_id_created_at_index" ON "photos" USING btree ("operator_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_operator_id_external_ref_index" ON "reviews" USING btree ("operator_id","external_ref");--> statement-breakpoint
 CREATE INDEX "reviews_operator_id_change_id_index" ON "reviews" USING btree ("operator_id","change_id");--> statement-breakpoint

@@ -1,3 +1,100 @@
-import type { Module } from "../../platform/module";
+import { DAY, toIso } from "@bus-console/domain/calendar";
+import {
+	MAX_UNREAD_COUNT,
+	type Notice,
+	NOTICE_DAYS_KEPT,
+	noticeEndpoints,
+} from "@bus-console/domain/contract/notices";
+import { and, arrayContains, eq, getTableColumns, inArray, lt, not, sql } from "drizzle-orm";
 
-export const noticesModule: Module = { routes: [] };
+import { keyset } from "../../platform/database/keyset";
+import { route } from "../../platform/http/route";
+import { inSlices, type Job } from "../../platform/jobs";
+import type { Module } from "../../platform/module";
+import { readerOf } from "./reader";
+import { noticeReaders, type NoticeRow, notices } from "./tables";
+
+const PRUNE_SLICE = 1000;
+
+const newestFirst = keyset<NoticeRow>({
+	by: [notices.id],
+	keyOf: (row) => [row.id],
+	updatedAt: notices.createdAt,
+	descending: true,
+});
+
+const noticeView = (row: NoticeRow & { isUnread: boolean }): Notice => {
+	const { operatorId, key, readByMemberIds, isUnread, ...shown } = row;
+	return { ...shown, createdAt: toIso(row.createdAt), updatedAt: toIso(row.createdAt), read: !isUnread };
+};
+
+const list = route(noticeEndpoints.list, async ({ db, actor, query, now }) => {
+	const { isWanted, isUnread } = await readerOf(db, actor);
+	const rows = await db
+		.select({ ...getTableColumns(notices), isUnread: sql<boolean>`${isUnread}` })
+		.from(notices)
+		.where(and(isWanted, query.unread ? isUnread : undefined, newestFirst.where(query)))
+		.orderBy(...newestFirst.order)
+		.limit(query.limit + 1);
+	return { ...newestFirst.page(rows, query, noticeView), asOf: toIso(now) };
+});
+
+const unreadCount = route(noticeEndpoints.unreadCount, async ({ db, actor }) => {
+	const { isWanted, isUnread } = await readerOf(db, actor);
+	const rows = await db
+		.select({ id: notices.id })
+		.from(notices)
+		.where(and(isWanted, isUnread))
+		.limit(MAX_UNREAD_COUNT);
+	return { count: rows.length };
+});
+
+const markRead = route(noticeEndpoints.markRead, async ({ db, actor, params }) => {
+	await db
+		.update(notices)
+		.set({ readByMemberIds: sql`array_append(${notices.readByMemberIds}, ${actor.memberId}::uuid)` })
+		.where(and(eq(notices.id, params.id), not(arrayContains(notices.readByMemberIds, [actor.memberId]))));
+});
+
+const markReadUpTo = route(noticeEndpoints.markReadUpTo, async ({ db, actor, params }) => {
+	await db
+		.insert(noticeReaders)
+		.values({ memberId: actor.memberId, operatorId: actor.operatorId, readUpToId: params.id })
+		.onConflictDoUpdate({
+			target: noticeReaders.memberId,
+			set: { readUpToId: sql`greatest(${noticeReaders.readUpToId}, excluded.read_up_to_id)` },
+		});
+});
+
+const choices = route(noticeEndpoints.choices, async ({ db, actor }) => (await readerOf(db, actor)).choices);
+
+const choose = route(noticeEndpoints.choose, async ({ db, actor, body }) => {
+	await db
+		.insert(noticeReaders)
+		.values({ memberId: actor.memberId, operatorId: actor.operatorId, choices: body })
+		.onConflictDoUpdate({
+			target: noticeReaders.memberId,
+			set: { choices: sql`${noticeReaders.choices} || excluded.choices` },
+		});
+	return (await readerOf(db, actor)).choices;
+});
+
+const pruneNotices: Job = {
+	name: "prune-notices",
+	cron: "40 3 * * *",
+	run: ({ database: { db }, clock }) =>
+		inSlices(async () => {
+			const old = db
+				.select({ id: notices.id })
+				.from(notices)
+				.where(lt(notices.createdAt, clock() - NOTICE_DAYS_KEPT * DAY))
+				.limit(PRUNE_SLICE);
+			const removed = await db.delete(notices).where(inArray(notices.id, old)).returning({ id: notices.id });
+			return removed.length === PRUNE_SLICE;
+		}),
+};
+
+export const noticesModule: Module = {
+	routes: [list, unreadCount, markRead, markReadUpTo, choices, choose],
+	jobs: [pruneNotices],
+};

@@ -1,0 +1,161 @@
+import "leaflet/dist/leaflet.css";
+import "./map.css";
+
+import { systemEndpoints } from "@bus-console/domain/contract/system";
+import {
+	control,
+	latLngBounds,
+	layerGroup,
+	type LeafletMouseEvent,
+	type Map as Leaflet,
+	map as createMap,
+	polyline,
+	tileLayer,
+} from "leaflet";
+import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { callApi } from "@/services/api-client.service";
+
+import { font } from "../../text.component";
+import { useIsWide } from "../../theme";
+import { MapButtons } from "../map-buttons.component";
+import { FIT_PADDING, LINE_LOOKS, type MapPalette, useMapPalette } from "../map-look";
+import type { MapLine, MapViewProps } from "../map-props";
+import { useFit } from "../use-fit";
+import { BaseLayer } from "./base-layer";
+import { type MarkerEvents, MarkerLayer } from "./marker-layer";
+
+const MAX_FIT_ZOOM = 13;
+const NO_LINES: readonly MapLine[] = [];
+
+/** The installer's tiles lie over the built-in map, which shows wherever one fails to load. */
+const useTiles = (map: Leaflet | undefined): void => {
+	const [url, setUrl] = useState<string | null>(null);
+	useEffect(() => {
+		callApi(systemEndpoints.settings).then(
+			(settings) => setUrl(settings.mapTileUrl),
+			() => setUrl(null),
+		);
+	}, []);
+	useEffect(() => {
+		if (!map || !url) return;
+		const tiles = tileLayer(url, { className: "map-tiles", referrerPolicy: "origin", noWrap: true }).addTo(
+			map,
+		);
+		return () => void tiles.remove();
+	}, [map, url]);
+};
+
+const useLines = (map: Leaflet | undefined, lines: readonly MapLine[], palette: MapPalette): void =>
+	useEffect(() => {
+		if (!map) return;
+		const drawn = lines
+			.slice()
+			.sort((a, b) => Number(a.kind === "trail") - Number(b.kind === "trail"))
+			.map(({ kind, points }) =>
+				polyline(
+					points.map(({ lat, lng }) => [lat, lng]),
+					{
+						className: `map-line-${kind}`,
+						color: palette[kind],
+						weight: LINE_LOOKS[kind].width,
+						dashArray: LINE_LOOKS[kind].dashes,
+						interactive: false,
+					},
+				),
+			);
+		const group = layerGroup(drawn).addTo(map);
+		return () => void group.remove();
+	}, [map, lines, palette]);
+
+const variablesOf = (palette: MapPalette, coveredHeight: number): CSSProperties => ({
+	...Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${name}`, colour])),
+	["--font" as string]: font("medium").fontFamily,
+	["--covered" as string]: `${coveredHeight}px`,
+	["--tile-filter" as string]: palette.isDark ? "invert(0.9) hue-rotate(180deg) saturate(0.6)" : "none",
+});
+
+const LeafletMap = (props: MapViewProps): ReactElement => {
+	const { markers, fillsScreen = false, coveredHeight = 0 } = props;
+	const container = useRef<HTMLDivElement>(null);
+	const palette = useMapPalette();
+	const isWide = useIsWide();
+	const [{ map, markerLayer }, setParts] = useState<{ map?: Leaflet; markerLayer?: MarkerLayer }>({});
+	const [hasSize, setHasSize] = useState(false);
+	const [canDrag, canPlace] = [Boolean(props.onMarkerDrag), Boolean(props.onMapPress && props.onMarkerDrag)];
+
+	const onPress = useEffectEvent<MarkerEvents["onPress"]>((id) => props.onMarkerPress?.(id));
+	const onDrop = useEffectEvent<MarkerEvents["onDrop"]>((id, point) => props.onMarkerDrag?.(id, point));
+	const onClick = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
+		const { lat, lng } = latlng.wrap();
+		props.onMapPress?.({ lat, lng });
+	});
+
+	useEffect(() => {
+		const element = container.current as HTMLDivElement;
+		const made = createMap(element, {
+			center: [21, 79],
+			zoom: 4,
+			minZoom: 4,
+			maxZoom: 18,
+			zoomControl: false,
+			scrollWheelZoom: fillsScreen,
+			fadeAnimation: false,
+		}).on("click", (event) => onClick(event));
+		// Inside a page, the wheel scrolls the page until the map has been clicked.
+		if (!fillsScreen) {
+			made.on("focus", () => made.scrollWheelZoom.enable());
+			made.on("blur", () => made.scrollWheelZoom.disable());
+		}
+		made.attributionControl.setPrefix(false);
+		control.scale({ imperial: false }).addTo(made);
+		const sizes = new ResizeObserver(() => {
+			// A covered screen has no size, and must keep its view for when it returns.
+			if (element.clientHeight === 0) return;
+			made.invalidateSize();
+			setHasSize(true);
+		});
+		sizes.observe(element);
+		setParts({
+			map: made,
+			markerLayer: new MarkerLayer(made, {
+				onPress: (id) => onPress(id),
+				onDrop: (id, at) => onDrop(id, at),
+			}),
+		});
+		return () => {
+			sizes.disconnect();
+			made.remove();
+		};
+	}, [fillsScreen]);
+
+	const onFitPress = useFit(props, hasSize, (points) =>
+		map?.fitBounds(latLngBounds(points.map(({ lat, lng }) => [lat, lng])), {
+			paddingTopLeft: [FIT_PADDING, FIT_PADDING / 2],
+			paddingBottomRight: [FIT_PADDING * 1.5, FIT_PADDING / 2 + coveredHeight],
+			maxZoom: MAX_FIT_ZOOM,
+			animate: false,
+		}),
+	);
+
+	useEffect(() => {
+		const base = map && hasSize ? new BaseLayer(palette).addTo(map) : undefined;
+		return () => void base?.remove();
+	}, [map, hasSize, palette]);
+	useTiles(map);
+	useLines(map, props.lines ?? NO_LINES, palette);
+	useEffect(() => markerLayer?.show(markers, canDrag), [markerLayer, markers, canDrag]);
+	useEffect(() => void container.current?.classList.toggle("map-placing", canPlace), [canPlace]);
+
+	return (
+		<div className="map-root" style={variablesOf(palette, coveredHeight)}>
+			<div ref={container} role="group" aria-label="Map" />
+			<MapButtons
+				onFitPress={onFitPress}
+				onZoomPress={isWide || canPlace ? (steps) => map?.setZoom(map.getZoom() + steps) : undefined}
+			/>
+		</div>
+	);
+};
+
+export default LeafletMap;
