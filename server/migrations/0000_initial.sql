@@ -314,9 +314,10 @@ CREATE INDEX "route_plans_route_id_index" ON "route_plans" USING btree ("route_i
 CREATE INDEX "routes_operator_id_origin_destination_id_index" ON "routes" USING btree ("operator_id","origin","destination","id");--> statement-breakpoint
 CREATE INDEX "trips_operator_id_depart_at_id_index" ON "trips" USING btree ("operator_id","depart_at","id");--> statement-breakpoint
 CREATE INDEX "trips_operator_id_change_id_index" ON "trips" USING btree ("operator_id","change_id");--> statement-breakpoint
-CREATE INDEX "trips_series_id_depart_at_index" ON "trips" USING btree ("series_id","depart_at");--> statement-breakpoint
+CREATE INDEX "trips_operator_id_state_depart_at_id_index" ON "trips" USING btree ("operator_id","state","depart_at","id");--> statement-breakpoint
+CREATE INDEX "trips_open_in_series" ON "trips" USING btree ("series_id") WHERE trips.state in ('scheduled', 'in_progress');--> statement-breakpoint
+CREATE INDEX "trips_open_by_driver" ON "trips" USING btree ("driver_member_id","depart_at") WHERE trips.state in ('scheduled', 'in_progress');--> statement-breakpoint
 CREATE INDEX "trips_route_id_depart_at_index" ON "trips" USING btree ("route_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_bus_id_depart_at_index" ON "trips" USING btree ("bus_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_driver_member_id_depart_at_index" ON "trips" USING btree ("driver_member_id","depart_at");--> statement-breakpoint
-CREATE INDEX "trips_open" ON "trips" USING btree ("depart_at") WHERE trips.state in ('scheduled', 'in_progress');--> statement-breakpoint
-CREATE INDEX "trips_running" ON "trips" USING btree ("operator_id") WHERE state = 'in_progress';
+CREATE INDEX "trips_open" ON "trips" USING btree ("depart_at") WHERE trips.state in ('scheduled', 'in_progress');

@@ -1,5 +1,5 @@
 import { HOUR, type Instant, MINUTE } from "../calendar";
-import type { TripState } from "../contract/trips";
+import type { Trip, TripState } from "../contract/trips";
 
 export const AUTO_START_AFTER = 15 * MINUTE;
 const AUTO_END_GRACE = 6 * HOUR;
@@ -47,3 +47,23 @@ export const endByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunC
 		untracked: trip.startedAt === null,
 	};
 };
+
+export const UNDO_START: RunChange = { state: "scheduled", startedAt: null, startedAutomatically: false };
+
+export const canReopen = (trip: TripTimes & { state: TripState }, now: Instant): boolean =>
+	trip.state === "completed" && now < automaticDeadline(trip);
+
+/** Takes back an End. A trip that was ended without a Start is scheduled again. */
+export const reopened = ({ startedAt }: TripTimes): RunChange => ({
+	state: startedAt === null ? "scheduled" : "in_progress",
+	endedAt: null,
+	endedAutomatically: false,
+	untracked: false,
+});
+
+/** The times of a trip as the API sends it. */
+export const timesOf = (trip: Pick<Trip, "departAt" | "arriveAt" | "startedAt">): TripTimes => ({
+	departAt: Date.parse(trip.departAt),
+	arriveAt: Date.parse(trip.arriveAt),
+	startedAt: trip.startedAt === null ? null : Date.parse(trip.startedAt),
+});

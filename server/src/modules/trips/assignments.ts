@@ -1,14 +1,20 @@
 import type { Instant } from "@bus-console/domain/calendar";
+import type { Clash } from "@bus-console/domain/contract/trips";
 import { countOf } from "@bus-console/domain/words";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
+import { ownedBy } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import { conflict } from "../../platform/http/errors";
 import type { BusRow } from "../buses/tables";
 import { repriceTrips } from "../fares/trip-fares";
+import type { PlanRow } from "../routes/tables";
+import { clashesWithDuration } from "./clashes";
 import { lockTrips } from "./queries";
 import { isOpenTrip, type TripRow, trips } from "./tables";
+
+export { clashesWithDuration };
 
 export const isAmong = (rows: Pick<TripRow, "id">[]): SQL =>
 	sql`${trips.id} = any(${uuidArray(rows.map((row) => row.id))})`;
@@ -25,6 +31,16 @@ export const refuseIfTripsAhead = async (db: Db, which: SQL, noun: "bus" | "rout
 		);
 };
 
+/** Asks for a confirmation if `bus` cannot seat what is sold on one of `resized`. */
+export const refuseFewerSeats = (resized: Pick<TripRow, "seatsSold">[], bus: Pick<BusRow, "seats">): void => {
+	const oversold = resized.filter((trip) => trip.seatsSold > bus.seats);
+	if (oversold.length === 0) return;
+	throw conflict(
+		"fewer_seats_than_sold",
+		`The bus has ${countOf(bus.seats, "seat")}, and more are sold on ${countOf(oversold.length, "trip")}. Those bookings stay, and sales close.`,
+	);
+};
+
 /** Brings a bus's scheduled trips in line with its seats and class. The operator must be locked. */
 export const applyBusToTrips = async (
 	db: Db,
@@ -32,18 +48,36 @@ export const applyBusToTrips = async (
 	{ confirmFewerSeats, now }: { confirmFewerSeats: boolean; now: Instant },
 ): Promise<void> => {
 	const scheduled = await lockTrips(db, and(eq(trips.busId, bus.id), eq(trips.state, "scheduled")));
-	const oversold = scheduled.filter((trip) => trip.seats !== bus.seats && trip.seatsSold > bus.seats);
-	if (oversold.length > 0 && !confirmFewerSeats) {
-		throw conflict(
-			"fewer_seats_than_sold",
-			`More than ${countOf(bus.seats, "seat")} are sold on ${countOf(oversold.length, "trip")}. Those bookings stay, and sales close.`,
-		);
-	}
+	const resized = scheduled.filter((trip) => trip.seats !== bus.seats);
+	if (!confirmFewerSeats) refuseFewerSeats(resized, bus);
 	await db
 		.update(trips)
 		.set({ seats: bus.seats, ...touched(trips, now) })
 		.where(isAmong(scheduled));
 	await repriceTrips(db, bus, eq(trips.busId, bus.id), now);
+};
+
+/** Gives a route's scheduled trips its new plan, and says which of them now clash. The operator must be locked. */
+export const applyPlanToTrips = async (
+	db: Db,
+	tenant: { operatorId: string },
+	plan: Pick<PlanRow, "id" | "routeId" | "durationMin">,
+	now: Instant,
+): Promise<Clash[]> => {
+	const scheduled = await lockTrips(
+		db,
+		and(ownedBy(trips, tenant), eq(trips.routeId, plan.routeId), eq(trips.state, "scheduled")),
+	);
+	const clashes = await clashesWithDuration(db, plan.routeId, plan.durationMin);
+	await db
+		.update(trips)
+		.set({
+			planId: plan.id,
+			arriveAt: sql`${trips.departAt} + make_interval(mins => ${plan.durationMin})`,
+			...touched(trips, now),
+		})
+		.where(isAmong(scheduled));
+	return clashes;
 };
 
 /** Takes a member off the trips that have not started. The operator must be locked. */

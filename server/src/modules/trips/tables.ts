@@ -50,14 +50,13 @@ export const trips = pgTable(
 	(table) => [
 		index().on(table.operatorId, table.departAt, table.id),
 		index().on(table.operatorId, table.changeId),
-		index().on(table.seriesId, table.departAt),
+		index().on(table.operatorId, table.state, table.departAt, table.id),
+		index("trips_open_in_series").on(table.seriesId).where(isOpenTrip),
+		index("trips_open_by_driver").on(table.driverMemberId, table.departAt).where(isOpenTrip),
 		index().on(table.routeId, table.departAt),
 		index().on(table.busId, table.departAt),
 		index().on(table.driverMemberId, table.departAt),
 		index("trips_open").on(table.departAt).where(isOpenTrip),
-		index("trips_running")
-			.on(table.operatorId)
-			.where(sql`state = 'in_progress'`),
 	],
 );
 export type TripRow = typeof trips.$inferSelect;

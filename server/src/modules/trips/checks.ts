@@ -1,0 +1,72 @@
+import { dayOf, formatDay, type Instant } from "@bus-console/domain/calendar";
+import { departureProblem } from "@bus-console/domain/trips/schedule";
+import { and, eq, ne } from "drizzle-orm";
+
+import type { MemberActor } from "../../platform/access/actors";
+import { referencedRows } from "../../platform/access/tenancy";
+import { type Db, only } from "../../platform/database/database";
+import { type ApiError, forbidden, invalid } from "../../platform/http/errors";
+import { type BusRow, buses } from "../buses/tables";
+import { members } from "../members/tables";
+import { readOperator } from "../operators/queries";
+import { type RouteRow, routes } from "../routes/tables";
+
+export const usableBus = async (db: Db, actor: MemberActor, busId: string): Promise<BusRow> =>
+	only(
+		await referencedRows(db, actor, {
+			table: buses,
+			ids: [busId],
+			field: "busId",
+			message: "Choose one of your buses that is in service",
+			usable: eq(buses.active, true),
+		}),
+	);
+
+export const usableRoute = async (db: Db, actor: MemberActor, routeId: string): Promise<RouteRow> =>
+	only(
+		await referencedRows(db, actor, {
+			table: routes,
+			ids: [routeId],
+			field: "routeId",
+			message: "Choose one of your routes that is in use",
+			usable: eq(routes.archived, false),
+		}),
+	);
+
+export const requireOwnDriver = async (
+	db: Db,
+	actor: MemberActor,
+	memberId: string | null | undefined,
+): Promise<void> => {
+	await referencedRows(db, actor, {
+		table: members,
+		ids: memberId ? [memberId] : [],
+		field: "driverMemberId",
+		message: "Choose one of your drivers",
+		usable: and(eq(members.role, "driver"), ne(members.status, "removed")),
+	});
+};
+
+export const fareIsTheAdmins = (): ApiError => forbidden("Not allowed: only an admin can set a trip's fare.");
+
+/** `departures` are in order. A later one that falls after a pending deletion is reported at `laterField`. */
+export const requireSchedulable = async (
+	db: Db,
+	actor: MemberActor,
+	departures: Instant[],
+	{ now, laterField }: { now: Instant; laterField: string },
+): Promise<void> => {
+	const problem = departureProblem(only(departures), now);
+	if (problem) throw invalid({ departAt: problem });
+
+	const { deletionRequestedAt } = await readOperator(db, actor);
+	if (deletionRequestedAt === null) return;
+	const purgeAt = deletionRequestedAt + 30 * 86400000;
+	const tooLate = departures.findIndex((departAt) => departAt >= purgeAt);
+	if (tooLate >= 0) {
+		throw invalid({
+			[tooLate === 0 ? "departAt" : laterField]:
+				`The company's data will be deleted on ${formatDay(dayOf(purgeAt))}, so no trip can leave after that`,
+		});
+	}
+};
