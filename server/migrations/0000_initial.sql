@@ -124,6 +124,77 @@ CREATE TABLE "channel_keys" (
 	CONSTRAINT "channel_keys_keyHash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "bulk_fare_changes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"adjustment" text NOT NULL,
+	"hundredths" integer NOT NULL,
+	"route_ids" uuid[] NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fare_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"trip_id" uuid,
+	"member_id" uuid,
+	"kind" text NOT NULL,
+	"summary" text NOT NULL,
+	"trip_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fare_rules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"adjustment" text NOT NULL,
+	"hundredths" integer NOT NULL,
+	"route_id" uuid NOT NULL,
+	"first_day" date,
+	"last_day" date
+);
+--> statement-breakpoint
+CREATE TABLE "kept_fares" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"pair_set_id" uuid,
+	"tariff" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "pair_fares" (
+	"set_id" uuid NOT NULL,
+	"from_stop_id" uuid NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"stated_against" bigint NOT NULL,
+	"drops" jsonb NOT NULL,
+	CONSTRAINT "pair_fares_set_id_from_stop_id_pk" PRIMARY KEY("set_id","from_stop_id")
+);
+--> statement-breakpoint
+CREATE TABLE "route_fares" (
+	"route_id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"class_fares" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"pair_set_id" uuid,
+	"pair_count" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -275,6 +346,12 @@ CREATE TABLE "job_runs" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaign_txns" ADD CONSTRAINT "campaign_txns_campaign_id_campaigns_id_fk" FOREIGN KEY ("campaign_id") REFERENCES "public"."campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fare_events" ADD CONSTRAINT "fare_events_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fare_events" ADD CONSTRAINT "fare_events_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fare_rules" ADD CONSTRAINT "fare_rules_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kept_fares" ADD CONSTRAINT "kept_fares_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pair_fares" ADD CONSTRAINT "pair_fares_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_fares" ADD CONSTRAINT "route_fares_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_readers" ADD CONSTRAINT "notice_readers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -295,6 +372,13 @@ CREATE INDEX "campaign_txns_operator_id_date_id_index" ON "campaign_txns" USING 
 CREATE INDEX "campaigns_operator_id_created_at_id_index" ON "campaigns" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_operator_id_route_key_to_day_index" ON "campaigns" USING btree ("operator_id","route_key","to_day");--> statement-breakpoint
 CREATE INDEX "channel_keys_operator_id_index" ON "channel_keys" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "bulk_fare_changes_operator_id_last_day_index" ON "bulk_fare_changes" USING btree ("operator_id","last_day");--> statement-breakpoint
+CREATE INDEX "bulk_fare_changes_operator_id_id_index" ON "bulk_fare_changes" USING btree ("operator_id","id");--> statement-breakpoint
+CREATE INDEX "fare_events_operator_id_id_index" ON "fare_events" USING btree ("operator_id","id");--> statement-breakpoint
+CREATE INDEX "fare_events_route_id_id_index" ON "fare_events" USING btree ("route_id","id");--> statement-breakpoint
+CREATE INDEX "fare_rules_route_id_last_day_index" ON "fare_rules" USING btree ("route_id","last_day");--> statement-breakpoint
+CREATE INDEX "kept_fares_pair_set_id_index" ON "kept_fares" USING btree ("pair_set_id");--> statement-breakpoint
+CREATE INDEX "pair_fares_route_id_index" ON "pair_fares" USING btree ("route_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_operator_id_email_index" ON "members" USING btree ("operator_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_company" ON "members" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "members_email_index" ON "members" USING btree ("email");--> statement-breakpoint

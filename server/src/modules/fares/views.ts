@@ -1,0 +1,48 @@
+import { dayOf, type Instant, toIso } from "@bus-console/domain/calendar";
+import type { BulkChange, FareRule, RouteFares } from "@bus-console/domain/contract/fare-schemas";
+import { toRupees } from "@bus-console/domain/money";
+
+import type { Db } from "../../platform/database/database";
+import { recordView } from "../../platform/database/records";
+import { readSheet } from "./sheet";
+import type { BulkChangeRow, FareRuleRow } from "./tables";
+import { selectBulkChanges, selectRules } from "./tariffs";
+
+const modifierView = (
+	row: FareRuleRow | BulkChangeRow,
+): Omit<FareRule, "routeId" | "kind" | "from" | "to"> => ({
+	...recordView(row),
+	name: row.name,
+	weekdays: row.weekdays,
+	adjustment: row.adjustment,
+	value: row.hundredths / 100,
+});
+
+export const ruleView = (row: FareRuleRow): FareRule => ({
+	...modifierView(row),
+	routeId: row.routeId,
+	kind: row.from === null ? "weekday" : "dated",
+	from: row.from,
+	to: row.to,
+});
+
+export const bulkChangeView = (row: BulkChangeRow): BulkChange => ({
+	...modifierView(row),
+	adjustment: row.adjustment as BulkChange["adjustment"],
+	routeIds: row.routeIds,
+	from: row.from,
+	to: row.to,
+});
+
+export const readRouteFares = async (db: Db, routeId: string, now: Instant): Promise<RouteFares> => {
+	const sheet = await readSheet(db, routeId);
+	return {
+		routeId,
+		updatedAt: toIso(sheet.editedAt),
+		fare: toRupees(sheet.standard),
+		classFares: sheet.classFares.map((classFare) => ({ ...classFare, fare: toRupees(classFare.fare) })),
+		pairCount: sheet.pairCount,
+		rules: (await selectRules(db, [routeId], dayOf(now))).map(ruleView),
+		bulkChanges: (await selectBulkChanges(db, sheet, [routeId], dayOf(now))).map(bulkChangeView),
+	};
+};
