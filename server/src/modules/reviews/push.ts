@@ -1,0 +1,67 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import type { Review, reviewInput } from "@bus-console/domain/contract/reviews";
+import { routeLabel } from "@bus-console/domain/contract/routes";
+import { and, eq, sql } from "drizzle-orm";
+import type { z } from "zod";
+
+import { ownedBy, referencedRows } from "../../platform/access/tenancy";
+import { type Db, only } from "../../platform/database/database";
+import { created } from "../../platform/database/records";
+import { conflict } from "../../platform/http/errors";
+import { raiseNotices } from "../notices/raise";
+import { trips } from "../trips/tables";
+import { readReview } from "./queries";
+import { reviews, routeRatings } from "./tables";
+
+/** Stores a review once for each `externalRef`, however often the channel sends it. */
+export const pushReview = async (
+	db: Db,
+	tenant: { operatorId: string },
+	input: z.output<typeof reviewInput>,
+	now: Instant,
+): Promise<Review> => {
+	const { operatorId } = tenant;
+	const { routeId } = only(
+		await referencedRows(db, tenant, {
+			table: trips,
+			ids: [input.tripId],
+			field: "tripId",
+			message: "This is not one of this operator's trips",
+		}),
+	);
+	const added = await db
+		.insert(reviews)
+		.values({ ...input, operatorId, routeId, ...created(now) })
+		.onConflictDoNothing()
+		.returning({ id: reviews.id });
+	const review = await readReview(
+		db,
+		and(ownedBy(reviews, tenant), eq(reviews.externalRef, input.externalRef)),
+	);
+
+	if (added.length === 0) {
+		const isSame = (["tripId", "rating", "comment"] as const).every(
+			(field) => review[field] === input[field],
+		);
+		if (!isSame) throw conflict("external_ref_reused", "This externalRef belongs to a different review.");
+		return review;
+	}
+
+	await db
+		.insert(routeRatings)
+		.values({ operatorId, routeId, reviews: 1, stars: review.rating })
+		.onConflictDoUpdate({
+			target: [routeRatings.operatorId, routeRatings.routeId],
+			set: {
+				reviews: sql`${routeRatings.reviews} + 1`,
+				stars: sql`${routeRatings.stars} + ${review.rating}`,
+			},
+		});
+	const message = `New ${review.rating}-star review for ${routeLabel(review)}`;
+	await raiseNotices(
+		db,
+		[{ operatorId, kind: "new_review", key: `new_review:${review.id}`, message, reviewId: review.id }],
+		now,
+	);
+	return review;
+};
