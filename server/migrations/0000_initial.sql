@@ -300,6 +300,44 @@ CREATE TABLE "routes" (
 	"archived" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "open_alerts" (
+	"trip_id" uuid NOT NULL,
+	"problem" text NOT NULL,
+	"operator_id" uuid NOT NULL,
+	CONSTRAINT "open_alerts_trip_id_problem_pk" PRIMARY KEY("trip_id","problem")
+);
+--> statement-breakpoint
+CREATE TABLE "positions" (
+	"trip_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"speed_kmh" double precision,
+	"is_jump" boolean NOT NULL,
+	"checkpoint" json,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "positions_trip_id_at_pk" PRIMARY KEY("trip_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "tracks" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"depart_at" timestamp with time zone NOT NULL,
+	"started_at" timestamp with time zone,
+	"started_by_hand" boolean NOT NULL,
+	"discarded_up_to" timestamp with time zone,
+	"version" integer NOT NULL,
+	"state" json NOT NULL,
+	"visits" json,
+	"trail" text DEFAULT 'loose' NOT NULL,
+	"packed" "bytea",
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "trips" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -356,6 +394,8 @@ ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "notice_readers" ADD CONSTRAINT "notice_readers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_alerts" ADD CONSTRAINT "open_alerts_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_bus_id_buses_id_fk" FOREIGN KEY ("bus_id") REFERENCES "public"."buses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -396,6 +436,10 @@ CREATE INDEX "reviews_unreplied" ON "reviews" USING btree ("operator_id","create
 CREATE INDEX "reviews_unread" ON "reviews" USING btree ("operator_id") WHERE not reviews.read;--> statement-breakpoint
 CREATE INDEX "route_plans_route_id_index" ON "route_plans" USING btree ("route_id");--> statement-breakpoint
 CREATE INDEX "routes_operator_id_origin_destination_id_index" ON "routes" USING btree ("operator_id","origin","destination","id");--> statement-breakpoint
+CREATE INDEX "tracks_operator_id_index" ON "tracks" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "tracks_route_id_depart_at_index" ON "tracks" USING btree ("route_id","depart_at");--> statement-breakpoint
+CREATE INDEX "tracks_loose" ON "tracks" USING btree ("trip_id") WHERE tracks.trail = 'loose';--> statement-breakpoint
+CREATE INDEX "tracks_packed" ON "tracks" USING btree ("depart_at") WHERE tracks.trail = 'packed';--> statement-breakpoint
 CREATE INDEX "trips_operator_id_depart_at_id_index" ON "trips" USING btree ("operator_id","depart_at","id");--> statement-breakpoint
 CREATE INDEX "trips_operator_id_change_id_index" ON "trips" USING btree ("operator_id","change_id");--> statement-breakpoint
 CREATE INDEX "trips_operator_id_state_depart_at_id_index" ON "trips" USING btree ("operator_id","state","depart_at","id");--> statement-breakpoint

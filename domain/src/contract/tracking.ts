@@ -52,7 +52,7 @@ export const TRIP_PROBLEMS = [
 ] as const;
 export type TripProblem = (typeof TRIP_PROBLEMS)[number];
 
-const statusFields = {
+const statusSchema = z.object({
 	tripId: id,
 	state: z.enum(TRIP_STATES),
 	motion: z.enum(MOTIONS),
@@ -68,10 +68,10 @@ const statusFields = {
 	nextStop: z.object({ stopId: id, name: z.string(), etaAt: instant }).nullable(),
 	/** When it should reach its last stop. */
 	etaAt: instant.nullable(),
-};
+});
+export type TripStatus = z.infer<typeof statusSchema>;
 
-const liveTripSchema = z.object({
-	...statusFields,
+const liveTripSchema = statusSchema.extend({
 	routeId: id,
 	origin: z.string(),
 	destination: z.string(),
@@ -108,7 +108,7 @@ export const stopProgressSchema = z.object({
 	kind: z.enum(STOP_KINDS),
 	state: z.enum(STOP_STATES),
 	scheduledAt: instant,
-	/** When the bus reached the stop or, if skipped, came closest. Null if that was before its first position. */
+	/** When the bus reached the stop, left the first, or came closest to a skipped one. Null if before its first fix. */
 	actualAt: instant.nullable(),
 	/** `actualAt` falls in a gap of the trail, so it is an estimate. */
 	isEstimated: z.boolean(),
@@ -120,8 +120,7 @@ export const stopProgressSchema = z.object({
 });
 export type StopProgress = z.infer<typeof stopProgressSchema>;
 
-export const progressSchema = z.object({
-	...statusFields,
+export const progressSchema = statusSchema.extend({
 	/** The arrival times rest on no fresh position. */
 	stale: z.boolean(),
 	position: positionSchema.nullable(),

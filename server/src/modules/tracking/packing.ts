@@ -1,0 +1,44 @@
+import { deflateRawSync, inflateRawSync } from "node:zlib";
+
+import type { Fix } from "@bus-console/domain/tracking/fix";
+
+export interface StoredFix extends Fix {
+	isJump: boolean;
+}
+
+/** A millionth of a degree is about 11 cm. */
+const PER_DEGREE = 1e6;
+const PER_KMH = 10;
+const UNKNOWN_SPEED = -1;
+
+const toSteps = (values: number[]): number[] =>
+	values.map((value, index) => value - (values[index - 1] ?? 0));
+
+const fromSteps = (steps: number[]): number[] => {
+	let value = 0;
+	return steps.map((step) => (value += step));
+};
+
+/** Each field as a column of differences, which deflate to under 10 bytes a fix. */
+export const packTrail = (fixes: StoredFix[]): Buffer =>
+	deflateRawSync(
+		JSON.stringify([
+			toSteps(fixes.map(({ at }) => at)),
+			toSteps(fixes.map(({ lat }) => Math.round(lat * PER_DEGREE))),
+			toSteps(fixes.map(({ lng }) => Math.round(lng * PER_DEGREE))),
+			fixes.map(({ speedKmh }) => (speedKmh === null ? UNKNOWN_SPEED : Math.round(speedKmh * PER_KMH))),
+			fixes.map(({ isJump }) => Number(isJump)),
+		]),
+	);
+
+export const unpackTrail = (packed: Buffer): StoredFix[] => {
+	const [at, lat, lng, speeds, jumps] = JSON.parse(inflateRawSync(packed).toString()) as number[][];
+	const [lats, lngs] = [fromSteps(lat!), fromSteps(lng!)];
+	return fromSteps(at!).map((time, index) => ({
+		at: time,
+		lat: lats[index]! / PER_DEGREE,
+		lng: lngs[index]! / PER_DEGREE,
+		speedKmh: speeds![index] === UNKNOWN_SPEED ? null : speeds![index]! / PER_KMH,
+		isJump: jumps![index] === 1,
+	}));
+};

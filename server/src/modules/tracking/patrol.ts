@@ -1,0 +1,72 @@
+import { formatClock, type Instant } from "@bus-console/domain/calendar";
+import { routeLabel } from "@bus-console/domain/contract/routes";
+import { alertMessage, isOver } from "@bus-console/domain/tracking/alerts";
+import { automaticChange } from "@bus-console/domain/tracking/automatic";
+import { and, eq, exists, inArray, not, or, sql } from "drizzle-orm";
+
+import type { Database } from "../../platform/database/database";
+import { inSlices, type Job } from "../../platform/jobs";
+import { raiseNotices } from "../notices/raise";
+import { trips } from "../trips/tables";
+import { takeFixes } from "./intake";
+import { openAlerts } from "./tables";
+import { isWatched, type WatchedTrip, watchTrips } from "./watch";
+
+const SLICE = 100;
+
+const subjectOf = (watched: WatchedTrip): string =>
+	`${watched.regNo} (${routeLabel(watched)}, ${formatClock(watched.trip.departAt)})`;
+
+/** Tells the office of each problem when it begins, and forgets it when it is over, so that it can begin again. */
+const updateAlerts = (database: Database, watched: WatchedTrip[], now: Instant): Promise<void> =>
+	database.transaction(async (db) => {
+		const byId = new Map(watched.map((row) => [row.trip.id, row]));
+		const open = await db
+			.select()
+			.from(openAlerts)
+			.where(inArray(openAlerts.tripId, [...byId.keys()]));
+		const over = open
+			.filter(({ tripId, problem }) => isOver(problem, byId.get(tripId)!.status))
+			.map(({ tripId, problem }) => and(eq(openAlerts.tripId, tripId), eq(openAlerts.problem, problem)));
+		if (over.length > 0) await db.delete(openAlerts).where(or(...over));
+
+		const present = watched.flatMap(({ trip, status }) =>
+			status.problems.map((problem) => ({ tripId: trip.id, operatorId: trip.operatorId, problem })),
+		);
+		if (present.length === 0) return;
+		const begun = await db.insert(openAlerts).values(present).onConflictDoNothing().returning();
+		const notices = begun.map(({ tripId, operatorId, problem }) => {
+			const row = byId.get(tripId)!;
+			const message = alertMessage(problem, subjectOf(row), row.situation, row.status);
+			return { operatorId, tripId, kind: problem, key: `${problem}:${tripId}:${now}`, message };
+		});
+		await raiseNotices(db, notices, now);
+	});
+
+const patrolSlice = async (database: Database, ids: string[], now: Instant): Promise<void> => {
+	const which = inArray(trips.id, ids);
+	let watched = await watchTrips(database, which, now);
+	const due = watched.filter(({ trip, situation }) => automaticChange(trip, situation.track, now));
+	for (const { trip } of due) await takeFixes(database, { tripId: trip.id, now });
+	if (due.length > 0) watched = await watchTrips(database, which, now);
+	await updateAlerts(database, watched, now);
+};
+
+/** Starts and completes the trips that are due, and raises alerts on the rest. */
+export const patrolTrips: Job = {
+	name: "patrol-trips",
+	cron: "* * * * *",
+	run: async ({ database, clock }) => {
+		const { db } = database;
+		const ids = (await db.select({ id: trips.id }).from(trips).where(isWatched(clock()))).map(({ id }) => id);
+		await inSlices(async () => {
+			await patrolSlice(database, ids.splice(0, SLICE), clock());
+			return ids.length > 0;
+		});
+		const stillWatched = db
+			.select({ one: sql`1` })
+			.from(trips)
+			.where(and(eq(trips.id, openAlerts.tripId), isWatched(clock())));
+		await db.delete(openAlerts).where(not(exists(stillWatched)));
+	},
+};
