@@ -195,6 +195,40 @@ CREATE TABLE "route_fares" (
 	"edited_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "market_days" (
+	"operator_id" uuid NOT NULL,
+	"route_key" text NOT NULL,
+	"day" date NOT NULL,
+	"seats" integer NOT NULL,
+	"seats_sold" integer NOT NULL,
+	"revenue" bigint NOT NULL,
+	"computed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "market_days_route_key_day_operator_id_pk" PRIMARY KEY("route_key","day","operator_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"serial" integer NOT NULL,
+	"number" text NOT NULL,
+	"billing_name" text NOT NULL,
+	"tax_id" text,
+	"campaign_spend" bigint NOT NULL,
+	"marketplace_sales" bigint NOT NULL,
+	"carried_sales" bigint NOT NULL,
+	"commission_pct" double precision NOT NULL,
+	"commission" bigint NOT NULL,
+	"gst_pct" double precision NOT NULL,
+	"gst" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"status" text NOT NULL,
+	"paid_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -419,6 +453,10 @@ CREATE INDEX "fare_events_route_id_id_index" ON "fare_events" USING btree ("rout
 CREATE INDEX "fare_rules_route_id_last_day_index" ON "fare_rules" USING btree ("route_id","last_day");--> statement-breakpoint
 CREATE INDEX "kept_fares_pair_set_id_index" ON "kept_fares" USING btree ("pair_set_id");--> statement-breakpoint
 CREATE INDEX "pair_fares_route_id_index" ON "pair_fares" USING btree ("route_id");--> statement-breakpoint
+CREATE INDEX "market_days_operator_id_day_index" ON "market_days" USING btree ("operator_id","day");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_operator_id_period_index" ON "invoices" USING btree ("operator_id","period");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_period_serial_index" ON "invoices" USING btree ("period","serial");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_number_index" ON "invoices" USING btree ("number");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_operator_id_email_index" ON "members" USING btree ("operator_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_company" ON "members" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "members_email_index" ON "members" USING btree ("email");--> statement-breakpoint

@@ -1,0 +1,63 @@
+import type { Day } from "@bus-console/domain/calendar";
+import type { BestRoute, ComputedPageQuery, Ranking } from "@bus-console/domain/contract/insights";
+import type { Page } from "@bus-console/domain/contract/paging";
+import { BEST_ROUTE_DAYS, MIN_BEST_ROUTE_TRIPS, pricingHint } from "@bus-console/domain/insights/best-routes";
+import { lastDays } from "@bus-console/domain/insights/periods";
+import { and, eq, sql } from "drizzle-orm";
+import { z } from "zod";
+
+import { ownedBy } from "../../platform/access/tenancy";
+import type { Db } from "../../platform/database/database";
+import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
+import { routes } from "../routes/tables";
+import { trips } from "../trips/tables";
+import { figuresView, isCompleted, sumTrips, TAKINGS } from "./trip-sums";
+
+type Order = (a: BestRoute, b: BestRoute) => number;
+
+const fullerFirst: Order = (a, b) => b.seatsSold * a.seats - a.seatsSold * b.seats;
+const richerFirst: Order = (a, b) => (b.revenuePerSeat ?? 0) - (a.revenuePerSeat ?? 0);
+
+const ORDERS: Record<Ranking, Order> = {
+	occupancy: (a, b) => fullerFirst(a, b) || richerFirst(a, b),
+	revenue_per_seat: (a, b) => richerFirst(a, b) || fullerFirst(a, b),
+};
+
+export const listBestRoutes = async (
+	db: Db,
+	tenant: { operatorId: string },
+	{ by, cursor, limit }: ComputedPageQuery & { by: Ranking },
+	today: Day,
+): Promise<Page<BestRoute>> => {
+	const start = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
+	const inUse = await db
+		.select({ routeId: routes.id, origin: routes.origin, destination: routes.destination })
+		.from(routes)
+		.where(and(ownedBy(routes, tenant), eq(routes.archived, false)));
+	const names = new Map(inUse.map((route) => [route.routeId, route]));
+	const pairs = await sumTrips(db, {
+		scope: ownedBy(trips, tenant),
+		dates: { from: lastDays(BEST_ROUTE_DAYS, today).from },
+		counted: isCompleted,
+		by: [trips.routeId, sql`date_part('dow', ${trips.travelDate})`],
+		measures: TAKINGS,
+	});
+
+	const ranked = pairs
+		.flatMap(({ keys, ...takings }): BestRoute[] => {
+			const [route, weekday] = [names.get(keys[0] ?? ""), Number(keys[1])];
+			if (!route || takings.trips < MIN_BEST_ROUTE_TRIPS) return [];
+			return [
+				{
+					id: keys.join(":"),
+					...route,
+					weekday,
+					...figuresView(takings),
+					hint: pricingHint(takings, weekday),
+				},
+			];
+		})
+		.sort((a, b) => ORDERS[by](a, b) || a.id.localeCompare(b.id));
+	const end = start + limit;
+	return { items: ranked.slice(start, end), nextCursor: end < ranked.length ? encodeCursor(end) : null };
+};

@@ -1,0 +1,105 @@
+import { setImmediate } from "node:timers/promises";
+
+import { addMonths, dayOf, type Instant, MINUTE, monthOf } from "@bus-console/domain/calendar";
+import { billFor, invoiceNumber } from "@bus-console/domain/invoices/bill";
+import { desc, eq, max } from "drizzle-orm";
+
+import type { Config } from "../../platform/config";
+import { type Database, type Db, lockNamed } from "../../platform/database/database";
+import { created } from "../../platform/database/records";
+import type { Job } from "../../platform/jobs";
+import { type OperatorRow, operators } from "../operators/tables";
+import { type InvoiceRow, invoices } from "./tables";
+import { campaignSpendIn, marketplaceSalesIn } from "./usage";
+
+/** Lets the clicks and trips of a month's last moments be saved before it is billed. */
+const SETTLING_TIME = 10 * MINUTE;
+
+type Draft = Omit<typeof invoices.$inferInsert, "serial" | "number">;
+type Billed = Pick<OperatorRow, "id" | "name" | "taxId" | "createdAt">;
+
+const draftInvoice = async (
+	db: Db,
+	config: Config,
+	operator: Billed,
+	{ period, previous }: { period: string; previous: InvoiceRow | undefined },
+	now: Instant,
+): Promise<Draft> => {
+	const tenant = { operatorId: operator.id };
+	// An End sent late, or a trip reopened, changes a month that is already billed. The difference goes on this one.
+	const carriedSales = previous
+		? (await marketplaceSalesIn(db, tenant, previous.period)) -
+			(previous.marketplaceSales - previous.carriedSales)
+		: 0;
+	const marketplaceSales = (await marketplaceSalesIn(db, tenant, period)) + carriedSales;
+	const rates = { commissionPct: config.COMMISSION_PCT, gstPct: config.GST_PCT };
+	const bill = billFor({ campaignSpend: await campaignSpendIn(db, tenant, period), marketplaceSales }, rates);
+	return {
+		...tenant,
+		...created(now),
+		period,
+		billingName: operator.name,
+		taxId: operator.taxId,
+		marketplaceSales,
+		carriedSales,
+		...rates,
+		...bill,
+		status: bill.total === 0 ? "paid" : "open",
+	};
+};
+
+/** `db` must be a transaction. A second invoice for one operator and month is dropped, and takes no number. */
+const saveInvoice = async (db: Db, draft: Draft): Promise<void> => {
+	await lockNamed(db, "invoice-numbers");
+	const [last] = await db
+		.select({ serial: max(invoices.serial) })
+		.from(invoices)
+		.where(eq(invoices.period, draft.period));
+	const serial = (last?.serial ?? 0) + 1;
+	await db
+		.insert(invoices)
+		.values({ ...draft, serial, number: invoiceNumber(draft.period, serial) })
+		.onConflictDoNothing({ target: [invoices.operatorId, invoices.period] });
+};
+
+/** Bills every month since the operator's last invoice, oldest first. Only the saving holds a transaction. */
+const issueThrough = async (
+	{ db, transaction }: Pick<Database, "db" | "transaction">,
+	config: Config,
+	operator: Billed,
+	{ lastPeriod, now }: { lastPeriod: string; now: Instant },
+): Promise<void> => {
+	for (;;) {
+		const [previous] = await db
+			.select()
+			.from(invoices)
+			.where(eq(invoices.operatorId, operator.id))
+			.orderBy(desc(invoices.period))
+			.limit(1);
+		const period = previous ? addMonths(previous.period, 1) : monthOf(dayOf(operator.createdAt));
+		if (period > lastPeriod) return;
+		const draft = await draftInvoice(db, config, operator, { period, previous }, now);
+		await transaction((saving) => saveInvoice(saving, draft));
+	}
+};
+
+/** Bills everything up to now, this month included. Call it in the purge's transaction, before anything is deleted. */
+export const issueFinalInvoices = (db: Db, config: Config, operator: Billed, now: Instant): Promise<void> =>
+	issueThrough({ db, transaction: (work) => work(db) }, config, operator, {
+		lastPeriod: monthOf(dayOf(now)),
+		now,
+	});
+
+export const issueInvoices: Job = {
+	name: "issue-invoices",
+	// Daily, so that a start just after midnight on the 1st cannot put the month off until the next.
+	cron: "0 4 * * *",
+	run: async ({ database, config, clock }) => {
+		const now = clock();
+		const lastPeriod = addMonths(monthOf(dayOf(now - SETTLING_TIME)), -1);
+		for (const operator of await database.db.select().from(operators).orderBy(operators.id)) {
+			await issueThrough(database, config, operator, { lastPeriod, now });
+			await setImmediate();
+		}
+	},
+};
