@@ -42,7 +42,8 @@ CREATE TABLE "bookings" (
 	"discount" bigint DEFAULT 0 NOT NULL,
 	"steps" jsonb NOT NULL,
 	"booked_at" timestamp with time zone NOT NULL,
-	"cancelled_at" timestamp with time zone
+	"cancelled_at" timestamp with time zone,
+	"change_id" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "daily_sales" (
@@ -265,6 +266,62 @@ CREATE TABLE "notices" (
 	"read_by_member_ids" uuid[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offer_results" (
+	"offer_id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"seats" integer NOT NULL,
+	"revenue" bigint NOT NULL,
+	"discount" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offer_switches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"offer_id" uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"is_on" boolean NOT NULL,
+	"cause" text NOT NULL,
+	"seats" integer NOT NULL,
+	"seats_sold" integer NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offer_versions" (
+	"operator_id" uuid PRIMARY KEY NOT NULL,
+	"version" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"discount" jsonb NOT NULL,
+	"route_ids" uuid[] NOT NULL,
+	"segment" text NOT NULL,
+	"valid_from" date NOT NULL,
+	"valid_to" date NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"blackout_dates" text[] NOT NULL,
+	"window_hours" integer,
+	"start_occ_pct" integer,
+	"stop_occ_pct" integer,
+	"setting" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"announced_status" text,
+	"change_id" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trip_offers" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"switches" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"paused_offer_ids" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "operators" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -426,6 +483,10 @@ ALTER TABLE "pair_fares" ADD CONSTRAINT "pair_fares_route_id_routes_id_fk" FOREI
 ALTER TABLE "route_fares" ADD CONSTRAINT "route_fares_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_readers" ADD CONSTRAINT "notice_readers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_results" ADD CONSTRAINT "offer_results_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_switches" ADD CONSTRAINT "offer_switches_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offer_switches" ADD CONSTRAINT "offer_switches_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_offers" ADD CONSTRAINT "trip_offers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_plan_id_route_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."route_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_alerts" ADD CONSTRAINT "open_alerts_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -437,6 +498,9 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_member_id_members_id_fk" FOREIG
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bookings_operator_id_booked_at_id_index" ON "bookings" USING btree ("operator_id","booked_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_trip_id_index" ON "bookings" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "bookings_operator_id_change_id_index" ON "bookings" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "bookings_offer_id_booked_at_id_index" ON "bookings" USING btree ("offer_id","booked_at","id") WHERE offer_id is not null;--> statement-breakpoint
+CREATE INDEX "bookings_cancelled" ON "bookings" USING btree ("operator_id","booked_at","id") WHERE status = 'cancelled';--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_operator_id_external_ref_index" ON "bookings" USING btree ("operator_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "buses_operator_id_reg_no_index" ON "buses" USING btree ("operator_id","reg_no");--> statement-breakpoint
 CREATE INDEX "buses_operator_id_name_id_index" ON "buses" USING btree ("operator_id","name","id");--> statement-breakpoint
@@ -463,6 +527,13 @@ CREATE INDEX "members_email_index" ON "members" USING btree ("email");--> statem
 CREATE UNIQUE INDEX "notices_operator_id_key_index" ON "notices" USING btree ("operator_id","key");--> statement-breakpoint
 CREATE INDEX "notices_operator_id_id_index" ON "notices" USING btree ("operator_id","id");--> statement-breakpoint
 CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "offer_switches_offer_id_at_id_index" ON "offer_switches" USING btree ("offer_id","at","id");--> statement-breakpoint
+CREATE INDEX "offer_switches_trip_id_index" ON "offer_switches" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "offers_operator_id_created_at_id_index" ON "offers" USING btree ("operator_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "offers_operator_id_valid_to_index" ON "offers" USING btree ("operator_id","valid_to");--> statement-breakpoint
+CREATE INDEX "offers_operator_id_change_id_index" ON "offers" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "offers_unsettled" ON "offers" USING btree ("operator_id") WHERE offers.announced_status is distinct from 'expired';--> statement-breakpoint
+CREATE INDEX "trip_offers_live" ON "trip_offers" USING btree ("operator_id") WHERE trip_offers.switches <> '{}'::jsonb;--> statement-breakpoint
 CREATE INDEX "photos_operator_id_created_at_index" ON "photos" USING btree ("operator_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_operator_id_external_ref_index" ON "reviews" USING btree ("operator_id","external_ref");--> statement-breakpoint
 CREATE INDEX "reviews_operator_id_change_id_index" ON "reviews" USING btree ("operator_id","change_id");--> statement-breakpoint

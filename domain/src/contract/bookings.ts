@@ -22,6 +22,9 @@ export const quoteSchema = z.object({
 	fare: z.number(),
 	total: z.number(),
 	offerId: id.nullable(),
+	offerName: z.string().nullable(),
+	/** What the offer takes off the total. */
+	discount: z.number(),
 	steps: z.array(priceStepSchema),
 });
 export type Quote = z.infer<typeof quoteSchema>;
@@ -52,13 +55,17 @@ export const bookingSchema = z.object({
 	farePaid: z.number(),
 	quotedTotal: z.number(),
 	offerId: id.nullable(),
+	/** What the offer took off the whole booking. */
+	discount: z.number(),
 	steps: z.array(priceStepSchema),
 	bookedAt: instant,
+	cancelledAt: instant.nullable(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
 const bookingFilter = pageQuery.extend({
 	tripId: id.optional(),
+	offerId: id.optional(),
 	channel: z.enum(BOOKING_CHANNELS).optional(),
 	status: z.enum(BOOKING_STATUSES).optional(),
 });

@@ -3,6 +3,7 @@ import { and, eq, type SQL } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
+import { stepOfferSwitches } from "../offers/switches";
 import { bookings } from "./tables";
 import { countBookings } from "./totals";
 
@@ -13,5 +14,13 @@ export const cancelBookings = async (db: Db, which: SQL, now: Instant): Promise<
 		.set({ status: "cancelled", cancelledAt: now, ...touched(bookings, now) })
 		.where(and(which, eq(bookings.status, "confirmed")))
 		.returning();
+	if (!cancelled[0]) return;
 	await countBookings(db, cancelled, -1, now);
+	await stepOfferSwitches(
+		db,
+		cancelled[0],
+		cancelled.map(({ tripId }) => tripId),
+		"cancellation",
+		now,
+	);
 };

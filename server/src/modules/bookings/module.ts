@@ -3,14 +3,15 @@ import { and, eq } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
 import { keyset } from "../../platform/database/keyset";
-import { conflict } from "../../platform/http/errors";
+import { conflict, found } from "../../platform/http/errors";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
-import { lockTrip, readTrip } from "../trips/queries";
+import { lockTrip } from "../trips/queries";
+import { trips } from "../trips/tables";
 import { cancelBookings } from "./cancel";
 import { bookingView, type NamedBooking, readBooking, selectBookings } from "./queries";
 import { priceTicket, quoteView } from "./quote";
-import { sellSeats } from "./sell";
+import { recordSale } from "./sell";
 import { bookings } from "./tables";
 
 const newestFirst = keyset<NamedBooking>({
@@ -26,6 +27,7 @@ const list = route(bookingEndpoints.list, async ({ db, actor, query }) => {
 			and(
 				ownedBy(bookings, actor),
 				query.tripId ? eq(bookings.tripId, query.tripId) : undefined,
+				query.offerId ? eq(bookings.offerId, query.offerId) : undefined,
 				query.channel ? eq(bookings.channel, query.channel) : undefined,
 				query.status ? eq(bookings.status, query.status) : undefined,
 				newestFirst.where(query),
@@ -38,14 +40,23 @@ const list = route(bookingEndpoints.list, async ({ db, actor, query }) => {
 
 const read = route(bookingEndpoints.read, ({ db, params }) => readBooking(db, params.id));
 
-const quote = route(bookingEndpoints.quote, async ({ db, params, query, now }) =>
-	quoteView(await priceTicket(db, await readTrip(db, params.id), query, now)),
+const quote = route(
+	bookingEndpoints.quote,
+	async ({ db, actor, params, query, now }) => {
+		const trip = found(
+			await db
+				.select()
+				.from(trips)
+				.where(and(eq(trips.id, params.id), ownedBy(trips, actor))),
+		);
+		return quoteView(await priceTicket(db, trip, query, now));
+	},
+	{ ownTenancyCheck: true },
 );
 
-const sell = route(bookingEndpoints.sell, async ({ db, params, body, now }) => {
-	const booking = await sellSeats(db, await lockTrip(db, params.id), body, { channel: "counter" }, now);
-	return readBooking(db, booking.id);
-});
+const sell = route(bookingEndpoints.sell, async ({ db, params, body, now }) =>
+	bookingView(await recordSale(db, await lockTrip(db, params.id), body, { channel: "counter" }, now)),
+);
 
 const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
 	const booking = await readBooking(db, params.id);
@@ -54,7 +65,9 @@ const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
 			"marketplace_booking",
 			"A marketplace booking is cancelled by the marketplace, or with its trip.",
 		);
-	await lockTrip(db, booking.tripId);
+	const trip = await lockTrip(db, booking.tripId);
+	if (trip.state === "completed" && booking.status === "confirmed")
+		throw conflict("trip_completed", "This trip is completed, so its bookings stay.");
 	await cancelBookings(db, eq(bookings.id, booking.id), now);
 	return readBooking(db, booking.id);
 });

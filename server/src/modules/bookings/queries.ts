@@ -1,4 +1,4 @@
-import { toIso } from "@bus-console/domain/calendar";
+import { toIso, toIsoOrNull } from "@bus-console/domain/calendar";
 import type { Booking } from "@bus-console/domain/contract/bookings";
 import type { PriceStep, PriceStepView } from "@bus-console/domain/contract/pricing";
 import { toRupees } from "@bus-console/domain/money";
@@ -45,8 +45,10 @@ export const bookingView = ({ booking, origin, destination, departAt }: NamedBoo
 	farePaid: toRupees(booking.farePaid),
 	quotedTotal: toRupees(booking.quotedTotal),
 	offerId: booking.offerId,
+	discount: toRupees(booking.discount),
 	steps: stepsView(booking.steps),
 	bookedAt: toIso(booking.bookedAt),
+	cancelledAt: toIsoOrNull(booking.cancelledAt),
 });
 
 export const readBooking = async (db: Db, id: string): Promise<Booking> =>

@@ -3,14 +3,16 @@ import type { Quote, TicketRequest } from "@bus-console/domain/contract/bookings
 import type { PriceStep } from "@bus-console/domain/contract/pricing";
 import type { Stop } from "@bus-console/domain/contract/routes";
 import { type Paise, toRupees } from "@bus-console/domain/money";
+import { describeDiscount } from "@bus-console/domain/offers/describe";
+import { bestOffer } from "@bus-console/domain/offers/price";
 import { allowsDrop, allowsPickup } from "@bus-console/domain/routes/stops";
 
 import type { Db } from "../../platform/database/database";
 import { invalid } from "../../platform/http/errors";
 import { ticketFare } from "../fares/ticket-fare";
-import { readPlan } from "../routes/queries";
 import type { TripRow } from "../trips/tables";
 import { stepsView } from "./queries";
+import { readSaleContext, type SaleContext } from "./sale-context";
 
 export interface PricedTicket {
 	from: Stop;
@@ -18,6 +20,8 @@ export interface PricedTicket {
 	fare: Paise;
 	total: Paise;
 	offerId: string | null;
+	offerName: string | null;
+	discount: Paise;
 	steps: PriceStep[];
 }
 
@@ -30,21 +34,43 @@ const ticketStops = (stops: Stop[], { fromStopId, toStopId }: TicketRequest): { 
 	return { from, to };
 };
 
-/** Writes nothing. The counter and the channel both price with this. */
+/** Writes nothing. The counter and the channel both price with this, before the ticket's own seats count. */
+export const priceWith = async (
+	db: Db,
+	{ trip, stops, book }: SaleContext,
+	request: TicketRequest,
+	now: Instant,
+): Promise<PricedTicket> => {
+	const { from, to } = ticketStops(stops, request);
+	const full = await ticketFare(db, trip, { fromStopId: from.id, toStopId: to.id });
+	const { offer, fare = full.fare } =
+		bestOffer(book, trip, { segment: request.segment, fare: full.fare }, now) ?? {};
+	return {
+		from,
+		to,
+		fare,
+		total: fare * request.seats,
+		offerId: offer?.id ?? null,
+		offerName: offer?.name ?? null,
+		discount: (full.fare - fare) * request.seats,
+		steps: offer
+			? [...full.steps, { kind: "offer", label: `${offer.name}: ${describeDiscount(offer.discount)}`, fare }]
+			: full.steps,
+	};
+};
+
 export const priceTicket = async (
 	db: Db,
 	trip: TripRow,
 	request: TicketRequest,
-	_now: Instant,
-): Promise<PricedTicket> => {
-	const { from, to } = ticketStops((await readPlan(db, trip.planId)).stops, request);
-	const { fare, steps } = await ticketFare(db, trip, { fromStopId: from.id, toStopId: to.id });
-	return { from, to, fare, total: fare * request.seats, offerId: null, steps };
-};
+	now: Instant,
+): Promise<PricedTicket> => priceWith(db, await readSaleContext(db, trip, now), request, now);
 
-export const quoteView = ({ fare, total, offerId, steps }: PricedTicket): Quote => ({
+export const quoteView = ({ fare, total, offerId, offerName, discount, steps }: PricedTicket): Quote => ({
 	fare: toRupees(fare),
 	total: toRupees(total),
 	offerId,
+	offerName,
+	discount: toRupees(discount),
 	steps: stepsView(steps),
 });

@@ -13,6 +13,7 @@ import {
 	uuid,
 } from "drizzle-orm/pg-core";
 
+import { changeColumn } from "../../platform/database/change-column";
 import { instant, paise } from "../../platform/database/columns";
 import { operatorId, tenantColumns } from "../operators/tables";
 import { trips } from "../trips/tables";
@@ -41,10 +42,18 @@ export const bookings = pgTable(
 		steps: jsonb().$type<PriceStep[]>().notNull(),
 		bookedAt: instant().notNull(),
 		cancelledAt: instant(),
+		changeId: changeColumn(),
 	},
 	(table) => [
 		index().on(table.operatorId, table.bookedAt, table.id),
 		index().on(table.tripId),
+		index().on(table.operatorId, table.changeId),
+		index()
+			.on(table.offerId, table.bookedAt, table.id)
+			.where(sql`offer_id is not null`),
+		index("bookings_cancelled")
+			.on(table.operatorId, table.bookedAt, table.id)
+			.where(sql`status = 'cancelled'`),
 		uniqueIndex()
 			.on(table.operatorId, table.externalRef)
 			.where(sql`external_ref is not null`),

@@ -1,0 +1,120 @@
+import { type Day, formatDay, WEEKDAY_NAMES } from "../calendar";
+import type { OfferStatus, OfferType, SwitchCause } from "../contract/offers";
+import type { Segment } from "../contract/pricing";
+import { formatPaise } from "../money";
+import { countOf } from "../words";
+import { seatsAtStart, seatsAtStop } from "./switches";
+import type { Discount, Terms } from "./terms";
+
+export const OFFER_TYPE_LABELS: Record<OfferType, string> = {
+	flat: "Flat",
+	percent: "Percent",
+	last_minute: "Last Minute",
+	advance_booking: "Advance Booking",
+};
+
+export const OFFER_STATUS_LABELS: Record<OfferStatus, string> = {
+	active: "Active",
+	paused_auto: "Auto-paused",
+	paused: "Paused",
+	draft: "Draft",
+	expired: "Expired",
+};
+
+export const SEGMENT_LABELS: Record<Segment, string> = {
+	all: "Anyone",
+	senior: "Senior",
+	student: "Student",
+	women: "Women",
+	returning: "Returning",
+};
+
+export const SWITCH_CAUSE_LABELS: Record<SwitchCause, string> = {
+	booking: "After a booking",
+	cancellation: "After a cancellation",
+	bus_change: "After a change of bus",
+	time_change: "After a change of time",
+	trip_created: "When the trip was scheduled",
+	clock: "When the window opened",
+	offer_saved: "When the offer was saved",
+	by_hand: "By hand",
+};
+
+const AUDIENCES: Record<Segment, string> = {
+	all: "Every passenger gets",
+	senior: "Senior citizens get",
+	student: "Students get",
+	women: "Women get",
+	returning: "Returning passengers get",
+};
+
+const listed = (names: string[]): string =>
+	names.length > 1 ? `${names.slice(0, -1).join(", ")} and ${names.at(-1)}` : names.join("");
+
+/** "15% off, up to ₹200" */
+export const describeDiscount = (discount: Discount): string =>
+	discount.kind === "flat"
+		? `${formatPaise(discount.amount)} off`
+		: `${discount.percent}% off${discount.cap === null ? "" : `, up to ${formatPaise(discount.cap)}`}`;
+
+export const describeSeason = (from: Day, to: Day): string => {
+	const last = formatDay(to, "d MMM yyyy");
+	if (from === to) return `on ${last}`;
+	return `from ${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? "d MMM" : "d MMM yyyy")} to ${last}`;
+};
+
+export const describeHours = (hours: number): string =>
+	hours >= 48 && hours % 24 === 0 ? countOf(hours / 24, "day") : countOf(hours, "hour");
+
+const describeRoutes = (routeIds: string[], labelOf: (routeId: string) => string | undefined): string => {
+	if (routeIds.length === 0) return "every route";
+	const labels = routeIds.flatMap((id) => labelOf(id) ?? []);
+	return routeIds.length <= 2 && labels.length === routeIds.length
+		? listed(labels)
+		: countOf(routeIds.length, "route");
+};
+
+const describeDays = ({ validFrom, validTo, weekdays, blackoutDates }: Terms): string => {
+	const mondayFirst = [...weekdays].sort((a, b) => (a || 7) - (b || 7));
+	const onDays =
+		weekdays.length % 7 === 0 ? "" : `on ${listed(mondayFirst.map((day) => `${WEEKDAY_NAMES[day]}s`))} `;
+	const skipped = blackoutDates.filter((day) => validFrom <= day && day <= validTo);
+	const except =
+		skipped.length > 2
+			? countOf(skipped.length, "date")
+			: listed(skipped.map((day) => formatDay(day, "d MMM")));
+	return `${onDays}${describeSeason(validFrom, validTo)}${except && ` except ${except}`}`;
+};
+
+const describeControl = ({ type, windowHours, startOccPct, stopOccPct }: Terms): string => {
+	if (windowHours === null) return "";
+	const hours = describeHours(windowHours);
+	if (type === "last_minute")
+		return `, within ${hours} of departure, on a bus that is ${startOccPct}% sold or less, until it reaches ${stopOccPct}%`;
+	const again = startOccPct === null ? "" : `, and again if it falls to ${startOccPct}%`;
+	return `, when booking more than ${hours} ahead, until the bus is ${stopOccPct}% sold${again}`;
+};
+
+/** What an offer will do, in one sentence. */
+export const describeOffer = (
+	terms: Terms,
+	routeLabelOf: (routeId: string) => string | undefined,
+): string => {
+	const discount = describeDiscount(terms.discount).replace(/, (up to .*)/, " ($1 a seat)");
+	const routes = describeRoutes(terms.routeIds, routeLabelOf);
+	return `${AUDIENCES[terms.segment]} ${discount} on ${routes}, for travel ${describeDays(terms)}${describeControl(terms)}.`;
+};
+
+/** The thresholds in seats, for one size of bus. */
+export const describeThresholds = (
+	{ type, startOccPct, stopOccPct }: Pick<Terms, "type" | "startOccPct"> & { stopOccPct: number },
+	seats: number,
+): string => {
+	const stop = `stops at ${countOf(seatsAtStop(stopOccPct, seats), "seat")} sold`;
+	const opening = `On a ${seats}-seat bus it`;
+	if (startOccPct === null) return `${opening} ${stop}, and stays off.`;
+	const start = `${countOf(seatsAtStart(startOccPct, seats), "seat")} sold or fewer`;
+	return type === "last_minute"
+		? `${opening} starts at ${start}, and ${stop}.`
+		: `${opening} ${stop}, and comes back at ${start}.`;
+};

@@ -1,0 +1,116 @@
+import { DAY, type Day, HOUR, type Instant, startOfDay, weekdayOf } from "../calendar";
+import type { Offer, OfferSetting, OfferType, TermsInput } from "../contract/offers";
+import type { Segment } from "../contract/pricing";
+import type { TripState } from "../contract/trips";
+import { type Paise, toPaise, toRupees } from "../money";
+import type { Load } from "../occupancy";
+
+export type Discount =
+	{ kind: "flat"; amount: Paise } | { kind: "percent"; percent: number; cap: Paise | null };
+
+/** What an offer gives, to whom and when. The last three are null unless it switches itself. */
+export interface Terms {
+	type: OfferType;
+	discount: Discount;
+	routeIds: string[];
+	segment: Segment;
+	validFrom: Day;
+	validTo: Day;
+	weekdays: number[];
+	blackoutDates: Day[];
+	windowHours: number | null;
+	startOccPct: number | null;
+	stopOccPct: number | null;
+}
+
+export interface NamedTerms extends Terms {
+	id: string;
+	name: string;
+	setting: OfferSetting;
+}
+
+/** What the rules need to know of a trip. */
+export interface TripFacts extends Load {
+	routeId: string;
+	departAt: Instant;
+	travelDate: Day;
+	state: TripState;
+	baseFare: Paise;
+}
+
+export const switchesItself = ({ type }: { type: OfferType }): boolean =>
+	type === "last_minute" || type === "advance_booking";
+
+export const valueKindOf = ({ type, valueKind }: Pick<TermsInput, "type" | "valueKind">): Discount["kind"] =>
+	type === "flat" || type === "percent" ? type : (valueKind ?? "percent");
+
+/** Fills in what was left out, and drops what the type has no use for. */
+export const termsOf = (input: TermsInput): Terms => {
+	const automatic = switchesItself(input) ? input : undefined;
+	return {
+		type: input.type,
+		discount:
+			valueKindOf(input) === "flat"
+				? { kind: "flat", amount: toPaise(input.value) }
+				: {
+						kind: "percent",
+						percent: input.value,
+						cap: input.maxDiscount ? toPaise(input.maxDiscount) : null,
+					},
+		routeIds: input.routeIds ?? [],
+		segment: input.segment ?? "all",
+		validFrom: input.validFrom,
+		validTo: input.validTo,
+		weekdays: input.weekdays ?? [],
+		blackoutDates: input.blackoutDates ?? [],
+		windowHours: automatic?.windowHours ?? null,
+		startOccPct: automatic?.startOccPct ?? null,
+		stopOccPct: automatic?.stopOccPct ?? null,
+	};
+};
+
+export const termsView = (terms: Terms): Pick<Offer, keyof TermsInput> => {
+	const { discount } = terms;
+	return {
+		type: terms.type,
+		valueKind: discount.kind,
+		value: discount.kind === "flat" ? toRupees(discount.amount) : discount.percent,
+		maxDiscount: discount.kind === "percent" && discount.cap !== null ? toRupees(discount.cap) : null,
+		routeIds: terms.routeIds,
+		segment: terms.segment,
+		validFrom: terms.validFrom,
+		validTo: terms.validTo,
+		weekdays: terms.weekdays,
+		blackoutDates: terms.blackoutDates,
+		windowHours: terms.windowHours,
+		startOccPct: terms.startOccPct,
+		stopOccPct: terms.stopOccPct,
+	};
+};
+
+export const expiresAt = ({ validTo }: Pick<Terms, "validTo">): Instant => startOfDay(validTo) + DAY;
+
+export const coversDay = (terms: Terms, travelDate: Day): boolean =>
+	terms.validFrom <= travelDate &&
+	travelDate <= terms.validTo &&
+	(terms.weekdays.length === 0 || terms.weekdays.includes(weekdayOf(travelDate))) &&
+	!terms.blackoutDates.includes(travelDate);
+
+export const covers = (terms: Terms, trip: Pick<TripFacts, "routeId" | "travelDate">): boolean =>
+	(terms.routeIds.length === 0 || terms.routeIds.includes(trip.routeId)) && coversDay(terms, trip.travelDate);
+
+export const suits = (terms: Terms, segment: Segment): boolean =>
+	terms.segment === "all" || terms.segment === segment;
+
+/** Where a Last Minute window opens and an Advance Booking window closes. */
+export const windowEdge = (terms: Terms, departAt: Instant): Instant =>
+	departAt - (terms.windowHours ?? 0) * HOUR;
+
+/** The edge itself belongs to Last Minute. Flat and Percent have no window, and so are always inside. */
+export const placeInWindow = (terms: Terms, departAt: Instant, now: Instant): "early" | "inside" | "late" => {
+	if (!switchesItself(terms)) return "inside";
+	const isBeforeEdge = now < windowEdge(terms, departAt);
+	if (terms.type === "advance_booking") return isBeforeEdge ? "inside" : "late";
+	if (isBeforeEdge) return "early";
+	return now <= departAt ? "inside" : "late";
+};

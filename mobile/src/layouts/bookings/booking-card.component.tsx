@@ -1,0 +1,56 @@
+import { formatInstant } from "@bus-console/domain/calendar";
+import type { Booking } from "@bus-console/domain/contract/bookings";
+import { routeLabel } from "@bus-console/domain/contract/routes";
+import { formatRupees } from "@bus-console/domain/money";
+import { SEGMENT_LABELS } from "@bus-console/domain/offers/describe";
+import { countOf } from "@bus-console/domain/words";
+import type { ReactElement } from "react";
+
+import { Card } from "@/components/card.component";
+import { Tag } from "@/components/chip.component";
+import { Row } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+
+export const CHANNEL_LABELS: Record<Booking["channel"], string> = {
+	marketplace: "Marketplace",
+	counter: "Counter",
+};
+
+export const BookingTags = ({ booking }: { booking: Booking }): ReactElement => (
+	<Row wrap gap={6}>
+		{booking.status === "cancelled" && <Tag label="Cancelled" tone="danger" />}
+		<Tag label={countOf(booking.seats, "seat")} tone="primary" />
+		<Tag label={CHANNEL_LABELS[booking.channel]} />
+		{booking.segment !== "all" && <Tag label={SEGMENT_LABELS[booking.segment]} />}
+		{booking.discount > 0 && (
+			<Tag label={`${formatRupees(booking.discount)} off`} tone="success" icon="pricetag-outline" />
+		)}
+	</Row>
+);
+
+interface BookingCardProps {
+	booking: Booking;
+	/** In one trip's own list, the stops take the place of the route and departure. */
+	isInTrip?: boolean;
+	onPress(): void;
+}
+
+export const BookingCard = ({ booking, isInTrip, onPress }: BookingCardProps): ReactElement => {
+	const stops = `${booking.fromStopName} to ${booking.toStopName}`;
+	return (
+		<Card
+			title={isInTrip ? stops : routeLabel(booking)}
+			accessory={
+				<Text variant="strong" tone={booking.status === "cancelled" ? "hint" : "basic"}>
+					{formatRupees(booking.farePaid)}
+				</Text>
+			}
+			onPress={onPress}
+		>
+			<Text variant="caption" tone="hint">
+				{`${isInTrip ? "" : `Leaves ${formatInstant(booking.departAt)} · ${stops}\n`}Booked ${formatInstant(booking.bookedAt)}`}
+			</Text>
+			<BookingTags booking={booking} />
+		</Card>
+	);
+};

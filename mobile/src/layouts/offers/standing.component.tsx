@@ -1,0 +1,49 @@
+import type { StandingState, StandingView } from "@bus-console/domain/contract/offers";
+import { formatRupees } from "@bus-console/domain/money";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Tag } from "@/components/chip.component";
+import type { IconName } from "@/components/icon.component";
+import { Row, Stack } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+import type { Tone } from "@/components/theme";
+
+const LOOKS: Record<StandingState, { tone: Tone; icon: IconName }> = {
+	on: { tone: "success", icon: "flash" },
+	waiting: { tone: "warning", icon: "hourglass-outline" },
+	stopped: { tone: "warning", icon: "stop-circle-outline" },
+	not_open: { tone: "basic", icon: "time-outline" },
+	closed: { tone: "basic", icon: "lock-closed-outline" },
+	paused: { tone: "basic", icon: "pause-circle-outline" },
+};
+
+/** Whether an offer is on for a trip and why, with the fare before and after it. */
+export const Standing = ({ standing }: { standing: StandingView }): ReactElement => {
+	const { state, reason, baseFare, offerFare, beatenBy } = standing;
+	const [before, after] = [formatRupees(baseFare), formatRupees(offerFare)];
+	const isCharged = state === "on" && !beatenBy;
+	return (
+		<Stack gap={4}>
+			<Row wrap spread gap={6}>
+				<Tag label={reason} {...LOOKS[state]} />
+				<Text variant="caption" tone="hint">
+					<Text variant="caption" tone="hint" style={isCharged && styles.struck}>
+						{before}
+					</Text>
+					{" to "}
+					<Text variant={isCharged ? "strong" : "caption"} tone={isCharged ? "basic" : "hint"}>
+						{after}
+					</Text>
+				</Text>
+			</Row>
+			{beatenBy && (
+				<Text variant="caption" tone="warning">
+					{`Beaten by ${beatenBy.name}, at ${formatRupees(beatenBy.fare)}`}
+				</Text>
+			)}
+		</Stack>
+	);
+};
+
+const styles = StyleSheet.create({ struck: { textDecorationLine: "line-through" } });

@@ -1,0 +1,90 @@
+import { formatInstant } from "@bus-console/domain/calendar";
+import { type Booking, bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { routeLabel } from "@bus-console/domain/contract/routes";
+import { formatRupees } from "@bus-console/domain/money";
+import { countOf } from "@bus-console/domain/words";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/button.component";
+import { Card } from "@/components/card.component";
+import { attempt } from "@/components/flash.component";
+import { Fact, ListRow } from "@/components/list-row.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { confirm } from "@/components/sheet/prompts.component";
+import { Text } from "@/components/text.component";
+import { BookingTags } from "@/layouts/bookings/booking-card.component";
+import { PriceSteps } from "@/layouts/bookings/price-steps.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
+
+export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDetail">): ReactElement => {
+	const query = useQuery(bookingEndpoints.read, { id: route.params.id });
+	const cancel = useMutation(bookingEndpoints.cancel);
+
+	const onCancelPress = async ({ id, seats, farePaid }: Booking): Promise<void> => {
+		const isSure = await confirm({
+			title: "Cancel this sale?",
+			message: `This frees ${countOf(seats, "seat")} and takes ${formatRupees(farePaid)} off your revenue. It cannot be undone.`,
+			confirmLabel: "Yes, cancel it",
+			cancelLabel: "Keep it",
+			tone: "danger",
+		});
+		if (isSure) await attempt(() => cancel({ id }), "Sale cancelled");
+	};
+
+	return (
+		<LoadedScreen title="Booking" query={query}>
+			{(booking) => {
+				const { offerId } = booking;
+				return (
+					<Screen title="Booking">
+						<Card title={routeLabel(booking)}>
+							<BookingTags booking={booking} />
+							<Fact label="Leaves" value={formatInstant(booking.departAt)} />
+							<Fact label="Boarding" value={booking.fromStopName} />
+							<Fact label="Drop" value={booking.toStopName} />
+							<Fact label="Booked" value={formatInstant(booking.bookedAt)} />
+							{booking.cancelledAt && <Fact label="Cancelled" value={formatInstant(booking.cancelledAt)} />}
+							{booking.externalRef && <Fact label="Reference" value={booking.externalRef} />}
+						</Card>
+						<Card title="Why this fare?">
+							<PriceSteps
+								steps={booking.steps}
+								ticket={{ seats: booking.seats, total: booking.quotedTotal, paid: booking.farePaid }}
+							/>
+						</Card>
+						<Card>
+							<ListRow
+								label="Open the trip"
+								icon="bus-outline"
+								onPress={() => navigation.navigate("TripDetail", { id: booking.tripId })}
+							/>
+							{offerId && (
+								<ListRow
+									label="Open the offer"
+									icon="pricetag-outline"
+									onPress={() => navigation.navigate("OfferDetail", { id: offerId })}
+								/>
+							)}
+						</Card>
+						{booking.status === "confirmed" &&
+							(booking.channel === "counter" ? (
+								<Button
+									label="Cancel sale"
+									appearance="outline"
+									tone="danger"
+									edits
+									onPress={() => onCancelPress(booking)}
+								/>
+							) : (
+								<Text variant="caption" tone="hint">
+									A marketplace booking is cancelled by the marketplace, or with its trip.
+								</Text>
+							))}
+					</Screen>
+				);
+			}}
+		</LoadedScreen>
+	);
+};

@@ -1,0 +1,165 @@
+import { bookingEndpoints, type Quote, saleInput } from "@bus-console/domain/contract/bookings";
+import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
+import { formatRupees } from "@bus-console/domain/money";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { countOf } from "@bus-console/domain/words";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useRef } from "react";
+import { useWatch } from "react-hook-form";
+import type { z } from "zod";
+
+import { Card } from "@/components/card.component";
+import { NumberField } from "@/components/form/number-field.component";
+import { SaveBar } from "@/components/form/save-bar.component";
+import { Fact } from "@/components/list-row.component";
+import { Notice } from "@/components/notice.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { confirm } from "@/components/sheet/prompts.component";
+import { EmptyState, Loaded } from "@/components/states.component";
+import { Text } from "@/components/text.component";
+import { PriceSteps } from "@/layouts/bookings/price-steps.component";
+import { type SaleValues, TicketFields } from "@/layouts/bookings/sale-form.component";
+import { TripLoad } from "@/layouts/bookings/trip-load.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { callApi } from "@/services/api-client.service";
+import { asFailure, isTemporary } from "@/services/api-failure";
+import type { Loadable } from "@/services/loadable";
+import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
+
+const ticketSchema = saleInput.omit({ farePaid: true, expectedTotal: true });
+const formSchema = ticketSchema.extend({ farePaid: saleInput.shape.farePaid.nullable() });
+
+const REFRESH_MS = 30_000;
+
+const confirmNewPrice = (
+	was: number,
+	{ total, offerName }: Quote,
+	farePaid: number | undefined,
+): Promise<boolean> =>
+	confirm({
+		title: "The price has changed",
+		message: `It was ${formatRupees(was)} and is now ${formatRupees(total)}${offerName ? `, with ${offerName}` : ""}. Nothing has been sold yet.`,
+		confirmLabel: `Sell for ${formatRupees(farePaid ?? total)}`,
+		cancelLabel: "Not now",
+	});
+
+const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
+	const navigation = useNavigation();
+	const sell = useMutation(bookingEndpoints.sell);
+	// A sale that got no answer may have gone through. Its retry must be the same request, whatever the quote says by then.
+	const unanswered = useRef<{ values: string; expectedTotal: number }>(undefined);
+
+	const editor = useEditor({
+		schema: formSchema as z.ZodType<z.output<typeof formSchema>, SaleValues>,
+		defaultValues: {
+			seats: 1,
+			segment: "all",
+			fromStopId: trip.stops[0]?.id,
+			toStopId: trip.stops.at(-1)?.id,
+			farePaid: null,
+		},
+		savedMessage: ({ seats, farePaid }: { seats: number; farePaid: number }) =>
+			`Sold ${countOf(seats, "seat")} for ${formatRupees(farePaid)}`,
+		onSaved: () =>
+			navigation.canGoBack() ? navigation.goBack() : navigation.navigate("TripDetail", { id: trip.id }),
+		save: async ({ farePaid, ...sold }) => {
+			const body = { ...sold, farePaid: farePaid ?? undefined };
+			const values = JSON.stringify(body);
+			let expectedTotal: number =
+				unanswered.current?.values === values
+					? unanswered.current.expectedTotal
+					: (quote.data ?? (await callApi(bookingEndpoints.quote, { id: trip.id, query: sold }))).total;
+			for (;;) {
+				try {
+					return await sell({ id: trip.id, body: { ...body, expectedTotal } });
+				} catch (error) {
+					const refusal = asFailure(error);
+					unanswered.current = isTemporary(refusal) ? { values, expectedTotal } : undefined;
+					if (refusal.code !== "price_changed") throw error;
+					const moved = refusal.quote as Quote;
+					quote.refetch();
+					if (!(await confirmNewPrice(expectedTotal, moved, body.farePaid))) throw NOT_SAVED;
+					expectedTotal = moved.total;
+				}
+			}
+		},
+	});
+	const ticket = ticketSchema.safeParse(useWatch({ control: editor.control })).data;
+	const quote: Loadable<Quote> = useQuery(
+		bookingEndpoints.quote,
+		ticket ? { id: trip.id, query: ticket } : null,
+		{
+			isFleeting: true,
+			pollMs: REFRESH_MS,
+		},
+	);
+	const priced = ticket && quote.data;
+
+	return (
+		<Screen
+			title="Counter sale"
+			footer={
+				<>
+					<Fact label="Total" value={priced ? formatRupees(priced.total) : "–"} isTotal />
+					<SaveBar editor={editor} label="Sell" />
+				</>
+			}
+		>
+			<TripLoad trip={trip} />
+			<TicketFields control={editor.control} trip={trip} />
+			<Card title="Why this fare?">
+				{!ticket ? (
+					<Text tone="hint">Enter the number of seats to see the price.</Text>
+				) : quote.failure?.fields ? (
+					<Notice tone="warning" message={quote.failure.message} />
+				) : (
+					<Loaded query={quote}>
+						{({ steps, total, offerName, discount }) => (
+							<>
+								{offerName && (
+									<Notice
+										tone="success"
+										icon="pricetag-outline"
+										message={`Best offer: ${offerName} saves ${formatRupees(discount)}`}
+									/>
+								)}
+								<PriceSteps steps={steps} ticket={{ seats: ticket.seats, total }} />
+							</>
+						)}
+					</Loaded>
+				)}
+				<NumberField
+					control={editor.control}
+					name="farePaid"
+					label="Fare paid"
+					prefix="₹"
+					placeholder={priced ? String(priced.total) : undefined}
+					hint="For all the seats. Leave it empty if the passenger pays the total."
+				/>
+			</Card>
+		</Screen>
+	);
+};
+
+export const CounterSaleScene = ({ route }: SceneProps<"CounterSale">): ReactElement => (
+	<LoadedScreen
+		title="Counter sale"
+		query={useQuery(tripEndpoints.read, { id: route.params.tripId }, { pollMs: REFRESH_MS })}
+	>
+		{(trip) =>
+			isOpen(trip.state) ? (
+				<CounterSale key={trip.id} trip={trip} />
+			) : (
+				<Screen title="Counter sale">
+					<EmptyState
+						icon="lock-closed-outline"
+						title="Sales are closed"
+						message={`This trip is ${trip.state}.`}
+					/>
+				</Screen>
+			)
+		}
+	</LoadedScreen>
+);

@@ -1,0 +1,100 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import { areSameSwitches, statusOf, stepSwitches } from "@bus-console/domain/offers/switches";
+import { switchesItself } from "@bus-console/domain/offers/terms";
+import { and, eq, lt } from "drizzle-orm";
+
+import { ownedBy } from "../../platform/access/tenancy";
+import type { Db } from "../../platform/database/database";
+import { touched } from "../../platform/database/records";
+import { inSlices, type Job } from "../../platform/jobs";
+import type { Services } from "../../platform/services";
+import { lockTrips } from "../trips/queries";
+import { trips } from "../trips/tables";
+import { loadOfferBook, type Tenant } from "./book";
+import { hasIdAmong, isOpenFrom, readOfferedTrips, readTripsInWindows } from "./offered-trips";
+import { readSwitchCounts } from "./queries";
+import { LONGEST_RUN } from "./save";
+import { storeSwitches, touchTrips } from "./switches";
+import { hasSwitches, mayStillChange, offers, tripOffers } from "./tables";
+
+const TRIPS_PER_SLICE = 200;
+
+/** Found without locks, so a run that has nothing to change holds up no sale. */
+const findTripsToStep = async (db: Db, tenant: Tenant, now: Instant): Promise<string[]> => {
+	const automatic = (await loadOfferBook(db, tenant, now)).filter(switchesItself);
+	const withSwitches = await db
+		.select({ id: tripOffers.tripId })
+		.from(tripOffers)
+		.where(and(ownedBy(tripOffers, tenant), hasSwitches));
+	const toStep = new Set(withSwitches.map(({ id }) => id));
+	for (const trip of await readTripsInWindows(db, tenant, automatic, now)) {
+		if (areSameSwitches(trip.switches, stepSwitches(automatic, trip, now))) toStep.delete(trip.id);
+		else toStep.add(trip.id);
+	}
+	return [...toStep];
+};
+
+const stepTrips = async ({ database, clock }: Services, tenant: Tenant): Promise<void> => {
+	const waiting = await findTripsToStep(database.db, tenant, clock());
+	if (waiting.length === 0) return;
+	await inSlices(async () => {
+		const slice = hasIdAmong(waiting.splice(0, TRIPS_PER_SLICE));
+		await database.transaction(async (db) => {
+			await lockTrips(db, slice);
+			const now = clock();
+			const book = await loadOfferBook(db, tenant, now);
+			await storeSwitches(db, tenant, {
+				book,
+				offered: await readOfferedTrips(db, slice),
+				cause: "clock",
+				now,
+			});
+		});
+		return waiting.length > 0;
+	});
+};
+
+/** A status can change with no write at all, as at expiry. This makes the write that the channel's feed needs. */
+const announceStatuses = async ({ database, clock }: Services, tenant: Tenant): Promise<void> => {
+	const now = clock();
+	const rows = await database.db
+		.select()
+		.from(offers)
+		.where(and(ownedBy(offers, tenant), mayStillChange));
+	const counts = await readSwitchCounts(database.db, tenant, rows, now);
+	for (const row of rows) {
+		const status = statusOf(row, counts.get(row.id), now);
+		if (status === row.announcedStatus) continue;
+		await database.transaction(async (db) => {
+			// A bus that left before midnight is still selling, and has just lost the offer.
+			if (status === "expired")
+				await touchTrips(
+					db,
+					await lockTrips(db, and(isOpenFrom(tenant, now - LONGEST_RUN), lt(trips.departAt, now))),
+					now,
+				);
+			await db
+				.update(offers)
+				.set({ announcedStatus: status, ...touched(offers, now) })
+				.where(and(eq(offers.id, row.id), eq(offers.editedAt, row.editedAt)));
+		});
+	}
+};
+
+export const stepOffers: Job = {
+	name: "step-offers",
+	cron: "*/5 * * * *",
+	run: async (services) => {
+		const tenants = await services.database.db
+			.selectDistinct({ operatorId: offers.operatorId })
+			.from(offers)
+			.where(mayStillChange);
+		await inSlices(async () => {
+			const tenant = tenants.pop();
+			if (!tenant) return false;
+			await stepTrips(services, tenant);
+			await announceStatuses(services, tenant);
+			return true;
+		});
+	},
+};

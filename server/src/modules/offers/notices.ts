@@ -1,0 +1,57 @@
+import { formatInstant, type Instant } from "@bus-console/domain/calendar";
+import type { SwitchCause } from "@bus-console/domain/contract/offers";
+import { routeLabel } from "@bus-console/domain/contract/routes";
+import { occupancyPct } from "@bus-console/domain/occupancy";
+import { countOf } from "@bus-console/domain/words";
+
+import { newId } from "../../platform/database/columns";
+import type { Db } from "../../platform/database/database";
+import { type NewNotice, raiseNotices } from "../notices/raise";
+import { readRouteNames, type TripWithOffers } from "./offered-trips";
+import type { OfferRow } from "./tables";
+
+export interface Flip {
+	offer: OfferRow;
+	trip: TripWithOffers;
+	isOn: boolean;
+}
+
+/** Whoever did these is looking at the result already. */
+const QUIET_CAUSES: SwitchCause[] = ["offer_saved", "trip_created", "by_hand"];
+
+/** One notice for each offer and direction, however many trips switched together. */
+export const announceFlips = async (
+	db: Db,
+	flips: Flip[],
+	cause: SwitchCause,
+	now: Instant,
+): Promise<void> => {
+	if (QUIET_CAUSES.includes(cause)) return;
+	const groups = new Map<string, { first: Flip; count: number }>();
+	for (const flip of flips) {
+		if (flip.offer.setting !== "active" || flip.trip.pausedOfferIds.includes(flip.offer.id)) continue;
+		const key = `${flip.offer.id} ${flip.isOn}`;
+		const { first = flip, count = 0 } = groups.get(key) ?? {};
+		groups.set(key, { first, count: count + 1 });
+	}
+
+	const names = await readRouteNames(
+		db,
+		[...groups.values()].map(({ first }) => first.trip.routeId),
+	);
+	const raised = [...groups.values()].map(({ first: { offer, trip, isOn }, count }): NewNotice => {
+		const where =
+			count === 1
+				? `${routeLabel(names.get(trip.routeId)!)}, ${formatInstant(trip.departAt)}, at ${occupancyPct(trip)}% sold`
+				: countOf(count, "trip");
+		return {
+			operatorId: offer.operatorId,
+			kind: "offer_switched",
+			key: `offer_switched:${newId()}`,
+			message: `${offer.name} switched ${isOn ? "on" : "off"} for ${where}.`,
+			offerId: offer.id,
+			tripId: count === 1 ? trip.id : null,
+		};
+	});
+	await raiseNotices(db, raised, now);
+};

@@ -1,0 +1,159 @@
+import { DAY, type Instant, MINUTE } from "@bus-console/domain/calendar";
+import {
+	MAX_OPEN_OFFERS,
+	OFFER_SETTINGS,
+	type OfferInput,
+	offerInput,
+	type OfferSetting,
+	type OfferStatus,
+} from "@bus-console/domain/contract/offers";
+import { MAX_DURATION_MIN } from "@bus-console/domain/contract/routes";
+import { formatCount } from "@bus-console/domain/money";
+import { resetsSwitches, stepSwitches, withoutSwitch } from "@bus-console/domain/offers/switches";
+import { covers, type Terms, termsOf, termsView } from "@bus-console/domain/offers/terms";
+import { and, eq, or } from "drizzle-orm";
+
+import { lockOperator, ownedBy, referencedRows } from "../../platform/access/tenancy";
+import { type Db, only } from "../../platform/database/database";
+import { created, edited, refuseStaleEdit } from "../../platform/database/records";
+import { conflict, invalid, validated } from "../../platform/http/errors";
+import { routes } from "../routes/tables";
+import { lockTrips } from "../trips/queries";
+import { isUnexpired, loadOfferBook, renewOfferBook, type Tenant } from "./book";
+import { hasIdAmong, isInSeasonOf, isOpenFrom, readOfferedTrips, type TripWithOffers } from "./offered-trips";
+import { readOffer } from "./queries";
+import { storeSwitches, touchTrips } from "./switches";
+import { type OfferRow, offers } from "./tables";
+
+/** No trip that left longer ago than this is still selling. */
+export const LONGEST_RUN = MAX_DURATION_MIN * MINUTE + DAY;
+
+/** Routes that the offer already has are not checked again, since one may have been deleted since. */
+export const requireOwnRoutes = async (
+	db: Db,
+	tenant: Tenant,
+	terms: Terms,
+	before?: Terms,
+): Promise<void> => {
+	await referencedRows(db, tenant, {
+		table: routes,
+		ids: terms.routeIds.filter((id) => !before?.routeIds.includes(id)),
+		field: "routeIds",
+		message: "Choose only your own routes",
+	});
+};
+
+const refuseTooMany = async (db: Db, tenant: Tenant, now: Instant): Promise<void> => {
+	const open = await db.$count(
+		offers,
+		and(ownedBy(offers, tenant), isUnexpired(now), eq(offers.archived, false)),
+	);
+	if (open > MAX_OPEN_OFFERS)
+		throw conflict(
+			"too_many_offers",
+			`A company can have ${formatCount(MAX_OPEN_OFFERS)} offers that have not expired. Archive some first.`,
+		);
+};
+
+/** `paused_auto` and `expired` are never chosen, so a client that sends one back changes nothing. */
+const settingOf = (status: OfferStatus | undefined): OfferSetting | undefined =>
+	OFFER_SETTINGS.find((setting) => setting === status);
+
+/** With these locked, no booking is priced halfway through the save. */
+const lockCoveredTrips = async (
+	db: Db,
+	tenant: Tenant,
+	versions: Terms[],
+	now: Instant,
+): Promise<TripWithOffers[]> => {
+	const inSeason = await readOfferedTrips(
+		db,
+		and(isOpenFrom(tenant, now - LONGEST_RUN), or(...versions.map(isInSeasonOf))),
+	);
+	const isCovered = hasIdAmong(
+		inSeason.filter((trip) => versions.some((terms) => covers(terms, trip))).map(({ id }) => id),
+	);
+	await lockTrips(db, isCovered);
+	return readOfferedTrips(db, isCovered);
+};
+
+/** Writes an offer with `write`, and brings the trips that it covered or now covers in line. */
+const saveOffer = async (
+	db: Db,
+	tenant: Tenant,
+	{ before, terms, now }: { before?: OfferRow; terms: Terms; now: Instant },
+	write: () => Promise<OfferRow[]>,
+): Promise<OfferRow> => {
+	await requireOwnRoutes(db, tenant, terms, before);
+	const covered = await lockCoveredTrips(db, tenant, before ? [before, terms] : [terms], now);
+	// Windows that opened since the job last ran are caught up first, so that history gives their true cause.
+	const offered = await storeSwitches(db, tenant, {
+		book: await loadOfferBook(db, tenant, now),
+		offered: covered,
+		cause: "clock",
+		now,
+	});
+
+	const offer = only(await write());
+	await refuseTooMany(db, tenant, now);
+	await renewOfferBook(db, tenant);
+	const book = await loadOfferBook(db, tenant, now);
+	const isReset = before !== undefined && resetsSwitches(before, terms);
+	await storeSwitches(db, tenant, { book, offered, cause: "offer_saved", now }, (trip) =>
+		stepSwitches(book, isReset ? withoutSwitch(trip, offer.id) : trip, now),
+	);
+	await touchTrips(db, offered, now);
+	return offer;
+};
+
+export const createOffer = async (
+	db: Db,
+	tenant: Tenant,
+	input: OfferInput,
+	now: Instant,
+): Promise<OfferRow> => {
+	await lockOperator(db, tenant);
+	const terms = termsOf(input);
+	const setting = settingOf(input.status) ?? "active";
+	return saveOffer(db, tenant, { terms, now }, () =>
+		db
+			.insert(offers)
+			.values({ ...terms, ...created(now), operatorId: tenant.operatorId, name: input.name, setting })
+			.returning(),
+	);
+};
+
+export const changeOffer = async (
+	db: Db,
+	tenant: Tenant,
+	id: string,
+	{ updatedAt, archived, ...changes }: Partial<OfferInput> & { updatedAt?: string; archived?: boolean },
+	now: Instant,
+): Promise<OfferRow> => {
+	await lockOperator(db, tenant);
+	const before = await readOffer(db, id);
+	refuseStaleEdit(before, updatedAt);
+	const input = validated(offerInput, { name: before.name, ...termsView(before), ...changes });
+	const terms = termsOf(input);
+
+	const isArchived = archived ?? before.archived;
+	if (isArchived && input.status === "active")
+		throw invalid({ status: "Restore this offer before you run it" });
+	const wanted = settingOf(input.status) ?? before.setting;
+	// Archiving pauses, so that restoring never starts a discount by surprise.
+	const setting = isArchived && wanted === "active" ? "paused" : wanted;
+	return saveOffer(db, tenant, { before, terms, now }, () =>
+		db
+			.update(offers)
+			.set({
+				...terms,
+				name: input.name,
+				setting,
+				archived: isArchived,
+				announcedStatus: null,
+				...edited(offers, now),
+			})
+			.where(eq(offers.id, id))
+			.returning(),
+	);
+};
