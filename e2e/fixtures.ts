@@ -88,3 +88,10 @@ export const choose = async (page: Page, label: string, option: string | RegExp)
 	await page.getByRole("button", { name: `${label}:` }).click();
 	await page.getByRole("dialog").last().getByRole("radio", { name: option }).first().click();
 };
+
+export const signInByMail = async (page: Page, mailbox: WorkerFixtures["mailbox"], email: string) => {
+	await field(page, "Email").fill(email);
+	await button(page, "Send code").click();
+	await expect(field(page, "Sign-in code")).toBeVisible();
+	await field(page, "Sign-in code").fill(await mailbox.codeFor(email));
+};

@@ -1,10 +1,12 @@
 #!/usr/bin/env node
+import { backup, restore } from "./commands/backup";
 import { type Command, runMain } from "./commands/command";
+import { markPaid } from "./commands/mark-paid";
 import { serve } from "./commands/serve";
 import { readConfig } from "./platform/config";
 import { StartError } from "./platform/start-error";
 
-const commands = new Map<string, Command>(Object.entries({ serve }));
+const commands = new Map<string, Command>(Object.entries({ serve, backup, restore, "mark-paid": markPaid }));
 
 const usage = [
 	"Usage: bus-console [command]",

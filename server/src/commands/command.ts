@@ -13,8 +13,9 @@ export interface Command {
 export const withDatabase = async (
 	config: Config,
 	work: (database: Database) => Promise<void>,
+	open = openDatabase,
 ): Promise<void> => {
-	const database = await openDatabase(config);
+	const database = await open(config);
 	await work(database).finally(() => database.close());
 };
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { HOUR, toIso } from "@bus-console/domain/calendar";
+import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { operatorEndpoints } from "@bus-console/domain/contract/operator";
@@ -68,6 +69,8 @@ export const createCompany = async (host: Host, name = "Deccan Travels") => {
 			};
 			return (await admin.call(tripEndpoints.create, { body })).items[0]!;
 		},
+		sell: ({ id }: { id: string }, seats: number) =>
+			admin.call(bookingEndpoints.sell, { id, body: { seats } }),
 		/** Invited, signed in, and past the welcome. */
 		addMember: async (role: "admin" | "staff" | "driver") => {
 			const member = await admin.call(memberEndpoints.invite, { body: { email: newEmail(role), role } });

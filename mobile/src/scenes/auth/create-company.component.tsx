@@ -10,6 +10,7 @@ import { ListRow } from "@/components/list-row.component";
 import { CompanyFields } from "@/layouts/auth/company-fields.component";
 import { WelcomeFrame } from "@/layouts/auth/welcome-frame.component";
 import { useEditor } from "@/scenes/shared/use-editor";
+import { useEraseAccount } from "@/scenes/shared/use-erase-account";
 import { signOut } from "@/store/session";
 import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
@@ -46,6 +47,14 @@ export const CreateCompanyScene = (): ReactElement => {
 			<CompanyFields control={editor.control} />
 			<SaveBar editor={editor} label="Create company" />
 			<Button appearance="ghost" size="small" label="Sign out" onPress={signOut} />
+			<Button
+				appearance="ghost"
+				size="small"
+				tone="danger"
+				label="Erase my account"
+				edits
+				onPress={useEraseAccount()}
+			/>
 		</WelcomeFrame>
 	);
 };

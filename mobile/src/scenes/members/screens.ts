@@ -1,9 +1,18 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { ADMIN } from "@bus-console/domain/contract/endpoint";
+
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { MemberEditorScene } from "./member-editor.component";
+import { MemberListScene } from "./member-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		Members: undefined;
+		MemberEditor: { id?: string } | undefined;
 	}
 }
 
-export const memberScreens: ScreenEntry[] = [];
+export const memberScreens: ScreenEntry[] = [
+	screen("Members", "members", ADMIN, MemberListScene),
+	screen("MemberEditor", "members/edit/:id?", ADMIN, MemberEditorScene),
+];

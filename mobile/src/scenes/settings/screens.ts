@@ -1,10 +1,21 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { ADMIN, EVERY_ROLE, OFFICE } from "@bus-console/domain/contract/endpoint";
+
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { CompanyEditorScene } from "./company-editor.component";
+import { DataDeletionScene } from "./data-deletion.component";
+import { SettingsScene } from "./settings.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		Settings: undefined;
+		CompanyEditor: undefined;
 		DataDeletion: undefined;
 	}
 }
 
-export const settingsScreens: ScreenEntry[] = [];
+export const settingsScreens: ScreenEntry[] = [
+	screen("Settings", "settings", OFFICE, SettingsScene),
+	screen("CompanyEditor", "settings/company", ADMIN, CompanyEditorScene),
+	screen("DataDeletion", "settings/deletion", EVERY_ROLE, DataDeletionScene),
+];

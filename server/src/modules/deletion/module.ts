@@ -1,3 +1,93 @@
-import type { Module } from "../../platform/module";
+import { type Instant, toIso, toIsoOrNull } from "@bus-console/domain/calendar";
+import { type Deletion, deletionEndpoints } from "@bus-console/domain/contract/deletion";
+import { lateTripsCancelTime, purgeTime } from "@bus-console/domain/deletion";
+import { and, eq, gt } from "drizzle-orm";
 
-export const deletionModule: Module = { routes: [] };
+import type { MemberActor } from "../../platform/access/actors";
+import { lockOperator, ownedBy } from "../../platform/access/tenancy";
+import type { Db } from "../../platform/database/database";
+import { touched } from "../../platform/database/records";
+import { conflict } from "../../platform/http/errors";
+import { route } from "../../platform/http/route";
+import type { Module } from "../../platform/module";
+import { readOperator } from "../operators/queries";
+import { operators } from "../operators/tables";
+import { routes } from "../routes/tables";
+import { isAmong } from "../trips/assignments";
+import { lockTrips } from "../trips/queries";
+import { isOpenTrip, trips } from "../trips/tables";
+import { erasePerson } from "./erase-person";
+import { carryOutDeletions } from "./purge";
+
+const LISTED_TRIPS = 200;
+
+const readDeletion = async (db: Db, actor: MemberActor, now: Instant): Promise<Deletion> => {
+	const { deletionRequestedAt } = await readOperator(db, actor);
+	const purgeAt = purgeTime(deletionRequestedAt ?? now);
+	const isSold = and(ownedBy(trips, actor), isOpenTrip, gt(trips.seatsSold, 0));
+	const sold = await db
+		.select({
+			id: trips.id,
+			origin: routes.origin,
+			destination: routes.destination,
+			departAt: trips.departAt,
+			seatsSold: trips.seatsSold,
+		})
+		.from(trips)
+		.innerJoin(routes, eq(routes.id, trips.routeId))
+		.where(isSold)
+		.orderBy(trips.departAt)
+		.limit(LISTED_TRIPS);
+	return {
+		requestedAt: toIsoOrNull(deletionRequestedAt),
+		cancelsAt: toIso(lateTripsCancelTime(deletionRequestedAt ?? now)),
+		purgeAt: toIso(purgeAt),
+		soldTripCount: await db.$count(trips, isSold),
+		soldTrips: sold.map((trip) => ({
+			...trip,
+			departAt: toIso(trip.departAt),
+			willBeCancelled: trip.departAt >= purgeAt,
+		})),
+	};
+};
+
+/** The open trips are touched too, so that a marketplace following changes sees them go off sale or come back. */
+const setRequestedAt = async (
+	db: Db,
+	actor: MemberActor,
+	deletionRequestedAt: Instant | null,
+	now: Instant,
+): Promise<void> => {
+	const open = await lockTrips(db, and(ownedBy(trips, actor), isOpenTrip));
+	await db.update(trips).set(touched(trips, now)).where(isAmong(open));
+	await db
+		.update(operators)
+		.set({ deletionRequestedAt, ...touched(operators, now) })
+		.where(eq(operators.id, actor.operatorId));
+};
+
+const read = route(deletionEndpoints.read, ({ db, actor, now }) => readDeletion(db, actor, now));
+
+const request = route(deletionEndpoints.request, async ({ db, actor, now }) => {
+	await lockOperator(db, actor);
+	if ((await readOperator(db, actor)).deletionRequestedAt === null) await setRequestedAt(db, actor, now, now);
+	return readDeletion(db, actor, now);
+});
+
+const withdraw = route(deletionEndpoints.withdraw, async ({ db, actor, now }) => {
+	await lockOperator(db, actor);
+	const { deletionRequestedAt } = await readOperator(db, actor);
+	if (deletionRequestedAt === null) return;
+	if (now >= purgeTime(deletionRequestedAt))
+		throw conflict("too_late", "The time to withdraw has passed, and the data is being deleted.");
+	await setRequestedAt(db, actor, null, now);
+});
+
+const eraseAccount = route(deletionEndpoints.eraseAccount, ({ db, actor, now }) =>
+	erasePerson(db, actor.email, now),
+);
+
+export const deletionModule: Module = {
+	routes: [read, request, withdraw, eraseAccount],
+	jobs: [carryOutDeletions],
+};

@@ -17,17 +17,26 @@ export const refuseNewerFormat = (version: number): void => {
 	);
 };
 
+/** 0 for an empty database. */
+export const storedFormat = async (db: Db): Promise<number> => {
+	const { isSetUp } = only(
+		await rowsOf<{ isSetUp: boolean }>(
+			db,
+			sql`select to_regclass('format_versions') is not null as "isSetUp"`,
+		),
+	);
+	return isSetUp
+		? only(await rowsOf<{ version: number }>(db, sql`select max(version) as version from format_versions`))
+				.version
+		: 0;
+};
+
 /** Call inside a transaction. Processes that start together take turns. */
 export const migrateTo = async (db: Db, target: number): Promise<void> => {
 	await lockNamed(db, "migrations");
-	await db.execute(sql`create table if not exists format_versions (version integer primary key)`);
-	const { version } = only(
-		await rowsOf<{ version: number }>(
-			db,
-			sql`select coalesce(max(version), 0) as version from format_versions`,
-		),
-	);
+	const version = await storedFormat(db);
 	refuseNewerFormat(version);
+	if (version === 0) await db.execute(sql`create table format_versions (version integer primary key)`);
 	for (const [index, migration] of migrations.slice(version, target).entries()) {
 		for (const statement of migration.sql) await db.execute(sql.raw(statement));
 		await db.execute(sql`insert into format_versions values (${version + index + 1})`);

@@ -1,0 +1,83 @@
+import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
+
+import { button, expect, field, test, words } from "./fixtures";
+
+const cachedLists = (page) => page.evaluate(() => localStorage.getItem("cached-lists") ?? "");
+
+test.describe("with the app kept for offline use", () => {
+	test.use({ serviceWorkers: "allow" });
+
+	test("offline, cached lists show read-only under the banner, also after a restart, until the server is back", async ({
+		page,
+		context,
+		company,
+		open,
+	}) => {
+		await company.addBus({ name: "Ghat Runner" });
+		await open(company.admin, "/buses");
+		await expect.poll(() => cachedLists(page)).toContain("Ghat Runner");
+		await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+		await context.setOffline(true);
+		await page.reload();
+		await expect(words(page, "Offline: showing saved data")).toBeVisible();
+		await expect(words(page, "Ghat Runner")).toBeVisible();
+		await expect(button(page, "Add bus")).toBeDisabled();
+
+		await company.addBus({ name: "Added meanwhile" });
+		await context.setOffline(false);
+		await expect(words(page, "Added meanwhile")).toBeVisible();
+		await expect(button(page, "Add bus")).toBeEnabled();
+	});
+});
+
+test("401 signs out and clears the cache", async ({ page, company, open }) => {
+	const staff = await company.addMember("staff");
+	await open(staff);
+	await expect.poll(() => cachedLists(page)).toContain("revenueToday");
+	await company.admin.call(memberEndpoints.remove, { id: staff.member.id });
+	await page.reload();
+	await expect(button(page, "Send code")).toBeVisible();
+	await expect.poll(() => cachedLists(page)).toBe("");
+});
+
+test("403 says Not allowed, and so does a link to an admin's screen", async ({ page, company, open }) => {
+	await open(await company.addMember("staff"), "/members");
+	await expect(words(page, "Not allowed")).toBeVisible();
+
+	await page.route("**/api/buses?*", (route) =>
+		route.fulfill({ status: 403, json: { code: "forbidden", message: "Not allowed" } }),
+	);
+	await open(company.admin, "/buses");
+	await expect(words(page, "Not allowed")).toBeVisible();
+});
+
+test("a save whose answer never comes times out after 15 s, and Retry saves once", async ({
+	page,
+	company,
+	open,
+}) => {
+	await open(company.admin, "/buses/edit");
+	// The server gets the request; only its answer is lost.
+	await page.route("**/api/buses", (route) => void route.fetch(), { times: 1 });
+	await field(page, "Registration number").fill("KA63 4511");
+	await field(page, "Name").fill("Slow Coach");
+	await field(page, "Seats").fill("45");
+	await button(page, "Save bus").click();
+	await expect(words(page, "took too long")).toBeVisible({ timeout: 40_000 });
+	await button(page, "Retry").click();
+	await expect(words(page, "Bus saved")).toBeVisible();
+	expect((await company.admin.call(busEndpoints.list)).items).toHaveLength(1);
+});
+
+test("the browser's Back and Forward follow the side rail", async ({ page, company, open }) => {
+	await page.setViewportSize({ width: 1280, height: 800 });
+	await open(company.admin);
+	for (const name of ["Buses", "Settings"]) await page.getByRole("link", { name }).click();
+	await expect(page).toHaveURL(/\/settings$/);
+	await page.goBack();
+	await expect(words(page, "No buses yet")).toBeVisible();
+	await page.goForward();
+	await expect(button(page, "Sign out")).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { busEndpoints } from "@bus-console/domain/contract/buses";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+
+import { startTestServer } from "../../testing/test-server";
+
+const server = await startTestServer();
+const company = await server.newCompany();
+
+const upload = (content: Buffer | string) => {
+	const payload = new FormData();
+	payload.append("file", new Blob([content]), "bus.jpg");
+	return server.app.inject({
+		method: "POST",
+		url: "/api/photos",
+		headers: { authorization: `Bearer ${company.admin.token}` },
+		payload,
+	});
+};
+const picture = () => sharp({ create: { width: 3200, height: 1600, channels: 3, background: "navy" } });
+
+test("a photo is turned upright, shrunk and stripped of its EXIF data", async () => {
+	const original = await picture()
+		.withMetadata({ orientation: 6 })
+		.withExifMerge({ IFD3: { GPSLatitude: "12/1 58/1 0/1" } })
+		.jpeg()
+		.toBuffer();
+	expect((await sharp(original).metadata()).exif).toBeDefined();
+	const stored = await server.app.inject(`/api/photos/${(await upload(original)).json().photoId}`);
+	const { width, height, exif } = await sharp(stored.rawPayload).metadata();
+	expect({ width, height, exif, type: stored.headers["content-type"] }).toEqual({
+		width: 800,
+		height: 1600,
+		exif: undefined,
+		type: "image/jpeg",
+	});
+});
+
+test.each([
+	["text", "not a picture", 422],
+	["an SVG", '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 422],
+	["over 10 MB", "x".repeat(11 * 1024 * 1024), 413],
+])("a file that is %s is refused", async (_name, content, status) => {
+	expect((await upload(content)).statusCode).toBe(status);
+});
+
+test("a bus takes only its own company's photos", async () => {
+	const photoIds = [(await upload(await picture().png().toBuffer())).json().photoId];
+	const other = await server.newCompany();
+	const refused = await other.admin.attempt(busEndpoints.update, {
+		id: (await other.addBus()).id,
+		body: { photoIds },
+	});
+	expect(Object.keys(refused.body.fields!)).toEqual(["photoIds"]);
+	expect((await company.addBus({ photoIds })).photoIds).toEqual(photoIds);
+});
