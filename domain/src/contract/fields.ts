@@ -78,7 +78,7 @@ export const rupees = (min = 1, max = MAX_RUPEES): z.ZodNumber =>
 export const MAX_FARE = 1_00_000;
 export const fare = rupees(1, MAX_FARE);
 
-const isInRange = (value: string): boolean => value >= "1970" && value < "2200";
+const isInRange = (value: string): boolean => Date.parse(value) >= 0 && Date.parse(value) < Date.UTC(2200, 0);
 const OUT_OF_RANGE = "Enter a date between 1970 and 2199";
 
 export const day = z.iso.date("Enter a date, such as 2027-03-21").refine(isInRange, OUT_OF_RANGE);

@@ -70,6 +70,7 @@ export const plausibleRequests = async (db: Db, operatorId: string, endpoint: En
 				...(/to|until/i.test(name) ? [2, 30] : [-20, 1]).map((days) => addDays(dayOf(now), days)),
 			);
 		if (schema.format === "date-time") return fc.constantFrom(toIso(now - HOUR), toIso(now + 900 * HOUR));
+		if (/^(seats|limit)$/.test(name)) return fc.constant(2);
 		if (name === "email") return fc.constant("someone@example.com");
 		if (name === "month") return fc.constant(dayOf(now).slice(0, 7));
 		return fc.constantFrom("KA05MN4321", "Bengaluru", "2", "true");

@@ -28,11 +28,11 @@ describe.skipIf(postgresUrl)("the embedded database", () => {
 		await database.close();
 	});
 
-	test("is still PostgreSQL 18, the only version that opens the folders of released versions", async () => {
+	test("is still PostgreSQL 19, the only version that opens the folders of released versions", async () => {
 		const database = await openDatabase(config);
 		expect(
 			only(await rowsOf<{ server_version: string }>(database.db, sql`show server_version`)).server_version,
-		).toMatch(/^18\./);
+		).toMatch(/^19\./);
 		await database.close();
 	});
 

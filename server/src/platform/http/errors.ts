@@ -48,9 +48,12 @@ export const validated = <Schema extends z.ZodType>(schema: Schema, value: unkno
 	return parsed.data;
 };
 
+export const unsupportedType = (): ApiError =>
+	new ApiError(415, { code: "unsupported_type", message: "This call does not take that Content-Type." });
+
 const CLIENT_FAULTS: Record<number, ErrorBody> = {
 	413: { code: "too_large", message: "This is too large to send." },
-	415: { code: "unsupported_type", message: "This call does not take that Content-Type." },
+	415: unsupportedType().body,
 };
 
 const CONNECTION_LOST = /^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT)/;

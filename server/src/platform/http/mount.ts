@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import { guardFor } from "../access/guard";
 import type { Services } from "../services";
-import { validated } from "./errors";
+import { unsupportedType, validated } from "./errors";
 import { oncePerKey } from "./idempotency";
 import type { Call, Route } from "./route";
 
@@ -63,6 +63,7 @@ export const mountRoute = (app: FastifyInstance, services: Services, route: Rout
 			request.actor = await guard(request.headers.authorization, request.params as Record<string, string>);
 		},
 		handler: async (request, reply) => {
+			if (endpoint.body && request.isMultipart()) throw unsupportedType();
 			const { actor } = request;
 			const now = services.clock();
 			const attempt = { request, actor, now, secretReply: route.secretReply ?? false };
