@@ -227,7 +227,8 @@ CREATE TABLE "invoices" (
 	"gst" bigint NOT NULL,
 	"total" bigint NOT NULL,
 	"status" text NOT NULL,
-	"paid_at" timestamp with time zone
+	"paid_at" timestamp with time zone,
+	"is_final" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (

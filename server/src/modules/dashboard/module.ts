@@ -1,59 +1,58 @@
-import { DAY, dayOf, startOfDay } from "@bus-console/domain/calendar";
+import { type Day, dayOf } from "@bus-console/domain/calendar";
 import { type Dashboard, dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
-import { toRupees } from "@bus-console/domain/money";
-import { occupancyPct } from "@bus-console/domain/occupancy";
-import { and, eq, gte, lt, ne, sql } from "drizzle-orm";
+import { type Paise, toRupees } from "@bus-console/domain/money";
+import { type Load, occupancyPct } from "@bus-console/domain/occupancy";
+import { sql } from "drizzle-orm";
 
-import type { MemberActor } from "../../platform/access/actors";
-import { ownedBy } from "../../platform/access/tenancy";
-import { type Db, only } from "../../platform/database/database";
+import { type Db, only, rowsOf } from "../../platform/database/database";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
-import { dailySales } from "../bookings/tables";
-import { buses } from "../buses/tables";
-import { routes } from "../routes/tables";
-import { trips } from "../trips/tables";
+import { departsIn, isNotCancelled } from "../insights/trip-sums";
+import { bookAtVersion, type Tenant } from "../offers/book";
+import { isUnread } from "../reviews/tables";
+import { countActiveOffers } from "./running-offers";
 
-const nextStepOf = async (db: Db, actor: MemberActor): Promise<Dashboard["nextStep"]> => {
-	for (const [step, table] of [
-		["bus", buses],
-		["route", routes],
-		["trip", trips],
-	] as const) {
-		if ((await db.select({ id: table.id }).from(table).where(ownedBy(table, actor)).limit(1)).length === 0)
-			return step;
-	}
-	return null;
+interface Today
+	extends Load, Pick<Dashboard, "seatsSoldToday" | "activeTrips" | "unreadReviews" | "nextStep"> {
+	revenue: Paise;
+	offersVersion: string | null;
+}
+
+/** One statement, which reads today's totals and trips and nothing older. */
+const readToday = async (db: Db, { operatorId }: Tenant, today: Day): Promise<Today> => {
+	const isOurs = sql`operator_id = ${operatorId}`;
+	const rows = await rowsOf<Today>(
+		db,
+		sql`select load.*, coalesce(sales.revenue, 0)::float8 as revenue, coalesce(sales.seats, 0) as "seatsSoldToday",
+				(select count(*)::int from trips where ${isOurs} and state = 'in_progress') as "activeTrips",
+				(select count(*)::int from reviews where ${isOurs} and ${isUnread}) as "unreadReviews",
+				(select version from offer_versions where ${isOurs}) as "offersVersion",
+				case
+					when load.seats > 0 then null
+					when not exists (select from buses where ${isOurs}) then 'bus'
+					when not exists (select from routes where ${isOurs}) then 'route'
+					when (select min(depart_at) from trips where ${isOurs}) is null then 'trip'
+				end as "nextStep"
+			from (
+				select coalesce(sum(seats), 0)::int as seats, coalesce(sum(seats_sold), 0)::int as "seatsSold" from trips
+				where ${isOurs} and ${departsIn({ from: today, to: today })} and ${isNotCancelled}
+			) load
+			left join daily_sales sales on ${isOurs} and day = ${today}`,
+	);
+	return only(rows);
 };
 
 const read = route(dashboardEndpoints.read, async ({ db, actor, now }) => {
-	const today = dayOf(now);
-	const [sales] = await db
-		.select()
-		.from(dailySales)
-		.where(and(ownedBy(dailySales, actor), eq(dailySales.day, today)));
-	const load = await db
-		.select({
-			seats: sql<number>`coalesce(sum(${trips.seats}), 0)::int`,
-			seatsSold: sql<number>`coalesce(sum(${trips.seatsSold}), 0)::int`,
-		})
-		.from(trips)
-		.where(
-			and(
-				ownedBy(trips, actor),
-				gte(trips.departAt, startOfDay(today)),
-				lt(trips.departAt, startOfDay(today) + DAY),
-				ne(trips.state, "cancelled"),
-			),
-		);
+	const today = await readToday(db, actor, dayOf(now));
+	const offers = await bookAtVersion(db, actor, today.offersVersion, now);
 	return {
-		revenueToday: toRupees(sales?.revenue ?? 0),
-		seatsSoldToday: sales?.seats ?? 0,
-		avgOccupancyPct: occupancyPct(only(load)),
-		activeTrips: await db.$count(trips, and(ownedBy(trips, actor), eq(trips.state, "in_progress"))),
-		unreadReviews: 0,
-		runningOffers: 0,
-		nextStep: await nextStepOf(db, actor),
+		revenueToday: toRupees(today.revenue),
+		seatsSoldToday: today.seatsSoldToday,
+		avgOccupancyPct: occupancyPct(today),
+		activeTrips: today.activeTrips,
+		unreadReviews: today.unreadReviews,
+		runningOffers: await countActiveOffers(db, actor, offers, now),
+		nextStep: today.nextStep,
 	};
 });
 

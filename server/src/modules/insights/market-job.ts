@@ -9,6 +9,7 @@ import type { Db } from "../../platform/database/database";
 import type { Job } from "../../platform/jobs";
 import type { Services } from "../../platform/services";
 import { operators } from "../operators/tables";
+import { patrolTrips } from "../tracking/patrol";
 import { trips } from "../trips/tables";
 import { marketDays } from "./tables";
 import { isCompleted, sumTrips, TAKINGS, type TravelDates, travelSpan } from "./trip-sums";
@@ -76,6 +77,8 @@ export const computeMarketStats: Job = {
 	name: "compute-market-stats",
 	cron: "30 3 * * *",
 	run: async (services) => {
+		// After downtime, trips that were due to complete by themselves must do so before their days are passed over.
+		await patrolTrips.run(services);
 		const tenants = await services.database.db
 			.select({ operatorId: operators.id })
 			.from(operators)

@@ -9,13 +9,14 @@ import { type Database, type Db, lockNamed } from "../../platform/database/datab
 import { created } from "../../platform/database/records";
 import type { Job } from "../../platform/jobs";
 import { type OperatorRow, operators } from "../operators/tables";
+import { patrolTrips } from "../tracking/patrol";
 import { type InvoiceRow, invoices } from "./tables";
 import { campaignSpendIn, marketplaceSalesIn } from "./usage";
 
 /** Lets the clicks and trips of a month's last moments be saved before it is billed. */
 const SETTLING_TIME = 10 * MINUTE;
 
-type Draft = Omit<typeof invoices.$inferInsert, "serial" | "number">;
+type Draft = Omit<typeof invoices.$inferInsert, "serial" | "number" | "isFinal">;
 type Billed = Pick<OperatorRow, "id" | "name" | "taxId" | "createdAt">;
 
 const draftInvoice = async (
@@ -49,7 +50,7 @@ const draftInvoice = async (
 };
 
 /** `db` must be a transaction. A second invoice for one operator and month is dropped, and takes no number. */
-const saveInvoice = async (db: Db, draft: Draft): Promise<void> => {
+const saveInvoice = async (db: Db, draft: Draft, isFinal: boolean): Promise<void> => {
 	await lockNamed(db, "invoice-numbers");
 	const [last] = await db
 		.select({ serial: max(invoices.serial) })
@@ -58,7 +59,7 @@ const saveInvoice = async (db: Db, draft: Draft): Promise<void> => {
 	const serial = (last?.serial ?? 0) + 1;
 	await db
 		.insert(invoices)
-		.values({ ...draft, serial, number: invoiceNumber(draft.period, serial) })
+		.values({ ...draft, isFinal, serial, number: invoiceNumber(draft.period, serial) })
 		.onConflictDoNothing({ target: [invoices.operatorId, invoices.period] });
 };
 
@@ -67,7 +68,7 @@ const issueThrough = async (
 	{ db, transaction }: Pick<Database, "db" | "transaction">,
 	config: Config,
 	operator: Billed,
-	{ lastPeriod, now }: { lastPeriod: string; now: Instant },
+	{ lastPeriod, isFinal = false, now }: { lastPeriod: string; isFinal?: boolean; now: Instant },
 ): Promise<void> => {
 	for (;;) {
 		const [previous] = await db
@@ -77,9 +78,9 @@ const issueThrough = async (
 			.orderBy(desc(invoices.period))
 			.limit(1);
 		const period = previous ? addMonths(previous.period, 1) : monthOf(dayOf(operator.createdAt));
-		if (period > lastPeriod) return;
+		if (period > lastPeriod || previous?.isFinal) return;
 		const draft = await draftInvoice(db, config, operator, { period, previous }, now);
-		await transaction((saving) => saveInvoice(saving, draft));
+		await transaction((saving) => saveInvoice(saving, draft, isFinal && period === lastPeriod));
 	}
 };
 
@@ -87,6 +88,7 @@ const issueThrough = async (
 export const issueFinalInvoices = (db: Db, config: Config, operator: Billed, now: Instant): Promise<void> =>
 	issueThrough({ db, transaction: (work) => work(db) }, config, operator, {
 		lastPeriod: monthOf(dayOf(now)),
+		isFinal: true,
 		now,
 	});
 
@@ -94,7 +96,10 @@ export const issueInvoices: Job = {
 	name: "issue-invoices",
 	// Daily, so that a start just after midnight on the 1st cannot put the month off until the next.
 	cron: "0 4 * * *",
-	run: async ({ database, config, clock }) => {
+	run: async (services) => {
+		const { database, config, clock } = services;
+		// After downtime, trips that were due to complete by themselves must do so before their month is billed.
+		await patrolTrips.run(services);
 		const now = clock();
 		const lastPeriod = addMonths(monthOf(dayOf(now - SETTLING_TIME)), -1);
 		for (const operator of await database.db.select().from(operators).orderBy(operators.id)) {

@@ -1,5 +1,5 @@
 import { INVOICE_STATUSES } from "@bus-console/domain/contract/invoices";
-import { doublePrecision, integer, pgTable, text, uniqueIndex } from "drizzle-orm/pg-core";
+import { boolean, doublePrecision, integer, pgTable, text, uniqueIndex } from "drizzle-orm/pg-core";
 
 import { instant, paise } from "../../platform/database/columns";
 import { tenantColumns } from "../operators/tables";
@@ -28,6 +28,8 @@ export const invoices = pgTable(
 		total: paise().notNull(),
 		status: text({ enum: INVOICE_STATUSES }).notNull(),
 		paidAt: instant(),
+		/** Issued at the purge. Nothing is billed after it, even if the purge is cut short. */
+		isFinal: boolean().notNull(),
 	},
 	(table) => [
 		uniqueIndex().on(table.operatorId, table.period),

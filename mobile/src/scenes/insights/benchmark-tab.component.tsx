@@ -1,0 +1,28 @@
+import { insightEndpoints } from "@bus-console/domain/contract/insights";
+import { BENCHMARK_DAYS, MIN_MARKET_OPERATORS } from "@bus-console/domain/insights/market";
+import type { ReactElement, ReactNode } from "react";
+
+import { PagedList } from "@/components/paged-list.component";
+import { Text } from "@/components/text.component";
+import { BenchmarkCard } from "@/layouts/insights/benchmark-card.component";
+import { usePagedQuery } from "@/store/use-query";
+
+export const BenchmarkTab = ({ tabs }: { tabs: ReactNode }): ReactElement => (
+	<PagedList
+		query={usePagedQuery(insightEndpoints.benchmark, {})}
+		header={
+			<>
+				{tabs}
+				<Text variant="caption" tone="hint">
+					{`Completed trips of the last ${BENCHMARK_DAYS} days, and the change from the ${BENCHMARK_DAYS} before. The market is the rounded median of ${MIN_MARKET_OPERATORS} or more operators, updated each night.`}
+				</Text>
+			</>
+		}
+		renderItem={(benchmark) => <BenchmarkCard benchmark={benchmark} />}
+		empty={{
+			icon: "git-branch-outline",
+			title: "No routes to compare",
+			message: "Add a route, and it is compared with other operators between the same cities.",
+		}}
+	/>
+);
