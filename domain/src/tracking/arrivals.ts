@@ -5,10 +5,10 @@ import type { Journey, Progress } from "./progress";
 import { minutesAt, type Run, timetableRun } from "./runs";
 import { clamp, mean, median, withoutExtremes } from "./statistics";
 
-/** The timetable counts as this much of one recent trip at the same hour. */
-const TIMETABLE_WEIGHT = 0.3;
-const HALF_LIFE = 7 * DAY;
-const SAME_HOUR = 2 * HOUR;
+/** The timetable counts as one recent trip at the same hour. */
+const TIMETABLE_WEIGHT = 1;
+const HALF_LIFE = 30 * DAY;
+const SAME_HOUR = 1.5 * HOUR;
 /** The evidence, in square minutes, that it takes to believe that buses make up half of a delay. */
 const RECOVERY_DOUBT = 25;
 const DEPOT_RUN_KMH = 25;

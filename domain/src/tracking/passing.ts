@@ -1,4 +1,4 @@
-import { HOUR, type Instant } from "../calendar";
+import { HOUR, type Instant, MINUTE } from "../calendar";
 import { greatCircleKm, type LatLng } from "../geo";
 import { type Course, type CourseStop, placeOnLeg } from "./course";
 import { isFresh, type Moment } from "./fix";
@@ -18,6 +18,9 @@ export interface Approach {
 	missKm: number;
 	/** The least distance of any fix. */
 	nearestKm: number;
+	/** When it pulled up, or went by. */
+	cameAt: Instant;
+	/** When it was closest, but no more than a minute after `cameAt`. */
 	at: Instant;
 	/** When it last stood at the stop, or `at`. */
 	leftAt: Instant;
@@ -29,6 +32,10 @@ export interface Approach {
 export const TOP_KMH = 110;
 /** Coming nearer by less than this is drift, and does not move the time of arrival. */
 const CLOSER_KM = 0.03;
+/** After this long at a stop, moving up to its pin is part of the halt and no longer of the arrival. */
+const PULLS_IN_WITHIN = 5 * MINUTE;
+const SETTLES_WITHIN = MINUTE;
+const BLOCK_KM = 0.5;
 /** A bypass or short cut may halve the way. */
 const SHORT_CUT = 2;
 
@@ -52,28 +59,37 @@ export const hasReached = (stop: CourseStop, approach: Approach | null): approac
 export const hasServed = (stop: CourseStop, approach: Approach): boolean =>
 	approach.missKm <= 2 * stop.radiusKm;
 
+/** Takes the hop's time at the stop if it came clearly nearer than any before it. */
 export const approachAfter = (before: Approach | null, stop: CourseStop, hop: Hop): Approach => {
 	const [inKm, outKm] = [greatCircleKm(hop.from, stop), greatCircleKm(stop, hop.to)];
+	const nearestKm = Math.min(inKm, outKm);
 	const missKm = (inKm + outKm - hop.km) / 2;
-	const nearestKm = Math.min(inKm, outKm, before?.nearestKm ?? Infinity);
-	if (before && missKm > before.missKm - CLOSER_KM) return { ...before, nearestKm };
 	const at = Math.round(hop.from.at + (hop.to.at - hop.from.at) * (inKm / (inKm + outKm) || 0));
-	const wasSeenThere = Math.min(inKm, outKm) <= stop.radiusKm;
-	return {
-		missKm,
-		nearestKm,
-		at,
-		leftAt: at,
-		inGap: hop.isGap && !wasSeenThere && inKm + outKm <= reachOf(hop),
-	};
+	const inGap = hop.isGap && nearestKm > stop.radiusKm && inKm + outKm <= reachOf(hop);
+	const approach = { missKm, nearestKm, cameAt: at, at, leftAt: at, inGap };
+	if (!before) return approach;
+
+	const best = { missKm: Math.min(missKm, before.missKm), nearestKm: Math.min(nearestKm, before.nearestKm) };
+	const isCloser =
+		missKm < before.missKm - CLOSER_KM || outKm < Math.min(stop.radiusKm, before.nearestKm - CLOSER_KM);
+	const hasLongBeenThere = before.nearestKm <= stop.radiusKm && at - before.cameAt > PULLS_IN_WITHIN;
+	if (isCloser && !hasLongBeenThere) return { ...approach, ...best };
+	if (missKm >= before.missKm && outKm > before.nearestKm) return before;
+	const closestAt = Math.min(Math.max(at, before.at), before.cameAt + SETTLES_WITHIN);
+	return { ...before, ...best, at: closestAt, leftAt: Math.max(before.leftAt, closestAt) };
 };
+
+/** A bus that has not been seen at the stop must be further off, since it may be circling the block to enter it. */
+const isClearOf = (stop: CourseStop, { nearestKm }: Approach, point: LatLng): boolean =>
+	greatCircleKm(stop, point) >
+	stop.radiusKm + (nearestKm <= stop.radiusKm ? 0 : Math.min(nearestKm, BLOCK_KM));
 
 /** The bus was at the stop, and has driven away from it or on to a stop next door. */
 const hasLeft = (stop: CourseStop, following: CourseStop, approach: Approach, hop: Hop): boolean => {
 	if (!hasReached(stop, approach)) return false;
 	const outKm = greatCircleKm(stop, hop.to);
 	const isBehind = greatCircleKm(hop.from, stop) ** 2 <= hop.km ** 2 + outKm ** 2;
-	return isBehind && (outKm > stop.radiusKm || greatCircleKm(following, hop.to) < outKm / 2);
+	return isBehind && (isClearOf(stop, approach, hop.to) || greatCircleKm(following, hop.to) < outKm / 2);
 };
 
 /** How far beyond stop `index` the point is, if a leg within `limitKm` of it fits much better than the leg to it. */
@@ -122,7 +138,8 @@ export const passingOf = (
 
 	const inKm = greatCircleKm(hop.from, stop);
 	const beyondKm = kmBeyond(course, index, hop.to, reachOf(hop) - inKm);
-	if (beyondKm !== null && inKm <= approach.nearestKm + (hop.isGap ? Infinity : hop.km / 2)) {
+	const wentBy = hop.isGap || inKm <= approach.nearestKm + hop.km / 2;
+	if (beyondKm !== null && wentBy && isClearOf(stop, approach, hop.to)) {
 		const at = Math.round(hop.from.at + ((hop.to.at - hop.from.at) * inKm) / (inKm + beyondKm));
 		return { at, leftAt: at, isSkipped: !hop.isGap && !hasServed(stop, approach), isEstimated: hop.isGap };
 	}

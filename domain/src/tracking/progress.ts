@@ -28,7 +28,7 @@ export interface Progress {
 	visits: Visit[];
 	/** Where the bus last was after a real move, and when it came there. */
 	anchor: Moment | null;
-	seenAt: Instant;
+	seen: Moment | null;
 	approach: Approach | null;
 	/** Of the leg to the next stop. It never falls. */
 	share: number;
@@ -44,7 +44,7 @@ export interface Progress {
 export const NO_PROGRESS: Progress = {
 	visits: [],
 	anchor: null,
-	seenAt: 0,
+	seen: null,
 	approach: null,
 	share: 0,
 	marks: [],
@@ -119,8 +119,8 @@ const noteApproach = (course: Course, progress: Progress, hop: Hop): Approach | 
 	const approach = approachAfter(progress.approach, stop, hop);
 	if (leg && hasReached(stop, approach) && isOnlyPassingBy(course, leg, progress, hop))
 		return progress.approach;
-	const hadStood = progress.anchor !== null && progress.anchor.at < hop.from.at && isAt(stop, hop.from);
-	if (!hadStood || !isAt(stop, progress.anchor!)) return approach;
+	const hadStood = progress.anchor !== null && progress.anchor.at < hop.from.at;
+	if (!hadStood || !isAt(stop, hop.from)) return approach;
 	const pulledOutAt = Math.round(hop.to.at - (hop.km / PULL_OUT_KMH) * HOUR);
 	return { ...approach, leftAt: Math.max(approach.leftAt, hop.from.at, hop.isGap ? 0 : pulledOutAt) };
 };
@@ -167,7 +167,7 @@ const settleOnLeg = (course: Course, progress: Progress, hop: Hop): Progress => 
 /** Passes every stop that the hop leaves behind, then places the bus on the leg that it has come to. */
 const drive = ({ course, departAt }: Journey, before: Progress, whole: Hop, isUnseen = false): Progress => {
 	let hop = whole;
-	let progress = { ...before, rangeKm: before.rangeKm + reachOf(whole) };
+	let progress = { ...before, rangeKm: before.rangeKm + Math.max(DRIFT_KM, reachOf(whole)) };
 	for (;;) {
 		const index = progress.visits.length;
 		const approach = noteApproach(course, progress, hop);
@@ -179,7 +179,13 @@ const drive = ({ course, departAt }: Journey, before: Progress, whole: Hop, isUn
 		const passing = passingOf(course, index, { approach, hop, rangeKm });
 		if (!passing) break;
 		const joinsLate = index === 0 && passing.isSkipped;
-		if (joinsLate && !isUnseen) return joinLate({ course, departAt }, { ...progress, rangeKm }, hop.to);
+		if (joinsLate && !isUnseen) {
+			const journey = { course, departAt };
+			const earlier = joinLate(journey, { ...before, rangeKm }, hop.from);
+			return earlier.visits.length > 0
+				? drive(journey, earlier, hop)
+				: joinLate(journey, { ...before, rangeKm }, hop.to);
+		}
 		progress = leaveStop(course, progress, hop, passing, isUnseen);
 		const { leftAt } = progress.visits[index]!;
 		if (!passing.isSkipped && leftAt >= hop.from.at) {
@@ -210,15 +216,17 @@ const isWellOnItsWay = ({ course, departAt }: Journey, here: Moment): boolean =>
 /** The trip's progress after its next fix in time order. */
 export const advance = (journey: Journey, progress: Progress, fix: Moment): Progress => {
 	const here = { lat: fix.lat, lng: fix.lng, at: fix.at };
-	const { anchor, seenAt } = progress;
-	if (!anchor) {
+	const { anchor, seen } = progress;
+	if (!anchor || !seen) {
 		const first = isWellOnItsWay(journey, here)
 			? joinLate(journey, progress, here)
 			: drive(journey, progress, hopBetween(here, here));
-		return { ...first, anchor: here, seenAt: here.at };
+		return { ...first, anchor: here, seen: here };
 	}
-	const hop = hopBetween({ ...anchor, at: seenAt }, here);
-	if (hop.km < DRIFT_KM) return { ...progress, seenAt: here.at };
+	const hop = hopBetween(seen, here);
+	const movedKm = greatCircleKm(anchor, here);
+	if (movedKm < DRIFT_KM)
+		return { ...progress, approach: noteApproach(journey.course, progress, hop), seen: here };
 	const moved = drive(journey, reopenStop(journey, progress, here), hop);
-	return { ...moved, anchor: here, seenAt: here.at, drivenKm: progress.drivenKm + hop.km };
+	return { ...moved, anchor: here, seen: here, drivenKm: progress.drivenKm + movedKm };
 };

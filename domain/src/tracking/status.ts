@@ -71,12 +71,12 @@ const overrunOf = (situation: Situation, lastAt: Instant): number => {
 
 const problemsOf = ({ trip, track, now }: Situation, status: Omit<Status, "problems">): TripProblem[] => {
 	if (!status.ahead) return [];
-	const { offRoadSince, seenAt } = track.progress;
+	const { offRoadSince, seen } = track.progress;
 	const isRunning = trip.state === "in_progress";
 	const holds: Record<TripProblem, boolean> = {
 		not_started: !isRunning && now >= trip.departAt + AUTO_START_AFTER,
 		signal_lost: status.signalLost,
-		off_route: isRunning && offRoadSince !== null && seenAt - offRoadSince >= OFF_ROUTE_AFTER,
+		off_route: isRunning && offRoadSince !== null && seen!.at - offRoadSince >= OFF_ROUTE_AFTER,
 		next_trip_at_risk: status.overrun > 0,
 		late: isRunning && status.delayMin > LATE_AFTER_MIN,
 	};

@@ -31,6 +31,11 @@ const pack = (database: Database, tripId: string): Promise<void> =>
 		await db.delete(positions).where(eq(positions.tripId, tripId));
 	});
 
+/** The state remembers the last few fixes, which are part of the trail too. */
+const withoutPlaces = sql`(${tracks.state}::jsonb || jsonb_build_object(
+	'filter', ${JSON.stringify(NEW_FILTER)}::text::jsonb,
+	'progress', (${tracks.state} -> 'progress')::jsonb || '{"anchor": null, "seen": null}'))::json`;
+
 export const tidyTrails: Job = {
 	name: "tidy-trails",
 	cron: "7,37 * * * *",
@@ -56,8 +61,7 @@ export const tidyTrails: Job = {
 				.set({
 					trail: "removed",
 					packed: null,
-					// The state remembers the last few fixes, which are part of the trail too.
-					state: sql`jsonb_set(jsonb_set(${tracks.state}::jsonb, '{filter}', ${JSON.stringify(NEW_FILTER)}::text::jsonb), '{progress,anchor}', 'null')::json`,
+					state: withoutPlaces,
 					version: sql`${tracks.version} + 1`,
 				})
 				.where(and(isExpired, inArray(tracks.tripId, slice)))
