@@ -12,20 +12,27 @@ import { createCompany } from "./company";
 
 const SOURCE = join(import.meta.dirname, "..");
 
+/** The `entry` of the command as it ships. */
+export const BUILT_COMMAND = "../../dist/cli.js";
+
 export const temporaryFolder = () => mkdtempSync(join(tmpdir(), "bus-console-"));
 
 /** Runs one of the server's entry points from source, with only the given settings. */
 export const spawnCommand = (args: string[], settings: Record<string, string>, entry = "cli.ts") => {
-	const child = spawn(process.execPath, ["--import", "tsx", join(SOURCE, entry), ...args], {
-		cwd: SOURCE,
-		env: {
-			PATH: process.env.PATH,
-			PORT: "0",
-			SIGN_INS_PER_MINUTE: "100000",
-			REQUESTS_PER_MINUTE: "100000000",
-			...settings,
+	const child = spawn(
+		process.execPath,
+		[...(entry.endsWith(".ts") ? ["--import", "tsx"] : []), join(SOURCE, entry), ...args],
+		{
+			cwd: SOURCE,
+			env: {
+				PATH: process.env.PATH,
+				PORT: "0",
+				SIGN_INS_PER_MINUTE: "100000",
+				REQUESTS_PER_MINUTE: "100000000",
+				...settings,
+			},
 		},
-	});
+	);
 	let output = "";
 	for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => (output += chunk));
 	const exited = once(child, "close").then(([code]) => ({ code: code as number | null, output }));
