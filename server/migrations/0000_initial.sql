@@ -386,6 +386,8 @@ CREATE TABLE "routes" (
 	"origin_state" text,
 	"destination" text NOT NULL,
 	"destination_state" text,
+	"nickname" text DEFAULT '' NOT NULL,
+	"usual_departure" text,
 	"route_key" text NOT NULL,
 	"plan_id" uuid NOT NULL,
 	"fare" bigint NOT NULL,

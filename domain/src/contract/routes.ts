@@ -17,8 +17,12 @@ import {
 import { pageOf, pageQuery } from "./paging";
 
 export const STOP_KINDS = ["pickup", "drop", "both"] as const;
+export type StopKind = (typeof STOP_KINDS)[number];
+export const STOP_KIND_LABELS: Record<StopKind, string> = { pickup: "Pickup", drop: "Drop", both: "Both" };
 export const MAX_STOPS = 200;
 export const MAX_DURATION_MIN = 7 * 24 * 60;
+export const MAX_DISTANCE_KM = 10_000;
+export const MAX_ROAD_POINTS = 10_000;
 
 export const stopInput = z.object({
 	id: id.optional(),
@@ -29,24 +33,46 @@ export const stopInput = z.object({
 	offsetMin: wholeNumber(0, MAX_DURATION_MIN),
 	landmark: optionalText(200).optional(),
 });
+export type StopInput = z.infer<typeof stopInput>;
 
 export const stopSchema = stopInput.required().extend({ order: z.number() });
 export type Stop = z.infer<typeof stopSchema>;
 
-const routeFields = z.object({
+export const stopList = <Item extends z.ZodType>(stop: Item): z.ZodArray<Item> =>
+	z
+		.array(stop)
+		.min(2, "A route needs at least 2 stops")
+		.max(MAX_STOPS, `A route has at most ${MAX_STOPS} stops`);
+
+export const roadLineSchema = z
+	.array(z.tuple([longitude, latitude]))
+	.min(2)
+	.max(MAX_ROAD_POINTS);
+
+export const routeFields = z.object({
 	origin: text(100),
 	originState: text(100).nullish(),
 	destination: text(100),
 	destinationState: text(100).nullish(),
-	distanceKm: z.number().positive().max(10_000),
+	nickname: optionalText(60).optional().describe("Tells apart two routes between the same cities"),
+	usualDeparture: z.iso
+		.time({ precision: -1, error: "Enter a time, such as 21:30" })
+		.nullish()
+		.describe("HH:mm in IST. Only for showing the stops' clock times"),
+	distanceKm: z.number({ error: "Enter the distance in km" }).positive().max(MAX_DISTANCE_KM),
 	durationMin: wholeNumber(1, MAX_DURATION_MIN),
 	fare,
-	stops: z.array(stopInput).min(2, "A route needs at least 2 stops").max(MAX_STOPS),
+	stops: stopList(stopInput),
+	roadLine: roadLineSchema.nullish().describe("[lng, lat] pairs, as the estimate gave them"),
 });
 
 export const routeInput = routeFields.superRefine((route, context) => {
 	for (const problem of stopOrderProblems(route)) context.addIssue({ code: "custom", ...problem });
 });
+export type RouteInput = z.infer<typeof routeInput>;
+
+const routeChanges = routeFields.partial().extend({ archived: z.boolean().optional(), ...editFields });
+export type RouteChanges = z.infer<typeof routeChanges>;
 
 export const routeSchema = z.object({
 	...recordFields,
@@ -55,6 +81,8 @@ export const routeSchema = z.object({
 	originState: z.string().nullable(),
 	destination: z.string(),
 	destinationState: z.string().nullable(),
+	nickname: z.string(),
+	usualDeparture: z.string().nullable(),
 	distanceKm: z.number(),
 	durationMin: z.number(),
 	fare: z.number(),
@@ -63,14 +91,32 @@ export const routeSchema = z.object({
 });
 export type Route = z.infer<typeof routeSchema>;
 
-export const routeLabel = (route: { origin: string; destination: string }): string =>
-	`${route.origin} – ${route.destination}`;
+const routeDetailSchema = routeSchema.extend({
+	roadLine: roadLineSchema.nullable(),
+	returnRouteId: id.nullable().describe("The route in use that runs the other way"),
+});
+export type RouteDetail = z.infer<typeof routeDetailSchema>;
+
+/** Two trips that would need one bus or driver at once. */
+const clashes = z.array(z.looseObject({ tripId: id, otherTripId: id, message: z.string() }));
+
+const routeImpactSchema = z.object({
+	trips: z.number().describe("The scheduled trips that the change reaches"),
+	seatsSold: z.number().describe("The seats sold on those trips"),
+	seatsWithChangedPickup: z.number().describe("Those of them whose pickup gets another time or place"),
+	changesFare: z.boolean(),
+	clashes,
+});
+export type RouteImpact = z.infer<typeof routeImpactSchema>;
+
+export const routeLabel = (route: { origin: string; destination: string; nickname?: string }): string =>
+	`${route.origin} – ${route.destination}${route.nickname ? ` (${route.nickname})` : ""}`;
 
 export const routeEndpoints = {
 	list: endpoint({
 		method: "GET",
 		path: "/routes",
-		summary: "List routes in use, or archived ones",
+		summary: "List routes in use, or archived ones. `q` matches cities, nicknames and stops",
 		access: OFFICE,
 		query: pageQuery.extend({ q: optionalText(100).optional(), archived: queryFlag.default(false) }),
 		reply: pageOf(routeSchema),
@@ -81,7 +127,7 @@ export const routeEndpoints = {
 		summary: "Add a route",
 		access: ADMIN,
 		body: routeInput,
-		reply: routeSchema,
+		reply: routeDetailSchema,
 		status: 201,
 	}),
 	read: endpoint({
@@ -89,14 +135,44 @@ export const routeEndpoints = {
 		path: "/routes/:id",
 		summary: "Read a route",
 		access: OFFICE,
-		reply: routeSchema,
+		reply: routeDetailSchema,
 	}),
 	update: endpoint({
 		method: "PATCH",
 		path: "/routes/:id",
-		summary: "Change a route and its scheduled trips",
+		summary: "Change a route and its scheduled trips, or archive or restore it",
 		access: ADMIN,
-		body: routeFields.partial().extend(editFields),
-		reply: routeSchema,
+		body: routeChanges,
+		reply: routeDetailSchema.extend({ clashes }),
+	}),
+	preview: endpoint({
+		method: "POST",
+		path: "/routes/:id/preview",
+		summary: "Say what a change would touch, or refuse it as the change would be refused. Nothing is saved",
+		access: ADMIN,
+		body: routeChanges,
+		reply: routeImpactSchema,
+	}),
+	duplicate: endpoint({
+		method: "POST",
+		path: "/routes/:id/duplicate",
+		summary: "Copy a route with its stops and fares",
+		access: ADMIN,
+		reply: routeDetailSchema,
+		status: 201,
+	}),
+	makeReturn: endpoint({
+		method: "POST",
+		path: "/routes/:id/return",
+		summary: "Add the way back, with mirrored stops and its own copy of the fares",
+		access: ADMIN,
+		reply: routeDetailSchema,
+		status: 201,
+	}),
+	remove: endpoint({
+		method: "DELETE",
+		path: "/routes/:id",
+		summary: "Delete a route, or archive it if trips or offers refer to it",
+		access: ADMIN,
 	}),
 };

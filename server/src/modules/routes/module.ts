@@ -1,69 +1,99 @@
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
-import { toPaise } from "@bus-console/domain/money";
-import { cityPairKey } from "@bus-console/domain/towns";
-import { and, eq } from "drizzle-orm";
+import { stopEndpoints } from "@bus-console/domain/contract/stops";
+import { importStops } from "@bus-console/domain/routes/table/import";
+import { and, eq, ilike, or, type SQL, sql } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
-import { newId } from "../../platform/database/columns";
-import { only } from "../../platform/database/database";
+import { containing } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
-import { created } from "../../platform/database/records";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
 import { towns } from "../cities/towns";
-import { readRoute, routeView, type RouteWithPlan, selectRoutes } from "./queries";
+import { copyRoute, createRoute } from "./create";
+import { editRoute, previewEdit } from "./edit";
+import { searchPlaces, withSuggestions } from "./places";
+import { type ListedRoute, readRoute, routeDetail, routeView, selectListedRoutes } from "./queries";
+import { removeRoute } from "./remove";
+import { estimateRoute } from "./routing";
 import { routePlans, routes } from "./tables";
 
-const byCities = keyset<RouteWithPlan>({
+const byCities = keyset<ListedRoute>({
 	by: [routes.origin, routes.destination, routes.id],
 	keyOf: ({ route: row }) => [row.origin, row.destination, row.id],
 	updatedAt: routes.updatedAt,
 });
 
+/** "Bangalore" also finds Bengaluru. */
+const mentions = (word: string): SQL | undefined => {
+	const [pattern, town] = [containing(word), towns().find(word)];
+	return or(
+		...[routes.origin, routes.destination, routes.nickname].map((column) => ilike(column, pattern)),
+		town && or(eq(routes.origin, town.name), eq(routes.destination, town.name)),
+		sql`exists (select from jsonb_array_elements(${routePlans.stops}) stop where stop->>'name' ilike ${pattern})`,
+	);
+};
+
 const list = route(routeEndpoints.list, async ({ db, actor, query }) => {
-	const rows = await selectRoutes(db)
-		.where(and(ownedBy(routes, actor), eq(routes.archived, query.archived), byCities.where(query)))
+	const words = (query.q ?? "").split(/[\s,()–-]+/).filter((word) => word && word.toLowerCase() !== "to");
+	const rows = await selectListedRoutes(db)
+		.where(
+			and(
+				ownedBy(routes, actor),
+				eq(routes.archived, query.archived),
+				...words.map(mentions),
+				byCities.where(query),
+			),
+		)
 		.orderBy(...byCities.order)
 		.limit(query.limit + 1);
 	return byCities.page(rows, query, routeView);
 });
 
-const create = route(routeEndpoints.create, async ({ db, actor: { operatorId }, body, now }) => {
-	const id = newId();
-	const origin = towns().resolve(body.origin, body.originState);
-	const destination = towns().resolve(body.destination, body.destinationState);
-	const stops = body.stops.map((stop, order) => ({
-		...stop,
-		id: stop.id ?? newId(),
-		landmark: stop.landmark ?? "",
-		order,
-	}));
-	const plan = only(
-		await db
-			.insert(routePlans)
-			.values({ operatorId, routeId: id, distanceKm: body.distanceKm, durationMin: body.durationMin, stops })
-			.returning(),
-	);
-	const row = only(
-		await db
-			.insert(routes)
-			.values({
-				id,
-				operatorId,
-				origin: origin.name,
-				originState: origin.state,
-				destination: destination.name,
-				destinationState: destination.state,
-				routeKey: cityPairKey(origin, destination),
-				planId: plan.id,
-				fare: toPaise(body.fare),
-				...created(now),
-			})
-			.returning(),
-	);
-	return routeView({ route: row, plan });
+const create = route(routeEndpoints.create, async ({ db, actor, body, now }) =>
+	routeDetail(db, await createRoute(db, actor, body, now)),
+);
+
+const read = route(routeEndpoints.read, async ({ db, params }) =>
+	routeDetail(db, await readRoute(db, params.id)),
+);
+
+const update = route(routeEndpoints.update, async ({ db, actor, params: { id }, body, now }) => {
+	const { clashes, ...stored } = await editRoute(db, actor, { id, changes: body }, now);
+	return { ...(await routeDetail(db, stored)), clashes };
 });
 
-const read = route(routeEndpoints.read, async ({ db, params }) => routeView(await readRoute(db, params.id)));
+const preview = route(routeEndpoints.preview, ({ db, actor, params: { id }, body }) =>
+	previewEdit(db, actor, { id, changes: body }),
+);
 
-export const routesModule: Module = { routes: [list, create, read] };
+const duplicate = route(routeEndpoints.duplicate, async ({ db, actor, params: { id }, now }) =>
+	routeDetail(db, await copyRoute(db, actor, { id, isReturn: false }, now)),
+);
+
+const makeReturn = route(routeEndpoints.makeReturn, async ({ db, actor, params: { id }, now }) =>
+	routeDetail(db, await copyRoute(db, actor, { id, isReturn: true }, now)),
+);
+
+const remove = route(routeEndpoints.remove, ({ db, actor, params, now }) =>
+	removeRoute(db, actor, params.id, now),
+);
+
+const estimate = route(
+	stopEndpoints.estimate,
+	({ services, body }) => estimateRoute(services.config.ROUTING_URL, body.stops),
+	{ ownTransaction: true },
+);
+
+const parse = route(
+	stopEndpoints.parse,
+	({ db, actor, query, body }) => withSuggestions(db, actor, importStops(body, query.route)),
+	{ ownTransaction: true },
+);
+
+const places = route(stopEndpoints.places, async ({ db, actor, query }) => ({
+	items: await searchPlaces(db, actor, query.q),
+}));
+
+export const routesModule: Module = {
+	routes: [list, create, read, update, preview, duplicate, makeReturn, remove, estimate, parse, places],
+};

@@ -1,7 +1,8 @@
-import type { Route } from "@bus-console/domain/contract/routes";
+import type { Route, RouteDetail } from "@bus-console/domain/contract/routes";
 import { toRupees } from "@bus-console/domain/money";
-import { eq } from "drizzle-orm";
+import { and, eq, getTableColumns, ne } from "drizzle-orm";
 
+import { ownedBy } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
 import { found } from "../../platform/http/errors";
@@ -18,22 +19,63 @@ export const selectRoutes = (db: Db) =>
 		.from(routes)
 		.innerJoin(routePlans, eq(routePlans.id, routes.planId));
 
+export interface ListedRoute {
+	route: RouteRow;
+	plan: Omit<PlanRow, "roadLine">;
+}
+
+const { roadLine, ...planWithoutRoad } = getTableColumns(routePlans);
+
+/** For lists, which never draw the road line and so need not read it. */
+export const selectListedRoutes = (db: Db) =>
+	db
+		.select({ route: routes, plan: planWithoutRoad })
+		.from(routes)
+		.innerJoin(routePlans, eq(routePlans.id, routes.planId));
+
 export const readRoute = async (db: Db, id: string): Promise<RouteWithPlan> =>
 	found(await selectRoutes(db).where(eq(routes.id, id)));
 
 export const readPlan = async (db: Db, id: string): Promise<PlanRow> =>
 	found(await db.select().from(routePlans).where(eq(routePlans.id, id)));
 
-export const routeView = ({ route, plan }: RouteWithPlan): Route => ({
+export const routeView = ({ route, plan }: ListedRoute): Route => ({
 	...recordView(route),
 	operatorId: route.operatorId,
 	origin: route.origin,
 	originState: route.originState,
 	destination: route.destination,
 	destinationState: route.destinationState,
+	nickname: route.nickname,
+	usualDeparture: route.usualDeparture,
 	distanceKm: plan.distanceKm,
 	durationMin: plan.durationMin,
 	fare: toRupees(route.fare),
 	stops: plan.stops,
 	archived: route.archived,
+});
+
+const findReturn = async (db: Db, route: RouteRow): Promise<string | null> => {
+	const [other] = await db
+		.select({ id: routes.id })
+		.from(routes)
+		.where(
+			and(
+				ownedBy(routes, route),
+				eq(routes.origin, route.destination),
+				eq(routes.destination, route.origin),
+				eq(routes.nickname, route.nickname),
+				eq(routes.archived, false),
+				ne(routes.id, route.id),
+			),
+		)
+		.orderBy(routes.id)
+		.limit(1);
+	return other?.id ?? null;
+};
+
+export const routeDetail = async (db: Db, stored: RouteWithPlan): Promise<RouteDetail> => ({
+	...routeView(stored),
+	roadLine: stored.plan.roadLine,
+	returnRouteId: await findReturn(db, stored.route),
 });

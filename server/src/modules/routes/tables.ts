@@ -29,6 +29,8 @@ export const routes = pgTable(
 		originState: text(),
 		destination: text().notNull(),
 		destinationState: text(),
+		nickname: text().notNull().default(""),
+		usualDeparture: text(),
 		/** `cityPairKey` of the two cities. */
 		routeKey: text().notNull(),
 		planId: uuid()
