@@ -10,6 +10,18 @@ export interface Adjustment {
 	hundredths: number;
 }
 
+/** From the API's terms, where `value` is rupees or a percentage. */
+export const adjustmentOf = ({
+	adjustment,
+	value,
+}: {
+	adjustment: AdjustmentKind;
+	value: number;
+}): Adjustment => ({
+	adjustment,
+	hundredths: Math.round(value * 100),
+});
+
 const WHOLE = 100 * 100;
 
 export const isPercent = (kind: AdjustmentKind): boolean => kind === "add_percent" || kind === "less_percent";

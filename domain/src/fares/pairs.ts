@@ -107,3 +107,15 @@ export const pairShifts = (before: PairTable, after: PairTable): PairShift[] =>
 			after: after[fromStopId]?.[toStopId] ?? null,
 		}))
 		.filter((shift) => shift.before !== shift.after);
+
+/** For one pickup's fares in stop order: the position of the cheapest later drop that costs less, if any does. */
+export const cheaperFurtherOn = (fares: number[]): (number | undefined)[] => {
+	const found: (number | undefined)[] = [];
+	let cheapest = { index: -1, fare: Infinity };
+	for (let index = fares.length - 1; index >= 0; index--) {
+		const fare = fares[index] as number;
+		found[index] = cheapest.fare < fare ? cheapest.index : undefined;
+		if (fare <= cheapest.fare) cheapest = { index, fare };
+	}
+	return found;
+};

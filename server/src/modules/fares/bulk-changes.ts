@@ -1,6 +1,7 @@
 import { MAX_BULK_CHANGES_AHEAD } from "@bus-console/domain/contract/fare-schemas";
 import { bulkChangeEndpoints } from "@bus-console/domain/contract/fares";
 import { routeLabel } from "@bus-console/domain/contract/routes";
+import { adjustmentOf } from "@bus-console/domain/fares/adjustment";
 import { and, eq } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
@@ -34,8 +35,8 @@ const list = route(bulkChangeEndpoints.list, async ({ db, actor, query }) => {
 
 const create = previewed(bulkChangeEndpoints.create, bulkChangeEndpoints.previewCreate, async (call) => {
 	const { db, actor, body, now } = call;
-	const { routeIds, value, weekdays = [], ...terms } = body;
-	const change = { ...terms, id: newId(), weekdays, hundredths: Math.round(value * 100) };
+	const { routeIds, name, from, to, weekdays = [] } = body;
+	const change = { id: newId(), name, from, to, weekdays, ...adjustmentOf(body) };
 	refuseIfOver(call, change.to);
 	return {
 		routes: await chosenRoutes(call, routeIds),

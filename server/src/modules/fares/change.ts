@@ -29,7 +29,7 @@ export interface Context {
 	now: Instant;
 }
 
-export type NamedRoute = Pick<RouteRow, "id" | "origin" | "destination">;
+export type NamedRoute = Pick<RouteRow, "id" | "origin" | "destination" | "nickname">;
 
 /** One change to whole-way fares. Its preview and its saving both start from this, so they cannot disagree. */
 export interface TariffChange<Saved> {

@@ -55,7 +55,13 @@ const newestFirst = keyset<{ event: FareEventRow }>({
 
 export const listHistory = route(fareEndpoints.history, async ({ db, actor, query }) => {
 	const rows = await db
-		.select({ event: fareEvents, origin: routes.origin, destination: routes.destination, by: memberName })
+		.select({
+			event: fareEvents,
+			origin: routes.origin,
+			destination: routes.destination,
+			nickname: routes.nickname,
+			by: memberName,
+		})
 		.from(fareEvents)
 		.innerJoin(routes, eq(routes.id, fareEvents.routeId))
 		.leftJoin(members, eq(members.id, fareEvents.memberId))

@@ -6,6 +6,7 @@ import {
 } from "@bus-console/domain/contract/fare-schemas";
 import { fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { routeLabel } from "@bus-console/domain/contract/routes";
+import { adjustmentOf } from "@bus-console/domain/fares/adjustment";
 import type { Modifier, Tariff } from "@bus-console/domain/fares/tariff";
 import { eq } from "drizzle-orm";
 
@@ -30,8 +31,7 @@ const ruleOf = (
 ): Modifier => ({
 	id,
 	name,
-	adjustment,
-	hundredths: Math.round(value * 100),
+	...adjustmentOf({ adjustment, value }),
 	...(kind === "weekday"
 		? { weekdays, from: null, to: null }
 		: { weekdays: [], from: from ?? null, to: to ?? null }),

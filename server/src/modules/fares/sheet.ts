@@ -31,13 +31,14 @@ export const readSheet = async (db: Db, routeId: string): Promise<Sheet> => {
 			.leftJoin(routeFares, eq(routeFares.routeId, routes.id))
 			.where(eq(routes.id, routeId)),
 	);
-	const { id, operatorId, origin, destination, planId, fare: standard } = route;
+	const { id, operatorId, origin, destination, nickname, planId, fare: standard } = route;
 	const { classFares = [], pairSetId = null, pairCount = 0, editedAt = route.createdAt } = fares ?? {};
 	return {
 		id,
 		operatorId,
 		origin,
 		destination,
+		nickname,
 		planId,
 		standard,
 		classFares,

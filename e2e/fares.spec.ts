@@ -1,0 +1,162 @@
+import { addDays, dayOf, formatDay, instantOn, toIso, weekdayOf } from "@bus-console/domain/calendar";
+import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import type { Page } from "@playwright/test";
+
+import { button, choose, expect, field, test, words } from "./fixtures";
+
+test.use({ viewport: { width: 375, height: 740 } });
+
+/** Far enough ahead that midnight passing during the test changes nothing. */
+const comingFriday = () => {
+	const day = addDays(dayOf(Date.now()), 3);
+	return addDays(day, (12 - weekdayOf(day)) % 7);
+};
+const overnightOn = (day: string) => toIso(instantOn(day, "21:30"));
+const sheet = (page: Page) => page.getByRole("dialog").last();
+
+test("weekend, Diwali and pair fares set on a phone are what a part-route ticket is charged", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { admin } = company;
+	const route = await company.addRoute();
+	const back = await admin.call(routeEndpoints.makeReturn, { id: route.id });
+	const friday = comingFriday();
+	const diwali = addDays(friday, 7);
+	const weekendTrip = await company.addTrip({ routeId: route.id, departAt: overnightOn(friday) });
+	const diwaliTrip = await company.addTrip({ routeId: route.id, departAt: overnightOn(diwali) });
+	await admin.call(bookingEndpoints.sell, { id: weekendTrip.id, body: { seats: 3 } });
+	await open(admin, `/routes/${route.id}/fares`);
+
+	await button(page, "Add rule").click();
+	for (const name of ["Friday", "Sunday"]) await page.getByRole("checkbox", { name }).click();
+	await field(page, "Name").fill("Weekend");
+	await field(page, "Percent").fill("20");
+	await button(page, "Review and save").click();
+	await expect(sheet(page)).toContainText("Changes 2 trips, with 3 seats sold");
+	await button(page, "Save rule").click();
+
+	await button(page, "Add rule").click();
+	await field(page, "First day").fill(diwali);
+	await field(page, "Last day").fill(addDays(diwali, 1));
+	await field(page, "Name").fill("Diwali");
+	await field(page, "Percent").fill("10");
+	await button(page, "Review and save").click();
+	await expect(sheet(page)).toContainText(`Cheaper days${formatDay(diwali)}₹1,200 → ₹1,100`);
+	await button(page, "Go back").click();
+	await page.getByRole("radio", { name: "Set the fare" }).click();
+	await field(page, "Rupees").fill("1,750");
+	await page.getByRole("button", { name: "Routes:" }).click();
+	await sheet(page)
+		.getByRole("checkbox", { name: /^Hyderabad – Bengaluru/ })
+		.click();
+	await button(page, "Done").click();
+	await button(page, "Review and save").click();
+	await expect(sheet(page)).toContainText("Days that cost more");
+	await expect(sheet(page)).not.toContainText("Cheaper days");
+	await button(page, "Save rule").click();
+
+	await page.getByRole("button", { name: "Fares between stops" }).click();
+	await field(page, "Fare from Majestic to Kurnool").fill("1650");
+	await expect(words(page, "At most the standard fare, ₹1,000")).toBeVisible();
+	await field(page, "Fare from Majestic to Kurnool").fill("650");
+	await button(page, "Fill by distance").click();
+	await button(page, "Fill in the fares").click();
+	await expect(field(page, "Fare from Majestic to Anantapur")).toHaveValue("380");
+	await button(page, "Review and save 5 changes").click();
+	await button(page, "Save fares").click();
+	await expect(words(page, "Set for 5 rides")).toBeVisible();
+
+	if (!(await page.getByText(formatDay(diwali, "MMMM yyyy"), { exact: true }).isVisible()))
+		await button(page, "Next month").click();
+	await button(page, `${formatDay(diwali, "EEEE d MMMM")}, ₹1,750, 0% sold, changed fare`).click();
+	await expect(sheet(page)).toContainText("Diwali (standard fare ₹1,750)");
+
+	await open(admin, `/trips/${diwaliTrip.id}/sell`);
+	await field(page, "Seats").fill("2");
+	await choose(page, "Drop", /Kurnool/);
+	await expect(words(page, "₹650 of the standard ₹1,000")).toBeVisible();
+	await button(page, "Sell").click();
+	await expect(words(page, "Sold 2 seats for ₹2,276")).toBeVisible();
+
+	const sold = (await admin.call(bookingEndpoints.list)).items;
+	expect(sold.map(({ farePaid, steps }) => [farePaid, steps.map(({ fare }) => fare)])).toEqual([
+		[2276, [1000, 1750, 1138]],
+		[3000, [1000]],
+	]);
+	expect((await admin.call(tripEndpoints.read, { id: weekendTrip.id })).baseFare).toBe(1200);
+	expect((await admin.call(fareEndpoints.read, { id: back.id })).rules).toMatchObject([{ name: "Diwali" }]);
+});
+
+test("a bulk change is refused under ₹1, previewed, undone and kept in the history", async ({
+	page,
+	company,
+	open,
+}) => {
+	const friday = comingFriday();
+	const trip = await company.addTrip({ departAt: overnightOn(friday) });
+	const fareNow = async () => (await company.admin.call(tripEndpoints.read, { id: trip.id })).baseFare;
+	await open(company.admin, "/fares/bulk/new");
+	await button(page, "All routes").click();
+	await field(page, "Last day").fill(friday);
+	await page.getByRole("radio", { name: "Take off ₹" }).click();
+	await field(page, "Rupees").fill("1000");
+	await field(page, "Name").fill("Monsoon sale");
+	await button(page, "Preview").click();
+	await expect(words(page, "A fare cannot be less than ₹1")).toBeVisible();
+
+	await field(page, "Rupees").fill("150");
+	await button(page, "Preview").click();
+	await expect(sheet(page)).toContainText("₹1,000 → ₹850");
+	await button(page, "Change the fares").click();
+	await expect(button(page, "Undo Monsoon sale")).toBeVisible();
+	expect(await fareNow()).toBe(850);
+
+	await button(page, "Undo Monsoon sale").click();
+	await button(page, "Undo the change").click();
+	await expect(words(page, "No bulk changes")).toBeVisible();
+	expect(await fareNow()).toBe(1000);
+	await button(page, "History").click();
+	await expect(words(page, "Undid the bulk change “Monsoon sale”")).toBeVisible();
+	await expect(words(page, company.email)).toBeVisible();
+});
+
+test("an admin sets one trip's fare by hand and hands it back, and staff see fares without a way to change them", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { admin } = company;
+	const trip = await company.addTrip({ departAt: overnightOn(comingFriday()) });
+	await admin.call(fareRuleEndpoints.create, {
+		body: {
+			routeIds: [trip.routeId],
+			name: "Weekend",
+			kind: "weekday",
+			weekdays: [5],
+			adjustment: "add_percent",
+			value: 20,
+		},
+	});
+	await open(admin, `/trips/${trip.id}`);
+	await button(page, "Set by hand").click();
+	await field(page, "Fare for the whole way").fill("999");
+	await expect(words(page, "This makes the trip cheaper: ₹1,200 → ₹999")).toBeVisible();
+	await button(page, "Save fare").click();
+	await expect(words(page, "Set by hand on this trip")).toBeVisible();
+	await button(page, "Change this trip's fare").click();
+	await button(page, "Go back to the route's fare").click();
+	await button(page, "Use the route's ₹1,200").click();
+	await expect(words(page, "Weekend (+20%)")).toBeVisible();
+
+	await open(await company.addMember("staff"), `/trips/${trip.id}`);
+	await expect(words(page, "Weekend (+20%)")).toBeVisible();
+	await expect(button(page, "Set by hand")).toHaveCount(0);
+	await page.getByRole("button", { name: "This route's fares" }).click();
+	await expect(words(page, "Every Fri")).toBeVisible();
+	await expect(button(page, /^(Add|Edit) /)).toHaveCount(0);
+});

@@ -1,0 +1,72 @@
+import { type Day, dayOf, formatDay, monthOf } from "@bus-console/domain/calendar";
+import type { RouteFares } from "@bus-console/domain/contract/fare-schemas";
+import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/button.component";
+import { Card } from "@/components/card.component";
+import { Sheet } from "@/components/sheet/sheet.component";
+import { Stack } from "@/components/stack.component";
+import { ReadFailure } from "@/components/states.component";
+import { FareCalendar } from "@/layouts/fares/fare-calendar.component";
+import { FareDayFacts } from "@/layouts/fares/fare-day.component";
+import { useCan } from "@/store/use-account";
+import { useQuery } from "@/store/use-query";
+
+export const FareCalendarCard = ({ fares: { routeId, rules } }: { fares: RouteFares }): ReactElement => {
+	const navigation = useNavigation();
+	const [month, setMonth] = useState(() => monthOf(dayOf(Date.now())));
+	const [chosenDay, setChosenDay] = useState<Day>();
+	const query = useQuery(fareEndpoints.calendar, { id: routeId, query: { month } });
+	const chosen = query.data?.days.find(({ day }) => day === chosenDay);
+	const rule = rules.find(({ id }) => id === chosen?.ruleId);
+	const canChange =
+		useCan(fareRuleEndpoints.create) && chosen && query.data && chosen.day >= query.data.today;
+
+	const close = (): void => setChosenDay(undefined);
+	const openEditor = (params: { day?: Day; ruleId?: string }): void => {
+		close();
+		navigation.navigate("FareRuleEditor", { routeId, ...params });
+	};
+	const onTripPress = (id: string): void => {
+		close();
+		navigation.navigate("TripDetail", { id });
+	};
+	// A day that has a rule to itself is changed by editing that rule, not by piling another on it.
+	const ownRule = rule?.from === chosenDay && rule?.to === chosenDay ? rule : undefined;
+	const footer = canChange && (
+		<Stack gap={4}>
+			<Button
+				label="Change this day's fare"
+				edits
+				onPress={() => openEditor(ownRule ? { ruleId: ownRule.id } : { day: chosenDay })}
+			/>
+			{rule && !ownRule && (
+				<Button
+					label={`Edit “${rule.name}”`}
+					appearance="ghost"
+					edits
+					onPress={() => openEditor({ ruleId: rule.id })}
+				/>
+			)}
+		</Stack>
+	);
+
+	return (
+		<Card>
+			<FareCalendar
+				month={month}
+				days={query.data?.days}
+				onMonthChange={setMonth}
+				onDayPress={setChosenDay}
+			/>
+			<ReadFailure query={query} />
+			{chosen && (
+				<Sheet title={formatDay(chosen.day, "EEEE d MMMM yyyy")} onClose={close} footer={footer}>
+					<FareDayFacts day={chosen} onTripPress={onTripPress} />
+				</Sheet>
+			)}
+		</Card>
+	);
+};

@@ -1,0 +1,123 @@
+import { type Day, formatDay } from "@bus-console/domain/calendar";
+import { type FareRule, fareRuleInput, type RouteFares } from "@bus-console/domain/contract/fare-schemas";
+import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
+import { day as daySchema } from "@bus-console/domain/contract/fields";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { attempt, flash } from "@/components/flash.component";
+import { SaveBar } from "@/components/form/save-bar.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { RuleForm } from "@/layouts/fares/rule-form.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { useRouteOptions } from "@/scenes/shared/use-options";
+import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
+
+import { useFareReview } from "./use-fare-review";
+
+const TITLE = "Fare rule";
+const BLANK = {
+	name: "",
+	weekdays: [],
+	from: null,
+	to: null,
+	adjustment: "add_percent" as const,
+	value: undefined,
+};
+
+const newRule = ({ rules }: RouteFares, day: Day | undefined): Partial<FareRule> => {
+	if (day)
+		return {
+			...BLANK,
+			kind: "dated",
+			from: day,
+			to: day,
+			adjustment: "set",
+			name: `${formatDay(day, "d MMM")} fare`,
+		};
+	// Once the weekend has its rule, the next one is most likely a festival's.
+	return { ...BLANK, kind: rules.some(({ kind }) => kind === "weekday") ? "dated" : "weekday" };
+};
+
+const RuleEditor = ({
+	fares,
+	rule,
+	day,
+}: {
+	fares: RouteFares;
+	rule?: FareRule;
+	day?: Day;
+}): ReactElement => {
+	const navigation = useNavigation();
+	const review = useFareReview();
+	const routeOptions = useRouteOptions();
+	const create = useMutation(fareRuleEndpoints.create);
+	const update = useMutation(fareRuleEndpoints.update);
+	const remove = useMutation(fareRuleEndpoints.remove);
+	const editor = useEditor({
+		schema: fareRuleInput,
+		defaultValues: { ...(rule ?? newRule(fares, day)), routeIds: [fares.routeId] },
+		updatedAt: rule?.updatedAt,
+		savedMessage: "Rule saved",
+		save: async (body, version) => {
+			const question = { title: `Save “${body.name}”?`, confirmLabel: "Save rule" };
+			if (!rule) {
+				if (!(await review.ask(fareRuleEndpoints.previewCreate, { body }, question))) throw NOT_SAVED;
+				return create({ body });
+			}
+			const request = { id: rule.id, body: { ...body, ...version } };
+			if (!(await review.ask(fareRuleEndpoints.previewUpdate, request, question))) throw NOT_SAVED;
+			return update(request);
+		},
+	});
+
+	const onRemovePress = ({ id, name }: FareRule): Promise<unknown> =>
+		attempt(async () => {
+			const question = { title: `Remove “${name}”?`, confirmLabel: "Remove the rule" };
+			if (!(await review.ask(fareRuleEndpoints.previewRemove, { id }, question))) return;
+			editor.form.reset();
+			await remove({ id });
+			flash("Rule removed");
+			navigation.goBack();
+		});
+
+	return (
+		<Screen
+			title={rule ? "Edit rule" : "New rule"}
+			actions={[
+				rule && {
+					label: "Remove rule",
+					icon: "trash-outline",
+					tone: "danger",
+					edits: true,
+					onPress: () => onRemovePress(rule),
+				},
+			]}
+			footer={<SaveBar editor={editor} label="Review and save" />}
+		>
+			<RuleForm control={editor.control} standardFare={fares.fare} routeOptions={!rule && routeOptions} />
+			{review.sheet}
+		</Screen>
+	);
+};
+
+export const FareRuleEditorScene = ({ route }: SceneProps<"FareRuleEditor">): ReactElement => {
+	const { routeId, ruleId, day } = route.params;
+	const faresQuery = useQuery(fareEndpoints.read, { id: routeId });
+	const ruleQuery = useQuery(fareRuleEndpoints.read, ruleId ? { id: ruleId } : null, { fresh: true });
+	return (
+		<LoadedScreen title={TITLE} query={faresQuery}>
+			{(fares) =>
+				ruleId ? (
+					<LoadedScreen title={TITLE} query={ruleQuery}>
+						{(rule) => <RuleEditor key={rule.id} fares={fares} rule={rule} />}
+					</LoadedScreen>
+				) : (
+					<RuleEditor fares={fares} day={daySchema.safeParse(day).data} />
+				)
+			}
+		</LoadedScreen>
+	);
+};

@@ -1,0 +1,158 @@
+import type { PairFares } from "@bus-console/domain/contract/fare-schemas";
+import { fareEndpoints } from "@bus-console/domain/contract/fares";
+import { type Route, routeEndpoints, type Stop } from "@bus-console/domain/contract/routes";
+import {
+	editPairs,
+	fillByDistance,
+	isPartRide,
+	listPairs,
+	mapPairs,
+	pairFareProblem,
+} from "@bus-console/domain/fares/pairs";
+import { formatRupees, toPaise, toRupees } from "@bus-console/domain/money";
+import { countOf } from "@bus-console/domain/words";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { z } from "zod";
+
+import { Button } from "@/components/button.component";
+import { SaveBar } from "@/components/form/save-bar.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { Row } from "@/components/stack.component";
+import { EmptyState } from "@/components/states.component";
+import { Text } from "@/components/text.component";
+import { PairList } from "@/layouts/fares/pair-list.component";
+import { PickupPicker } from "@/layouts/fares/pickup-picker.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { useCan } from "@/store/use-account";
+import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
+
+import { FillByDistanceSheet, type FillTerms } from "./fill-by-distance.component";
+import { useFareReview } from "./use-fare-review";
+import { usePairEdits } from "./use-pair-edits";
+
+const TITLE = "Fares between stops";
+
+// The form library compares all its values on each keystroke, so it holds only the count of edits.
+const formSchema = z.object({ editCount: z.number() });
+
+const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): ReactElement => {
+	const { stops } = route;
+	const { standardFare } = saved;
+	const canEdit = useCan(fareEndpoints.updatePairs);
+	const update = useMutation(fareEndpoints.updatePairs);
+	const review = useFareReview();
+	const { edits, count, faresFrom, setFare, setFares } = usePairEdits(saved.fares);
+	const pickups = useMemo(
+		() => stops.filter((_, from) => stops.some((_drop, to) => isPartRide(stops, from, to))),
+		[stops],
+	);
+	const [pickupId, setPickupId] = useState<string>();
+	const [isFilling, setIsFilling] = useState(false);
+	const pickup = pickups.find(({ id }) => id === pickupId) ?? pickups[0];
+
+	const refuseBadFares = (): void => {
+		const nameOf = (stopId: string): Stop["name"] | undefined => stops.find(({ id }) => id === stopId)?.name;
+		for (const { fromStopId, toStopId, fare } of listPairs(edits)) {
+			const problem = fare !== null && pairFareProblem(toPaise(fare), toPaise(standardFare));
+			if (!problem) continue;
+			setPickupId(fromStopId);
+			throw {
+				status: 422,
+				code: "invalid",
+				message: `${nameOf(fromStopId)} – ${nameOf(toStopId)}: ${problem}`,
+			};
+		}
+	};
+	const editor = useEditor({
+		schema: formSchema,
+		defaultValues: { editCount: 0 },
+		updatedAt: saved.updatedAt,
+		savedMessage: "Fares saved",
+		save: async (_, version) => {
+			refuseBadFares();
+			const request = { id: route.id, body: { fares: edits, ...version } };
+			const question = { title: "Save these fares?", confirmLabel: "Save fares" };
+			if (!(await review.ask(fareEndpoints.previewPairs, request, question))) throw NOT_SAVED;
+			return update(request);
+		},
+	});
+	const { setValue } = editor.form;
+	useEffect(() => setValue("editCount", count, { shouldDirty: true }), [count, setValue]);
+
+	const onFill = ({ lowest, roundTo, keepsEntered }: FillTerms): void => {
+		const terms = { standard: toPaise(standardFare), lowest: toPaise(lowest), roundTo: toPaise(roundTo) };
+		const filled = mapPairs(fillByDistance(stops, terms), toRupees);
+		setFares(keepsEntered ? editPairs(filled, editPairs(saved.fares, edits)) : filled);
+	};
+	const onClearPress = (): void => setFares(mapPairs(editPairs(saved.fares, edits), () => null));
+
+	if (!pickup)
+		return (
+			<Screen title={TITLE}>
+				<EmptyState
+					icon="swap-horizontal-outline"
+					title="This route has only the whole way"
+					message="Add a stop between its ends, and the shorter rides can have fares of their own."
+				/>
+			</Screen>
+		);
+	const saveLabel = count > 0 ? `Review and save ${countOf(count, "change")}` : "Review and save";
+	return (
+		<Screen title={TITLE} body="fill" footer={canEdit && <SaveBar editor={editor} label={saveLabel} />}>
+			<PairList
+				route={route}
+				pickup={pickup}
+				standardFare={standardFare}
+				fares={faresFrom(pickup.id)}
+				onChange={canEdit ? setFare : undefined}
+				header={
+					<>
+						<Text variant="caption" tone="hint">
+							{`A ride without a fare costs the whole way's ${formatRupees(standardFare)}. On a trip with a higher or lower fare, these move in proportion.`}
+						</Text>
+						{canEdit && (
+							<Row wrap>
+								<Button
+									label="Fill by distance"
+									icon="color-wand-outline"
+									appearance="outline"
+									size="small"
+									edits
+									onPress={() => setIsFilling(true)}
+								/>
+								<Button label="Clear all" appearance="ghost" size="small" edits onPress={onClearPress} />
+							</Row>
+						)}
+						<PickupPicker pickups={pickups} pickup={pickup} onChange={setPickupId} />
+					</>
+				}
+			/>
+			{isFilling && (
+				<FillByDistanceSheet
+					standardFare={standardFare}
+					onFill={onFill}
+					onClose={() => setIsFilling(false)}
+				/>
+			)}
+			{review.sheet}
+		</Screen>
+	);
+};
+
+export const PairFaresScene = ({ route: { params } }: SceneProps<"PairFares">): ReactElement => {
+	const request = { id: params.routeId };
+	const routeQuery = useQuery(routeEndpoints.read, request, { fresh: true });
+	// A long route's table is near a megabyte, which would crowd the lists out of the offline cache.
+	const pairsQuery = useQuery(fareEndpoints.readPairs, request, { fresh: true, isFleeting: true });
+	return (
+		<LoadedScreen title={TITLE} query={routeQuery}>
+			{(route) => (
+				<LoadedScreen title={TITLE} query={pairsQuery}>
+					{(saved) => <PairEditor key={route.id} route={route} saved={saved} />}
+				</LoadedScreen>
+			)}
+		</LoadedScreen>
+	);
+};
