@@ -121,6 +121,7 @@ CREATE TABLE "channel_keys" (
 	"operator_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"key_hash" text NOT NULL,
+	"ends_with" text DEFAULT '' NOT NULL,
 	"revoked_at" timestamp with time zone,
 	CONSTRAINT "channel_keys_keyHash_unique" UNIQUE("key_hash")
 );
@@ -512,7 +513,7 @@ CREATE UNIQUE INDEX "campaign_txns_campaign_id_date_index" ON "campaign_txns" US
 CREATE INDEX "campaign_txns_operator_id_date_id_index" ON "campaign_txns" USING btree ("operator_id","date","id");--> statement-breakpoint
 CREATE INDEX "campaigns_operator_id_created_at_id_index" ON "campaigns" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "campaigns_operator_id_route_key_to_day_index" ON "campaigns" USING btree ("operator_id","route_key","to_day");--> statement-breakpoint
-CREATE INDEX "channel_keys_operator_id_index" ON "channel_keys" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "channel_keys_operator_id_created_at_id_index" ON "channel_keys" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bulk_fare_changes_operator_id_last_day_index" ON "bulk_fare_changes" USING btree ("operator_id","last_day");--> statement-breakpoint
 CREATE INDEX "bulk_fare_changes_operator_id_id_index" ON "bulk_fare_changes" USING btree ("operator_id","id");--> statement-breakpoint
 CREATE INDEX "fare_events_operator_id_id_index" ON "fare_events" USING btree ("operator_id","id");--> statement-breakpoint
@@ -553,7 +554,7 @@ CREATE INDEX "tracks_route_id_depart_at_index" ON "tracks" USING btree ("route_i
 CREATE INDEX "tracks_loose" ON "tracks" USING btree ("trip_id") WHERE tracks.trail = 'loose';--> statement-breakpoint
 CREATE INDEX "tracks_packed" ON "tracks" USING btree ("depart_at") WHERE tracks.trail = 'packed';--> statement-breakpoint
 CREATE INDEX "trips_operator_id_depart_at_id_index" ON "trips" USING btree ("operator_id","depart_at","id");--> statement-breakpoint
-CREATE INDEX "trips_operator_id_change_id_index" ON "trips" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "trips_operator_id_change_id_id_index" ON "trips" USING btree ("operator_id","change_id","id");--> statement-breakpoint
 CREATE INDEX "trips_operator_id_state_depart_at_id_index" ON "trips" USING btree ("operator_id","state","depart_at","id");--> statement-breakpoint
 CREATE INDEX "trips_open_in_series" ON "trips" USING btree ("series_id") WHERE trips.state in ('scheduled', 'in_progress');--> statement-breakpoint
 CREATE INDEX "trips_open_by_driver" ON "trips" USING btree ("driver_member_id","depart_at") WHERE trips.state in ('scheduled', 'in_progress');--> statement-breakpoint

@@ -1,4 +1,8 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { ADMIN } from "@bus-console/domain/contract/endpoint";
+
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { ChannelKeysScene } from "./channel-keys.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -6,4 +10,4 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-export const channelScreens: ScreenEntry[] = [];
+export const channelScreens: ScreenEntry[] = [screen("ChannelKeys", "channel-keys", ADMIN, ChannelKeysScene)];

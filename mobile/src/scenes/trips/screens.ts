@@ -1,11 +1,21 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { OFFICE } from "@bus-console/domain/contract/endpoint";
+
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { TripDetailScene } from "./trip-detail.component";
+import { TripEditorScene } from "./trip-editor.component";
+import { TripListScene } from "./trip-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
-		Trips: { date?: string; state?: string } | undefined;
+		Trips: { date?: string; state?: string; routeId?: string } | undefined;
 		TripDetail: { id: string };
-		TripEditor: { id?: string; routeId?: string } | undefined;
+		TripEditor: { id?: string; routeId?: string; date?: string } | undefined;
 	}
 }
 
-export const tripScreens: ScreenEntry[] = [];
+export const tripScreens: ScreenEntry[] = [
+	screen("Trips", "trips", OFFICE, TripListScene),
+	screen("TripEditor", "trips/edit/:id?", OFFICE, TripEditorScene),
+	screen("TripDetail", "trips/:id", OFFICE, TripDetailScene),
+];

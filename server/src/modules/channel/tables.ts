@@ -5,6 +5,14 @@ import { tenantColumns } from "../operators/tables";
 
 export const channelKeys = pgTable(
 	"channel_keys",
-	{ ...tenantColumns(), name: text().notNull(), keyHash: text().notNull().unique(), revokedAt: instant() },
-	(table) => [index().on(table.operatorId)],
+	{
+		...tenantColumns(),
+		name: text().notNull(),
+		keyHash: text().notNull().unique(),
+		/** The key's last characters, so that an admin can tell which key a marketplace holds. */
+		endsWith: text().notNull().default(""),
+		revokedAt: instant(),
+	},
+	(table) => [index().on(table.operatorId, table.createdAt, table.id)],
 );
+export type ChannelKeyRow = typeof channelKeys.$inferSelect;

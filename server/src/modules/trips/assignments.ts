@@ -9,6 +9,7 @@ import { touched } from "../../platform/database/records";
 import { conflict } from "../../platform/http/errors";
 import type { BusRow } from "../buses/tables";
 import { repriceTrips } from "../fares/trip-fares";
+import { stepOfferSwitches } from "../offers/switches";
 import type { PlanRow } from "../routes/tables";
 import { clashesWithDuration } from "./clashes";
 import { lockTrips } from "./queries";
@@ -16,8 +17,10 @@ import { isOpenTrip, type TripRow, trips } from "./tables";
 
 export { clashesWithDuration };
 
+export const idsOf = (rows: Pick<TripRow, "id">[]): string[] => rows.map((row) => row.id);
+
 export const isAmong = (rows: Pick<TripRow, "id">[]): SQL =>
-	sql`${trips.id} = any(${uuidArray(rows.map((row) => row.id))})`;
+	sql`${trips.id} = any(${uuidArray(idsOf(rows))})`;
 
 export const hasTrips = async (db: Db, which: SQL): Promise<boolean> =>
 	(await db.select({ id: trips.id }).from(trips).where(which).limit(1)).length > 0;
@@ -50,11 +53,13 @@ export const applyBusToTrips = async (
 	const scheduled = await lockTrips(db, and(eq(trips.busId, bus.id), eq(trips.state, "scheduled")));
 	const resized = scheduled.filter((trip) => trip.seats !== bus.seats);
 	if (!confirmFewerSeats) refuseFewerSeats(resized, bus);
+	await stepOfferSwitches(db, bus, idsOf(resized), "clock", now);
 	await db
 		.update(trips)
 		.set({ seats: bus.seats, ...touched(trips, now) })
 		.where(isAmong(scheduled));
 	await repriceTrips(db, bus, eq(trips.busId, bus.id), now);
+	await stepOfferSwitches(db, bus, idsOf(resized), "bus_change", now);
 };
 
 /** Gives a route's scheduled trips its new plan, and says which of them now clash. The operator must be locked. */

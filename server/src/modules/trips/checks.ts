@@ -1,4 +1,5 @@
 import { dayOf, formatDay, type Instant } from "@bus-console/domain/calendar";
+import { purgeTime } from "@bus-console/domain/deletion";
 import { departureProblem } from "@bus-console/domain/trips/schedule";
 import { and, eq, ne } from "drizzle-orm";
 
@@ -61,7 +62,7 @@ export const requireSchedulable = async (
 
 	const { deletionRequestedAt } = await readOperator(db, actor);
 	if (deletionRequestedAt === null) return;
-	const purgeAt = deletionRequestedAt + 30 * 86400000;
+	const purgeAt = purgeTime(deletionRequestedAt);
 	const tooLate = departures.findIndex((departAt) => departAt >= purgeAt);
 	if (tooLate >= 0) {
 		throw invalid({

@@ -9,8 +9,11 @@ import { lockOperator } from "../../platform/access/tenancy";
 import { newId } from "../../platform/database/columns";
 import { type Db, only } from "../../platform/database/database";
 import { created } from "../../platform/database/records";
+import { recordTripFare } from "../fares/history";
 import { loadFareBook } from "../fares/trip-fares";
+import { stepOfferSwitches } from "../offers/switches";
 import { readPlan } from "../routes/queries";
+import { idsOf } from "./assignments";
 import { fareIsTheAdmins, requireOwnDriver, requireSchedulable, usableBus, usableRoute } from "./checks";
 import { refuseOverlaps } from "./clashes";
 import { type TripRow, trips } from "./tables";
@@ -41,7 +44,7 @@ export const scheduleTrips = async (
 
 	const asked = Date.parse(input.departAt);
 	const departures = repeatDays(dayOf(asked), input).map((day) => sameTimeOn(day, asked));
-	const fareBook = await loadFareBook(db, actor, [route.id]);
+	const fareBook = await loadFareBook(db, actor, [route.id], dayOf(asked));
 	const routeFareAt = (departAt: Instant): Paise =>
 		fareBook.baseFare({ routeId: route.id, bus, travelDate: dayOf(departAt) });
 	const handFare = handSetFare(actor, input.baseFare, [route.fare, routeFareAt(only(departures))]);
@@ -67,5 +70,16 @@ export const scheduleTrips = async (
 	}));
 	await refuseOverlaps(db, rows);
 	const made = await db.insert(trips).values(rows).returning();
+	if (handFare !== undefined) {
+		for (const trip of made)
+			await recordTripFare(
+				db,
+				actor,
+				trip,
+				{ before: routeFareAt(trip.departAt), after: handFare, isByHand: true },
+				now,
+			);
+	}
+	await stepOfferSwitches(db, actor, idsOf(made), "trip_created", now);
 	return made;
 };

@@ -3,6 +3,7 @@ import type { Role } from "@bus-console/domain/contract/endpoint";
 import type { Trip, TripDetail } from "@bus-console/domain/contract/trips";
 import { toRupees } from "@bus-console/domain/money";
 import { occupancyPct } from "@bus-console/domain/occupancy";
+import type { SoldPair } from "@bus-console/domain/routes/sold-stops";
 import { and, eq, type SQL } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
@@ -68,13 +69,17 @@ export const tripView = ({ trip, ...names }: NamedTrip, role: Role): Trip => ({
 	}),
 });
 
+/** The seats and stops of a trip's confirmed bookings. */
+export const readTickets = (db: Db, tripId: string): Promise<SoldPair[]> =>
+	db
+		.select({ seats: bookings.seats, fromStopId: bookings.fromStopId, toStopId: bookings.toStopId })
+		.from(bookings)
+		.where(and(eq(bookings.tripId, tripId), eq(bookings.status, "confirmed")));
+
 export const readTripDetail = async (db: Db, id: string, role: Role): Promise<TripDetail> => {
 	const named = found(await selectTrips(db).where(eq(trips.id, id)));
 	const { stops } = await readPlan(db, named.trip.planId);
-	const tickets = await db
-		.select({ seats: bookings.seats, fromStopId: bookings.fromStopId, toStopId: bookings.toStopId })
-		.from(bookings)
-		.where(and(eq(bookings.tripId, id), eq(bookings.status, "confirmed")));
+	const tickets = await readTickets(db, id);
 	const seatsAt = (end: "fromStopId" | "toStopId", stopId: string): number =>
 		tickets.reduce((sum, ticket) => sum + (ticket[end] === stopId ? ticket.seats : 0), 0);
 	return {

@@ -1,18 +1,22 @@
-import type { Instant } from "@bus-console/domain/calendar";
+import { type Instant, MINUTE } from "@bus-console/domain/calendar";
+import { soldStopRefusals } from "@bus-console/domain/routes/sold-stops";
 import { canReopen, isOpen, reopened, type RunChange, UNDO_START } from "@bus-console/domain/trips/lifecycle";
 import { eq, sql } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { lockOperator } from "../../platform/access/tenancy";
-import { type Db, uuidArray } from "../../platform/database/database";
+import { type Db, only, uuidArray } from "../../platform/database/database";
 import { edited, touched } from "../../platform/database/records";
 import { conflict } from "../../platform/http/errors";
 import { cancelBookings } from "../bookings/cancel";
 import { bookings } from "../bookings/tables";
+import { buses } from "../buses/tables";
 import { repriceTrips } from "../fares/trip-fares";
-import { isAmong } from "./assignments";
+import { stepOfferSwitches } from "../offers/switches";
+import { readPlan, readRoute } from "../routes/queries";
+import { idsOf, isAmong } from "./assignments";
 import { refuseOverlaps } from "./clashes";
-import { lockTrip } from "./queries";
+import { lockTrip, readTickets } from "./queries";
 import { type TripRow, trips } from "./tables";
 
 /** `trip` must be locked. */
@@ -29,6 +33,23 @@ export const saveRunChange = async (
 		.where(eq(trips.id, trip.id));
 };
 
+/**
+ * A trip that is scheduled again takes the edits that its route, bus and fares had while it was not.
+ * It keeps its old stops if the new ones would strand a passenger.
+ */
+const catchUp = async (db: Db, trip: TripRow, now: Instant): Promise<void> => {
+	const [own, { plan: latest }] = [await readPlan(db, trip.planId), await readRoute(db, trip.routeId)];
+	const sold = await readTickets(db, trip.id);
+	const plan = soldStopRefusals(own.stops, latest.stops, sold).length === 0 ? latest : own;
+	const { seats } = only(await db.select().from(buses).where(eq(buses.id, trip.busId)));
+	await db
+		.update(trips)
+		.set({ planId: plan.id, arriveAt: trip.departAt + plan.durationMin * MINUTE, seats })
+		.where(eq(trips.id, trip.id));
+	await repriceTrips(db, trip, eq(trips.id, trip.id), now);
+	await stepOfferSwitches(db, trip, [trip.id], seats === trip.seats ? "clock" : "bus_change", now);
+};
+
 export const undoStart = async (db: Db, actor: MemberActor, id: string, now: Instant): Promise<void> => {
 	await lockOperator(db, actor);
 	const trip = await lockTrip(db, id);
@@ -36,7 +57,7 @@ export const undoStart = async (db: Db, actor: MemberActor, id: string, now: Ins
 		throw conflict("trip_closed", `This trip is ${trip.state}, so its Start cannot be undone.`);
 	if (trip.state === "scheduled") return;
 	await saveRunChange(db, trip, UNDO_START, now);
-	await repriceTrips(db, actor, eq(trips.id, id), now);
+	await catchUp(db, trip, now);
 };
 
 export const reopen = async (db: Db, actor: MemberActor, id: string, now: Instant): Promise<void> => {
@@ -53,7 +74,7 @@ export const reopen = async (db: Db, actor: MemberActor, id: string, now: Instan
 	}
 	await refuseOverlaps(db, [trip]);
 	await saveRunChange(db, trip, reopened(trip), now);
-	await repriceTrips(db, actor, eq(trips.id, id), now);
+	if (trip.startedAt === null) await catchUp(db, trip, now);
 };
 
 /** Cancels the open ones among one operator's locked trips, with their bookings. */
@@ -63,5 +84,5 @@ export const cancelTrips = async (db: Db, locked: TripRow[], now: Instant): Prom
 		.update(trips)
 		.set({ state: "cancelled", ...edited(trips, now) })
 		.where(isAmong(open));
-	await cancelBookings(db, sql`${bookings.tripId} = any(${uuidArray(open.map((trip) => trip.id))})`, now);
+	await cancelBookings(db, sql`${bookings.tripId} = any(${uuidArray(idsOf(open))})`, now);
 };

@@ -49,7 +49,7 @@ export const trips = pgTable(
 	},
 	(table) => [
 		index().on(table.operatorId, table.departAt, table.id),
-		index().on(table.operatorId, table.changeId),
+		index().on(table.operatorId, table.changeId, table.id),
 		index().on(table.operatorId, table.state, table.departAt, table.id),
 		index("trips_open_in_series").on(table.seriesId).where(isOpenTrip),
 		index("trips_open_by_driver").on(table.driverMemberId, table.departAt).where(isOpenTrip),

@@ -11,10 +11,13 @@ import type { Db } from "../../platform/database/database";
 import { edited, refuseStaleEdit } from "../../platform/database/records";
 import { conflict, invalid } from "../../platform/http/errors";
 import type { BusRow } from "../buses/tables";
+import { recordTripFare } from "../fares/history";
 import { repriceTrips } from "../fares/trip-fares";
-import { isAmong, refuseFewerSeats } from "./assignments";
+import { stepOfferSwitches } from "../offers/switches";
+import { idsOf, isAmong, refuseFewerSeats } from "./assignments";
 import { fareIsTheAdmins, requireOwnDriver, requireSchedulable, usableBus } from "./checks";
 import { refuseOverlaps } from "./clashes";
+import { readTrip } from "./queries";
 import { lockReach } from "./series";
 import { type TripRow, trips } from "./tables";
 
@@ -95,6 +98,24 @@ const checkedEdit = async (
 	};
 };
 
+const recordHandFare = async (
+	db: Db,
+	actor: MemberActor,
+	{ before, after }: { before: TripRow; after: TripRow },
+	now: Instant,
+): Promise<void> => {
+	if (before.fareSetByHand === after.fareSetByHand && before.baseFare === after.baseFare) return;
+	// A fare that is handed back to the route is known only once the trip has been repriced.
+	const { baseFare, fareSetByHand } = await readTrip(db, after.id);
+	await recordTripFare(
+		db,
+		actor,
+		after,
+		{ before: before.baseFare, after: baseFare, isByHand: fareSetByHand },
+		now,
+	);
+};
+
 /** Changes a trip, and with `applyTo` those that follow it: all of them, or none. */
 export const changeTrips = async (
 	db: Db,
@@ -119,6 +140,8 @@ export const changeTrips = async (
 	await refuseOverlaps(db, changedIn("driverMemberId", "departAt"), ["driver"]);
 	if (edit.bus && !change.confirmFewerSeats) refuseFewerSeats(changedIn("seats"), edit.bus);
 
+	const reshaped = idsOf(changedIn("busId", "departAt"));
+	await stepOfferSwitches(db, actor, reshaped, "clock", now);
 	for (const { id: tripId, changeId, ...row } of changedIn(...FIELDS)) {
 		await db
 			.update(trips)
@@ -126,4 +149,6 @@ export const changeTrips = async (
 			.where(eq(trips.id, tripId));
 	}
 	await repriceTrips(db, actor, isAmong(changedIn("busId", "departAt", "fareSetByHand")), now);
+	await stepOfferSwitches(db, actor, reshaped, departures.length > 0 ? "time_change" : "bus_change", now);
+	for (const pair of pairs) await recordHandFare(db, actor, pair, now);
 };

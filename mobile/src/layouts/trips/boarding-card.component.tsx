@@ -1,0 +1,51 @@
+import { formatClockFrom, MINUTE } from "@bus-console/domain/calendar";
+import type { TripDetail } from "@bus-console/domain/contract/trips";
+import type { ReactElement } from "react";
+
+import { Card } from "@/components/card.component";
+import { Tag } from "@/components/chip.component";
+import { Row, Stack } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+import { TimelineRow } from "@/components/timeline-row.component";
+
+/** The stops with their times, and how many seats get on and off at each. */
+export const BoardingCard = ({ trip: { stops, departAt } }: { trip: TripDetail }): ReactElement => (
+	<Card
+		title="Who boards where"
+		accessory={
+			<Text variant="caption" tone="hint">
+				In seats
+			</Text>
+		}
+	>
+		<Stack gap={0}>
+			{stops.map((stop, index) => (
+				<TimelineRow key={stop.id} isFirst={index === 0} isLast={index === stops.length - 1}>
+					<Row>
+						<Stack grow>
+							<Text>{stop.name}</Text>
+						</Stack>
+						<Text variant="label">
+							{formatClockFrom(departAt, Date.parse(departAt) + stop.offsetMin * MINUTE)}
+						</Text>
+					</Row>
+					{stop.landmark ? (
+						<Text variant="caption" tone="hint">
+							{stop.landmark}
+						</Text>
+					) : null}
+					{stop.seatsBoarding + stop.seatsLeaving > 0 && (
+						<Row wrap gap={6}>
+							{stop.seatsBoarding > 0 && (
+								<Tag tone="success" icon="enter-outline" label={`${stop.seatsBoarding} boarding`} />
+							)}
+							{stop.seatsLeaving > 0 && (
+								<Tag icon="exit-outline" label={`${stop.seatsLeaving} getting off`} />
+							)}
+						</Row>
+					)}
+				</TimelineRow>
+			))}
+		</Stack>
+	</Card>
+);

@@ -1,0 +1,90 @@
+import { addDays, type Day, formatDay, monthOf } from "@bus-console/domain/calendar";
+import { TRIP_STATE_LABELS, type TripState } from "@bus-console/domain/contract/trips";
+import { type ReactElement, useState } from "react";
+
+import { MonthCalendar } from "@/components/calendar/month-calendar.component";
+import { Chip } from "@/components/chip.component";
+import { FilterChips, type Option, optionsOf } from "@/components/form/choice-field.component";
+import { SelectBox } from "@/components/form/select-field.component";
+import { Sheet } from "@/components/sheet/sheet.component";
+import { Row, Stack } from "@/components/stack.component";
+
+export interface TripChoice {
+	date?: Day;
+	state?: TripState;
+	routeId?: string;
+}
+
+interface TripFiltersProps {
+	choice: TripChoice;
+	today: Day;
+	routes: Option<string>[] | undefined;
+	onChange(change: TripChoice): void;
+}
+
+const STATES = [{ value: undefined, label: "All" }, ...optionsOf(TRIP_STATE_LABELS)];
+
+export const TripFilters = ({ choice, today, routes = [], onChange }: TripFiltersProps): ReactElement => {
+	const { date, state, routeId } = choice;
+	const [calendarMonth, setCalendarMonth] = useState<string>();
+	const days = [
+		{ value: undefined, label: state ? "Any day" : "Upcoming" },
+		{ value: today, label: "Today" },
+		{ value: addDays(today, 1), label: "Tomorrow" },
+	];
+	const otherDay = days.some(({ value }) => value === date) ? undefined : date;
+
+	const onDayPress = (day: Day): void => {
+		setCalendarMonth(undefined);
+		onChange({ date: day });
+	};
+
+	return (
+		<Stack gap={0}>
+			<Row gap={6}>
+				<Stack grow>
+					<FilterChips<Day | undefined>
+						label="Day"
+						options={days}
+						value={date}
+						onChange={(value) => onChange({ date: value })}
+					/>
+				</Stack>
+				<Chip
+					icon="calendar-outline"
+					label={otherDay ? formatDay(otherDay, "d MMM") : "Date"}
+					accessibilityLabel={otherDay ? `Choose a date: ${formatDay(otherDay)}` : "Choose a date"}
+					isSelected={otherDay !== undefined}
+					onPress={() => setCalendarMonth(monthOf(date ?? today))}
+				/>
+			</Row>
+			<FilterChips<TripState | undefined>
+				label="State"
+				options={STATES}
+				value={state}
+				onChange={(value) => onChange({ state: value })}
+			/>
+			{(routes.length > 1 || routeId) && (
+				<Stack style={{ marginTop: 4 }}>
+					<SelectBox<string | undefined>
+						label="Route"
+						hideLabel
+						options={[{ value: undefined, label: "All routes" }, ...routes]}
+						value={routeId}
+						onChange={(value) => onChange({ routeId: value })}
+					/>
+				</Stack>
+			)}
+			{calendarMonth && (
+				<Sheet title="Show trips leaving on" onClose={() => setCalendarMonth(undefined)}>
+					<MonthCalendar
+						month={calendarMonth}
+						onMonthChange={setCalendarMonth}
+						selectedDays={date ? [date] : []}
+						onDayPress={onDayPress}
+					/>
+				</Sheet>
+			)}
+		</Stack>
+	);
+};

@@ -1,0 +1,72 @@
+import { formatInstant } from "@bus-console/domain/calendar";
+import { type ChannelKey, channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/button.component";
+import { Card } from "@/components/card.component";
+import { attempt } from "@/components/flash.component";
+import { ListRow } from "@/components/list-row.component";
+import { PagedList } from "@/components/paged-list.component";
+import { Screen } from "@/components/screen.component";
+import { confirm } from "@/components/sheet/prompts.component";
+import { Text } from "@/components/text.component";
+import { useMutation } from "@/store/use-mutation";
+import { usePagedQuery } from "@/store/use-query";
+
+import { NewKeySheet } from "./new-key-sheet.component";
+
+const PURPOSE =
+	"A key lets one marketplace read your trips and offers, sell your seats and send you reviews.";
+
+export const ChannelKeysScene = (): ReactElement => {
+	const [isAdding, setIsAdding] = useState(false);
+	const keys = usePagedQuery(channelKeyEndpoints.list, {});
+	const revoke = useMutation(channelKeyEndpoints.revoke);
+	const add = { label: "New key", icon: "add", edits: true, onPress: () => setIsAdding(true) } as const;
+
+	const onRevokePress = async ({ id, name }: ChannelKey): Promise<void> => {
+		const question = {
+			title: `Revoke the key for ${name}?`,
+			message: "It stops working at once. The bookings made with it stay.",
+			confirmLabel: "Revoke key",
+			tone: "danger",
+		} as const;
+		if (await confirm(question)) await attempt(() => revoke({ id }), "Key revoked");
+	};
+
+	return (
+		<Screen title="Marketplace keys" body="fill" actions={[add]}>
+			<PagedList
+				query={keys}
+				header={Boolean(keys.data?.length) && <Text tone="hint">{PURPOSE}</Text>}
+				renderItem={(key) => (
+					<Card>
+						<ListRow
+							icon="key-outline"
+							label={key.name}
+							detail={`Ends in ${key.endsWith} · made ${formatInstant(key.createdAt, "d MMM yyyy")}`}
+							accessory={
+								<Button
+									label="Revoke"
+									accessibilityLabel={`Revoke ${key.name}`}
+									appearance="ghost"
+									size="small"
+									tone="danger"
+									edits
+									onPress={() => onRevokePress(key)}
+								/>
+							}
+						/>
+					</Card>
+				)}
+				empty={{
+					icon: "key-outline",
+					title: "No marketplace is connected",
+					message: PURPOSE,
+					action: { ...add, label: "Make your first key" },
+				}}
+			/>
+			{isAdding && <NewKeySheet onClose={() => setIsAdding(false)} />}
+		</Screen>
+	);
+};

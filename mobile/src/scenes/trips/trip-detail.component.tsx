@@ -1,0 +1,87 @@
+import { SECOND } from "@bus-console/domain/calendar";
+import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
+import { seatsLeft } from "@bus-console/domain/occupancy";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/button.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { showActions } from "@/components/sheet/prompts.component";
+import { Columns } from "@/components/stack.component";
+import { BoardingCard } from "@/layouts/trips/boarding-card.component";
+import { OccupancyCard, TripSummary } from "@/layouts/trips/trip-summary.component";
+import { TripFareCard } from "@/scenes/fares/trip-fare-card.component";
+import { TripOffersCard } from "@/scenes/offers/trip-offers-card.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { useCan } from "@/store/use-account";
+import { useQuery } from "@/store/use-query";
+
+import { TripBookings } from "./trip-bookings.component";
+import { useTripActions } from "./use-trip-actions";
+
+const POLL_MS = 15 * SECOND;
+
+const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
+	const navigation = useNavigation();
+	const { start, end, undoStart, reopen, cancel, reachSheet } = useTripActions(trip);
+	const maySell = useCan(bookingEndpoints.sell) && isOpen(trip.state);
+	const nextStep = start || end || reopen;
+
+	const onMorePress = (): void =>
+		showActions("Trip", [
+			{
+				label: "Open route",
+				icon: "git-branch-outline",
+				onPress: () => navigation.navigate("RouteDetail", { id: trip.routeId }),
+			},
+			end !== nextStep && end,
+			undoStart,
+			cancel,
+		]);
+
+	return (
+		<Screen
+			title="Trip"
+			actions={[
+				isOpen(trip.state) && {
+					label: "Edit trip",
+					icon: "create-outline",
+					edits: true,
+					onPress: () => navigation.navigate("TripEditor", { id: trip.id }),
+				},
+				{ label: "More actions", icon: "ellipsis-horizontal", onPress: onMorePress },
+			]}
+			footer={
+				nextStep && (
+					<Columns>
+						<Button {...nextStep} appearance={maySell || reopen ? "outline" : "filled"} />
+						{maySell && (
+							<Button
+								label="Sell seats"
+								edits
+								disabled={seatsLeft(trip) === 0}
+								onPress={() => navigation.navigate("CounterSale", { tripId: trip.id })}
+							/>
+						)}
+					</Columns>
+				)
+			}
+		>
+			<TripSummary trip={trip} />
+			<OccupancyCard trip={trip} />
+			<TripOffersCard trip={trip} />
+			<TripFareCard trip={trip} />
+			<BoardingCard trip={trip} />
+			<TripBookings tripId={trip.id} pollMs={POLL_MS} />
+			{reachSheet}
+		</Screen>
+	);
+};
+
+export const TripDetailScene = ({ route: { params } }: SceneProps<"TripDetail">): ReactElement => (
+	<LoadedScreen title="Trip" query={useQuery(tripEndpoints.read, { id: params.id }, { pollMs: POLL_MS })}>
+		{(trip) => <TripScreen trip={trip} />}
+	</LoadedScreen>
+);

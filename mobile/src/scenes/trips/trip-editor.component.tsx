@@ -1,0 +1,133 @@
+import { type Day, dayOf } from "@bus-console/domain/calendar";
+import { day } from "@bus-console/domain/contract/fields";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
+import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { countOf } from "@bus-console/domain/words";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { type Control, useWatch } from "react-hook-form";
+
+import { SaveBar } from "@/components/form/save-bar.component";
+import { Notice } from "@/components/notice.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { EmptyState } from "@/components/states.component";
+import { TripForm } from "@/layouts/trips/trip-form.component";
+import {
+	newTripValues,
+	tripBody,
+	tripChanges,
+	tripForm,
+	type TripFormValues,
+	valuesOfTrip,
+} from "@/layouts/trips/trip-form-values";
+import { openModule } from "@/scenes/shared/modules";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { askingAbout, NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { useBusOptions, useDriverOptions, useRouteOptions } from "@/scenes/shared/use-options";
+import { useAccount } from "@/store/use-account";
+import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
+
+import { useReach } from "./use-reach";
+
+const Fields = ({ control, trip }: { control: Control<TripFormValues>; trip?: Trip }): ReactElement => {
+	const routeId = useWatch({ control, name: "routeId" });
+	return (
+		<TripForm
+			control={control}
+			trip={trip}
+			route={useQuery(routeEndpoints.read, routeId ? { id: routeId } : null).data}
+			options={{ routes: useRouteOptions(), buses: useBusOptions(), drivers: useDriverOptions() }}
+			today={dayOf(Date.now())}
+			maySetFare={useAccount().member?.role === "admin"}
+		/>
+	);
+};
+
+const NewTrip = ({ date, routeId }: { date: Day; routeId?: string }): ReactElement => {
+	const navigation = useNavigation();
+	const create = useMutation(tripEndpoints.create);
+	const editor = useEditor<TripFormValues, TripFormValues, { items: Trip[] }>({
+		schema: tripForm,
+		defaultValues: newTripValues(date, routeId),
+		save: (values) => create({ body: tripBody(values) }),
+		savedMessage: ({ items }) => `${items.length === 1 ? "Trip" : countOf(items.length, "trip")} scheduled`,
+		onSaved: ({ items: [first, second] }) =>
+			navigation.dispatch(
+				first && !second ? StackActions.replace("TripDetail", { id: first.id }) : openModule("Trips", {}),
+			),
+	});
+	return (
+		<Screen title="New trip" footer={<SaveBar editor={editor} label="Save trip" />}>
+			<Fields control={editor.control} />
+		</Screen>
+	);
+};
+
+const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
+	const [opened] = useState(trip);
+	const update = useMutation(tripEndpoints.update);
+	const { askReach, reachSheet } = useReach();
+	const editor = useEditor({
+		schema: tripForm,
+		defaultValues: valuesOfTrip(opened),
+		updatedAt: opened.updatedAt,
+		savedMessage: (count: number) =>
+			count === 0 ? "Nothing was changed" : `${count === 1 ? "Trip" : countOf(count, "trip")} saved`,
+		save: async (values, version) => {
+			const changes = tripChanges(opened, values);
+			if (Object.keys(changes).length === 0) return 0;
+			const reach = await askReach(trip, {
+				title: "Change which trips?",
+				message: "Sold tickets keep their seats and their price.",
+			});
+			if (!reach) throw NOT_SAVED;
+			await askingAbout(
+				"fewer_seats_than_sold",
+				{ title: "Fewer seats than are sold", confirmLabel: "Change the bus anyway" },
+				(confirmFewerSeats) =>
+					update({
+						id: trip.id,
+						body: { ...changes, ...version, applyTo: reach.applyTo, confirmFewerSeats },
+					}),
+			);
+			return reach.trips;
+		},
+	});
+	return (
+		<Screen title="Edit trip" footer={<SaveBar editor={editor} label="Save trip" />}>
+			{trip.seatsSold > 0 && trip.state === "scheduled" && (
+				<Notice
+					message={`This trip has ${countOf(trip.seatsSold, "sold seat")}. If the time changes, tell the passengers.`}
+				/>
+			)}
+			<Fields control={editor.control} trip={trip} />
+			{reachSheet}
+		</Screen>
+	);
+};
+
+export const TripEditorScene = ({ route: { params } }: SceneProps<"TripEditor">): ReactElement => {
+	const id = params?.id;
+	const query = useQuery(tripEndpoints.read, id ? { id } : null, { fresh: true });
+	if (!id)
+		return <NewTrip date={day.safeParse(params?.date).data ?? dayOf(Date.now())} routeId={params?.routeId} />;
+	return (
+		<LoadedScreen title="Edit trip" query={query}>
+			{(trip) =>
+				isOpen(trip.state) ? (
+					<EditTrip key={trip.id} trip={trip} />
+				) : (
+					<Screen title="Edit trip">
+						<EmptyState
+							icon="lock-closed-outline"
+							title={`This trip is ${trip.state}`}
+							message="It can no longer be changed."
+						/>
+					</Screen>
+				)
+			}
+		</LoadedScreen>
+	);
+};

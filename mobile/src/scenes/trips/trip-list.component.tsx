@@ -1,0 +1,90 @@
+import { type Day, dayOf, daysBetween, formatDay, MINUTE } from "@bus-console/domain/calendar";
+import { day, id } from "@bus-console/domain/contract/fields";
+import { type Trip, TRIP_STATES, tripEndpoints, type TripFilter } from "@bus-console/domain/contract/trips";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import type { ReactElement } from "react";
+
+import { PagedList } from "@/components/paged-list.component";
+import { Screen } from "@/components/screen.component";
+import { Stack } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+import { TripCard } from "@/layouts/trips/trip-card.component";
+import { type TripChoice, TripFilters } from "@/layouts/trips/trip-filters.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { useRouteOptions } from "@/scenes/shared/use-options";
+import { usePagedQuery } from "@/store/use-query";
+
+const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
+
+const dayHeading = (travelDay: Day, today: Day): string =>
+	[NEAR_DAYS[daysBetween(today, travelDay)], formatDay(travelDay)].filter(Boolean).join(" · ");
+
+const travelDayOf = (trip: Trip | undefined): Day | undefined => trip && dayOf(Date.parse(trip.departAt));
+
+/** Without a day, the list looks ahead, except for trips that are over, where the latest matter most. */
+const filterFor = (choice: TripChoice): Partial<TripFilter> => {
+	if (choice.date) return choice;
+	if (!choice.state) return { ...choice, scope: "upcoming" };
+	return isOpen(choice.state) ? choice : { ...choice, order: "latest" };
+};
+
+export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Trips">): ReactElement => {
+	const today = dayOf(Date.now());
+	const choice: TripChoice = {
+		date: day.safeParse(params?.date).data,
+		state: TRIP_STATES.find((state) => state === params?.state),
+		routeId: id.safeParse(params?.routeId).data,
+	};
+	const { date, state, routeId } = choice;
+	const trips = usePagedQuery(tripEndpoints.list, { query: filterFor(choice) }, { pollMs: MINUTE });
+	const routes = useRouteOptions();
+	const add = {
+		label: "Schedule trip",
+		icon: "add",
+		edits: true,
+		onPress: () =>
+			navigation.navigate("TripEditor", { routeId, date: date && date >= today ? date : undefined }),
+	} as const;
+
+	const renderTrip = (trip: Trip, index: number): ReactElement => {
+		const travelDay = travelDayOf(trip);
+		return (
+			<Stack gap={8}>
+				{travelDay && travelDay !== travelDayOf(trips.data?.[index - 1]) && (
+					<Text accessibilityRole="header" variant="label" tone="hint">
+						{dayHeading(travelDay, today)}
+					</Text>
+				)}
+				<TripCard trip={trip} hideDay onPress={() => navigation.navigate("TripDetail", { id: trip.id })} />
+			</Stack>
+		);
+	};
+
+	return (
+		<Screen title="Trips" body="fill" actions={[add]}>
+			<PagedList
+				query={trips}
+				header={<TripFilters choice={choice} today={today} routes={routes} onChange={navigation.setParams} />}
+				renderItem={renderTrip}
+				empty={
+					date || state || routeId
+						? {
+								icon: "search-outline",
+								title: "No trips match",
+								action: {
+									label: "Show upcoming trips",
+									onPress: () =>
+										navigation.setParams({ date: undefined, state: undefined, routeId: undefined }),
+								},
+							}
+						: {
+								icon: "calendar-outline",
+								title: "No trips ahead",
+								message: "A trip puts a bus on a route at a time, and opens its seats for sale.",
+								action: { ...add, label: "Schedule a trip" },
+							}
+				}
+			/>
+		</Screen>
+	);
+};

@@ -1,0 +1,121 @@
+import type { FeedPage, FeedQuery } from "@bus-console/domain/contract/channel";
+import { id } from "@bus-console/domain/contract/fields";
+import { and, getTableName, gte, type SQL, sql } from "drizzle-orm";
+import { z } from "zod";
+
+import { ownedBy } from "../../platform/access/tenancy";
+import { type Db, rowsOf, uuidArray } from "../../platform/database/database";
+import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
+import { conflict } from "../../platform/http/errors";
+import {
+	asChangeId,
+	type FeedTable,
+	isVisibleIn,
+	type Present,
+	readPresent,
+	type Snapshot,
+	snapshotShape,
+	transactionId,
+} from "./snapshots";
+
+/**
+ * A feed is read in rounds. A round sends the rows whose last change is in the snapshot `upTo` and not in the
+ * snapshot `since`, and the next round starts from `upTo`. So a change is sent once it has committed, in whatever
+ * order transactions commit. The first round has no `since`, and sends what there is.
+ */
+const positionShape = z.object({
+	since: snapshotShape.optional(),
+	upTo: snapshotShape.optional(),
+	/** The change id and id of the last row sent in an unfinished round. */
+	after: z.tuple([transactionId, id]).optional(),
+});
+type Position = z.infer<typeof positionShape>;
+type Round = Position & { upTo: Snapshot };
+type Key = [changeId: number, id: string];
+
+export interface Feed<Item> {
+	table: FeedTable;
+	/** Filters on what never changes in a record. They hold in every round. */
+	always?: SQL;
+	/** Filters on what can change. They hold only in the first round, or a record could leave the list unannounced. */
+	atFirst?: SQL;
+	load(which: SQL): Promise<Item[]>;
+}
+
+interface Reader {
+	db: Db;
+	actor: { operatorId: string };
+	query: FeedQuery;
+}
+
+/** Index ranges that together hold what `since` lacks. An old open transaction adds one probe, not a longer scan. */
+const missingFrom = ({ changeId }: FeedTable, since: Snapshot): SQL[] => [
+	sql`${changeId} = any(${sql.param(since.running.map(String))}::text[]::xid8[])`,
+	sql`${changeId} >= ${asChangeId(since.next)}`,
+];
+
+const readKeys = async (
+	{ db, actor, query }: Reader,
+	{ table, always, atFirst }: Feed<unknown>,
+	{ since, upTo, after }: Round,
+	count: number,
+): Promise<Key[]> => {
+	// The first round has no upper end, so it also finds restored rows that carry another database's change ids.
+	const ranges = since
+		? missingFrom(table, since).map((range) => and(range, isVisibleIn(table, upTo)))
+		: [and(atFirst, query.updatedSince ? gte(table.updatedAt, Date.parse(query.updatedSince)) : undefined)];
+	const isAfter = after && sql`(${table.changeId}, ${table.id}) > (${asChangeId(after[0])}, ${after[1]})`;
+	const scans = ranges.map(
+		(range) => sql`(select change_id, id from ${table}
+			where ${and(ownedBy(table, actor), always, range, isAfter)} order by change_id, id limit ${count})`,
+	);
+	const rows = await rowsOf<{ change: string; id: string }>(
+		db,
+		sql`select change_id::text as change, id from (${sql.join(scans, sql` union all `)}) found
+			order by change_id, id limit ${count}`,
+	);
+	return rows.map((row) => [Number(row.change), row.id]);
+};
+
+const positionOf = ({ cursor, syncCursor }: FeedQuery, list: string, present: Present): Position => {
+	const sent = cursor || syncCursor;
+	if (!sent) return {};
+	const shape = positionShape.extend({ list: z.literal(list), lineage: z.string() });
+	const position = decodeCursor(sent, shape, cursor ? "cursor" : "syncCursor");
+	const reached = Math.max(position.since?.next ?? 0, position.upTo?.next ?? 0);
+	if (position.lineage !== present.lineage || reached > present.horizon) {
+		throw conflict(
+			"sync_reset",
+			"The database was restored after this cursor was made. Discard what you hold of this list and read it again without a cursor.",
+		);
+	}
+	return position;
+};
+
+export const readFeed = async <Item extends { id: string }>(
+	reader: Reader,
+	feed: Feed<Item>,
+): Promise<FeedPage<Item>> => {
+	const { db, actor, query } = reader;
+	const list = `${getTableName(feed.table)} ${actor.operatorId}`;
+	const present = await readPresent(db, feed.table, actor);
+	const ids: string[] = [];
+
+	const advance = async ({ since, upTo = present.snapshot, after }: Position): Promise<Position> => {
+		const room = query.limit - ids.length;
+		const keys = await readKeys(reader, feed, { since, upTo, after }, room + 1);
+		ids.push(...keys.slice(0, room).map(([, rowId]) => rowId));
+		if (keys.length > room) return { since, upTo, after: keys[room - 1] };
+		// A round that began in an earlier call has fallen behind, and the last page must mean "up to date".
+		return since && upTo !== present.snapshot ? advance({ since: upTo }) : { since: upTo };
+	};
+	const position = await advance(positionOf(query, list, present));
+
+	const loaded = ids.length > 0 ? await feed.load(sql`${feed.table.id} = any(${uuidArray(ids)})`) : [];
+	const syncCursor = encodeCursor({ list, lineage: present.lineage, ...position });
+	return {
+		items: loaded.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
+		nextCursor: position.upTo ? syncCursor : null,
+		syncCursor,
+	};
+};

@@ -1,0 +1,102 @@
+import { addDays, type Instant, startOfDay } from "@bus-console/domain/calendar";
+import { channelEndpoints, type ChannelTrip } from "@bus-console/domain/contract/channel";
+import { toRupees } from "@bus-console/domain/money";
+import { seatsLeft } from "@bus-console/domain/occupancy";
+import { termsView } from "@bus-console/domain/offers/terms";
+import { cityPairKey } from "@bus-console/domain/towns";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { and, eq, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
+
+import type { ChannelActor } from "../../platform/access/actors";
+import { ownedBy } from "../../platform/access/tenancy";
+import type { Db } from "../../platform/database/database";
+import { route } from "../../platform/http/route";
+import { buses } from "../buses/tables";
+import { towns } from "../cities/towns";
+import { loadOfferBook } from "../offers/book";
+import { offersOnForTrips } from "../offers/queries";
+import { readOperator } from "../operators/queries";
+import { routePlans, routes } from "../routes/tables";
+import { selectTrips, tripView } from "../trips/queries";
+import { trips } from "../trips/tables";
+import { readFeed } from "./feed";
+
+const byId = <Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> =>
+	new Map(rows.map((row) => [row.id, row]));
+
+const loadTrips = async (db: Db, actor: ChannelActor, which: SQL, now: Instant): Promise<ChannelTrip[]> => {
+	const named = await selectTrips(db).where(which);
+	const rows = named.map(({ trip }) => trip);
+	const used = (field: "planId" | "busId"): string[] => [...new Set(rows.map((row) => row[field]))];
+	const [plans, fleet, book, offersOn, operator] = await Promise.all([
+		db
+			.select({ id: routePlans.id, stops: routePlans.stops })
+			.from(routePlans)
+			.where(inArray(routePlans.id, used("planId")))
+			.then(byId),
+		db
+			.select()
+			.from(buses)
+			.where(inArray(buses.id, used("busId")))
+			.then(byId),
+		loadOfferBook(db, actor, now).then(byId),
+		offersOnForTrips(db, actor, rows, now),
+		readOperator(db, actor),
+	]);
+
+	const offerSummary = (offerId: string): ChannelTrip["offers"] => {
+		const offer = book.get(offerId);
+		if (!offer) return [];
+		const { type, value, valueKind, maxDiscount, segment } = termsView(offer);
+		return [{ id: offer.id, name: offer.name, type, value, valueKind, maxDiscount, segment }];
+	};
+	return named.map((row) => {
+		const { trip } = row;
+		const { driverMemberId, driverName, seriesId, untracked, ...shared } = tripView(row, "driver");
+		return {
+			...shared,
+			baseFare: toRupees(trip.baseFare),
+			seatsLeft: seatsLeft(trip),
+			onSale: isOpen(trip.state) && seatsLeft(trip) > 0 && operator.deletionRequestedAt === null,
+			amenities: fleet.get(trip.busId)?.amenities ?? [],
+			photoIds: fleet.get(trip.busId)?.photoIds ?? [],
+			stops: plans.get(trip.planId)?.stops ?? [],
+			offers: offersOn.get(trip.id)?.flatMap(offerSummary) ?? [],
+		};
+	});
+};
+
+/** Compares one half of a route's key, so that Bangalore finds Bengaluru. */
+const hasCity = (half: 1 | 2, typed: string | undefined): SQL | undefined => {
+	if (!typed) return undefined;
+	const city = towns().resolve(typed);
+	return sql`split_part(${routes.routeKey}, '>', ${half}) = split_part(${cityPairKey(city, city)}, '>', 1)`;
+};
+
+export const listTrips = route(channelEndpoints.trips, ({ db, actor, query, now }) => {
+	const [from, to] = [query.date ?? query.from, query.date ?? query.to];
+	const cities = and(hasCity(1, query.origin), hasCity(2, query.destination));
+	return readFeed(
+		{ db, actor, query },
+		{
+			table: trips,
+			always: and(
+				query.routeId ? eq(trips.routeId, query.routeId) : undefined,
+				cities &&
+					inArray(
+						trips.routeId,
+						db
+							.select({ id: routes.id })
+							.from(routes)
+							.where(and(ownedBy(routes, actor), cities)),
+					),
+			),
+			atFirst: and(
+				from ? gte(trips.departAt, startOfDay(from)) : undefined,
+				to ? lt(trips.departAt, startOfDay(addDays(to, 1))) : undefined,
+				query.state && eq(trips.state, query.state),
+			),
+			load: (which) => loadTrips(db, actor, which, now),
+		},
+	);
+});
