@@ -1,25 +1,127 @@
-import { routeLabel } from "@bus-console/domain/contract/routes";
-import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import { type TripDetail, tripLabel } from "@bus-console/domain/contract/trips";
+import { nextStopIndex, runningTrips, type Shift } from "@bus-console/domain/sharing/shift";
+import { isUsable, sharingStatus } from "@bus-console/domain/sharing/status";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 
-import { Card } from "@/components/card.component";
-import { PagedList } from "@/components/paged-list.component";
+import { Button } from "@/components/button.component";
+import { attempt } from "@/components/flash.component";
+import { Notice } from "@/components/notice.component";
 import { Screen } from "@/components/screen.component";
+import { EmptyState, Loading, ReadFailure } from "@/components/states.component";
+import { DutyCard } from "@/layouts/driver/duty-card.component";
+import { LocationExplainer } from "@/layouts/driver/location-explainer.component";
+import { NextStopCard } from "@/layouts/driver/next-stop-card.component";
+import { SharingCard } from "@/layouts/driver/sharing-card.component";
+import { StopList } from "@/layouts/driver/stop-list.component";
 import { CompanyNotices } from "@/scenes/shared/company-notices.component";
-import { signOut } from "@/store/session";
-import { usePagedQuery } from "@/store/use-query";
+import { locationSource } from "@/services/sharing/location-source.service";
+import { askForLocation, dismissWithdrawal, refreshShift } from "@/services/sharing/sharing.service";
+import { useAccount } from "@/store/use-account";
 
-export const DriverScene = (): ReactElement => (
-	<Screen
-		title="Your trips"
-		body="fill"
-		actions={[{ label: "Sign out", icon: "log-out-outline", onPress: signOut }]}
-	>
-		<PagedList
-			query={usePagedQuery(tripEndpoints.list, {})}
-			header={<CompanyNotices />}
-			renderItem={(trip) => <Card title={routeLabel(trip)} />}
-			empty={{ icon: "bus-outline", title: "No trips today" }}
-		/>
-	</Screen>
+import { endTrip, startTrip } from "./trip-presses";
+import { useDriverMenu } from "./use-driver-menu";
+import { useShift } from "./use-shift";
+import { useTripSharing } from "./use-trip-sharing";
+
+const KeptAwake = (): null => {
+	// A browser may have refused the wake lock, and then has none to give back.
+	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+	return null;
+};
+
+const RunningTrip = ({ shift, trip }: { shift: Shift; trip: TripDetail }): ReactElement => (
+	<>
+		<KeptAwake />
+		<NextStopCard trip={trip} index={nextStopIndex(shift, trip)} />
+		<DutyCard trip={trip}>
+			<StopList trip={trip} nextIndex={nextStopIndex(shift, trip)} />
+		</DutyCard>
+	</>
 );
+
+export const DriverScene = (): ReactElement => {
+	const memberId = useAccount().member?.id ?? "";
+	useTripSharing();
+	const openMenu = useDriverMenu();
+	const state = useShift();
+	const { access, listFailure, now } = state;
+	const shift = state.shift?.memberId === memberId ? state.shift : undefined;
+	const trips = shift?.trips ?? undefined;
+	const [running] = shift ? runningTrips(shift) : [];
+	const others = (trips ?? [])
+		.filter((trip) => trip !== running)
+		.sort((a, b) => Number(isOpen(b.state)) - Number(isOpen(a.state)));
+	const isBlocked = access === "denied" || access === "approximate";
+	const retry = (): Promise<void> => refreshShift(memberId, { isRestart: true });
+
+	const buttonFor = (trip: TripDetail, isMain: boolean): ReactElement | undefined => {
+		const look = { size: "giant", appearance: isMain ? "filled" : "outline" } as const;
+		if (trip.state === "in_progress")
+			return <Button {...look} label="End trip" icon="stop" tone="danger" onPress={() => endTrip(trip)} />;
+		if (trip.state !== "scheduled") return undefined;
+		const onPress = (): Promise<boolean> => startTrip(trip, trips ?? [], access);
+		return (
+			<Button
+				{...look}
+				label="Start trip"
+				icon="play"
+				tone="success"
+				disabled={isBlocked}
+				onPress={onPress}
+			/>
+		);
+	};
+
+	return (
+		<Screen
+			title="Your trips"
+			actions={[{ label: "Menu", icon: "ellipsis-vertical", onPress: openMenu }]}
+			footer={running && buttonFor(running, true)}
+		>
+			<CompanyNotices />
+			{shift?.withdrawn && (
+				<Notice
+					tone="warning"
+					message={`The office has ended or reassigned ${tripLabel(shift.withdrawn)}. It is no longer shared.`}
+					action={{ label: "OK", onPress: dismissWithdrawal }}
+				/>
+			)}
+			{shift && trips && (
+				<SharingCard
+					status={sharingStatus(shift, state, now)}
+					waiting={state.waiting}
+					isRunning={running !== undefined}
+					isBrowser={locationSource.isBrowser}
+					isStorageFull={state.isStorageFull}
+					onRetryPress={retry}
+				/>
+			)}
+			{access && access !== "granted" && (isBlocked || running || isUsable(access)) && (
+				<LocationExplainer
+					access={access}
+					isBrowser={locationSource.isBrowser}
+					onAskPress={() => attempt(askForLocation)}
+					onSettingsPress={locationSource.openSettings}
+				/>
+			)}
+			<ReadFailure query={{ data: trips, failure: listFailure, isFetching: false, refetch: retry }} />
+			{!trips && !listFailure && <Loading />}
+			{shift && running && !isBlocked && <RunningTrip shift={shift} trip={running} />}
+			{running && isBlocked && <DutyCard trip={running} />}
+			{others.map((trip, index) => (
+				<DutyCard key={trip.id} trip={trip}>
+					{buttonFor(trip, !running && index === 0)}
+				</DutyCard>
+			))}
+			{trips?.length === 0 && (
+				<EmptyState
+					icon="bus-outline"
+					title="No trips today"
+					message="A trip shows here on its day, or 12 hours before it leaves, once the office has given it to you."
+				/>
+			)}
+		</Screen>
+	);
+};

@@ -1,2 +1,34 @@
-/** Keeps a driver's location sharing in step with their trips. It does nothing for other roles. */
-export const useTripSharing = (): void => {};
+import { SECOND } from "@bus-console/domain/calendar";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { deliver, refreshShift } from "@/services/sharing/sharing.service";
+import { useAppSelector } from "@/store/store";
+import { useAccount } from "@/store/use-account";
+
+const REFRESH_EVERY = 30 * SECOND;
+
+/** Keeps a driver's trips and location sharing in step with the server, whichever screen is open. */
+export const useTripSharing = (): void => {
+	const { member } = useAccount();
+	const driverId = member?.role === "driver" ? member.id : undefined;
+	const revision = useAppSelector((state) => state.session.revision);
+
+	useEffect(() => {
+		if (driverId) void refreshShift(driverId);
+	}, [driverId, revision]);
+
+	useEffect(() => {
+		if (!driverId) return undefined;
+		const timer = setInterval(() => void refreshShift(driverId), REFRESH_EVERY);
+		const foreground = AppState.addEventListener("change", (state) => {
+			if (state === "active") void refreshShift(driverId, { isRestart: true });
+		});
+		return () => {
+			clearInterval(timer);
+			foreground?.remove();
+			// Android also unmounts an app that is swiped away, and that must go on sharing. Delivery tells it from a sign-out.
+			void deliver();
+		};
+	}, [driverId]);
+};

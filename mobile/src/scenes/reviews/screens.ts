@@ -1,4 +1,8 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { OFFICE } from "@bus-console/domain/contract/endpoint";
+
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { ReviewListScene } from "./review-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -6,4 +10,4 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-export const reviewScreens: ScreenEntry[] = [];
+export const reviewScreens: ScreenEntry[] = [screen("Reviews", "reviews", OFFICE, ReviewListScene)];

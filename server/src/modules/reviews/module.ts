@@ -8,7 +8,7 @@ import { edited, refuseStaleEdit, touched } from "../../platform/database/record
 import { found } from "../../platform/http/errors";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
-import { pushReview } from "./push";
+import { announceReview, storeReview } from "./push";
 import { type NamedReview, readReview, reviewView, selectReviews } from "./queries";
 import { isUnread, isUnreplied, reviews, routeRatings } from "./tables";
 
@@ -78,6 +78,10 @@ const markRead = route(reviewEndpoints.markRead, async ({ db, actor, body: { ids
 		.where(inArray(reviews.id, unread));
 });
 
-const push = route(reviewEndpoints.push, ({ db, actor, body, now }) => pushReview(db, actor, body, now));
+const push = route(reviewEndpoints.push, async ({ db, actor, body, now }) => {
+	const { review, isNew } = await storeReview(db, actor, body, now);
+	if (isNew) await announceReview(db, review);
+	return review;
+});
 
 export const reviewsModule: Module = { routes: [list, summary, read, update, markRead, push] };

@@ -14,12 +14,12 @@ import { readReview } from "./queries";
 import { reviews, routeRatings } from "./tables";
 
 /** Stores a review once for each `externalRef`, however often the channel sends it. */
-export const pushReview = async (
+export const storeReview = async (
 	db: Db,
 	tenant: { operatorId: string },
 	input: z.output<typeof reviewInput>,
 	now: Instant,
-): Promise<Review> => {
+): Promise<{ review: Review; isNew: boolean }> => {
 	const { operatorId } = tenant;
 	const { routeId } = only(
 		await referencedRows(db, tenant, {
@@ -44,7 +44,7 @@ export const pushReview = async (
 			(field) => review[field] === input[field],
 		);
 		if (!isSame) throw conflict("external_ref_reused", "This externalRef belongs to a different review.");
-		return review;
+		return { review, isNew: false };
 	}
 
 	await db
@@ -57,11 +57,12 @@ export const pushReview = async (
 				stars: sql`${routeRatings.stars} + ${review.rating}`,
 			},
 		});
-	const message = `New ${review.rating}-star review for ${routeLabel(review)}`;
-	await raiseNotices(
-		db,
-		[{ operatorId, kind: "new_review", key: `new_review:${review.id}`, message, reviewId: review.id }],
-		now,
-	);
-	return review;
+	return { review, isNew: true };
+};
+
+export const announceReview = (db: Db, review: Review): Promise<void> => {
+	const { id, operatorId, rating, createdAt } = review;
+	const message = `New ${rating}-star review for ${routeLabel(review)}`;
+	const notice = { operatorId, kind: "new_review", key: `new_review:${id}`, message, reviewId: id } as const;
+	return raiseNotices(db, [notice], Date.parse(createdAt));
 };

@@ -1,0 +1,141 @@
+import { MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
+import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import type { Page } from "@playwright/test";
+
+import type { Company } from "../server/src/testing/company";
+import { button, expect, test, words } from "./fixtures";
+
+test.use({ serviceWorkers: "allow" });
+
+/** 550 m further north at each step, from the route's first stop. */
+const place = (step: number) => ({
+	latitude: Number((12.9767 + step * 0.005).toFixed(4)),
+	longitude: 77.5713,
+});
+const latitudes = (count: number) => Array.from({ length: count }, (_, step) => place(step).latitude);
+
+const newDuty = async (company: Company) => {
+	const driver = await company.addMember("driver");
+	const trip = await company.addTrip({
+		driverMemberId: driver.member.id,
+		departAt: toIso(Date.now() + 5 * MINUTE),
+	});
+	const { id } = trip;
+	const trail = async () => (await company.admin.call(trackingEndpoints.positions, { id })).items;
+	return { driver, trip, trail, readTrip: () => company.admin.call(tripEndpoints.read, { id }) };
+};
+
+/**
+ * The page's date stands still half an hour ago and moves only with the bus, so minutes pass in a moment and
+ * are never in the server's future. Timers run as usual.
+ */
+const newBus = async (page: Page) => {
+	const startAt = Date.now() - 30 * MINUTE;
+	const moveTo = async (step: number) => {
+		await page.context().setGeolocation(place(step));
+		await page.clock.setFixedTime(startAt + step * 30 * SECOND);
+		// Saves waiting for the page's next look at its position.
+		await page.clock.runFor(5 * SECOND);
+	};
+	await page.context().grantPermissions(["geolocation"]);
+	await moveTo(0);
+	return { startAt, moveTo };
+};
+
+const reloadOffline = async (page: Page) => {
+	await page.reload();
+	await expect(words(page, "Your trips")).toBeVisible();
+};
+const offlineShellIsReady = (page: Page) =>
+	page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+for (const reloads of [false, true]) {
+	test(`check 9: three minutes of positions made offline reach the map in order${reloads ? ", across a reload" : ""}`, async ({
+		page,
+		context,
+		company,
+		open,
+	}) => {
+		const { driver, trip, trail } = await newDuty(company);
+		await company.sell(trip, 12);
+		const bus = await newBus(page);
+		await open(driver);
+		await button(page, "Start trip").click();
+		await expect(words(page, "Sharing location")).toBeVisible();
+		await expect(words(page, "only while this page is open")).toBeVisible();
+		await expect(page.getByLabel("Seats boarding: 12")).toBeVisible();
+		await expect.poll(trail).toHaveLength(1);
+		await offlineShellIsReady(page);
+
+		await context.setOffline(true);
+		for (let step = 1; step <= 6; step++) {
+			await bus.moveTo(step);
+			await expect(words(page, new RegExp(`Offline: ${step} positions? waiting`))).toBeVisible();
+			if (reloads && step === 3) await reloadOffline(page);
+		}
+		await expect(page.getByRole("heading", { name: "Anantapur" })).toBeVisible();
+		expect(await trail()).toHaveLength(1);
+
+		await context.setOffline(false);
+		await expect(words(page, "Sharing location")).toBeVisible();
+		await expect.poll(async () => (await trail()).map(({ lat }) => lat)).toEqual(latitudes(7));
+		const { points } = await company.admin.call(trackingEndpoints.trail, { id: trip.id });
+		expect(points.map(({ recordedAt }) => Date.parse(recordedAt) - bus.startAt)).toEqual(
+			[0, 1, 2, 3, 4, 5, 6].map((step) => step * 30 * SECOND),
+		);
+		expect((await company.admin.call(trackingEndpoints.latest)).items).toMatchObject([
+			{ tripId: trip.id, lat: place(6).latitude },
+		]);
+	});
+}
+
+test("a whole trip made offline arrives with the times of its Start and End", async ({
+	page,
+	context,
+	company,
+	open,
+}) => {
+	const { driver, trail, readTrip } = await newDuty(company);
+	const bus = await newBus(page);
+	await open(driver);
+	await expect(button(page, "Start trip")).toBeVisible();
+
+	await context.setOffline(true);
+	await button(page, "Start trip").click();
+	await expect(words(page, "1 position and 1 button press waiting")).toBeVisible();
+	await bus.moveTo(1);
+	await expect(words(page, "2 positions and 1 button press waiting")).toBeVisible();
+	await button(page, "End trip").click();
+	await button(page, "Yes, end trip").click();
+	await expect(words(page, "Completed")).toBeVisible();
+	expect((await readTrip()).state).toBe("scheduled");
+
+	await context.setOffline(false);
+	await expect
+		.poll(readTrip)
+		.toMatchObject({
+			state: "completed",
+			startedAt: toIso(bus.startAt),
+			endedAt: toIso(bus.startAt + 30 * SECOND),
+		});
+	expect((await trail()).map(({ lat }) => lat)).toEqual(latitudes(2));
+});
+
+test("a driver who refuses location gets the explainer, and can still end the trip", async ({
+	page,
+	context,
+	company,
+	open,
+}) => {
+	const { driver, trip, readTrip } = await newDuty(company);
+	await company.admin.call(tripEndpoints.start, { id: trip.id, body: {} });
+	// Granting nothing denies everything.
+	await context.grantPermissions([]);
+	await open(driver);
+	await expect(words(page, "Location permission is needed")).toBeVisible();
+	await expect(words(page, "Not sharing")).toBeVisible();
+	await button(page, "End trip").click();
+	await button(page, "Yes, end trip").click();
+	await expect.poll(readTrip).toMatchObject({ state: "completed" });
+});

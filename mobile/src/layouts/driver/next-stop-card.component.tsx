@@ -1,0 +1,43 @@
+import type { TripDetail } from "@bus-console/domain/contract/trips";
+import type { ReactElement } from "react";
+
+import { Card } from "@/components/card.component";
+import { Columns, Stack } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+
+import { dueAt } from "./stop-list.component";
+
+const Figure = ({ value, label }: { value: string | number; label: string }): ReactElement => (
+	<Stack gap={0} accessible accessibilityLabel={`${label}: ${value}`} role="group">
+		<Text variant="figure" tone="primary">
+			{String(value)}
+		</Text>
+		<Text variant="label" tone="hint">
+			{label}
+		</Text>
+	</Stack>
+);
+
+/** Large enough to read at a glance from the wheel. */
+export const NextStopCard = ({ trip, index }: { trip: TripDetail; index: number }): ReactElement | null => {
+	const stop = trip.stops[index];
+	if (!stop) return null;
+	return (
+		<Card>
+			<Stack gap={2}>
+				<Text variant="label" tone="hint">
+					Next stop, {index + 1} of {trip.stops.length}
+				</Text>
+				<Text accessibilityRole="header" variant="figure">
+					{stop.name}
+				</Text>
+				{stop.landmark ? <Text tone="hint">{stop.landmark}</Text> : null}
+			</Stack>
+			<Columns minWidth={90} gap={8}>
+				<Figure value={stop.seatsBoarding} label="Seats boarding" />
+				<Figure value={stop.seatsLeaving} label="Getting off" />
+				<Figure value={dueAt(trip, stop)} label="Timetable" />
+			</Columns>
+		</Card>
+	);
+};

@@ -1,0 +1,107 @@
+import { formatClock } from "@bus-console/domain/calendar";
+import type { Circumstances, SharingStatus } from "@bus-console/domain/sharing/status";
+import { countOf } from "@bus-console/domain/words";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/button.component";
+import { Icon, type IconName } from "@/components/icon.component";
+import { Row, Stack } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+import { GUTTER, RADIUS, tintColor, type Tone, useColors } from "@/components/theme";
+
+interface SharingCardProps {
+	status: SharingStatus;
+	waiting: Circumstances["waiting"];
+	isRunning: boolean;
+	isBrowser: boolean;
+	isStorageFull: boolean;
+	onRetryPress(): unknown;
+}
+
+/** "3 positions and 1 button press", or "" when nothing is waiting. */
+export const waitingWords = ({ positions, presses }: Circumstances["waiting"]): string =>
+	[
+		positions > 0 && countOf(positions, "position"),
+		presses > 0 && countOf(presses, "button press", "button presses"),
+	]
+		.filter(Boolean)
+		.join(" and ");
+
+const wordsFor = ({
+	status,
+	waiting,
+}: SharingCardProps): { tone: Tone; icon: IconName; title: string; detail: string } => {
+	switch (status.kind) {
+		case "idle":
+			return {
+				tone: "basic",
+				icon: "location-outline",
+				title: "Not sharing",
+				detail: "Your location is shared only between Start and End.",
+			};
+		case "sharing":
+			return {
+				tone: "success",
+				icon: "radio-outline",
+				title: "Sharing location",
+				detail: "The office can see the bus.",
+			};
+		case "offline":
+			return {
+				tone: "warning",
+				icon: "cloud-offline-outline",
+				title: `Offline: ${waitingWords(waiting)} waiting`,
+				detail: "Saved here, and sent in order when the signal is back. Start and End still work.",
+			};
+		case "server":
+			return {
+				tone: "warning",
+				icon: "cloud-offline-outline",
+				title: `Server trouble: ${waitingWords(waiting)} waiting`,
+				detail: "Saved here, and sent in order when the server takes them.",
+			};
+		case "no_fix":
+			return {
+				tone: "warning",
+				icon: "locate-outline",
+				title:
+					status.since === null
+						? "Finding the bus's position"
+						: `No position since ${formatClock(status.since)}`,
+				detail: "Keep the phone near the windscreen, where it can see the sky.",
+			};
+		case "not_sharing":
+			return { tone: "danger", icon: "alert-circle-outline", title: "Not sharing", detail: status.reason };
+	}
+};
+
+export const SharingCard = (props: SharingCardProps): ReactElement => {
+	const { status, waiting, isRunning, isBrowser, isStorageFull, onRetryPress } = props;
+	const { tone, icon, title, detail } = wordsFor(props);
+	const isStalled = status.kind === "no_fix" || status.kind === "not_sharing";
+	const unsent = waitingWords(waiting);
+	const notes = [
+		isStalled && unsent && `${unsent} waiting to be sent.`,
+		isStorageFull && "Storage is full, so new positions are lost if the app closes. Free some space.",
+		isBrowser && isRunning && "A browser shares only while this page is open and on screen.",
+	];
+	return (
+		<Stack style={[styles.card, { backgroundColor: useColors()(tintColor(tone)) }]}>
+			<Row gap={12} role="status" aria-live="polite">
+				<Icon name={icon} tone={tone} size={28} />
+				<Stack grow gap={2}>
+					<Text variant="title" tone={tone}>
+						{title}
+					</Text>
+					<Text variant="caption">{[detail, ...notes].filter(Boolean).join(" ")}</Text>
+				</Stack>
+			</Row>
+			{status.kind === "not_sharing" && status.canRetry && (
+				<Button label="Try again" onPress={onRetryPress} />
+			)}
+		</Stack>
+	);
+};
+
+const styles = StyleSheet.create({ card: { padding: GUTTER, borderRadius: RADIUS } });

@@ -1,0 +1,107 @@
+import { dayOf, formatDay } from "@bus-console/domain/calendar";
+import { type Campaign, campaignEndpoints } from "@bus-console/domain/contract/campaigns";
+import { formatRupees } from "@bus-console/domain/money";
+import { countOf } from "@bus-console/domain/words";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/button.component";
+import { Card } from "@/components/card.component";
+import { attempt } from "@/components/flash.component";
+import { PagedList } from "@/components/paged-list.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { confirm } from "@/components/sheet/prompts.component";
+import { Text } from "@/components/text.component";
+import { CampaignCard } from "@/layouts/campaigns/campaign-card.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { useMutation } from "@/store/use-mutation";
+import { usePagedQuery, useQuery } from "@/store/use-query";
+
+const SWITCHES = {
+	live: { label: "Pause", icon: "pause", status: "paused", done: "Campaign paused" },
+	paused: { label: "Resume", icon: "play", status: "live", done: "Campaign resumed" },
+	draft: { label: "Go live", icon: "play", status: "live", done: "Campaign is live" },
+	ended: undefined,
+} as const;
+
+const CampaignDetail = ({ campaign }: { campaign: Campaign }): ReactElement => {
+	const { id } = campaign;
+	const navigation = useNavigation();
+	const [update, remove] = [useMutation(campaignEndpoints.update), useMutation(campaignEndpoints.remove)];
+	const days = usePagedQuery(campaignEndpoints.transactions, { id });
+	const toggle = SWITCHES[campaign.status];
+	const hasRun = campaign.impressions + campaign.clicks > 0;
+	const verb = hasRun ? "End" : "Delete";
+
+	const onRemovePress = async (): Promise<void> => {
+		const message = hasRun
+			? "The banner stops now. Its transactions stay in your reports."
+			: "It has never been shown.";
+		if (!(await confirm({ title: `${verb} this campaign?`, message, confirmLabel: verb, tone: "danger" })))
+			return;
+		if (await attempt(() => remove({ id }), hasRun ? "Campaign ended" : "Campaign deleted"))
+			navigation.goBack();
+	};
+
+	return (
+		<Screen
+			title="Campaign"
+			body="fill"
+			actions={[
+				!(hasRun && campaign.status === "ended") && {
+					label: `${verb} campaign`,
+					icon: hasRun ? "stop-circle-outline" : "trash-outline",
+					tone: "danger",
+					edits: true,
+					onPress: onRemovePress,
+				},
+				{
+					label: "Edit",
+					icon: "create-outline",
+					edits: true,
+					onPress: () => navigation.navigate("CampaignEditor", { id }),
+				},
+			]}
+			footer={
+				toggle && (
+					<Button
+						label={toggle.label}
+						icon={toggle.icon}
+						edits
+						onPress={() => attempt(() => update({ id, body: { status: toggle.status } }), toggle.done)}
+					/>
+				)
+			}
+		>
+			<PagedList
+				query={days}
+				header={
+					<>
+						<CampaignCard campaign={campaign} today={dayOf(Date.now())} />
+						<Text accessibilityRole="header" variant="strong">
+							Day by day
+						</Text>
+					</>
+				}
+				renderItem={({ date, impressions, clicks, amount }) => (
+					<Card title={formatDay(date)} accessory={<Text variant="strong">{formatRupees(amount)}</Text>}>
+						<Text variant="caption" tone="hint">
+							{countOf(impressions, "impression")} · {countOf(clicks, "click")}
+						</Text>
+					</Card>
+				)}
+				empty={{
+					icon: "stats-chart-outline",
+					title: "Not shown yet",
+					message: "Each day's figures appear once the marketplace shows the banner.",
+				}}
+			/>
+		</Screen>
+	);
+};
+
+export const CampaignDetailScene = ({ route }: SceneProps<"CampaignDetail">): ReactElement => (
+	<LoadedScreen title="Campaign" query={useQuery(campaignEndpoints.read, { id: route.params.id })}>
+		{(campaign) => <CampaignDetail campaign={campaign} />}
+	</LoadedScreen>
+);

@@ -1,0 +1,364 @@
+import { DAY, HOUR, MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
+import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import { nextStopIndex } from "@bus-console/domain/sharing/shift";
+import { sharingStatus } from "@bus-console/domain/sharing/status";
+
+import { newBus, realNow, startServer } from "@/testing/driver-world";
+import { mockNativeModules, phone, resetPhone } from "@/testing/fake-phone";
+
+mockNativeModules();
+jest.doMock("@/app/app.component", () => ({ App: () => null }));
+jest.doMock("expo", () => ({ registerRootComponent: () => {} }));
+
+let server, duty, bus, app;
+
+/** A new process of the app, with nothing rendered. The phone keeps its storage and its running service. */
+const launch = () => {
+	jest.resetModules();
+	phone.tasks.clear();
+	require("../../../index");
+	app = { ...require("./sharing.service"), ...require("./sharing-state.service") };
+};
+const open = (member = duty.driver.member) => app.refreshShift(member.id);
+const press = async (kind) => {
+	await app.press(kind, duty.trip.id);
+	await app.deliver();
+};
+const status = () => sharingStatus(app.sharingState().shift, app.sharingState(), Date.now());
+const waiting = () => app.sharingState().waiting.positions;
+const parcels = () => [...phone.storage].filter(([key]) => key.startsWith("outbox:"));
+const posts = () => phone.requests.filter(({ method }) => method === "post");
+const sentTimes = () =>
+	posts().flatMap(({ data }) => JSON.parse(data).positions?.map((point) => point.recordedAt) ?? []);
+const trailTimes = async () => (await duty.trail()).map(({ recordedAt }) => recordedAt);
+const refusal = (status) => ({ response: { status, data: { code: "refused", message: "Refused" } } });
+
+const setOut = async (ago = 5 * HOUR) => {
+	bus = newBus(realNow() - ago);
+	launch();
+	await open();
+	await press("start");
+};
+
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server?.stop());
+beforeEach(async () => {
+	resetPhone();
+	duty = await server.newDuty();
+});
+afterEach(() => jest.restoreAllMocks());
+
+describe("taking positions", () => {
+	test("importing the entry file, with nothing rendered, defines the background task", () => {
+		launch();
+		expect([...phone.tasks.keys()]).toEqual(["share-trip-location"]);
+	});
+
+	test("updates run only between Start and End, as a foreground service that never pauses", async () => {
+		bus = newBus(realNow() - HOUR);
+		launch();
+		await open();
+		await bus.hand([bus.next()]);
+		expect(phone.updates).toBeNull();
+
+		await press("start");
+		expect(phone.updates).toMatchObject({
+			pausesUpdatesAutomatically: false,
+			distanceInterval: 0,
+			foregroundService: { notificationTitle: expect.any(String) },
+		});
+		expect(status()).toEqual({ kind: "no_fix", since: null });
+		await bus.drive(2);
+		expect(status().kind).toBe("sharing");
+		await bus.drive(1, { seconds: 10 });
+		await press("end");
+		const endedAt = toIso(Date.now());
+		expect(phone.updates).toBeNull();
+
+		await bus.hand([bus.next()]);
+		const times = await trailTimes();
+		expect(times).toHaveLength(3);
+		expect(times.at(-1)).toBe(endedAt);
+	});
+
+	test("300 fixes at one a second leave about 10 queued", async () => {
+		await setOut();
+		phone.isOnline = false;
+		await bus.drive(300, { seconds: 1 });
+		expect(waiting()).toBe(11);
+	});
+
+	test("a standing bus reports every 2 minutes, and silence is admitted", async () => {
+		await setOut();
+		await bus.drive(18 * 6 + 1, { seconds: 10, metresPerSecond: 0 });
+		const times = (await trailTimes()).map(Date.parse);
+		expect(times.slice(1).map((at, index) => at - times[index])).toEqual(Array(9).fill(2 * MINUTE));
+
+		await bus.drive(8, { accuracy: 2000 });
+		expect(status()).toEqual({ kind: "no_fix", since: times.at(-1) });
+	});
+
+	test("a speed of -1 or null is unknown, and 25 m/s is 90 km/h", async () => {
+		await setOut();
+		for (const speed of [-1, null, 25]) await bus.drive(1, { speed });
+		const sent = posts().flatMap(({ data }) => JSON.parse(data).positions ?? []);
+		expect(sent.map(({ speedKmh }) => speedKmh)).toEqual([null, null, 90]);
+	});
+
+	test("the place that the receiver remembers from before Start is not shared", async () => {
+		await setOut();
+		await bus.hand([{ ...bus.next({ seconds: 0 }), timestamp: Date.now() - HOUR }]);
+		expect(sentTimes()).toEqual([]);
+	});
+
+	test("the next stop moves on with no connection", async () => {
+		await setOut();
+		phone.isOnline = false;
+		const next = () => nextStopIndex(app.sharingState().shift, app.sharingState().shift.trips[0]);
+		await bus.drive(1, { metresPerSecond: 0 });
+		expect(next()).toBe(0);
+		await bus.drive(20);
+		expect(next()).toBe(1);
+	});
+});
+
+describe("the queue", () => {
+	test("Start, positions and End made offline arrive in order, each with its own time", async () => {
+		bus = newBus(realNow() - HOUR);
+		launch();
+		await open();
+		phone.isOnline = false;
+		await press("start");
+		const startedAt = toIso(Date.now());
+		await bus.drive(6);
+		expect(status().kind).toBe("offline");
+		await press("end");
+		expect(app.sharingState().waiting).toEqual({ positions: 6, presses: 2 });
+
+		const endedAt = toIso(Date.now());
+		bus.setClock(Date.now() + 20 * MINUTE);
+		phone.isOnline = true;
+		await open();
+		expect(posts().map(({ url }) => url.split("/").at(-1))).toEqual(["start", "positions", "end"]);
+		expect(await duty.readTrip()).toMatchObject({ state: "completed", startedAt, endedAt });
+		expect(await trailTimes()).toEqual(sentTimes());
+		expect([parcels(), status().kind]).toEqual([[], "idle"]);
+	});
+
+	test("killed during a trip and opened again offline, the app resumes sharing with its queue whole", async () => {
+		await setOut();
+		phone.isOnline = false;
+		await bus.drive(4);
+		launch();
+		await bus.drive(2);
+
+		launch();
+		phone.updates = null;
+		await open();
+		await bus.drive(3);
+		expect(waiting()).toBe(9);
+		phone.isOnline = true;
+		await bus.drive(1);
+		expect(await duty.trail()).toHaveLength(10);
+	});
+
+	test("a locked phone keeps the queue and the sign-in", async () => {
+		await setOut();
+		phone.isLocked = true;
+		await bus.drive(3);
+		expect([waiting(), phone.token]).toEqual([3, duty.driver.token]);
+		phone.isLocked = false;
+		await bus.drive(1);
+		expect(await duty.trail()).toHaveLength(4);
+	});
+
+	test("after a 401 the queue waits for its own driver, and is never sent as anyone else", async () => {
+		await setOut();
+		phone.isOnline = false;
+		await bus.drive(2);
+		await duty.driver.call(authEndpoints.signOut);
+		phone.isOnline = true;
+		await bus.drive(1);
+		expect(phone.updates).toBeNull();
+
+		const colleague = await duty.addMember("driver");
+		phone.token = colleague.token;
+		phone.requests = [];
+		await open(colleague.member);
+		expect([posts(), waiting()]).toEqual([[], 0]);
+
+		phone.token = (await server.signIn(duty.driver.member.email)).token;
+		await open();
+		expect(await duty.trail()).toHaveLength(3);
+		expect(phone.updates).not.toBeNull();
+	});
+
+	test("a new token is not used for the queue before the app knows whose it is", async () => {
+		await setOut();
+		// An admin may post any trip's positions, so only the phone can hold these back.
+		phone.token = duty.admin.token;
+		await bus.drive(1);
+		expect([await duty.trail(), phone.updates, parcels().length]).toEqual([[], null, 1]);
+	});
+
+	test("the queue of a driver who has not come back for a month is dropped", async () => {
+		await setOut(31 * DAY);
+		phone.isOnline = false;
+		await bus.drive(2);
+		bus.setClock(realNow());
+		await open((await duty.addMember("driver")).member);
+		expect(parcels()).toEqual([]);
+	});
+
+	test("30,000 fixes are stored in chunks, and cached lists are evicted before any position", async () => {
+		await setOut(11 * DAY);
+		phone.isOnline = false;
+		phone.storage.set("cached-lists", "x".repeat(600_000));
+		phone.storageCapacity = 1_400_000;
+		for (let batch = 0; batch < 30; batch++)
+			await bus.hand(Array.from({ length: 1000 }, () => bus.next({ metresPerSecond: 2 })));
+
+		expect(phone.storage.has("cached-lists")).toBe(false);
+		expect(Math.max(...parcels().map(([, text]) => text.length))).toBeLessThan(20_000);
+		launch();
+		await open();
+		expect(app.sharingState()).toMatchObject({ waiting: { positions: 30_000 }, isStorageFull: false });
+
+		phone.isOnline = true;
+		phone.intercept = async (request, send) =>
+			request.url.endsWith("/positions") ? { data: { shouldShare: true } } : send();
+		await open();
+		const times = sentTimes();
+		expect(new Set(times).size).toBe(30_000);
+		expect(times).toEqual([...times].sort());
+		expect(parcels()).toEqual([]);
+	});
+
+	test("with no room at all, positions are held in memory, the driver is told, and they still arrive", async () => {
+		await setOut();
+		phone.isOnline = false;
+		phone.storageCapacity = 0;
+		await bus.drive(3);
+		expect(app.sharingState()).toMatchObject({ waiting: { positions: 3 }, isStorageFull: true });
+		Object.assign(phone, { isOnline: true, storageCapacity: 1e6 });
+		await bus.drive(1);
+		expect(await duty.trail()).toHaveLength(4);
+		expect(app.sharingState().isStorageFull).toBe(false);
+	});
+
+	test("a fix that arrives while a send is under way is neither lost nor sent twice", async () => {
+		await setOut();
+		let second;
+		phone.intercept = async (_request, send) => {
+			phone.intercept = null;
+			const isStored = new Promise((resolve) =>
+				app.watchSharingState(() => waiting() === 2 && resolve(true)),
+			);
+			second = bus.drive(1);
+			await isStored;
+			return send();
+		};
+		await bus.drive(1);
+		await second;
+		expect(sentTimes()).toHaveLength(2);
+		expect(await trailTimes()).toEqual(sentTimes());
+	});
+
+	test.each([
+		["a server error", () => Promise.reject(refusal(503)), "server"],
+		["a rate limit", () => Promise.reject(refusal(429)), "server"],
+		["a Wi-Fi sign-in page", async () => ({ status: 200, data: "<html>Sign in</html>" }), "offline"],
+		["a lost reply", (_request, send) => send().then(() => Promise.reject({ code: "ETIMEDOUT" })), "offline"],
+	])("%s keeps the queue, and nothing is stored twice", async (_fault, intercept, kind) => {
+		await setOut();
+		phone.intercept = intercept;
+		await bus.drive(2);
+		expect([status().kind, waiting()]).toEqual([kind, 2]);
+		phone.intercept = null;
+		await bus.drive(1);
+		expect([status().kind, (await duty.trail()).length]).toEqual(["sharing", 3]);
+	});
+
+	test("the queue moves on past a point that the server refuses", async () => {
+		await setOut();
+		await bus.drive(1);
+		await bus.drive(1, { latitude: 0, longitude: 0 });
+		await bus.drive(1);
+		expect([(await duty.trail()).length, parcels()]).toEqual([2, []]);
+	});
+
+	test("the queue moves on past a trip that is gone, to the next trip's Start", async () => {
+		const next = await duty.addTrip({
+			driverMemberId: duty.driver.member.id,
+			departAt: toIso(realNow() + 11 * HOUR),
+		});
+		await setOut();
+		phone.isOnline = false;
+		await bus.drive(2);
+		await press("end");
+		await app.press("start", next.id);
+		await bus.drive(1);
+
+		phone.isOnline = true;
+		phone.intercept = (request, send) =>
+			request.url.includes(duty.trip.id) && request.method === "post" ? Promise.reject(refusal(404)) : send();
+		await bus.drive(1);
+		expect(parcels()).toEqual([]);
+		expect((await duty.admin.call(tripEndpoints.read, { id: next.id })).state).toBe("in_progress");
+	});
+});
+
+describe("stopping by itself", () => {
+	test.each([
+		["ends the trip", () => duty.admin.call(tripEndpoints.end, { id: duty.trip.id, body: {} })],
+		["cancels the trip", () => duty.admin.call(tripEndpoints.cancel, { id: duty.trip.id, body: {} })],
+		["undoes the Start", () => duty.admin.call(tripEndpoints.undoStart, { id: duty.trip.id })],
+		[
+			"gives the trip to another driver",
+			async () => {
+				const body = { driverMemberId: (await duty.addMember("driver")).member.id };
+				await duty.admin.call(tripEndpoints.update, { id: duty.trip.id, body });
+			},
+		],
+	])("when the office %s, with the app in the background", async (_change, change) => {
+		await setOut();
+		await bus.drive(1);
+		await change();
+		await bus.drive(1);
+		expect(phone.updates).toBeNull();
+		expect(app.sharingState().shift.withdrawn.id).toBe(duty.trip.id);
+		await open();
+		expect(phone.updates).toBeNull();
+	});
+
+	test("at the automatic deadline, even offline", async () => {
+		await setOut();
+		phone.isOnline = false;
+		bus.setClock(Date.parse(duty.trip.arriveAt) + 6 * HOUR - 40 * SECOND);
+		await bus.drive(2);
+		expect([phone.updates, waiting()]).toEqual([null, 1]);
+		expect(status()).toMatchObject({ kind: "not_sharing", reason: expect.stringContaining("6 hours") });
+	});
+
+	test("when the system reports that access was taken away", async () => {
+		await setOut();
+		phone.foreground = "denied";
+		await phone.tasks.get("share-trip-location")({
+			data: null,
+			error: { code: 1, message: "kCLErrorDomain" },
+		});
+		expect([phone.updates, status().reason]).toEqual([null, "Location is not allowed."]);
+	});
+});
+
+test("a trip that the office starts is shared, once location is switched on", async () => {
+	await duty.admin.call(tripEndpoints.start, { id: duty.trip.id, body: {} });
+	phone.isLocationOn = false;
+	launch();
+	await open();
+	expect(status()).toMatchObject({ kind: "not_sharing", reason: expect.stringContaining("switched off") });
+	phone.isLocationOn = true;
+	await open();
+	expect(phone.updates).not.toBeNull();
+});
