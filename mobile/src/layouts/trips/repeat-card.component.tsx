@@ -56,7 +56,7 @@ export const RepeatCard = ({
 		<Card>
 			<SwitchRow
 				label="Repeat"
-				hint={`Daily or on chosen weekdays, for up to ${MAX_REPEAT_DAYS} days`}
+				hint={`Daily or on chosen weekdays`}
 				value={Boolean(until.value)}
 				onChange={onRepeatChange}
 			/>

@@ -1,6 +1,7 @@
 import { addDays, type Day, formatDay, monthOf } from "@bus-console/domain/calendar";
 import { TRIP_STATE_LABELS, type TripState } from "@bus-console/domain/contract/trips";
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { MonthCalendar } from "@/components/calendar/month-calendar.component";
 import { Chip } from "@/components/chip.component";
@@ -65,7 +66,7 @@ export const TripFilters = ({ choice, today, routes = [], onChange }: TripFilter
 				onChange={(value) => onChange({ state: value })}
 			/>
 			{(routes.length > 1 || routeId) && (
-				<Stack style={{ marginTop: 4 }}>
+				<Stack style={styles.route}>
 					<SelectBox<string | undefined>
 						label="Route"
 						hideLabel
@@ -88,3 +89,5 @@ export const TripFilters = ({ choice, today, routes = [], onChange }: TripFilter
 		</Stack>
 	);
 };
+
+const styles = StyleSheet.create({ route: { marginTop: 4 } });

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
-import { Card } from "@/components/card.component";
 import { Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 import { BookingCard } from "@/layouts/bookings/booking-card.component";
@@ -16,7 +15,10 @@ export const TripBookings = ({ tripId, pollMs }: { tripId: string; pollMs: numbe
 	const navigation = useNavigation();
 	const query = useQuery(bookingEndpoints.list, { query: { tripId, limit: SHOWN } }, { pollMs });
 	return (
-		<Card title={query.data?.nextCursor ? "Latest bookings" : "Bookings"}>
+		<>
+			<Text accessibilityRole="header" variant="strong">
+				{query.data?.nextCursor ? "Latest bookings" : "Bookings"}
+			</Text>
 			<Loaded query={query}>
 				{({ items, nextCursor }) => (
 					<>
@@ -39,6 +41,6 @@ export const TripBookings = ({ tripId, pollMs }: { tripId: string; pollMs: numbe
 					</>
 				)}
 			</Loaded>
-		</Card>
+		</>
 	);
 };

@@ -1,6 +1,5 @@
 import { addDays, type Instant, startOfDay } from "@bus-console/domain/calendar";
 import { channelEndpoints, type ChannelTrip } from "@bus-console/domain/contract/channel";
-import { toRupees } from "@bus-console/domain/money";
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { termsView } from "@bus-console/domain/offers/terms";
 import { cityPairKey } from "@bus-console/domain/towns";
@@ -17,7 +16,7 @@ import { loadOfferBook } from "../offers/book";
 import { offersOnForTrips } from "../offers/queries";
 import { readOperator } from "../operators/queries";
 import { routePlans, routes } from "../routes/tables";
-import { selectTrips, tripView } from "../trips/queries";
+import { selectTrips, tripView } from "../trips/view";
 import { trips } from "../trips/tables";
 import { readFeed } from "./feed";
 
@@ -25,24 +24,23 @@ const byId = <Row extends { id: string }>(rows: readonly Row[]): Map<string, Row
 	new Map(rows.map((row) => [row.id, row]));
 
 const loadTrips = async (db: Db, actor: ChannelActor, which: SQL, now: Instant): Promise<ChannelTrip[]> => {
-	const named = await selectTrips(db).where(which);
-	const rows = named.map(({ trip }) => trip);
-	const used = (field: "planId" | "busId"): string[] => [...new Set(rows.map((row) => row[field]))];
-	const [plans, fleet, book, offersOn, operator] = await Promise.all([
+	const rows = await db
+		.select({ id: trips.id, planId: trips.planId, amenities: buses.amenities, photoIds: buses.photoIds })
+		.from(trips)
+		.innerJoin(buses, eq(buses.id, trips.busId))
+		.where(which);
+	const [named, plans, book, offersOn, operator] = await Promise.all([
+		selectTrips(db, which),
 		db
 			.select({ id: routePlans.id, stops: routePlans.stops })
 			.from(routePlans)
-			.where(inArray(routePlans.id, used("planId")))
-			.then(byId),
-		db
-			.select()
-			.from(buses)
-			.where(inArray(buses.id, used("busId")))
+			.where(inArray(routePlans.id, [...new Set(rows.map((row) => row.planId))]))
 			.then(byId),
 		loadOfferBook(db, actor, now).then(byId),
 		offersOnForTrips(db, actor, rows, now),
 		readOperator(db, actor),
 	]);
+	const extras = byId(rows);
 
 	const offerSummary = (offerId: string): ChannelTrip["offers"] => {
 		const offer = book.get(offerId);
@@ -51,16 +49,25 @@ const loadTrips = async (db: Db, actor: ChannelActor, which: SQL, now: Instant):
 		return [{ id: offer.id, name: offer.name, type, value, valueKind, maxDiscount, segment }];
 	};
 	return named.map((row) => {
-		const { trip } = row;
-		const { driverMemberId, driverName, seriesId, untracked, ...shared } = tripView(row, "driver");
+		const {
+			driverMemberId,
+			driverName,
+			seriesId,
+			untracked,
+			fareSetByHand,
+			revenue,
+			baseFare = 0,
+			...trip
+		} = tripView(row, "staff");
+		const { planId = "", amenities = [], photoIds = [] } = extras.get(trip.id) ?? {};
 		return {
-			...shared,
-			baseFare: toRupees(trip.baseFare),
+			...trip,
+			baseFare,
 			seatsLeft: seatsLeft(trip),
 			onSale: isOpen(trip.state) && seatsLeft(trip) > 0 && operator.deletionRequestedAt === null,
-			amenities: fleet.get(trip.busId)?.amenities ?? [],
-			photoIds: fleet.get(trip.busId)?.photoIds ?? [],
-			stops: plans.get(trip.planId)?.stops ?? [],
+			amenities,
+			photoIds,
+			stops: plans.get(planId)?.stops ?? [],
 			offers: offersOn.get(trip.id)?.flatMap(offerSummary) ?? [],
 		};
 	});

@@ -1,16 +1,17 @@
 import { addDays, DAY, dayOf, HOUR, type Instant, startOfDay, toIso } from "@bus-console/domain/calendar";
-import type { Page } from "@bus-console/domain/contract/paging";
+import { type Page, pageQuery } from "@bus-console/domain/contract/paging";
 import type { Trip, TripFilter, TripState } from "@bus-console/domain/contract/trips";
 import { id } from "@bus-console/domain/contract/fields";
-import { and, asc, desc, type SQL, sql } from "drizzle-orm";
+import { and, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { type Db, oncePer } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
-import { selectTrips, tripView } from "./queries";
 import { isOpenTrip, trips } from "./tables";
+import { selectTrips, tripView } from "./view";
 
+const USUAL_SIZE = pageQuery.parse({}).limit;
 const DRIVER_LOOKS_AHEAD = 12 * HOUR;
 
 /** What decides a list's SQL. Every other part of a request is a parameter, so each shape is prepared once. */
@@ -18,6 +19,8 @@ interface Shape {
 	scope: TripFilter["scope"];
 	state: TripState | undefined;
 	isLatestFirst: boolean;
+	/** PostgreSQL keeps a statement's plan only if it can see the limit, so the usual one is written out. */
+	isUsualSize: boolean;
 	filters: (keyof typeof FILTERS)[];
 }
 
@@ -51,26 +54,24 @@ const SCOPES = {
 			or ${hasState("scheduled")} and ${trips.departAt} <= ${param("soon")})`,
 };
 
-const prepare = (db: Db, { scope, state, isLatestFirst, filters }: Shape, name: string) =>
-	selectTrips(db)
-		.where(
-			and(
-				sql`${trips.operatorId} = ${param("operatorId")}`,
-				state && hasState(state),
-				scope && SCOPES[scope],
-				...filters.map((filter) => FILTERS[filter]),
-			),
-		)
-		.orderBy(...[trips.departAt, trips.id].map(isLatestFirst ? desc : asc))
-		.limit(param("limit"))
-		.prepare(name);
+const prepare = (db: Db, { scope, state, isLatestFirst, isUsualSize, filters }: Shape, name: string) =>
+	selectTrips(
+		db,
+		and(
+			sql`${trips.operatorId} = ${param("operatorId")}`,
+			state && hasState(state),
+			scope && SCOPES[scope],
+			...filters.map((filter) => FILTERS[filter]),
+		),
+		{ isLatestFirst, limit: isUsualSize ? sql.raw(String(USUAL_SIZE + 1)) : param("limit") },
+	).prepare(name);
 
 const statementsOf = oncePer((_db: Db) => new Map<string, ReturnType<typeof prepare>>());
 
 const statementFor = (db: Db, shape: Shape): ReturnType<typeof prepare> => {
 	const statements = statementsOf(db);
 	const filterDigits = shape.filters.map((filter) => FILTER_NAMES.indexOf(filter)).join("");
-	const name = `trips_${shape.scope}_${shape.state}_${shape.isLatestFirst}_${filterDigits}`;
+	const name = `trips_${shape.scope}_${shape.state}_${shape.isLatestFirst}_${shape.isUsualSize}_${filterDigits}`;
 	const statement = statements.get(name) ?? prepare(db, shape, name);
 	statements.set(name, statement);
 	return statement;
@@ -104,7 +105,8 @@ export const listTrips = async (
 		earlierThan: isLatestFirst ? cursorAt : undefined,
 	};
 	const filters = FILTER_NAMES.filter((name) => filtered[name] !== undefined);
-	const rows = await statementFor(db, { scope, state, isLatestFirst, filters }).execute({
+	const shape = { scope, state, isLatestFirst, isUsualSize: limit === USUAL_SIZE, filters };
+	const rows = await statementFor(db, shape).execute({
 		...filtered,
 		...(scope && scopeValues(now)),
 		operatorId: actor.operatorId,

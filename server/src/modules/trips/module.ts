@@ -9,17 +9,18 @@ import type { Module } from "../../platform/module";
 import { isAmong } from "./assignments";
 import { scheduleTrips } from "./create";
 import { listTrips } from "./list";
-import { lockTrip, readTripDetail, selectTrips, tripView } from "./queries";
+import { lockTrip, readTripDetail } from "./queries";
 import { cancelTrips, reopen, saveRunChange, undoStart } from "./run";
 import { countFollowing, lockReach } from "./series";
-import { type TripRow, trips } from "./tables";
+import type { TripRow } from "./tables";
 import { changeTrips } from "./update";
+import { selectTrips, tripView } from "./view";
 
 const list = route(tripEndpoints.list, ({ db, actor, query, now }) => listTrips(db, actor, query, now));
 
 const create = route(tripEndpoints.create, async ({ db, actor, body, now }) => {
 	const made = await scheduleTrips(db, actor, body, now);
-	const rows = await selectTrips(db).where(isAmong(made)).orderBy(trips.departAt);
+	const rows = await selectTrips(db, isAmong(made));
 	return { items: rows.map((row) => tripView(row, actor.role)) };
 });
 
