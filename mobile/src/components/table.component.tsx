@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { Text } from "./text.component";
@@ -32,8 +32,15 @@ export const Table = ({ label, columns, rows }: TableProps): ReactElement => {
 			alignItems: column.isNumeric ? "flex-end" : "flex-start",
 		} as const;
 	});
+	const [room, setRoom] = useState(Infinity);
+	const overflows = cellStyles.reduce((sum, { width }) => sum + width, 0) > room;
 	return (
-		<View style={styles.frame}>
+		<View style={styles.frame} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+			{overflows && (
+				<Text variant="caption" tone="hint" style={styles.hint}>
+					{`Scroll sideways for all ${columns.length} columns`}
+				</Text>
+			)}
 			<ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={styles.grow}>
 				<View role="table" accessibilityLabel={label} style={styles.grow}>
 					<View role="row" style={[styles.row, styles.header]}>
@@ -66,6 +73,7 @@ const themedStyles = createStyles({
 		borderColor: "border-basic-color-3",
 		backgroundColor: "background-basic-color-1",
 	},
+	hint: { paddingHorizontal: 12, paddingVertical: 6 },
 	grow: { flexGrow: 1 },
 	row: { flexDirection: "row", paddingHorizontal: 4 },
 	header: { backgroundColor: "tint-basic" },

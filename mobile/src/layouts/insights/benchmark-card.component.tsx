@@ -91,7 +91,7 @@ export const BenchmarkCard = ({ benchmark }: { benchmark: Benchmark }): ReactEle
 					{MEASURES.map((measure) => (
 						<Side
 							key={measure.label}
-							name={`Market ${measure.label.toLowerCase()}`}
+							name="Market median"
 							measure={measure}
 							now={measure.market(market)}
 							before={measure.market(marketBefore)}

@@ -9,7 +9,7 @@ import { usePagedQuery } from "@/store/use-query";
 
 export const BenchmarkTab = ({ tabs }: { tabs: ReactNode }): ReactElement => (
 	<PagedList
-		query={usePagedQuery(insightEndpoints.benchmark, {})}
+		query={usePagedQuery(insightEndpoints.benchmark, { query: { limit: 20 } })}
 		header={
 			<>
 				{tabs}

@@ -1,0 +1,37 @@
+import { rmSync } from "node:fs";
+
+import { afterAll, expect, test } from "vitest";
+
+import { issueFinalInvoices } from "../modules/invoices/issue";
+import { invoices } from "../modules/invoices/tables";
+import { readConfig } from "../platform/config";
+import { newId } from "../platform/database/columns";
+import { spawnCommand, temporaryFolder } from "../testing/server-process";
+import { withDatabase } from "./command";
+
+const settings = { DATA_DIR: temporaryFolder() };
+afterAll(() => rmSync(settings.DATA_DIR, { recursive: true }));
+
+test("mark-paid settles an invoice by its number, once, and names a wrong number", async () => {
+	const config = readConfig(settings);
+	const now = Date.parse("2027-03-10T10:00:00+05:30");
+	await withDatabase(config, async ({ db, transaction }) => {
+		const operator = { id: newId(), name: "Konkan Lines", taxId: null, createdAt: now };
+		await transaction((tx) => issueFinalInvoices(tx, config, operator, now));
+		await db.update(invoices).set({ total: 1180_50, status: "open" });
+	});
+	const markPaid = (number: string) => spawnCommand(["mark-paid", number], settings).exited;
+
+	expect(await markPaid("inv-202703-0001")).toEqual({
+		code: 0,
+		output: "INV-202703-0001 (Konkan Lines, ₹1,180.50) is now paid.\n",
+	});
+	expect(await markPaid("INV-202703-0001")).toEqual({
+		code: 0,
+		output: expect.stringContaining("already paid"),
+	});
+	expect(await markPaid("7")).toEqual({
+		code: 1,
+		output: expect.stringContaining("No invoice has the number 7."),
+	});
+}, 180_000);
