@@ -41,13 +41,14 @@ test("weekend, Diwali and pair fares set on a phone are what a part-route ticket
 	await button(page, "Save rule").click();
 
 	await button(page, "Add rule").click();
+	await page.getByRole("radio", { name: "On dates" }).click();
 	await field(page, "First day").fill(diwali);
 	await field(page, "Last day").fill(addDays(diwali, 1));
 	await field(page, "Name").fill("Diwali");
 	await field(page, "Percent").fill("10");
 	await button(page, "Review and save").click();
 	await expect(sheet(page)).toContainText(`Cheaper days${formatDay(diwali)}₹1,200 → ₹1,100`);
-	await button(page, "Go back").click();
+	await button(page, "Cancel").click();
 	await page.getByRole("radio", { name: "Set the fare" }).click();
 	await field(page, "Rupees").fill("1,750");
 	await page.getByRole("button", { name: "Routes:" }).click();

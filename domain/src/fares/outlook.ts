@@ -85,14 +85,22 @@ const shiftsIn = (stretch: Stretch, before: Tariff, after: Tariff): FareShift[] 
 				groups.set(key, { bus, ...fares, days: [...(groups.get(key)?.days ?? []), day] });
 		});
 	}
-	const isWholeStretchSeen = stretch.firstWeek.at(-1) === stretch.to;
-	return [...groups.values()].map(({ days, ...shift }) => {
-		const [first, last] = [days[0] as Day, days.at(-1) as Day];
-		if (isWholeStretchSeen && daysBetween(first, last) === days.length - 1)
-			return { ...shift, from: first, to: last, weekdays: [] };
-		const weekdays = days.length === 7 ? [] : days.map(weekdayOf).sort();
-		return { ...shift, from: stretch.from, to: stretch.to, weekdays };
-	});
+	// Up to a week reads best as plain dates, and anything longer as weekdays.
+	const isShort = stretch.firstWeek.at(-1) === stretch.to;
+	return [...groups.values()]
+		.flatMap(({ days, ...shift }): FareShift[] =>
+			isShort
+				? days.map((day) => ({ ...shift, from: day, to: day, weekdays: [] }))
+				: [
+						{
+							...shift,
+							from: stretch.from,
+							to: stretch.to,
+							weekdays: days.length === 7 ? [] : days.map(weekdayOf).sort(),
+						},
+					],
+		)
+		.sort((one, other) => daysBetween(other.from, one.from));
 };
 
 /** Every difference between two tariffs from `today` on, without end, by date. */

@@ -10,7 +10,7 @@ import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { PriceSteps } from "@/layouts/bookings/price-steps.component";
 
-/** One day of the fare calendar: why each class costs what it does, and the day's trips. */
+/** One day of the fare calendar: its trips, and why each class costs what it does. */
 export const FareDayFacts = ({
 	day: { classes, trips },
 	onTripPress,
@@ -19,15 +19,6 @@ export const FareDayFacts = ({
 	onTripPress(id: string): void;
 }): ReactElement => (
 	<Stack gap={16}>
-		{[...classes.slice(1), ...classes.slice(0, 1)].map(({ bus, steps }) => {
-			const buses = bus ? busClassLabel(bus) : "Other buses";
-			return (
-				<Stack key={buses} gap={6}>
-					<Text variant="strong">{classes.length > 1 ? buses : "Why this fare?"}</Text>
-					<PriceSteps steps={steps} />
-				</Stack>
-			);
-		})}
 		<Stack gap={6}>
 			<Text variant="strong">Trips</Text>
 			{trips.length === 0 && <Text tone="hint">No trip leaves on this day.</Text>}
@@ -52,5 +43,14 @@ export const FareDayFacts = ({
 				/>
 			))}
 		</Stack>
+		{classes.map(({ bus, steps }) => {
+			const buses = bus ? busClassLabel(bus) : "Buses without a class fare";
+			return (
+				<Stack key={buses} gap={6}>
+					<Text variant="strong">{classes.length > 1 ? buses : "Why this fare?"}</Text>
+					<PriceSteps steps={steps} />
+				</Stack>
+			);
+		})}
 	</Stack>
 );

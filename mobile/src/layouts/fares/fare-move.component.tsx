@@ -1,5 +1,5 @@
 import { formatRupees } from "@bus-console/domain/money";
-import { type ReactElement, useState } from "react";
+import { Fragment, type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
 import { ListRow } from "@/components/list-row.component";
@@ -7,6 +7,8 @@ import { Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
 export interface Move {
+	/** A heading over the neighbours that share it. */
+	group?: string;
 	label: string;
 	detail?: string;
 	before: number;
@@ -47,7 +49,12 @@ export const FareMoves = ({
 				{title}
 			</Text>
 			{moves.slice(0, shown).map((move, index) => (
-				<FareMove key={index} {...move} />
+				<Fragment key={index}>
+					{move.group && move.group !== moves[index - 1]?.group ? (
+						<Text variant="strong">{move.group}</Text>
+					) : null}
+					<FareMove {...move} />
+				</Fragment>
 			))}
 			{moves.length > shown && (
 				<Button

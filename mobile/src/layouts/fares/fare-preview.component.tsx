@@ -39,7 +39,8 @@ export const FarePreviewFacts = ({ preview }: { preview: FarePreview }): ReactEl
 	const dayMoves: Move[] = days.map((shift) => ({
 		...shift,
 		label: describeDays(shift),
-		detail: [hasManyRoutes && shift.route, shift.buses].filter(Boolean).join(" · "),
+		group: hasManyRoutes ? shift.route : undefined,
+		detail: shift.buses ?? undefined,
 	}));
 	const cheaperDays = dayMoves.filter(isCheaper);
 	const pairMoves = pairs.map((pair) => ({ ...pair, label: `${pair.from} – ${pair.to}` }));

@@ -5,10 +5,13 @@ import { memo, type ReactElement, type ReactNode, useMemo } from "react";
 import { FlatList, type ScrollViewProps, StyleSheet, View } from "react-native";
 
 import { NumberBox } from "@/components/form/number-field.component";
+import { useSettled } from "@/components/form/search-box.component";
 import { FormScrollView } from "@/components/keyboard.component";
 import { contentColumn } from "@/components/screen.component";
 import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
+
+const CAUTION_DELAY_MS = 1200;
 
 type OnFareChange = (fromStopId: string, toStopId: string, fare: number | null) => void;
 
@@ -78,7 +81,13 @@ export const PairList = ({
 	const { stops, distanceKm } = route;
 	const shares = useMemo(() => sharesOfWay(stops), [stops]);
 	const drops = stops.filter((drop) => isPartRide(stops, pickup.order, drop.order));
-	const cheaper = cheaperFurtherOn(drops.map((drop) => fares[drop.id] || standardFare));
+	// Cautions wait for a pause, or the "6" of "650" would put one on every row above and push the box away.
+	const settled = useSettled(
+		useMemo(() => ({ pickup, fares }), [pickup, fares]),
+		CAUTION_DELAY_MS,
+	);
+	const compared = settled.pickup === pickup ? settled.fares : fares;
+	const cheaper = cheaperFurtherOn(drops.map((drop) => compared[drop.id] || standardFare));
 
 	return (
 		<FlatList

@@ -1,6 +1,6 @@
 import type { PairFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
-import { type Route, routeEndpoints, type Stop } from "@bus-console/domain/contract/routes";
+import { type Route, routeEndpoints } from "@bus-console/domain/contract/routes";
 import {
 	editPairs,
 	fillByDistance,
@@ -17,6 +17,7 @@ import { z } from "zod";
 import { Button } from "@/components/button.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
+import { confirm } from "@/components/sheet/prompts.component";
 import { Row } from "@/components/stack.component";
 import { EmptyState } from "@/components/states.component";
 import { Text } from "@/components/text.component";
@@ -43,7 +44,6 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 	const canEdit = useCan(fareEndpoints.updatePairs);
 	const update = useMutation(fareEndpoints.updatePairs);
 	const review = useFareReview();
-	const { edits, count, faresFrom, setFare, setFares } = usePairEdits(saved.fares);
 	const pickups = useMemo(
 		() => stops.filter((_, from) => stops.some((_drop, to) => isPartRide(stops, from, to))),
 		[stops],
@@ -51,9 +51,10 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 	const [pickupId, setPickupId] = useState<string>();
 	const [isFilling, setIsFilling] = useState(false);
 	const pickup = pickups.find(({ id }) => id === pickupId) ?? pickups[0];
+	const { edits, count, shownFares, setFare, setFares } = usePairEdits(saved.fares, pickup?.id);
 
 	const refuseBadFares = (): void => {
-		const nameOf = (stopId: string): Stop["name"] | undefined => stops.find(({ id }) => id === stopId)?.name;
+		const nameOf = (stopId: string): string | undefined => stops.find(({ id }) => id === stopId)?.name;
 		for (const { fromStopId, toStopId, fare } of listPairs(edits)) {
 			const problem = fare !== null && pairFareProblem(toPaise(fare), toPaise(standardFare));
 			if (!problem) continue;
@@ -86,7 +87,18 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 		const filled = mapPairs(fillByDistance(stops, terms), toRupees);
 		setFares(keepsEntered ? editPairs(filled, editPairs(saved.fares, edits)) : filled);
 	};
-	const onClearPress = (): void => setFares(mapPairs(editPairs(saved.fares, edits), () => null));
+	const onClearPress = async (): Promise<void> => {
+		const message = "This empties the boxes of every pickup. Nothing changes until you save.";
+		if (
+			await confirm({
+				title: "Clear all fares between stops?",
+				message,
+				confirmLabel: "Clear them",
+				tone: "danger",
+			})
+		)
+			setFares(mapPairs(editPairs(saved.fares, edits), () => null));
+	};
 
 	if (!pickup)
 		return (
@@ -105,7 +117,7 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 				route={route}
 				pickup={pickup}
 				standardFare={standardFare}
-				fares={faresFrom(pickup.id)}
+				fares={shownFares}
 				onChange={canEdit ? setFare : undefined}
 				header={
 					<>

@@ -45,7 +45,7 @@ export const useFareReview = (): FareReview => {
 				footer={
 					<Stack gap={4}>
 						<Button label={asked.confirmLabel} edits onPress={() => answer(true)} />
-						<Button label="Go back" appearance="ghost" onPress={() => answer(false)} />
+						<Button label="Cancel" appearance="ghost" onPress={() => answer(false)} />
 					</Stack>
 				}
 			>

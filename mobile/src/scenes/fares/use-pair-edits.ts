@@ -1,5 +1,5 @@
 import { listPairs, type PairTable } from "@bus-console/domain/fares/pairs";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 /** In rupees. Null is a fare taken away, and NaN one that cannot be read. */
 export type PairEdits = PairTable<number | null>;
@@ -8,13 +8,14 @@ export interface PairEditing {
 	/** Only what differs from the saved fares. */
 	edits: PairEdits;
 	count: number;
-	faresFrom(stopId: string): Record<string, number | null>;
+	/** From the pickup in view, by drop, with the edits laid over the saved ones. */
+	shownFares: Record<string, number | null>;
 	setFare(fromStopId: string, toStopId: string, fare: number | null): void;
 	setFares(fares: PairEdits): void;
 }
 
 /** Keeps edits by pickup, so a keystroke copies one pickup's fares and not all 19,900 of a 200-stop route. */
-export const usePairEdits = (saved: PairTable<number>): PairEditing => {
+export const usePairEdits = (saved: PairTable<number>, pickupId = ""): PairEditing => {
 	const [edits, setEdits] = useState<PairEdits>({});
 	const setFares = useCallback(
 		(fares: PairEdits) =>
@@ -33,7 +34,7 @@ export const usePairEdits = (saved: PairTable<number>): PairEditing => {
 	return {
 		edits,
 		count: Object.values(edits).reduce((sum, drops) => sum + Object.keys(drops).length, 0),
-		faresFrom: (stopId) => ({ ...saved[stopId], ...edits[stopId] }),
+		shownFares: useMemo(() => ({ ...saved[pickupId], ...edits[pickupId] }), [saved, edits, pickupId]),
 		setFare: useCallback((from, to, fare) => setFares({ [from]: { [to]: fare } }), [setFares]),
 		setFares,
 	};

@@ -1,4 +1,4 @@
-import { fareEndpoints } from "@bus-console/domain/contract/fares";
+import { bulkChangeEndpoints, fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { fillByDistance, mapPairs } from "@bus-console/domain/fares/pairs";
@@ -73,6 +73,41 @@ test("removing a stop drops its pairs, while a running trip keeps them with its 
 		[stopId(0)]: { [stopId(2)]: 1400 },
 	});
 	expect(await quote(trip, 0, 1)).toEqual(atStart);
+});
+
+test("a return starts with mirrored pairs, the class fares and the rules, and then has fares of its own", async () => {
+	const { admin, id, addRule, addBulk, setPair } = await faredRoute(server);
+	const classFares = [{ type: "seater", ac: false, fare: 700 } as const];
+	await admin.call(fareEndpoints.update, { id, body: { classFares } });
+	await setPair(0, 1, 400);
+	const [rule] = [await addRule(), await addBulk()];
+	const back = await admin.call(routeEndpoints.makeReturn, { id });
+	await admin.call(fareRuleEndpoints.remove, { id: rule.id });
+	await setPair(0, 1, 450);
+
+	const [anantapur, majestic] = back.stops.slice(2);
+	expect((await admin.call(fareEndpoints.readPairs, { id: back.id })).fares).toEqual({
+		[anantapur!.id]: { [majestic!.id]: 400 },
+	});
+	expect(await admin.call(fareEndpoints.read, { id: back.id })).toMatchObject({
+		classFares,
+		rules: [{ name: "Weekend" }],
+		bulkChanges: [],
+	});
+});
+
+test("a deleted route leaves its bulk changes, which can still be undone on the others", async () => {
+	const { admin, id, addRoute, addRule, addBulk, setPair } = await faredRoute(server);
+	const other = await addRoute();
+	await setPair(0, 1, 400);
+	await addRule();
+	const [shared] = [await addBulk({ routeIds: [id, other.id] }), await addBulk()];
+	await admin.call(routeEndpoints.remove, { id });
+	expect((await admin.call(bulkChangeEndpoints.list)).items).toMatchObject([
+		{ id: shared.id, routeIds: [other.id] },
+	]);
+	await admin.call(bulkChangeEndpoints.undo, { id: shared.id });
+	expect((await admin.call(bulkChangeEndpoints.list)).items).toEqual([]);
 });
 
 test("every pair of a 200-stop route is saved in one call and read back", async () => {
