@@ -4,7 +4,7 @@ import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/list-row.component";
-import { Sheet } from "@/components/sheet/sheet.component";
+import { SheetFrame } from "@/components/sheet/sheet-frame.component";
 import { Text } from "@/components/text.component";
 
 export interface ReachQuestion {
@@ -16,14 +16,14 @@ export interface ReachQuestion {
 	onAnswer(applyTo: ApplyTo | undefined): void;
 }
 
-export const soldSeats = (count: number): string =>
-	count === 0 ? "no sold seats" : countOf(count, "sold seat");
+const soldSeats = (count: number): string => (count === 0 ? "no sold seats" : countOf(count, "sold seat"));
 
 const dayLabel = (at: string): string => formatInstant(at, "EEE d MMM");
 
 /** Asks how far along a repeat a change goes, and says what each answer touches. */
 export const ReachSheet = ({ title, message, trip, following, onAnswer }: ReachQuestion): ReactElement => (
-	<Sheet title={title} onClose={() => onAnswer(undefined)}>
+	// A bare frame, because the question that follows an answer must not be hosted by this closing sheet.
+	<SheetFrame title={title} onClose={() => onAnswer(undefined)}>
 		<Text>{message}</Text>
 		<ListRow
 			icon="today-outline"
@@ -37,5 +37,5 @@ export const ReachSheet = ({ title, message, trip, following, onAnswer }: ReachQ
 			detail={`${countOf(following.trips, "trip")} until ${dayLabel(following.lastDepartAt)} · ${soldSeats(following.seatsSold)}`}
 			onPress={() => onAnswer("following")}
 		/>
-	</Sheet>
+	</SheetFrame>
 );

@@ -22,11 +22,12 @@ export const TripSummary = ({ trip }: { trip: Trip }): ReactElement => (
 	<Card title={routeLabel(trip)} accessory={<TripStateTag state={trip.state} />}>
 		<Text>{`${formatInstant(trip.departAt, "EEE d MMM yyyy")}, ${tripHours(trip)}`}</Text>
 		<Row wrap gap={6}>
+			<Tag label={trip.regNo} />
 			<Tag label={busClassLabel({ type: trip.busType, ac: trip.ac })} />
 			{trip.seriesId ? <Tag icon="repeat" label="Repeats" /> : null}
 			{trip.untracked && <Tag tone="warning" label="Untracked: never started" />}
 		</Row>
-		<Fact label="Bus" value={`${trip.busName} · ${trip.regNo}`} />
+		<Fact label="Bus" value={trip.busName} />
 		<Fact label="Driver" value={trip.driverName ?? "None"} />
 		{trip.startedAt ? <Fact label="Started" value={formatInstant(trip.startedAt)} /> : null}
 		{trip.endedAt ? <Fact label="Ended" value={formatInstant(trip.endedAt)} /> : null}
