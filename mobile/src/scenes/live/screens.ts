@@ -1,4 +1,9 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { OFFICE } from "@bus-console/domain/contract/endpoint";
+
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { LiveScene } from "./live.component";
+import { LiveTripScene } from "./live-trip.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -7,4 +12,7 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-export const liveScreens: ScreenEntry[] = [];
+export const liveScreens: ScreenEntry[] = [
+	screen("Live", "live", OFFICE, LiveScene),
+	screen("LiveTrip", "live/:id", OFFICE, LiveTripScene),
+];

@@ -1,0 +1,18 @@
+import { type Notice, noticeEndpoints } from "@bus-console/domain/contract/notices";
+import { useNavigation } from "@react-navigation/native";
+
+import { useMutation } from "@/store/use-mutation";
+
+/** Opens what a notice is about, and marks it as read. */
+export const useOpenNotice = (): ((notice: Notice) => void) => {
+	const navigation = useNavigation();
+	const markRead = useMutation(noticeEndpoints.markRead);
+	return ({ id, kind, read, tripId, offerId }) => {
+		// Offline it only stays unread, which is no reason to keep the trip from opening.
+		if (!read) markRead({ id }).catch(() => undefined);
+		if (kind === "new_review") navigation.navigate("Reviews");
+		else if (kind === "budget_spent") navigation.navigate("Campaigns");
+		else if (offerId) navigation.navigate("OfferDetail", { id: offerId });
+		else if (tripId) navigation.navigate(kind === "not_started" ? "TripDetail" : "LiveTrip", { id: tripId });
+	};
+};
