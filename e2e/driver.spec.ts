@@ -100,6 +100,7 @@ test("a whole trip made offline arrives with the times of its Start and End", as
 	const bus = await newBus(page);
 	await open(driver);
 	await expect(button(page, "Start trip")).toBeVisible();
+	await offlineShellIsReady(page);
 
 	await context.setOffline(true);
 	await button(page, "Start trip").click();
@@ -112,13 +113,11 @@ test("a whole trip made offline arrives with the times of its Start and End", as
 	expect((await readTrip()).state).toBe("scheduled");
 
 	await context.setOffline(false);
-	await expect
-		.poll(readTrip)
-		.toMatchObject({
-			state: "completed",
-			startedAt: toIso(bus.startAt),
-			endedAt: toIso(bus.startAt + 30 * SECOND),
-		});
+	await expect.poll(readTrip).toMatchObject({
+		state: "completed",
+		startedAt: toIso(bus.startAt),
+		endedAt: toIso(bus.startAt + 30 * SECOND),
+	});
 	expect((await trail()).map(({ lat }) => lat)).toEqual(latitudes(2));
 });
 

@@ -14,7 +14,7 @@ export interface Circumstances {
 	access: LocationAccess | undefined;
 	/** Why the device gives no readings, as a sentence. */
 	locationProblem: string | null;
-	/** How the last try to send failed: with no answer, or with one that asks to come back later. */
+	/** How the last exchange with the server failed: with no answer, or with one that asks to come back later. */
 	sendProblem: "offline" | "server" | null;
 	waiting: { positions: number; presses: number };
 }
@@ -53,5 +53,5 @@ export const sharingStatus = (shift: Shift, circumstances: Circumstances, now: I
 
 	const since = lastFixAt(shift, trip);
 	if (since === null || now - since > SILENT_AFTER) return { kind: "no_fix", since };
-	return { kind: backlog ?? "sharing" };
+	return { kind: sendProblem === "offline" ? "offline" : (backlog ?? "sharing") };
 };

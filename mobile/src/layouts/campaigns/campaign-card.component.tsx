@@ -55,8 +55,8 @@ export const CampaignCard = ({ campaign, today, onPress }: CampaignCardProps): R
 				<Tag {...tagOf(campaign, today)} />
 			</Row>
 			<Text variant="caption" tone="hint">
-				{onPress ? `${routeLabel(campaign)} · ` : ""}
-				{formatDay(from, "d MMM")} to {formatDay(to, "d MMM yyyy")} · {formatRupees(dailyBudget)} a day
+				{onPress ? `${routeLabel(campaign)}\n` : ""}
+				{formatDay(from, "d MMM yyyy")} to {formatDay(to, "d MMM yyyy")} · {formatRupees(dailyBudget)} a day
 			</Text>
 			<Columns minWidth={80}>
 				<Total label="Impressions" value={formatCount(campaign.impressions)} />

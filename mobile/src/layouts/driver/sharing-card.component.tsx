@@ -51,8 +51,9 @@ const wordsFor = ({
 			return {
 				tone: "warning",
 				icon: "cloud-offline-outline",
-				title: `Offline: ${waitingWords(waiting)} waiting`,
-				detail: "Saved here, and sent in order when the signal is back. Start and End still work.",
+				title: `Offline: ${waitingWords(waiting) || "nothing"} waiting`,
+				detail:
+					"Positions are saved here, and sent in order when the signal is back. Start and End still work.",
 			};
 		case "server":
 			return {

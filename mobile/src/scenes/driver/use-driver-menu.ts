@@ -31,7 +31,7 @@ export const useDriverMenu = (): (() => void) => {
 	return () =>
 		showActions(email, [
 			{ label: "Sign out", icon: "log-out-outline", onPress: onSignOutPress },
-			{ label: `Leave ${company?.name}`, icon: "exit-outline", edits: true, onPress: leave },
+			{ label: `Leave ${company?.name}`, icon: "person-remove-outline", edits: true, onPress: leave },
 			{
 				label: "Request data deletion",
 				icon: "trash-outline",

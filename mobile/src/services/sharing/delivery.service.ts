@@ -10,7 +10,7 @@ import { callApi } from "../api-client.service";
 import { asFailure, isTemporary, UNREACHABLE } from "../api-failure";
 import { tokenStorage } from "../token-storage.service";
 import { fixesOf, outboxOf, type Parcel } from "./outbox.service";
-import { publish } from "./sharing-state.service";
+import { publish, sharingState } from "./sharing-state.service";
 import { changeShift, closeShift, readShift } from "./shift.service";
 
 interface Sender {
@@ -88,7 +88,7 @@ const fetchTrips = async (before: Shift, sender: Sender): Promise<void> => {
 		const unsent = (await outbox.all()).filter((parcel) => parcel.kind !== "positions");
 		return afterList(shift, listed, unsent, Date.now());
 	});
-	publish({ listFailure: undefined });
+	publish({ listFailure: undefined, ...(sharingState().sendProblem === "offline" && { sendProblem: null }) });
 };
 
 /**

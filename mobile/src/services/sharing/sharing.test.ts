@@ -163,6 +163,17 @@ describe("the queue", () => {
 		expect(await duty.trail()).toHaveLength(10);
 	});
 
+	test("a lost connection is admitted before any position is waiting", async () => {
+		await setOut();
+		await bus.drive(1);
+		phone.isOnline = false;
+		await open();
+		expect([status().kind, waiting()]).toEqual(["offline", 0]);
+		phone.isOnline = true;
+		await open();
+		expect(status().kind).toBe("sharing");
+	});
+
 	test("a locked phone keeps the queue and the sign-in", async () => {
 		await setOut();
 		phone.isLocked = true;
