@@ -64,7 +64,7 @@ export const standingOf = (
 	now: Instant,
 ): StandingView => {
 	const [state, reason] = stateAndReason(offer, trip, now);
-	const rival = state === "on" || state === "not_open" ? rivalOf(offer, offers, trip, now) : undefined;
+	const rival = state === "closed" ? undefined : rivalOf(offer, offers, trip, now);
 	return {
 		state,
 		reason,

@@ -48,7 +48,7 @@ export const BookingCard = ({ booking, isInTrip, onPress }: BookingCardProps): R
 			onPress={onPress}
 		>
 			<Text variant="caption" tone="hint">
-				{`${isInTrip ? "" : `Leaves ${formatInstant(booking.departAt)} · ${stops}\n`}Booked ${formatInstant(booking.bookedAt)}`}
+				{`${isInTrip ? "" : `${stops}\nLeaves ${formatInstant(booking.departAt)}\n`}Booked ${formatInstant(booking.bookedAt)}`}
 			</Text>
 			<BookingTags booking={booking} />
 		</Card>

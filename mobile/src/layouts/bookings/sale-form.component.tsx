@@ -1,5 +1,5 @@
-import type { saleInput } from "@bus-console/domain/contract/bookings";
 import { formatClockFrom, MINUTE } from "@bus-console/domain/calendar";
+import type { saleInput } from "@bus-console/domain/contract/bookings";
 import type { Stop } from "@bus-console/domain/contract/routes";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import { SEGMENT_LABELS } from "@bus-console/domain/offers/describe";
@@ -34,7 +34,7 @@ export const TicketFields = <Output,>({ control, trip }: TicketFieldsProps<Outpu
 		<Card title="The ticket">
 			<NumberField control={control} name="seats" label="Seats" inputMode="numeric" selectTextOnFocus />
 			<ChoiceField control={control} name="segment" label="Passenger" options={optionsOf(SEGMENT_LABELS)} />
-			<Columns>
+			<Columns minWidth={200}>
 				<SelectField
 					control={control}
 					name="fromStopId"

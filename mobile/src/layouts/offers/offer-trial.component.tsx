@@ -22,7 +22,7 @@ export const PreviewResult = ({ preview }: { preview: OfferPreview }): ReactElem
 				<Figures
 					figures={{
 						"Coming trips reached": formatCount(tripsReached),
-						"On as soon as it runs": formatCount(tripsOn),
+						"On right away": formatCount(tripsOn),
 						[`Beaten by another offer${among}`]: formatCount(tripsBeaten),
 					}}
 				/>

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Tag } from "@/components/chip.component";
-import type { IconName } from "@/components/icon.component";
+import { Icon, type IconName } from "@/components/icon.component";
 import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import type { Tone } from "@/components/theme";
@@ -27,15 +27,15 @@ export const Standing = ({ standing }: { standing: StandingView }): ReactElement
 		<Stack gap={4}>
 			<Row wrap spread gap={6}>
 				<Tag label={reason} {...LOOKS[state]} />
-				<Text variant="caption" tone="hint">
+				<Row gap={4} accessible role="group" accessibilityLabel={`${before} becomes ${after}`}>
 					<Text variant="caption" tone="hint" style={isCharged && styles.struck}>
 						{before}
 					</Text>
-					{" to "}
+					<Icon name="arrow-forward" tone="hint" size={14} />
 					<Text variant={isCharged ? "strong" : "caption"} tone={isCharged ? "basic" : "hint"}>
 						{after}
 					</Text>
-				</Text>
+				</Row>
 			</Row>
 			{beatenBy && (
 				<Text variant="caption" tone="warning">

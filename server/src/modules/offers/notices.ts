@@ -1,6 +1,6 @@
-import { formatInstant, type Instant } from "@bus-console/domain/calendar";
+import type { Instant } from "@bus-console/domain/calendar";
 import type { SwitchCause } from "@bus-console/domain/contract/offers";
-import { routeLabel } from "@bus-console/domain/contract/routes";
+import { tripLabel } from "@bus-console/domain/contract/trips";
 import { occupancyPct } from "@bus-console/domain/occupancy";
 import { countOf } from "@bus-console/domain/words";
 
@@ -42,7 +42,7 @@ export const announceFlips = async (
 	const raised = [...groups.values()].map(({ first: { offer, trip, isOn }, count }): NewNotice => {
 		const where =
 			count === 1
-				? `${routeLabel(names.get(trip.routeId)!)}, ${formatInstant(trip.departAt)}, at ${occupancyPct(trip)}% sold`
+				? `${tripLabel({ ...trip, ...names.get(trip.routeId)! })}, at ${occupancyPct(trip)}% sold`
 				: countOf(count, "trip");
 		return {
 			operatorId: offer.operatorId,
