@@ -8,16 +8,21 @@ import { button, expect, test, words } from "./fixtures";
 
 test.use({ serviceWorkers: "allow" });
 
-/** 550 m further north at each step, from the route's first stop. */
+/** 550 m further north at each step, in a zigzag so that the map keeps every corner. */
 const place = (step: number) => ({
 	latitude: Number((12.9767 + step * 0.005).toFixed(4)),
-	longitude: 77.5713,
+	longitude: step % 2 === 0 ? 77.5713 : 77.5733,
 });
+const STOPS = [
+	{ name: "Majestic", lat: 12.9767, lng: 77.5713, kind: "pickup", offsetMin: 0 },
+	{ name: "Hebbal", lat: 13.0358, lng: 77.5713, kind: "drop", offsetMin: 30 },
+];
 const latitudes = (count: number) => Array.from({ length: count }, (_, step) => place(step).latitude);
 
 const newDuty = async (company: Company) => {
 	const driver = await company.addMember("driver");
 	const trip = await company.addTrip({
+		routeId: (await company.addRoute({ stops: STOPS })).id,
 		driverMemberId: driver.member.id,
 		departAt: toIso(Date.now() + 5 * MINUTE),
 	});
@@ -74,7 +79,7 @@ for (const reloads of [false, true]) {
 			await expect(words(page, new RegExp(`Offline: ${step} positions? waiting`))).toBeVisible();
 			if (reloads && step === 3) await reloadOffline(page);
 		}
-		await expect(page.getByRole("heading", { name: "Anantapur" })).toBeVisible();
+		await expect(page.getByRole("heading", { name: "Hebbal" })).toBeVisible();
 		expect(await trail()).toHaveLength(1);
 
 		await context.setOffline(false);
@@ -84,9 +89,15 @@ for (const reloads of [false, true]) {
 		expect(points.map(({ recordedAt }) => Date.parse(recordedAt) - bus.startAt)).toEqual(
 			[0, 1, 2, 3, 4, 5, 6].map((step) => step * 30 * SECOND),
 		);
-		expect((await company.admin.call(trackingEndpoints.latest)).items).toMatchObject([
-			{ tripId: trip.id, lat: place(6).latitude },
-		]);
+
+		await open(company.admin, `/live/${trip.id}`);
+		// The drawn line has all seven corners, each higher on the screen than the one before.
+		await expect(async () => {
+			const path = (await page.locator(".map-line-trail").getAttribute("d")) ?? "";
+			const heights = [...path.matchAll(/[ML][^ ]+ (-?[\d.]+)/g)].map(([, y]) => Number(y));
+			expect(new Set(heights).size).toBe(7);
+			expect(heights).toEqual(heights.toSorted((a, b) => b - a));
+		}).toPass({ timeout: 30_000 });
 	});
 }
 

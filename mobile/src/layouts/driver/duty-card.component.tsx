@@ -1,21 +1,13 @@
 import { formatClock, formatClockFrom, formatInstant } from "@bus-console/domain/calendar";
 import { routeLabel } from "@bus-console/domain/contract/routes";
-import { type Trip, TRIP_STATE_LABELS, type TripState } from "@bus-console/domain/contract/trips";
+import type { Trip } from "@bus-console/domain/contract/trips";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactElement, ReactNode } from "react";
 
 import { Card } from "@/components/card.component";
-import { Tag } from "@/components/chip.component";
 import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
-import type { Tone } from "@/components/theme";
-
-const TONES: Record<TripState, Tone> = {
-	scheduled: "primary",
-	in_progress: "success",
-	completed: "basic",
-	cancelled: "danger",
-};
+import { TripStateTag } from "@/layouts/trips/trip-card.component";
 
 /** A trip as its driver needs it: where, when, on which bus and with how many. */
 export const DutyCard = ({ trip, children }: { trip: Trip; children?: ReactNode }): ReactElement => {
@@ -28,7 +20,7 @@ export const DutyCard = ({ trip, children }: { trip: Trip; children?: ReactNode 
 					<Stack grow>
 						<Text variant="title">{routeLabel(trip)}</Text>
 					</Stack>
-					<Tag label={TRIP_STATE_LABELS[state]} tone={TONES[state]} />
+					<TripStateTag state={state} />
 				</Row>
 				<Text variant="strong">
 					{formatInstant(departAt)} to {formatClockFrom(departAt, arriveAt)}

@@ -89,7 +89,7 @@ test("Start explains before the system asks, the screen stays awake, and End ask
 	expect(phone.updates).not.toBeNull();
 	await tap("End trip");
 	await tap("Yes, end trip");
-	await find("Completed");
+	await find("Your location is shared only between Start and End.");
 	await eventually(async () => expect((await duty.readTrip()).state).toBe("completed"));
 	await eventually(() => expect([phone.updates, mockAwake.holders]).toEqual([null, 0]));
 });
