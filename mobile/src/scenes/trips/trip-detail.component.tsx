@@ -13,6 +13,7 @@ import { Columns } from "@/components/stack.component";
 import { BoardingCard } from "@/layouts/trips/boarding-card.component";
 import { OccupancyCard, TripSummary } from "@/layouts/trips/trip-summary.component";
 import { TripFareCard } from "@/scenes/fares/trip-fare-card.component";
+import { TripTrackingCard } from "@/scenes/live/trip-tracking-card.component";
 import { TripOffersCard } from "@/scenes/offers/trip-offers-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
@@ -27,6 +28,8 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 	const navigation = useNavigation();
 	const { start, end, undoStart, reopen, cancel, reachSheet } = useTripActions(trip);
 	const maySell = useCan(bookingEndpoints.sell) && isOpen(trip.state);
+	// Until the bus moves, selling matters more than the map.
+	const hasStarted = trip.startedAt !== null;
 	const nextStep = start || end || reopen;
 
 	const onMorePress = (): void =>
@@ -71,10 +74,12 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 		>
 			<TripSummary trip={trip} />
 			<OccupancyCard trip={trip} />
+			{hasStarted && <TripTrackingCard trip={trip} />}
 			<TripOffersCard trip={trip} />
 			<TripFareCard trip={trip} />
 			<BoardingCard trip={trip} />
 			<TripBookings tripId={trip.id} pollMs={POLL_MS} />
+			{!hasStarted && trip.state !== "cancelled" && <TripTrackingCard trip={trip} />}
 			{reachSheet}
 		</Screen>
 	);
