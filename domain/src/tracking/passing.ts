@@ -139,9 +139,11 @@ export const passingOf = (
 	const inKm = greatCircleKm(hop.from, stop);
 	const beyondKm = kmBeyond(course, index, hop.to, reachOf(hop) - inKm);
 	const wentBy = hop.isGap || inKm <= approach.nearestKm + hop.km / 2;
-	if (beyondKm !== null && wentBy && isClearOf(stop, approach, hop.to)) {
+	const isOnward = greatCircleKm(course.stops[index + 1]!, hop.to) < greatCircleKm(stop, hop.to);
+	if (beyondKm !== null && wentBy && (isOnward || isClearOf(stop, approach, hop.to))) {
+		if (!hop.isGap && hasServed(stop, approach)) return { ...seen, isSkipped: false };
 		const at = Math.round(hop.from.at + ((hop.to.at - hop.from.at) * inKm) / (inKm + beyondKm));
-		return { at, leftAt: at, isSkipped: !hop.isGap && !hasServed(stop, approach), isEstimated: hop.isGap };
+		return { at, leftAt: at, isSkipped: !hop.isGap, isEstimated: hop.isGap };
 	}
 
 	if (!isReceding(course, index, approach, hop.to)) return null;

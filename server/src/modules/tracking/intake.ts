@@ -5,9 +5,9 @@ import type { Track } from "@bus-console/domain/tracking/track";
 import { eq } from "drizzle-orm";
 
 import type { Database } from "../../platform/database/database";
-import { touched } from "../../platform/database/records";
 import { notFound, unavailable } from "../../platform/http/errors";
 import { lockTrip } from "../trips/queries";
+import { saveRunChange } from "../trips/run";
 import { trips } from "../trips/tables";
 import { selectTracked, trackedReader, type TrackedTrip, trackOf, wasStartUndone } from "./queries";
 import { trackSaver } from "./save";
@@ -43,10 +43,7 @@ const applyAutomaticChange = async (
 		const change =
 			tracked && !wasStartUndone(tracked) && automaticChange(locked, trackOf(tracked.stored), now);
 		if (!change) return locked;
-		await db
-			.update(trips)
-			.set({ ...change, ...touched(trips, now) })
-			.where(eq(trips.id, trip.id));
+		await saveRunChange(db, locked, change, now);
 		return { ...locked, ...change };
 	});
 };
