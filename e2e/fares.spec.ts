@@ -16,6 +16,13 @@ const comingFriday = () => {
 };
 const overnightOn = (day: string) => toIso(instantOn(day, "21:30"));
 const sheet = (page: Page) => page.getByRole("dialog").last();
+const calendarDay = (day: string, note: string) => `${formatDay(day, "EEEE d MMMM")}, ${note}`;
+
+/** For a day in this month or the next. */
+const showMonthOf = async (page: Page, day: string) => {
+	const shown = await words(page, /^[A-Z][a-z]+ \d{4}$/).textContent();
+	if (shown !== formatDay(day, "MMMM yyyy")) await button(page, "Next month").click();
+};
 
 test("weekend, Diwali and pair fares set on a phone are what a part-route ticket is charged", async ({
 	page,
@@ -72,9 +79,8 @@ test("weekend, Diwali and pair fares set on a phone are what a part-route ticket
 	await button(page, "Save fares").click();
 	await expect(words(page, "Set for 5 rides")).toBeVisible();
 
-	if (!(await page.getByText(formatDay(diwali, "MMMM yyyy"), { exact: true }).isVisible()))
-		await button(page, "Next month").click();
-	await button(page, `${formatDay(diwali, "EEEE d MMMM")}, ₹1,750, 0% sold, changed fare`).click();
+	await showMonthOf(page, diwali);
+	await button(page, calendarDay(diwali, "₹1,750, 0% sold, changed fare")).click();
 	await expect(sheet(page)).toContainText("Diwali (standard fare ₹1,750)");
 
 	await open(admin, `/trips/${diwaliTrip.id}/sell`);
@@ -160,4 +166,39 @@ test("an admin sets one trip's fare by hand and hands it back, and staff see far
 	await page.getByRole("button", { name: "This route's fares" }).click();
 	await expect(words(page, "Every Fri")).toBeVisible();
 	await expect(button(page, /^(Add|Edit) /)).toHaveCount(0);
+});
+
+test("a class fare is saved over another admin's edit only when asked, and one day is changed from the calendar and back", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { admin } = company;
+	const friday = comingFriday();
+	const trip = await company.addTrip({ departAt: overnightOn(friday) });
+	const fareNow = async () => (await admin.call(tripEndpoints.read, { id: trip.id })).baseFare;
+	await open(admin, `/routes/${trip.routeId}/fares`);
+	await button(page, "Edit standard and class fares").click();
+	await field(page, "AC sleeper").fill("1500");
+	await admin.call(fareEndpoints.update, { id: trip.routeId, body: { fare: 1100 } });
+	await button(page, "Review and save").click();
+	await button(page, "Save mine anyway").click();
+	await expect(sheet(page)).toContainText("Other buses₹1,100 → ₹1,000");
+	await button(page, "Save fares").click();
+
+	await showMonthOf(page, friday);
+	await button(page, calendarDay(friday, "₹1,500, 0% sold")).click();
+	await button(page, "Change this day's fare").click();
+	await field(page, "Rupees").fill("1200");
+	await button(page, "Review and save").click();
+	await button(page, "Save rule").click();
+	await button(page, calendarDay(friday, "₹1,800, 0% sold, changed fare")).click();
+	expect(await fareNow()).toBe(1800);
+
+	await button(page, "Change this day's fare").click();
+	await field(page, "Rupees").fill("1300");
+	await button(page, "Remove rule").click();
+	await button(page, "Remove the rule").click();
+	await expect(button(page, calendarDay(friday, "₹1,500, 0% sold"))).toBeVisible();
+	expect(await fareNow()).toBe(1500);
 });

@@ -71,7 +71,7 @@ const HandFareSheet = ({ trip, routeFare, onClose }: HandFareProps): ReactElemen
 					onPress={() => editor.form.setValue("baseFare", null, { shouldDirty: true })}
 				/>
 			)}
-			<FareReach tripCount={1} seatsSold={trip.seatsSold} />
+			{next !== current && <FareReach tripCount={1} seatsSold={trip.seatsSold} />}
 			{next < current && (
 				<Notice
 					tone="warning"
