@@ -1,6 +1,7 @@
 import { sharedTrip } from "@bus-console/domain/sharing/shift";
 import { isUsable } from "@bus-console/domain/sharing/status";
 
+import { asFailure } from "../api-failure";
 import { locationSource } from "./location-source.service";
 import { publish } from "./sharing-state.service";
 import { readShift } from "./shift.service";
@@ -22,16 +23,24 @@ const stop = async (): Promise<void> => {
 	await locationSource.stop();
 };
 
-/** Gives the reason if the source is not running afterwards. */
-const start = async (isRestart: boolean): Promise<string | null> => {
-	if (!(await locationSource.isSwitchedOn())) return SWITCHED_OFF;
-	try {
-		if (isRestart || !hasStarted) await locationSource.start();
-		return null;
-	} catch (error) {
-		const detail = error instanceof Error ? error.message.split("Caused by:").at(-1)?.trim() : "";
-		return `The phone would not start its location service. ${detail}`.trim();
+const steer = async (isRestart: boolean): Promise<void> => {
+	const access = await locationSource.readAccess();
+	publish({ access });
+	if (!isUsable(access) || !(await isWanted())) {
+		publish({ locationProblem: null });
+		return stop();
 	}
+	const isOn = await locationSource.isSwitchedOn();
+	if (isOn && (isRestart || !hasStarted)) await locationSource.start();
+	hasStarted = isOn;
+	publish({ locationProblem: isOn ? null : SWITCHED_OFF });
+};
+
+/** Expo puts the system's own reason after the name of the call that failed. */
+const reportRefusal = (error: unknown): void => {
+	const reason = asFailure(error).message.split("Caused by:").at(-1)?.trim();
+	hasStarted = false;
+	publish({ locationProblem: `The phone would not start its location service. ${reason}` });
 };
 
 /** Safe from the background, where Android refuses to start the service. */
@@ -40,15 +49,9 @@ export const stopLocationIfIdle = (): Promise<void> =>
 		if (!(await isWanted())) await stop();
 	});
 
-/** Runs the source exactly while a trip is shared. A restart revives a service that the system has ended unseen. */
+/**
+ * Runs the source exactly while a trip is shared. A restart revives a service that the system has ended unseen.
+ * A refusal becomes the status, so that the trips still load and End still works.
+ */
 export const steerLocation = ({ isRestart = false } = {}): Promise<void> =>
-	inTurn(async () => {
-		const access = await locationSource.readAccess();
-		if (!isUsable(access) || !(await isWanted())) {
-			publish({ access, locationProblem: null });
-			return stop();
-		}
-		const locationProblem = await start(isRestart);
-		hasStarted = locationProblem === null;
-		publish({ access, locationProblem });
-	});
+	inTurn(() => steer(isRestart).catch(reportRefusal));
