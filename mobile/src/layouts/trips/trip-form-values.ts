@@ -9,6 +9,8 @@ import { z } from "zod";
 export const tripForm = tripFields
 	.extend({
 		...repeatFields,
+		routeId: z.guid("Choose a route"),
+		busId: z.guid("Choose a bus"),
 		departAt: day,
 		departTime: z.iso.time({ precision: -1, error: "Choose a time" }),
 	})
