@@ -8,6 +8,7 @@ import { only } from "../../platform/database/database";
 import { found, invalid, tooManyRequests } from "../../platform/http/errors";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
+import { forgetUnusedPhotos } from "./forget-unused";
 import { photos } from "./tables";
 
 const MAX_PIXELS = 60_000_000;
@@ -71,4 +72,4 @@ const read = route(photoEndpoints.read, async ({ db, params, reply }) => {
 	return jpeg;
 });
 
-export const photosModule: Module = { routes: [upload, read] };
+export const photosModule: Module = { routes: [upload, read], jobs: [forgetUnusedPhotos] };

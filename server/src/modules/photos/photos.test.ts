@@ -1,3 +1,4 @@
+import { DAY } from "@bus-console/domain/calendar";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import sharp from "sharp";
 import { expect, test } from "vitest";
@@ -53,4 +54,17 @@ test("a bus takes only its own company's photos", async () => {
 	});
 	expect(Object.keys(refused.body.fields!)).toEqual(["photoIds"]);
 	expect((await company.addBus({ photoIds })).photoIds).toEqual(photoIds);
+});
+
+test("a photo that nothing uses is removed after a week", async () => {
+	const png = await picture().png().toBuffer();
+	const photoIds = [(await upload(png)).json().photoId, (await upload(png)).json().photoId];
+	await company.addBus({ photoIds: photoIds.slice(0, 1) });
+	const statusesOnDay = async (days: number) => {
+		server.clock.now += days * DAY;
+		await server.runJob("forget-unused-photos");
+		return Promise.all(photoIds.map(async (id) => (await server.app.inject(`/api/photos/${id}`)).statusCode));
+	};
+	expect(await statusesOnDay(6)).toEqual([200, 200]);
+	expect(await statusesOnDay(2)).toEqual([200, 404]);
 });
