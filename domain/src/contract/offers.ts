@@ -137,25 +137,24 @@ const tripFields = {
 };
 
 /** How one offer stands on one trip. Fares are for one seat, the whole way. */
-const standingFields = {
+const standingSchema = z.object({
 	state: z.enum(STANDING_STATES),
 	reason: z.string(),
 	isPausedForTrip: z.boolean(),
 	baseFare: z.number(),
 	offerFare: z.number(),
 	beatenBy: z.object({ id, name: z.string(), fare: z.number() }).nullable(),
-};
-const standingSchema = z.object(standingFields);
+});
 export type StandingView = z.infer<typeof standingSchema>;
 
-export const offerTripSchema = z.object({ id, ...tripFields, ...standingFields });
+export const offerTripSchema = z.object({ id, ...tripFields, ...standingSchema.shape });
 export type OfferTrip = z.infer<typeof offerTripSchema>;
 
 export const tripOfferSchema = z.object({
 	id,
 	name: z.string(),
 	segment: z.enum(SEGMENTS),
-	...standingFields,
+	...standingSchema.shape,
 });
 export type TripOffer = z.infer<typeof tripOfferSchema>;
 

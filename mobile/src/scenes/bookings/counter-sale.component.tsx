@@ -102,6 +102,13 @@ const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
 			title="Counter sale"
 			footer={
 				<>
+					{priced?.offerName && (
+						<Text
+							variant="label"
+							tone="success"
+							aria-live="polite"
+						>{`Best offer: ${priced.offerName} saves ${formatRupees(priced.discount)}`}</Text>
+					)}
 					<Fact label="Total" value={priced ? formatRupees(priced.total) : "–"} isTotal />
 					<SaveBar editor={editor} label="Sell" />
 				</>
@@ -116,18 +123,7 @@ const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
 					<Notice tone="warning" message={quote.failure.message} />
 				) : (
 					<Loaded query={quote}>
-						{({ steps, total, offerName, discount }) => (
-							<>
-								{offerName && (
-									<Notice
-										tone="success"
-										icon="pricetag-outline"
-										message={`Best offer: ${offerName} saves ${formatRupees(discount)}`}
-									/>
-								)}
-								<PriceSteps steps={steps} ticket={{ seats: ticket.seats, total }} />
-							</>
-						)}
+						{({ steps, total }) => <PriceSteps steps={steps} ticket={{ seats: ticket.seats, total }} />}
 					</Loaded>
 				)}
 				<NumberField

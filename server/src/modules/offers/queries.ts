@@ -103,9 +103,6 @@ export const offerIdsWithStatus = async (
 	return book.filter((row) => statusOf(row, counts.get(row.id), now) === status).map(({ id }) => id);
 };
 
-export const countRunningOffers = async (db: Db, tenant: Tenant, now: Instant): Promise<number> =>
-	(await offerIdsWithStatus(db, tenant, "active", now)).length;
-
 /** For each trip's id, the ids of the offers that are on for it, for any segment, oldest first. */
 export const offersOnForTrips = async (
 	db: Db,

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
 import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { and, eq } from "drizzle-orm";
@@ -9,7 +10,7 @@ import { ADVANCE_BOOKING, LAST_MINUTE, offerCalls } from "../../testing/offers";
 import { START, startTestServer } from "../../testing/test-server";
 import { notices } from "../notices/tables";
 import { trips } from "../trips/tables";
-import { countRunningOffers, offersOnForTrips } from "./queries";
+import { offersOnForTrips } from "./queries";
 import { hasSwitches, offers, tripOffers } from "./tables";
 
 const server = await startTestServer();
@@ -32,20 +33,20 @@ const setUp = async () => {
 };
 
 test("check 5: the 28th seat of 40 stops the offer and keeps its own discount", async () => {
-	const { addOffer, addTrip, readOffer, sell, fareOf, historyOf, noticeTexts, operatorId } = await setUp();
+	const { addOffer, addTrip, readOffer, sell, fareOf, historyOf, noticeTexts, admin } = await setUp();
 	const trip = await addTrip();
 	await sell(trip, 16);
 	const offer = await addOffer(LAST_MINUTE);
 	await sell(trip, 11);
 	expect((await readOffer(offer)).status).toBe("active");
-	expect(await countRunningOffers(db, { operatorId }, START)).toBe(1);
+	expect((await admin.call(dashboardEndpoints.read)).runningOffers).toBe(1);
 
 	expect(await sell(trip, 1)).toMatchObject({ farePaid: 800, offerId: offer.id });
 	expect(await readOffer(offer)).toMatchObject({
 		status: "paused_auto",
 		switches: { tripsInWindow: 1, tripsOn: 0 },
 	});
-	expect(await countRunningOffers(db, { operatorId }, START)).toBe(0);
+	expect((await admin.call(dashboardEndpoints.read)).runningOffers).toBe(0);
 	expect(await fareOf(trip)).toBe(1000);
 	expect(await historyOf(offer)).toMatchObject([
 		{ isOn: true, cause: "offer_saved", occupancyPct: 40 },
