@@ -2,6 +2,7 @@ import { formatClockFrom, formatDuration, type Instant, MINUTE } from "@bus-cons
 import type { Position, Trail } from "@bus-console/domain/contract/tracking";
 import { minutesBetween } from "@bus-console/domain/live/wording";
 import { formatCount } from "@bus-console/domain/money";
+import { SIGNAL_LOST_AFTER } from "@bus-console/domain/tracking/fix";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
 
@@ -25,7 +26,8 @@ interface TrailReplayProps {
 }
 
 const describe = ({ recordedAt, speedKmh }: Position, at: Instant, departAt: string): string => {
-	if (at - Date.parse(recordedAt) > 5 * MINUTE) return `last seen ${formatClockFrom(departAt, recordedAt)}`;
+	if (at - Date.parse(recordedAt) > SIGNAL_LOST_AFTER)
+		return `last seen ${formatClockFrom(departAt, recordedAt)}`;
 	return speedKmh === null ? "speed unknown" : `${Math.round(speedKmh)} km/h`;
 };
 

@@ -36,14 +36,16 @@ export const toneOfTrip = ({ problems: [worst], motion }: TripStatus): Tone =>
 	worst ? PROBLEM_TONES[worst] : MOTION_LOOKS[motion].tone;
 
 export const TripTags = ({ status, now }: { status: TripStatus; now: string }): ReactElement => {
-	const { motion, problems, delayMin } = status;
+	const { problems, delayMin } = status;
+	// A phone that has sent nothing since Start is lost too.
+	const motion = status.signalLost ? "signal_lost" : status.motion;
 	const isLate = problems.includes("late");
 	// With no fresh position, "On time" would be a guess.
 	const showsDelay = isLate || motion === "moving" || motion === "stopped";
 	return (
 		<Row wrap gap={6}>
 			<Tag
-				label={formatMotion(status, now)}
+				label={formatMotion({ ...status, motion }, now)}
 				{...MOTION_LOOKS[motion]}
 				{...(problems.includes("not_started") && { tone: PROBLEM_TONES.not_started })}
 			/>

@@ -1,2 +1,9 @@
+import { useTripSharing } from "@/scenes/driver/use-trip-sharing";
+import { useNoticeFlashes } from "@/scenes/notices/use-notice-flashes";
+
 /** What runs for as long as a member is signed in, whichever screen is open. */
-export const BackgroundWork = (): null => null;
+export const BackgroundWork = (): null => {
+	useNoticeFlashes();
+	useTripSharing();
+	return null;
+};

@@ -1,0 +1,118 @@
+import { MINUTE, toIso } from "@bus-console/domain/calendar";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { noticeEndpoints } from "@bus-console/domain/contract/notices";
+import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
+import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
+
+import { button, expect, test, words } from "./fixtures";
+
+const MARKUP = "<img src=x> Cross";
+const STOPS = [
+	{ name: "Majestic", lat: 13, lng: 77.6, kind: "pickup", offsetMin: 0 },
+	{ name: MARKUP, lat: 13.1, lng: 77.6, kind: "both", offsetMin: 10 },
+	{ name: "MGBS", lat: 13.6, lng: 77.6, kind: "drop", offsetMin: 120 },
+];
+
+/** A bus that left early and drove north for 20 minutes, until `silentMin` ago. */
+const runTrip = async (company, regNo, silentMin = 0) => {
+	const startedAt = Date.now() - (20 + silentMin) * MINUTE;
+	const { id } = await company.addTrip({
+		busId: (await company.addBus({ regNo })).id,
+		routeId: (await company.addRoute({ stops: STOPS, distanceKm: 70, durationMin: 120 })).id,
+		departAt: toIso(Date.now() + MINUTE),
+	});
+	await company.admin.call(tripEndpoints.start, { id, body: { at: toIso(startedAt) } });
+	const positions = Array.from({ length: 21 }, (_, minute) => ({
+		lat: 13 + minute / 100,
+		lng: 77.6,
+		speedKmh: 40 + minute,
+		recordedAt: toIso(startedAt + minute * MINUTE),
+	}));
+	await company.admin.call(trackingEndpoints.report, { id, body: { positions } });
+	return id;
+};
+
+const marker = (page, name) => page.getByRole("img", { name, exact: true });
+
+test("the office sees trouble first, follows a bus, and replays its trip, with no outside host", async ({
+	page,
+	server,
+	company,
+	open,
+}) => {
+	const origins = new Set();
+	page.on(
+		"request",
+		(request) => request.url().startsWith("http") && origins.add(new URL(request.url()).origin),
+	);
+	const id = await runTrip(company, "KA01AA0001");
+	await runTrip(company, "KA01AA0002", 12);
+	await open(company.admin, "/live");
+
+	const cards = page.getByRole("button", { name: /Bengaluru – Hyderabad/ });
+	await expect(cards).toHaveText([/KA01AA0002.*Signal lost/, /KA01AA0001.*Moving/]);
+	await expect(marker(page, "KA01AA0001")).toBeVisible();
+	await page.getByRole("radio", { name: "Need attention (1)" }).click();
+	await expect(marker(page, "KA01AA0001")).toHaveCount(0);
+	await marker(page, "KA01AA0002").click();
+	await expect(words(page, "Arrival times are stale")).toBeVisible();
+
+	await button(page, "Back").click();
+	await page.getByRole("radio", { name: "All (2)" }).click();
+	await button(page, "Show more of the list").click();
+	await cards.last().click();
+	await expect(page.getByRole("group", { name: /^<img src=x> Cross: planned .* Passed/ })).toBeVisible();
+	await expect(page.getByRole("group", { name: /^MGBS: planned .* Next/ })).toBeVisible();
+	await expect(marker(page, MARKUP)).toHaveText(MARKUP);
+	await expect(page.locator("img[src=x]")).toHaveCount(0);
+
+	// The next poll finds the trip ended.
+	await company.admin.call(tripEndpoints.end, { id, body: {} });
+	const slider = page.getByRole("slider", { name: "Time of the trip" });
+	await expect(slider).toHaveAttribute("aria-valuetext", /60 km\/h/, { timeout: 60_000 });
+	const atEnd = await marker(page, "KA01AA0001").boundingBox();
+	await slider.press("Home");
+	await slider.press("ArrowRight");
+	await expect(slider).toHaveAttribute("aria-valuetext", /41 km\/h/);
+	await expect.poll(async () => (await marker(page, "KA01AA0001").boundingBox()).y).toBeGreaterThan(atEnd.y);
+	expect([...origins]).toEqual([server.origin]);
+});
+
+test("a new notice flashes and opens its subject, an old one waits in the list, and a kind can be switched off", async ({
+	page,
+	server,
+	company,
+	open,
+}) => {
+	const tripId = await runTrip(company, "KA01AA0003");
+	await company.admin.call(tripEndpoints.end, { id: tripId, body: {} });
+	const channel = server.clientWith(
+		(await company.admin.call(channelKeyEndpoints.create, { body: { name: "Market" } })).key,
+	);
+	const review = (rating) =>
+		channel.call(reviewEndpoints.push, { body: { externalRef: `R${rating}`, tripId, rating, comment: "" } });
+
+	await review(5);
+	const firstPoll = page.waitForResponse(/\/api\/notices$/);
+	await open(company.admin, "/notices");
+	await firstPoll;
+	await expect(page.getByRole("button", { name: /Unread.*5-star/ })).toBeVisible();
+	await expect(page.getByRole("alert")).toHaveCount(0);
+
+	await review(2);
+	await page
+		.getByRole("alert")
+		.filter({ hasText: /2-star review for Bengaluru – Hyderabad$/ })
+		.dispatchEvent("click", {}, { timeout: 60_000 });
+	await expect(page).toHaveURL(/reviews/);
+	await button(page, "Back").click();
+	await expect(page.getByRole("button", { name: /Unread/ })).toHaveText([/5-star/]);
+	await button(page, "Mark all read").click();
+	await expect(page.getByRole("button", { name: /Unread/ })).toHaveCount(0);
+
+	await button(page, "Choose").click();
+	await page.getByRole("switch", { name: "New review" }).click();
+	await expect(page.getByRole("switch", { name: "New review" })).not.toBeChecked();
+	expect((await company.admin.call(noticeEndpoints.list)).items).toEqual([]);
+});
