@@ -1,7 +1,8 @@
 import { Button as KittenButton } from "@ui-kitten/components";
 import { type ReactElement, useContext, useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { Badge } from "./chip.component";
 import { Icon, type IconName } from "./icon.component";
 import { OfflineContext } from "./offline.context";
 import { Row } from "./stack.component";
@@ -17,6 +18,8 @@ export interface Action {
 	/** It changes data, so it is switched off while offline. */
 	edits?: boolean;
 	disabled?: boolean;
+	/** A count of things waiting, shown on an icon button. */
+	badge?: number;
 	tone?: "primary" | "danger" | "success";
 }
 
@@ -81,6 +84,9 @@ export const IconButton = (action: Action & { icon: IconName }): ReactElement =>
 		style={styles.iconButton}
 	>
 		<Icon name={action.icon} tone={action.tone ?? "primary"} size={24} />
+		<View style={styles.badge}>
+			<Badge count={action.badge} />
+		</View>
 	</Touchable>
 );
 
@@ -91,5 +97,6 @@ const styles = StyleSheet.create({
 	giant: { minHeight: 64, paddingHorizontal: 24 },
 	content: { flexShrink: 1 },
 	label: { flexShrink: 1, textAlign: "center" },
+	badge: { position: "absolute", top: 2, right: 0 },
 	iconButton: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
 });

@@ -33,6 +33,15 @@ export const Tag = ({
 	);
 };
 
+export const Badge = ({ count = 0 }: { count?: number }): ReactElement | null => {
+	const styles = useStyles(themedStyles);
+	return count === 0 ? null : (
+		<Text variant="label" tone="control" style={styles.badge}>
+			{count > 99 ? "99+" : count}
+		</Text>
+	);
+};
+
 interface ChipProps {
 	label: string;
 	icon?: IconName;
@@ -81,6 +90,15 @@ const themedStyles = createStyles({
 		borderRadius: 6,
 		borderWidth: 1,
 		borderColor: "border-control",
+	},
+	badge: {
+		minWidth: 19,
+		paddingHorizontal: 5,
+		borderRadius: 10,
+		overflow: "hidden",
+		textAlign: "center",
+		fontSize: 11,
+		backgroundColor: "color-danger-500",
 	},
 	label: { flexShrink: 1 },
 	target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },

@@ -42,3 +42,15 @@ export const ALL_SCREENS: ScreenEntry[] = [
 
 export const TAB_SCREENS = TAB_NAMES.flatMap((name) => ALL_SCREENS.filter((entry) => entry.name === name));
 export const STACK_SCREENS = ALL_SCREENS.filter((entry) => !TAB_SCREENS.includes(entry));
+
+const SECTION_OWNERS: Record<string, string> = {
+	fares: "routes",
+	members: "settings",
+	"channel-keys": "settings",
+};
+
+/** The module that a screen belongs to, by the first part of its link. */
+export const moduleOf = (screenName: string | undefined): string | undefined => {
+	const section = ALL_SCREENS.find(({ name }) => name === screenName)?.path.split("/")[0] ?? "";
+	return ALL_SCREENS.findLast(({ path }) => path === (SECTION_OWNERS[section] ?? section))?.name;
+};

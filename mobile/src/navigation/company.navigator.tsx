@@ -1,10 +1,5 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
-import {
-	NavigationContainer,
-	type NavigationState,
-	StackActions,
-	useNavigationContainerRef,
-} from "@react-navigation/native";
+import { NavigationContainer, StackActions, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,10 +8,10 @@ import { Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
 import { useIsWide } from "@/components/theme";
 import { BackgroundWork } from "@/scenes/shared/background-work.component";
-import { type ModuleName, MODULES, openModule, TAB_NAMES } from "@/scenes/shared/modules";
+import { type ModuleName, openModule, TAB_NAMES } from "@/scenes/shared/modules";
 import type { ParamList } from "@/scenes/shared/screens";
 
-import { STACK_SCREENS } from "./all-screens";
+import { moduleOf, STACK_SCREENS } from "./all-screens";
 import { linkingFor } from "./linking";
 import { screenLayout } from "./screen-layout.component";
 import { SideRail } from "./side-rail.component";
@@ -35,21 +30,13 @@ const NotAllowed = (): ReactElement => (
 	</Screen>
 );
 
-/** The module nearest the top of the stack. */
-const moduleOf = (state: NavigationState | undefined): string | undefined =>
-	state?.routes
-		.map((route) =>
-			route.name === "Home" ? (route.state?.routes[route.state.index ?? 0]?.name ?? "Dashboard") : route.name,
-		)
-		.findLast((name) => MODULES.some((module) => module.name === name));
-
 export const CompanyNavigator = ({ role }: { role: Role }): ReactElement => {
 	const navigation = useNavigationContainerRef<ParamList>();
 	const [currentModule, setCurrentModule] = useState<string>();
 	const linking = useMemo(() => linkingFor(role), [role]);
 	const isOffice = role !== "driver";
 	const hasRail = useIsWide() && isOffice;
-	const onStateChange = (): void => setCurrentModule(moduleOf(navigation.getRootState()));
+	const onStateChange = (): void => setCurrentModule(moduleOf(navigation.getCurrentRoute()?.name));
 
 	const onModulePress = (name: ModuleName): void => {
 		const routes = navigation.getRootState()?.routes ?? [];

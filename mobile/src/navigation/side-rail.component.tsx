@@ -3,12 +3,14 @@ import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Badge } from "@/components/chip.component";
 import { Icon } from "@/components/icon.component";
 import { Logo } from "@/components/logo.component";
 import { Row } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { createStyles, RADIUS, TOUCH_SIZE, useStyles } from "@/components/theme";
 import { Touchable } from "@/components/touchable.component";
+import { useUnreadNoticeCount } from "@/scenes/notices/use-unread-notice-count";
 import { type ModuleName, MODULES } from "@/scenes/shared/modules";
 
 interface SideRailProps {
@@ -19,6 +21,7 @@ interface SideRailProps {
 
 export const SideRail = ({ role, current, onModulePress }: SideRailProps): ReactElement => {
 	const styles = useStyles(themedStyles);
+	const unreadNotices = useUnreadNoticeCount();
 	return (
 		<ScrollView
 			role="navigation"
@@ -42,6 +45,7 @@ export const SideRail = ({ role, current, onModulePress }: SideRailProps): React
 					<Text variant={name === current ? "strong" : "body"} tone={name === current ? "primary" : "basic"}>
 						{name}
 					</Text>
+					{name === "Notices" && <Badge count={unreadNotices} />}
 				</Touchable>
 			))}
 		</ScrollView>

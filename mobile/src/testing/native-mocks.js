@@ -7,6 +7,11 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+	__esModule: true,
+	default: require("react-native").View,
+	DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-linking", () => ({
 	...jest.requireActual("expo-linking"),

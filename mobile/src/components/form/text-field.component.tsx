@@ -69,6 +69,9 @@ const styles = StyleSheet.create({
 		minHeight: 46,
 		marginHorizontal: 4,
 		marginVertical: -7,
+		// A browser draws its "auto" ring even at no width; the box shows focus instead.
+		outlineStyle: "solid",
+		outlineWidth: 0,
 	},
 	lines: { minHeight: 104, paddingTop: 12, textAlignVertical: "top" },
 });

@@ -12,6 +12,7 @@ import { Screen } from "@/components/screen.component";
 import { Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 import { DashboardTiles, type TileName } from "@/layouts/home/dashboard-tiles.component";
+import { useUnreadNoticeCount } from "@/scenes/notices/use-unread-notice-count";
 import { CompanyNotices } from "@/scenes/shared/company-notices.component";
 import { type ModuleName, openModule } from "@/scenes/shared/modules";
 import type { SceneProps } from "@/scenes/shared/screens";
@@ -69,7 +70,14 @@ export const DashboardScene = ({ navigation }: SceneProps<"Dashboard">): ReactEl
 	return (
 		<Screen
 			title={useAccount().company?.name ?? "Dashboard"}
-			actions={[{ label: "Notices", icon: "notifications-outline", onPress: () => open("Notices") }]}
+			actions={[
+				{
+					label: "Notices",
+					icon: "notifications-outline",
+					badge: useUnreadNoticeCount(),
+					onPress: () => open("Notices"),
+				},
+			]}
 		>
 			<CompanyNotices />
 			<Loaded query={dashboard}>
