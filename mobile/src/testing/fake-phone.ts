@@ -108,6 +108,5 @@ export const mockNativeModules = () => {
 	jest.doMock("expo-secure-store", () => secureStore);
 	jest.doMock("expo-location", () => location);
 	jest.doMock("expo-task-manager", () => taskManager);
-	jest.doMock("@react-native-community/datetimepicker", () => ({}));
 	jest.doMock("axios", connectedAxios);
 };

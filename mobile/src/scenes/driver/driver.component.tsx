@@ -23,7 +23,6 @@ import { useAccount } from "@/store/use-account";
 import { endTrip, startTrip } from "./trip-presses";
 import { useDriverMenu } from "./use-driver-menu";
 import { useShift } from "./use-shift";
-import { useTripSharing } from "./use-trip-sharing";
 
 const KeptAwake = (): null => {
 	// A browser may have refused the wake lock, and then has none to give back.
@@ -43,7 +42,6 @@ const RunningTrip = ({ shift, trip }: { shift: Shift; trip: TripDetail }): React
 
 export const DriverScene = (): ReactElement => {
 	const memberId = useAccount().member?.id ?? "";
-	useTripSharing();
 	const openMenu = useDriverMenu();
 	const state = useShift();
 	const { access, listFailure, now } = state;
