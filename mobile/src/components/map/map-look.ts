@@ -1,7 +1,7 @@
 import type { LatLng } from "@bus-console/domain/geo";
 import { useColorScheme } from "react-native";
 
-import { THEMES, type Tone } from "../theme";
+import type { Tone } from "../theme";
 import type { MapLine, MapMarker, MapViewProps } from "./map-props";
 
 const PALETTES = {
@@ -13,7 +13,7 @@ const PALETTES = {
 		builtUp: "#E7E3D4",
 		town: "#566280",
 		city: "#222B45",
-		paper: THEMES.light["background-basic-color-1"] as string,
+		paper: "#FFFFFF",
 		route: "#7387D7",
 		direct: "#7387D7",
 		trail: "#1C2C7B",
@@ -26,7 +26,7 @@ const PALETTES = {
 		builtUp: "#303B5D",
 		town: "#AEB8D0",
 		city: "#E4E9F2",
-		paper: THEMES.dark["background-basic-color-1"] as string,
+		paper: "#1A2138",
 		route: "#6577C4",
 		direct: "#7387D7",
 		trail: "#D2DBF8",

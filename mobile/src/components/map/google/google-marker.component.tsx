@@ -4,8 +4,8 @@ import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import { type LatLng as Coordinate, Marker } from "react-native-maps";
 
-import { Text } from "../../text.component";
-import { createStyles, useColors, useStyles } from "../../theme";
+import { Text } from "@/components/text.component";
+import { createStyles, useColors, useStyles } from "@/components/theme";
 import { MARKER_FILLS, rankOf, symbolOf } from "../map-look";
 import type { MapMarker, MapViewProps } from "../map-props";
 

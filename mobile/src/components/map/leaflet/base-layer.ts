@@ -4,7 +4,7 @@ import { type Coords, CRS, GridLayer, latLng, type Point } from "leaflet";
 
 import coastline from "@/assets/coastline.json";
 
-import { font } from "../../text.component";
+import { font } from "@/components/text.component";
 import type { MapPalette } from "../map-look";
 import { type Box, NameSpace } from "./name-space";
 

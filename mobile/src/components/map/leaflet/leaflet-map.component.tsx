@@ -16,8 +16,8 @@ import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRe
 
 import { callApi } from "@/services/api-client.service";
 
-import { font } from "../../text.component";
-import { useIsWide } from "../../theme";
+import { font } from "@/components/text.component";
+import { useIsWide } from "@/components/theme";
 import { MapButtons } from "../map-buttons.component";
 import { FIT_PADDING, LINE_LOOKS, type MapPalette, useMapPalette } from "../map-look";
 import type { MapLine, MapViewProps } from "../map-props";

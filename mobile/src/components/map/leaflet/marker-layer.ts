@@ -4,7 +4,7 @@ import { divIcon, type Map as LeafletMap, type Marker, marker as leafletMarker }
 
 import { MARKER_FILLS, rankOf, symbolOf } from "../map-look";
 import type { MapMarker } from "../map-props";
-import { NameSpace } from "./name-space";
+import { type Box, NameSpace } from "./name-space";
 
 const MAX_NAME_WIDTH = 150;
 
@@ -48,7 +48,7 @@ export class MarkerLayer {
 		private readonly map: LeafletMap,
 		private readonly events: MarkerEvents,
 	) {
-		map.on("zoomend", () => this.thinNames());
+		map.on("moveend", () => this.thinNames());
 	}
 
 	show(markers: readonly MapMarker[], canDrag: boolean): void {
@@ -100,17 +100,28 @@ export class MarkerLayer {
 		const placed = [...this.drawn.values()]
 			.sort((a, b) => rankOf(b.marker) - rankOf(a.marker))
 			.map(({ marker, name }) => ({ marker, name, at: this.map.project([marker.lat, marker.lng]) }));
-		const dots = new NameSpace();
-		for (const { marker, at } of placed)
-			if (marker.kind === "bus") dots.take({ x: at.x - 12, y: at.y - 12, width: 24, height: 24 });
+		const [buses, stops] = [new NameSpace(), new NameSpace()];
+		for (const { marker, at } of placed) {
+			const radius = marker.kind === "bus" ? 12 : 6;
+			const dot = { x: at.x - radius, y: at.y - radius, width: 2 * radius, height: 2 * radius };
+			(marker.kind === "bus" ? buses : stops).take(dot);
+		}
+		const view = this.map.getPixelBounds();
+		const isInView = ({ x, width }: Box): boolean =>
+			x >= view.getTopLeft().x && x + width <= view.getTopRight().x;
 
 		for (const { marker, name, at } of placed) {
 			const width = Math.min(MAX_NAME_WIDTH, marker.label.length * 7.5 + 12);
 			const right = { x: at.x + 14, y: at.y - 11, width, height: 22 };
 			const left = { ...right, x: at.x - 14 - width };
 			const box =
-				[right, left].find((side) => space.isFree(side) && dots.isFree(side)) ??
-				(marker.isSelected || marker.kind === "pin" ? right : undefined);
+				[right, left].find(
+					(side) =>
+						isInView(side) &&
+						space.isFree(side) &&
+						buses.isFree(side) &&
+						(marker.kind !== "stop" || stops.isFree(side)),
+				) ?? (marker.isSelected || marker.kind === "pin" ? right : undefined);
 			if (box && marker.label) space.take(box);
 			const side = !box || !marker.label ? "none" : box === right ? "right" : "left";
 			if (name.dataset.side !== side) name.dataset.side = side;
