@@ -19,6 +19,14 @@ const LOOP_ENDS_KM = 5;
 /** India and the neighbours that its buses reach. */
 const isInRegion = ({ lat, lng }: LatLng): boolean => lat >= 5 && lat <= 38 && lng >= 66 && lng <= 99;
 
+/** The stop with its latitude and longitude exchanged if that brings it to India, and otherwise the very same stop. */
+export const swappedBack = <Stop extends { lat: number | null; lng: number | null }>(stop: Stop): Stop => {
+	const { lat, lng } = stop;
+	return lat !== null && lng !== null && isInRegion({ lat: lng, lng: lat })
+		? { ...stop, lat: lng, lng: lat }
+		: stop;
+};
+
 const km = (distance: number): string => `${formatCount(distance)} km`;
 
 const worstDetour = (way: readonly Placed[]): { stop: Placed; extraKm: number } | undefined => {

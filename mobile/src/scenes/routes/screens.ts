@@ -1,4 +1,10 @@
-import type { ScreenEntry } from "@/scenes/shared/screens";
+import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
+
+import { screen, type ScreenEntry } from "@/scenes/shared/screens";
+
+import { RouteDetailScene } from "./route-detail.component";
+import { RouteEditorScene } from "./route-editor.component";
+import { RouteListScene } from "./route-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -8,4 +14,8 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-export const routeScreens: ScreenEntry[] = [];
+export const routeScreens: ScreenEntry[] = [
+	screen("Routes", "routes", OFFICE, RouteListScene),
+	screen("RouteEditor", "routes/edit/:id?", ADMIN, RouteEditorScene),
+	screen("RouteDetail", "routes/:id", OFFICE, RouteDetailScene),
+];

@@ -1,11 +1,12 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import { eq } from "drizzle-orm";
+import { and, arrayContains, eq } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
-import { lockOperator } from "../../platform/access/tenancy";
+import { lockOperator, ownedBy } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { edited } from "../../platform/database/records";
 import { deleteRouteFares } from "../fares/route-fares";
+import { offers } from "../offers/tables";
 import { hasTrips, refuseIfTripsAhead } from "../trips/assignments";
 import { trips } from "../trips/tables";
 import { routePlans, routes } from "./tables";
@@ -15,7 +16,11 @@ export const removeRoute = async (db: Db, actor: MemberActor, id: string, now: I
 	const runsOnRoute = eq(trips.routeId, id);
 	await lockOperator(db, actor);
 	await refuseIfTripsAhead(db, runsOnRoute, "route");
-	if (await hasTrips(db, runsOnRoute)) {
+	const offerCount = await db.$count(
+		offers,
+		and(ownedBy(offers, actor), arrayContains(offers.routeIds, [id])),
+	);
+	if (offerCount > 0 || (await hasTrips(db, runsOnRoute))) {
 		await db
 			.update(routes)
 			.set({ archived: true, ...edited(routes, now) })

@@ -1,0 +1,168 @@
+import type { FieldErrors } from "@bus-console/domain/contract/errors";
+import type { Place } from "@bus-console/domain/contract/stops";
+import type { LatLng } from "@bus-console/domain/geo";
+import { type DraftStop, isPlaced } from "@bus-console/domain/routes/draft";
+import { formatPlace, parsePlace, roundedPlace } from "@bus-console/domain/routes/typed-place";
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/button.component";
+import { TextBox } from "@/components/form/text-field.component";
+import { MapView } from "@/components/map/map.component";
+import { Row, Stack } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+import { RADIUS } from "@/components/theme";
+import { asFailure } from "@/services/api-failure";
+import { currentPosition } from "@/services/current-position.service";
+
+import { describePlace, PlaceSuggestions, usePlaceSearch } from "./place-suggestions.component";
+import { stopMarkers, wayLine } from "./route-map.component";
+
+interface StopPlaceFieldsProps {
+	stop: DraftStop;
+	/** The route's other stops, and where this one goes among them. */
+	others: readonly DraftStop[];
+	index: number;
+	errors: FieldErrors;
+	onChange(changes: Partial<DraftStop>): void;
+	onSubmit(): void;
+}
+
+const PinMap = ({
+	stop: { id, lat, lng },
+	others,
+	index,
+	fitKey,
+	onPin,
+}: Pick<StopPlaceFieldsProps, "stop" | "others" | "index"> & {
+	fitKey: number;
+	onPin(point: LatLng): void;
+}): ReactElement => {
+	const view = useMemo(() => {
+		const markers = stopMarkers(others);
+		const pins =
+			lat === null || lng === null ? [] : [{ id, lat, lng, label: "This stop", kind: "pin" as const }];
+		const neighbours = [others.slice(0, index).filter(isPlaced).at(-1), others.slice(index).find(isPlaced)];
+		const fitTo = pins.length > 0 ? pins : neighbours.filter((stop) => stop !== undefined);
+		return { markers: [...markers, ...pins], lines: wayLine(markers), fitTo };
+	}, [id, lat, lng, others, index]);
+	return (
+		<Stack gap={4}>
+			<MapView
+				{...view}
+				fitKey={fitKey}
+				onMapPress={onPin}
+				onMarkerDrag={(_id, point) => onPin(point)}
+				style={styles.map}
+			/>
+			<Text variant="caption" tone="hint">
+				Tap the map to drop the pin, or drag the pin.
+			</Text>
+		</Stack>
+	);
+};
+
+/** A stop's name and every way of placing it. Choosing a suggestion for the name does both at once. */
+export const StopPlaceFields = (props: StopPlaceFieldsProps): ReactElement => {
+	const { stop, errors, onChange, onSubmit } = props;
+	// What is in the place box, with the place that it gave. It is shown until the stop is placed some other way.
+	const [typed, setTyped] = useState<
+		{ text: string; problem?: string; hint?: string } & Pick<DraftStop, "lat" | "lng">
+	>();
+	const [hasMap, setHasMap] = useState(false);
+	const [fitKey, setFitKey] = useState(0);
+	const [locationProblem, setLocationProblem] = useState<string>();
+	const entry = typed?.lat === stop.lat && typed.lng === stop.lng ? typed : undefined;
+	const isSearchingPlace = Boolean(entry?.problem) && /^[^\d:/]+$/.test(entry?.text ?? "");
+	const isSearchingName = !isPlaced(stop) && !entry?.text;
+	const nameQuery = isSearchingName ? stop.name : "";
+	const { places, best } = usePlaceSearch(isSearchingPlace ? (entry?.text ?? "") : nameQuery);
+
+	const place = (changes: Partial<DraftStop>): void => {
+		setLocationProblem(undefined);
+		setFitKey((key) => key + 1);
+		onChange(changes);
+	};
+	const onSuggestionPress = (chosen: Place, name: string): void => {
+		const { lat, lng } = chosen;
+		setTyped({ lat, lng, text: formatPlace(chosen), hint: `${chosen.name}: ${describePlace(chosen)}` });
+		place({ lat, lng, name, landmark: stop.landmark || chosen.landmark });
+	};
+	const onNameChosen = (chosen: Place): void => onSuggestionPress(chosen, chosen.name);
+	const onPlaceChosen = (chosen: Place): void => onSuggestionPress(chosen, stop.name || chosen.name);
+	const onPlaceTyped = (text: string): void => {
+		const read = parsePlace(text);
+		if ("problem" in read) {
+			setTyped({ text, lat: null, lng: null, problem: text.trim() ? read.problem : undefined });
+			onChange({ lat: null, lng: null });
+		} else {
+			setTyped({ text, lat: read.lat, lng: read.lng, hint: `Placed at ${formatPlace(read)}` });
+			place({ lat: read.lat, lng: read.lng, name: stop.name || read.name || "" });
+		}
+	};
+	const onLocatePress = (): Promise<void> =>
+		currentPosition().then(
+			(point) => place(roundedPlace(point)),
+			(error: unknown) => setLocationProblem(asFailure(error).message),
+		);
+
+	// A link is pasted whole, so its problem is shown at once. Coordinates are judged when they are finished.
+	const typingProblem = !isSearchingPlace && (errors.lat || entry?.text.includes("/")) && entry?.problem;
+	return (
+		<>
+			<Stack gap={4}>
+				<TextBox
+					label="Stop name"
+					placeholder="A town, or one of your stops"
+					value={stop.name}
+					error={errors.name}
+					autoFocus={stop.name === ""}
+					autoCorrect={false}
+					autoComplete="off"
+					autoCapitalize="words"
+					submitBehavior="submit"
+					blurOnSubmit={false}
+					onChange={(name) => onChange({ name })}
+					onSubmitEditing={() => (isSearchingName && best ? onNameChosen(best) : onSubmit())}
+				/>
+				{isSearchingName && <PlaceSuggestions places={places} onPlacePress={onNameChosen} />}
+			</Stack>
+			<Stack gap={4}>
+				<TextBox
+					label="Place"
+					icon="location-outline"
+					placeholder="Town, coordinates or map link"
+					value={entry?.text ?? (isPlaced(stop) ? formatPlace(stop) : "")}
+					hint={entry?.hint}
+					error={locationProblem ?? (typingProblem || errors.lat)}
+					autoCorrect={false}
+					autoComplete="off"
+					autoCapitalize="none"
+					selectTextOnFocus
+					onChange={onPlaceTyped}
+					onSubmitEditing={() => (isSearchingPlace && best ? onPlaceChosen(best) : onSubmit())}
+				/>
+				{isSearchingPlace && <PlaceSuggestions places={places} onPlacePress={onPlaceChosen} />}
+				<Row wrap gap={0}>
+					<Button
+						appearance="ghost"
+						size="small"
+						icon="map-outline"
+						label={hasMap ? "Hide map" : "Pin on map"}
+						onPress={() => setHasMap(!hasMap)}
+					/>
+					<Button
+						appearance="ghost"
+						size="small"
+						icon="locate-outline"
+						label="My location"
+						onPress={onLocatePress}
+					/>
+				</Row>
+				{hasMap && <PinMap {...props} fitKey={fitKey} onPin={(point) => onChange(roundedPlace(point))} />}
+			</Stack>
+		</>
+	);
+};
+
+const styles = StyleSheet.create({ map: { height: 260, borderRadius: RADIUS } });

@@ -1,0 +1,189 @@
+import { type RouteDetail, routeEndpoints } from "@bus-console/domain/contract/routes";
+import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
+import {
+	type DraftStop,
+	isPlaced,
+	nextStopIndex,
+	withCityStop,
+	withLearnedOffsets,
+} from "@bus-console/domain/routes/draft";
+import { routeForm, type RouteFormInput, stopNotes } from "@bus-console/domain/routes/draft-checks";
+import { swappedBack } from "@bus-console/domain/routes/place-warnings";
+import { countOf } from "@bus-console/domain/words";
+import { randomUUID } from "expo-crypto";
+import { type ReactElement, useMemo, useState } from "react";
+
+import { cityText } from "@/components/form/city-field.component";
+import { SaveBar } from "@/components/form/save-bar.component";
+import { Notice } from "@/components/notice.component";
+import { LoadedScreen, Screen } from "@/components/screen.component";
+import { LearnedTimes } from "@/layouts/routes/learned-times.component";
+import { CitiesCard, DistanceCard } from "@/layouts/routes/route-form-cards.component";
+import { CardsWithMap, RouteMap } from "@/layouts/routes/route-map.component";
+import { EXAMPLE_DEPARTURE } from "@/layouts/routes/stop-timeline.component";
+import { StopsCard } from "@/layouts/routes/stops-card.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { useEditor } from "@/scenes/shared/use-editor";
+import { useQuery } from "@/store/use-query";
+
+import { ImportSheet } from "./import-sheet.component";
+import { newStopAt, type OpenStop, StopSheet } from "./stop-sheet.component";
+import { useCalculation } from "./use-calculation";
+import { useDraft } from "./use-draft";
+import { useRouteSaving } from "./use-route-saving";
+import { useStopMenu } from "./use-stop-menu";
+
+const formValuesOf = (route: RouteDetail | undefined): RouteFormInput => ({
+	origin: route ? cityText(route.origin, route.originState) : "",
+	destination: route ? cityText(route.destination, route.destinationState) : "",
+	fare: route?.fare ?? null,
+	nickname: route?.nickname ?? "",
+	usualDeparture: route?.usualDeparture ?? EXAMPLE_DEPARTURE,
+	stops: route?.stops ?? [],
+	distanceKm: route?.distanceKm ?? null,
+	durationMin: route?.durationMin ?? null,
+});
+
+interface RouteEditorProps {
+	route?: RouteDetail;
+	navigation: SceneProps<"RouteEditor">["navigation"];
+}
+
+const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
+	const save = useRouteSaving(route);
+	const editor = useEditor({
+		schema: routeForm,
+		defaultValues: formValuesOf(route),
+		updatedAt: route?.updatedAt,
+		savedMessage: "Route saved",
+		save: (values, version): Promise<RouteDetail> => save(values, calculation.roadLine, version),
+		onSaved: route ? undefined : ({ id }) => navigation.replace("RouteDetail", { id }),
+	});
+	const { control, form } = editor;
+	const { stops, error, changes, notice, undo } = useDraft(form);
+	const { changeStops } = changes;
+	const calculation = useCalculation(stops, changes, route);
+	const learned = useQuery(trackingEndpoints.learnedOffsets, route ? { id: route.id } : null, {
+		isFleeting: true,
+	}).data;
+	const [sheet, setSheet] = useState<OpenStop | "import">();
+	const menu = useStopMenu(changes, setSheet);
+	const notes = useMemo(() => stopNotes(stops), [stops]);
+	const closeSheet = (): void => setSheet(undefined);
+
+	const unplaced = stops.filter((stop) => !isPlaced(stop));
+	const untimedCount = stops.filter((stop) => stop.offsetMin === null).length;
+	const swappedCount = stops.filter((stop) => swappedBack(stop) !== stop).length;
+
+	const onImport = (imported: DraftStop[], departure: string | null): void => {
+		changeStops(() => imported, `Imported ${countOf(imported.length, "stop")}`);
+		if (departure) form.setValue("usualDeparture", departure, { shouldDirty: true });
+		closeSheet();
+	};
+
+	return (
+		<Screen
+			title={route ? "Edit route" : "New route"}
+			body="fill"
+			actions={[
+				{ label: "Undo last change", icon: "arrow-undo-outline", disabled: !undo, onPress: () => undo?.() },
+			]}
+			footer={
+				<>
+					{notice && undo && (
+						<Notice tone="basic" message={notice} action={{ label: "Undo", onPress: undo }} />
+					)}
+					<SaveBar editor={editor} label="Save route" />
+				</>
+			}
+		>
+			<CardsWithMap
+				map={<RouteMap stops={stops} roadLine={calculation.roadLine} onStopPress={menu.onStopPress} />}
+			>
+				{(map) => (
+					<>
+						<CitiesCard
+							control={control}
+							onTownChosen={(end, town) =>
+								changeStops((now) => withCityStop(now, end, { ...town, id: randomUUID() }))
+							}
+						/>
+						<StopsCard
+							{...{ control, stops, notes, error, map, ...menu }}
+							onAddPress={() => setSheet(newStopAt(nextStopIndex(stops)))}
+							onImportPress={() => setSheet("import")}
+						>
+							{unplaced[0] && (
+								<Notice
+									tone="warning"
+									message={`${countOf(unplaced.length, "stop needs", "stops need")} a place.`}
+									action={{ label: "Place them", onPress: () => menu.onStopPress(unplaced[0]!.id) }}
+								/>
+							)}
+							{swappedCount > 0 && (
+								<Notice
+									tone="warning"
+									message={`${countOf(swappedCount, "stop has", "stops have")} latitude and longitude swapped.`}
+									action={{ label: "Swap back", onPress: () => changeStops((now) => now.map(swappedBack)) }}
+								/>
+							)}
+							{untimedCount > 0 && unplaced.length === 0 && stops.length > 5 && (
+								<Notice
+									tone={calculation.problem ? "warning" : "primary"}
+									message={
+										calculation.problem ?? `${countOf(untimedCount, "stop has", "stops have")} no time yet.`
+									}
+									action={{ label: "Propose times", edits: true, onPress: calculation.calculate }}
+								/>
+							)}
+							{learned && (
+								<LearnedTimes
+									learned={learned}
+									stops={stops}
+									onAccept={() =>
+										changeStops(
+											(now) => withLearnedOffsets(now, learned.stops),
+											"Times set from real arrivals",
+										)
+									}
+								/>
+							)}
+						</StopsCard>
+						<DistanceCard control={control} calculation={calculation} />
+					</>
+				)}
+			</CardsWithMap>
+			{sheet === "import" && (
+				<ImportSheet
+					current={stops}
+					departure={form.getValues("usualDeparture")}
+					onImport={onImport}
+					onClose={closeSheet}
+				/>
+			)}
+			{typeof sheet === "object" && (
+				<StopSheet
+					first={sheet}
+					stops={stops}
+					departure={form.getValues("usualDeparture") ?? EXAMPLE_DEPARTURE}
+					changeStops={changeStops}
+					onClose={closeSheet}
+				/>
+			)}
+		</Screen>
+	);
+};
+
+export const RouteEditorScene = ({
+	route: { params },
+	navigation,
+}: SceneProps<"RouteEditor">): ReactElement => {
+	const id = params?.id;
+	const query = useQuery(routeEndpoints.read, id ? { id } : null, { fresh: true });
+	if (!id) return <RouteEditor navigation={navigation} />;
+	return (
+		<LoadedScreen title="Edit route" query={query}>
+			{(route) => <RouteEditor key={route.id} route={route} navigation={navigation} />}
+		</LoadedScreen>
+	);
+};

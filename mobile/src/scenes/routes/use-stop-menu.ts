@@ -1,0 +1,46 @@
+import { MAX_STOPS } from "@bus-console/domain/contract/routes";
+import { swapWithNext } from "@bus-console/domain/routes/draft";
+import { useMemo } from "react";
+
+import { showActions } from "@/components/sheet/prompts.component";
+
+import { newStopAt, type OpenStop } from "./stop-sheet.component";
+import type { DraftChanges } from "./use-draft";
+
+interface StopMenu {
+	onStopPress(id: string): void;
+	onStopMenuPress(id: string): void;
+}
+
+/** What a row of the timeline does. `open` shows a stop in its sheet. */
+export const useStopMenu = ({ read, changeStops }: DraftChanges, open: (stop: OpenStop) => void): StopMenu =>
+	useMemo(() => {
+		const find = (id: string): OpenStop & { count: number } => {
+			const { stops } = read();
+			const index = stops.findIndex((stop) => stop.id === id);
+			return { stop: stops[index]!, index, count: stops.length };
+		};
+		return {
+			onStopPress: (id) => open(find(id)),
+			onStopMenuPress: (id) => {
+				const { stop, index, count } = find(id);
+				const name = stop.name || `stop ${index + 1}`;
+				const disabled = count >= MAX_STOPS;
+				const swapAt = (at: number) => (): void => changeStops((stops) => swapWithNext(stops, at));
+				showActions(name, [
+					{ label: "Edit", icon: "create-outline", onPress: () => open({ stop, index }) },
+					{ label: "Insert a stop before", icon: "add", disabled, onPress: () => open(newStopAt(index)) },
+					{ label: "Insert a stop after", icon: "add", disabled, onPress: () => open(newStopAt(index + 1)) },
+					index > 0 && { label: "Move up", icon: "arrow-up", onPress: swapAt(index - 1) },
+					index < count - 1 && { label: "Move down", icon: "arrow-down", onPress: swapAt(index) },
+					{
+						label: "Delete stop",
+						icon: "trash-outline",
+						tone: "danger",
+						onPress: () =>
+							changeStops((stops) => stops.filter((other) => other.id !== id), `Deleted ${name}`),
+					},
+				]);
+			},
+		};
+	}, [read, changeStops, open]);
