@@ -502,7 +502,7 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_member_id_members_id_fk" FOREIG
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bookings_operator_id_booked_at_id_index" ON "bookings" USING btree ("operator_id","booked_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_trip_id_index" ON "bookings" USING btree ("trip_id");--> statement-breakpoint
-CREATE INDEX "bookings_operator_id_change_id_index" ON "bookings" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "bookings_operator_id_change_id_id_index" ON "bookings" USING btree ("operator_id","change_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_offer_id_booked_at_id_index" ON "bookings" USING btree ("offer_id","booked_at","id") WHERE offer_id is not null;--> statement-breakpoint
 CREATE INDEX "bookings_cancelled" ON "bookings" USING btree ("operator_id","booked_at","id") WHERE status = 'cancelled';--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_operator_id_external_ref_index" ON "bookings" USING btree ("operator_id","external_ref") WHERE external_ref is not null;--> statement-breakpoint
@@ -535,12 +535,12 @@ CREATE INDEX "offer_switches_offer_id_at_id_index" ON "offer_switches" USING btr
 CREATE INDEX "offer_switches_trip_id_index" ON "offer_switches" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "offers_operator_id_created_at_id_index" ON "offers" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "offers_operator_id_valid_to_index" ON "offers" USING btree ("operator_id","valid_to");--> statement-breakpoint
-CREATE INDEX "offers_operator_id_change_id_index" ON "offers" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "offers_operator_id_change_id_id_index" ON "offers" USING btree ("operator_id","change_id","id");--> statement-breakpoint
 CREATE INDEX "offers_unsettled" ON "offers" USING btree ("operator_id") WHERE offers.announced_status is distinct from 'expired';--> statement-breakpoint
 CREATE INDEX "trip_offers_live" ON "trip_offers" USING btree ("operator_id") WHERE trip_offers.switches <> '{}'::jsonb;--> statement-breakpoint
 CREATE INDEX "photos_operator_id_created_at_index" ON "photos" USING btree ("operator_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_operator_id_external_ref_index" ON "reviews" USING btree ("operator_id","external_ref");--> statement-breakpoint
-CREATE INDEX "reviews_operator_id_change_id_index" ON "reviews" USING btree ("operator_id","change_id");--> statement-breakpoint
+CREATE INDEX "reviews_operator_id_change_id_id_index" ON "reviews" USING btree ("operator_id","change_id","id");--> statement-breakpoint
 CREATE INDEX "reviews_operator_id_created_at_id_index" ON "reviews" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_operator_id_rating_created_at_id_index" ON "reviews" USING btree ("operator_id","rating","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_route_id_created_at_id_index" ON "reviews" USING btree ("route_id","created_at","id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -20,6 +21,7 @@ import { ThemeProvider } from "./theme-provider.component";
 void SplashScreen.preventAutoHideAsync();
 
 const FONT_FILES = {
+	...Ionicons.font,
 	[FONTS.regular]: require("@expo-google-fonts/open-sans/400Regular/OpenSans_400Regular.ttf"),
 	[FONTS.medium]: require("@expo-google-fonts/open-sans/600SemiBold/OpenSans_600SemiBold.ttf"),
 	[FONTS.bold]: require("@expo-google-fonts/open-sans/700Bold/OpenSans_700Bold.ttf"),

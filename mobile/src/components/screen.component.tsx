@@ -27,14 +27,16 @@ interface ScreenProps {
 	body?: "scroll" | "fill";
 	/** Takes the place of going back, for a step inside one screen. */
 	onBackPress?(): void;
+	/** For a screen that still works offline. */
+	offlineMessage?: string;
 	children?: ReactNode;
 }
 
-const OfflineBanner = (): ReactElement => (
+const OfflineBanner = ({ message = "showing saved data, read-only" }): ReactElement => (
 	<Row accessibilityRole="alert" style={useStyles(themedStyles).offline}>
 		<Icon name="cloud-offline-outline" tone="warning" size={18} />
 		<Text variant="label" tone="warning">
-			Offline: showing saved data, read-only
+			Offline: {message}
 		</Text>
 	</Row>
 );
@@ -45,6 +47,7 @@ export const Screen = ({
 	footer,
 	body = "scroll",
 	onBackPress,
+	offlineMessage,
 	children,
 }: ScreenProps): ReactElement => {
 	const styles = useStyles(themedStyles);
@@ -79,7 +82,7 @@ export const Screen = ({
 					)}
 				</Row>
 			</Layout>
-			{useContext(OfflineContext) && <OfflineBanner />}
+			{useContext(OfflineContext) && <OfflineBanner message={offlineMessage} />}
 			{body === "fill" ? (
 				<View style={styles.fill}>{children}</View>
 			) : (

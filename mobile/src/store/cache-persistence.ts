@@ -20,24 +20,21 @@ const firstPage = (data: unknown): InfiniteData<unknown, unknown> => {
 	return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 };
 
-/** Newest first, but the account before all: nothing opens without it. */
-const entriesToKeep = (): unknown[] =>
-	(Object.values(store.getState().api.queries) as CacheEntry[])
-		.flatMap((entry) => {
-			const arg = entry.originalArgs;
-			if (entry.data === undefined || arg.isFleeting) return [];
-			const rank = arg.path === authEndpoints.account.path ? Infinity : (entry.fulfilledTimeStamp ?? 0);
-			return [
-				{
-					rank,
-					endpointName: entry.endpointName,
-					arg,
-					value: entry.endpointName === "readPages" ? firstPage(entry.data) : entry.data,
-				},
-			];
-		})
-		.sort((a, b) => b.rank - a.rank)
-		.map(({ rank, ...entry }) => entry);
+const saveCache = (): Promise<void> => {
+	const entries = (Object.values(store.getState().api.queries) as CacheEntry[])
+		.filter(({ data, originalArgs }) => data !== undefined && !originalArgs.isFleeting)
+		.sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
+		.map(({ endpointName, originalArgs, data }) => ({
+			endpointName,
+			arg: originalArgs,
+			value: endpointName === "readPages" ? firstPage(data) : data,
+		}));
+	const account = entries.find(({ arg }) => arg.path === authEndpoints.account.path);
+	return saveCachedLists(
+		account,
+		entries.filter((entry) => entry !== account),
+	);
+};
 
 export const restoreCache = async (): Promise<void> => {
 	store.dispatch(api.util.upsertQueryEntries((await loadCachedLists()).reverse() as never));
@@ -51,7 +48,7 @@ export const keepCacheSaved = (): (() => void) => {
 		timer = setTimeout(() => {
 			timer = undefined;
 			saved = store.getState().api.queries;
-			if (store.getState().session.status === "signedIn") void saveCachedLists(entriesToKeep());
+			if (store.getState().session.status === "signedIn") void saveCache();
 		}, SAVE_DELAY_MS);
 	});
 };

@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 
 import { callApi, requestFor, watchCalls } from "@/services/api-client.service";
 import { type ApiFailure, UNREACHABLE } from "@/services/api-failure";
-import { evictCachedLists } from "@/services/list-cache.service";
+import { clearCache } from "@/services/list-cache.service";
 import { loadServerAddress } from "@/services/server-address.service";
 import { tokenStorage } from "@/services/token-storage.service";
 
@@ -18,7 +18,7 @@ const RECONNECT_EVERY_MS = 3000;
 /** Drops everything read so far, as when the person leaves their company. */
 export const forgetCachedData = async (): Promise<void> => {
 	store.dispatch(api.util.resetApiState());
-	await evictCachedLists();
+	await clearCache();
 };
 
 export const signIn = async (token: string): Promise<void> => {

@@ -12,6 +12,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 	default: require("react-native").View,
 	DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-linking", () => ({
 	...jest.requireActual("expo-linking"),

@@ -75,6 +75,7 @@ export const DriverScene = (): ReactElement => {
 	return (
 		<Screen
 			title="Your trips"
+			offlineMessage="Start, End and positions are kept and sent later"
 			actions={[{ label: "Menu", icon: "ellipsis-vertical", onPress: openMenu }]}
 			footer={running && buttonFor(running, true)}
 		>

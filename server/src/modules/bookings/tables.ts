@@ -47,7 +47,7 @@ export const bookings = pgTable(
 	(table) => [
 		index().on(table.operatorId, table.bookedAt, table.id),
 		index().on(table.tripId),
-		index().on(table.operatorId, table.changeId),
+		index().on(table.operatorId, table.changeId, table.id),
 		index()
 			.on(table.offerId, table.bookedAt, table.id)
 			.where(sql`offer_id is not null`),

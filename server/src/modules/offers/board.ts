@@ -1,5 +1,6 @@
 import { toIso } from "@bus-console/domain/calendar";
 import { offerEndpoints, STANDING_STATES } from "@bus-console/domain/contract/offers";
+import type { PageQuery } from "@bus-console/domain/contract/paging";
 import { occupancyPct } from "@bus-console/domain/occupancy";
 import { standingOf } from "@bus-console/domain/offers/standing";
 import { isInForce } from "@bus-console/domain/offers/switches";
@@ -27,6 +28,8 @@ import { readOffer } from "./queries";
 import { recordFlips, touchTrips } from "./switches";
 import { offerSwitches, tripOffers } from "./tables";
 
+const TRIPS_PER_READ = 200;
+
 const byDeparture = keyset<TripWithOffers>({
 	by: [trips.departAt, trips.id],
 	keyOf: (trip) => [trip.departAt, trip.id],
@@ -42,15 +45,21 @@ const latestFirst = keyset<{ entry: { at: number; id: string } }>({
 
 const tripsOfOffer = route(offerEndpoints.trips, async ({ db, actor, params, query, now }) => {
 	const offer = await readOffer(db, params.id);
-	const inSeason = await readOfferedTrips(
-		db,
-		and(isOpenFrom(actor, now), isInSeasonOf(offer), byDeparture.where(query)),
-	);
-	const page = byDeparture.page(
-		inSeason.filter((trip) => covers(offer, trip)),
-		query,
-		(trip) => trip,
-	);
+	const covered: TripWithOffers[] = [];
+	// `covers` is not SQL, so the season is read a page at a time until enough trips pass it.
+	let cursor: string | null | undefined = query.cursor;
+	while (cursor !== null && covered.length <= query.limit) {
+		const slice: PageQuery = { ...query, cursor, limit: TRIPS_PER_READ };
+		const which = and(isOpenFrom(actor, now), isInSeasonOf(offer), byDeparture.where(slice));
+		const read = byDeparture.page(
+			await readOfferedTrips(db, which).limit(slice.limit + 1),
+			slice,
+			(trip) => trip,
+		);
+		covered.push(...read.items.filter((trip) => covers(offer, trip)));
+		cursor = read.nextCursor;
+	}
+	const page = byDeparture.page(covered, query, (trip) => trip);
 	return {
 		...page,
 		items: await offerTripViews(db, offer, await loadOfferBook(db, actor, now), page.items, now),

@@ -24,7 +24,7 @@ export const memoryColumns = {
 export const hasIdAmong = (tripIds: readonly string[]): SQL => sql`${trips.id} = any(${uuidArray(tripIds)})`;
 
 /** In order of departure. */
-export const readOfferedTrips = (db: Db, which: SQL | undefined): Promise<TripWithOffers[]> =>
+export const readOfferedTrips = (db: Db, which: SQL | undefined) =>
 	db
 		.select({
 			id: trips.id,

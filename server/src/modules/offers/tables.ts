@@ -44,7 +44,7 @@ export const offers = pgTable(
 	(table) => [
 		index().on(table.operatorId, table.createdAt, table.id),
 		index().on(table.operatorId, table.validTo),
-		index().on(table.operatorId, table.changeId),
+		index().on(table.operatorId, table.changeId, table.id),
 		index("offers_unsettled").on(table.operatorId).where(mayStillChange),
 	],
 );

@@ -1,14 +1,13 @@
 import { toIso } from "@bus-console/domain/calendar";
 import type { Review } from "@bus-console/domain/contract/reviews";
-import { and, eq, type SQL } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
 import { found } from "../../platform/http/errors";
 import { routes } from "../routes/tables";
 import { trips } from "../trips/tables";
-import { isUnread, reviews } from "./tables";
+import { reviews } from "./tables";
 
 export const selectReviews = (db: Db) =>
 	db
@@ -36,6 +35,3 @@ export const reviewView = ({
 
 export const readReview = async (db: Db, which: SQL | undefined): Promise<Review> =>
 	reviewView(found(await selectReviews(db).where(which)));
-
-export const countUnreadReviews = async (db: Db, tenant: { operatorId: string }): Promise<number> =>
-	db.$count(reviews, and(ownedBy(reviews, tenant), isUnread));

@@ -27,7 +27,7 @@ export const reviews = pgTable(
 	},
 	(table) => [
 		uniqueIndex().on(table.operatorId, table.externalRef),
-		index().on(table.operatorId, table.changeId),
+		index().on(table.operatorId, table.changeId, table.id),
 		index().on(table.operatorId, table.createdAt, table.id),
 		index().on(table.operatorId, table.rating, table.createdAt, table.id),
 		index().on(table.routeId, table.createdAt, table.id),
