@@ -6,6 +6,7 @@ import { foldName } from "../../words";
 import { placeWarnings } from "../place-warnings";
 import { stopOrderProblems, usualKind } from "../stops";
 import { isOnEarth, parseDegrees, parsePlace } from "../typed-place";
+import { parseClock } from "../typed-time";
 import { readTable, type TableRow } from "./columns";
 import { readTimes } from "./times";
 
@@ -34,7 +35,7 @@ const splitRoutes = (rows: readonly TableRow[]): Map<string, TableRow[]> => {
 	const routes = new Map<string, TableRow[]>();
 	const isKeyed = rows.some(({ cells }) => cells.route);
 	const restarts = orderOf(rows[0]!) === 1;
-	let key = "1";
+	let key = rows.find(({ cells }) => cells.route)?.cells.route?.slice(0, 100) ?? "1";
 	for (const row of rows) {
 		if (isKeyed) key = row.cells.route?.slice(0, 100) || key;
 		else if (restarts && orderOf(row) === 1) key = String(routes.size + 1);
@@ -58,6 +59,10 @@ const readPlace = ({ cells }: TableRow): LatLng | { problem: string } => {
 	const point = { lat: parseDegrees(lat), lng: parseDegrees(lng) };
 	return isOnEarth(point) ? point : { problem: `"${lat}" and "${lng}" are not a latitude and a longitude` };
 };
+
+/** A row of units, totals or notes has no name, place or clock time. */
+const isStop = (row: TableRow): boolean =>
+	Boolean(row.cells.name || parseClock(row.cells.time ?? "")) || !("problem" in readPlace(row));
 
 const readKind = (typed: string): StopKind | undefined => {
 	const word = foldName(typed);
@@ -115,9 +120,10 @@ export const importStops = (text: string, routeKey?: string): StopTable => {
 		return refusal(`A table has at most ${formatCount(MAX_ROWS)} rows.`);
 	const table = readTable(text);
 	if ("problem" in table) return refusal(table.problem, table.row);
-	if (table.rows.length === 0) return refusal("There are no stops under the header.");
+	const stopRows = table.rows.filter(isStop);
+	if (stopRows.length === 0) return refusal("There are no stops under the header.");
 
-	const byKey = splitRoutes(table.rows);
+	const byKey = splitRoutes(stopRows);
 	if (byKey.size > MAX_ROUTES) return refusal(`A table holds at most ${MAX_ROUTES} routes.`);
 	const routes = [...byKey].map(([key, rows]) => {
 		const ordered = inOrder(rows);
@@ -125,7 +131,7 @@ export const importStops = (text: string, routeKey?: string): StopTable => {
 		const name = rows[0]?.cells.routeName ?? "";
 		return { key, name, firstStop: first?.name ?? "", lastStop: last?.name ?? "", stopCount: rows.length };
 	});
-	const rows = byKey.size === 1 ? table.rows : byKey.get(routeKey ?? "");
+	const rows = byKey.size === 1 ? stopRows : byKey.get(routeKey ?? "");
 	if (!rows) return refusal(`This table holds ${routes.length} routes. Choose one.`, null, routes);
 	if (rows.length > MAX_STOPS)
 		return refusal(`A route has at most ${MAX_STOPS} stops, and this one has ${rows.length}.`, null, routes);
