@@ -126,10 +126,13 @@ export const withOnlyEstimate = ({ stops }: Draft, estimate: Estimate): Draft =>
 		estimate,
 	);
 
+/** Stops may differ by the minute that rounding from the other end gives a return. */
 export const hasSameFigures = (one: Draft, other: Draft): boolean =>
 	one.distanceKm === other.distanceKm &&
 	one.durationMin === other.durationMin &&
-	one.stops.every((stop, index) => stop.offsetMin === other.stops[index]?.offsetMin);
+	one.stops.every(
+		(stop, index) => Math.abs((stop.offsetMin ?? 0) - (other.stops[index]?.offsetMin ?? 0)) <= 1,
+	);
 
 /** A table's stops in place of the draft's. One that the draft already has keeps its id, and whatever its row leaves out. */
 export const withImportedStops = (
