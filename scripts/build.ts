@@ -14,6 +14,7 @@ const WEB_SOURCES = [
 	"mobile/public",
 	"mobile/index.ts",
 	"mobile/app.config.ts",
+	"mobile/metro.config.js",
 	"package-lock.json",
 	"scripts/build.ts",
 ];

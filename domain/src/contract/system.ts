@@ -19,6 +19,7 @@ export const systemEndpoints = {
 			isStandIn: z.boolean(),
 			codesGoToTerminal: z.boolean(),
 			mapTileUrl: z.string().nullable(),
+			mapTileCredit: z.string(),
 			costPerClick: z.number(),
 		}),
 	}),

@@ -41,6 +41,7 @@ const settings = z.object({
 			"must be an address such as https://tiles.example.com/{z}/{x}/{y}.png",
 		)
 		.optional(),
+	MAP_TILE_CREDIT: z.string().default(""),
 	COST_PER_CLICK: number(0.01, 10_000).default(5),
 	COMMISSION_PCT: number(0, 100).default(0),
 	GST_PCT: number(0, 100).default(18),

@@ -10,7 +10,6 @@ import { MapView } from "./map.component";
 import { MapWithList } from "./map-with-list.component";
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
-jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
 
 const bus = { id: "bus", kind: "bus", label: "KA01AB1234", lat: 13, lng: 77 };
 const pin = { id: "pin", kind: "pin", label: "New stop", lat: 15, lng: 78 };

@@ -25,16 +25,14 @@ const create = route(operatorEndpoints.create, async ({ db, actor, body, now }) 
 			.values({ ...details, ...created(now) })
 			.returning(),
 	);
-	await db
-		.insert(members)
-		.values({
-			operatorId: operator.id,
-			userId: actor.userId,
-			email: actor.email,
-			role: "admin",
-			status: "active",
-			...created(now),
-		});
+	await db.insert(members).values({
+		operatorId: operator.id,
+		userId: actor.userId,
+		email: actor.email,
+		role: "admin",
+		status: "active",
+		...created(now),
+	});
 	return operatorView(operator);
 });
 

@@ -35,6 +35,7 @@ export const systemModule: Module = {
 			isStandIn,
 			codesGoToTerminal: !config.SMTP_URL,
 			mapTileUrl: config.MAP_TILE_URL ?? null,
+			mapTileCredit: config.MAP_TILE_CREDIT,
 			costPerClick: config.COST_PER_CLICK,
 		})),
 	],

@@ -108,12 +108,10 @@ test.each(endpoints.filter(({ path }) => !path.includes(":photoId")))(
 			const paths = pathsIn({ query: request.query, body: request.body }).filter((path) => path.length > 1);
 			return paths.length === 0 ? request : withValueAt(request, paths[pick % paths.length]!, value);
 		});
-		const cursors = fc
-			.tuple(requests, fc.constantFrom(...NASTY_CURSORS))
-			.map(([request, cursor]) => ({
-				...request,
-				query: { ...(request.query as object), cursor, syncCursor: cursor },
-			}));
+		const cursors = fc.tuple(requests, fc.constantFrom(...NASTY_CURSORS)).map(([request, cursor]) => ({
+			...request,
+			query: { ...(request.query as object), cursor, syncCursor: cursor },
+		}));
 		const hasInput = Boolean(endpoint.query ?? endpoint.body);
 
 		await fc.assert(

@@ -30,20 +30,25 @@ const NO_LINES: readonly MapLine[] = [];
 
 /** The installer's tiles lie over the built-in map, which shows wherever one fails to load. */
 const useTiles = (map: Leaflet | undefined): void => {
-	const [url, setUrl] = useState<string | null>(null);
+	const [{ url, credit }, setTiles] = useState({ url: "", credit: "" });
 	useEffect(() => {
 		callApi(systemEndpoints.settings).then(
-			(settings) => setUrl(settings.mapTileUrl),
-			() => setUrl(null),
+			(settings) => setTiles({ url: settings.mapTileUrl ?? "", credit: settings.mapTileCredit }),
+			() => undefined,
 		);
 	}, []);
 	useEffect(() => {
 		if (!map || !url) return;
-		const tiles = tileLayer(url, { className: "map-tiles", referrerPolicy: "origin", noWrap: true }).addTo(
-			map,
-		);
+		// Leaflet takes the credit as HTML.
+		const attribution = new Option(credit).innerHTML;
+		const tiles = tileLayer(url, {
+			className: "map-tiles",
+			referrerPolicy: "origin",
+			noWrap: true,
+			attribution,
+		}).addTo(map);
 		return () => void tiles.remove();
-	}, [map, url]);
+	}, [map, url, credit]);
 };
 
 const useLines = (map: Leaflet | undefined, lines: readonly MapLine[], palette: MapPalette): void =>
