@@ -254,3 +254,23 @@ test("the second of two admins editing one route is told, and keeps what they ty
 	await expect(words(page, "Route saved")).toBeVisible();
 	expect((await other.call(routeEndpoints.read, { id })).fare).toBe(1100);
 });
+
+test("lowering the standard fare in the route editor first shows what gets cheaper", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { id } = await company.addRoute();
+	await open(company.admin, `/routes/edit/${id}`);
+	await field(page, "Standard fare").fill("800");
+	await button(page, "Save route").click();
+	await expect(
+		page
+			.getByRole("dialog")
+			.getByText(/cheaper/i)
+			.first(),
+	).toBeVisible();
+	expect((await company.admin.call(routeEndpoints.read, { id })).fare).toBe(1000);
+	await button(page, "Lower the fare").click();
+	await expect.poll(async () => (await company.admin.call(routeEndpoints.read, { id })).fare).toBe(800);
+});

@@ -22,6 +22,7 @@ import { CitiesCard, DistanceCard } from "@/layouts/routes/route-form-cards.comp
 import { CardsWithMap, RouteMap } from "@/layouts/routes/route-map.component";
 import { EXAMPLE_DEPARTURE } from "@/layouts/routes/stop-timeline.component";
 import { StopsCard } from "@/layouts/routes/stops-card.component";
+import { useFareReview } from "@/scenes/fares/use-fare-review";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useEditor } from "@/scenes/shared/use-editor";
 import { useQuery } from "@/store/use-query";
@@ -50,7 +51,8 @@ interface RouteEditorProps {
 }
 
 const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
-	const save = useRouteSaving(route);
+	const fareReview = useFareReview();
+	const save = useRouteSaving(route, fareReview);
 	const editor = useEditor({
 		schema: routeForm,
 		defaultValues: formValuesOf(route),
@@ -170,6 +172,7 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 					onClose={closeSheet}
 				/>
 			)}
+			{fareReview.sheet}
 		</Screen>
 	);
 };

@@ -1,3 +1,4 @@
+import { fareEndpoints } from "@bus-console/domain/contract/fares";
 import { type RouteDetail, routeEndpoints, routeInput } from "@bus-console/domain/contract/routes";
 import type { RoadLine } from "@bus-console/domain/geo";
 import { describeStop, type RouteFormOutput } from "@bus-console/domain/routes/draft-checks";
@@ -7,6 +8,7 @@ import { countOf } from "@bus-console/domain/words";
 
 import { cityText } from "@/components/form/city-field.component";
 import { confirm } from "@/components/sheet/prompts.component";
+import type { FareReview } from "@/scenes/fares/use-fare-review";
 import { NOT_SAVED } from "@/scenes/shared/use-editor";
 import { callApi } from "@/services/api-client.service";
 import { useMutation } from "@/store/use-mutation";
@@ -42,7 +44,7 @@ const confirmPlaces = async ({ stops }: RouteFormOutput, saved: RouteDetail | un
 };
 
 /** Saves a new or changed route, first saying what looks wrong and what the change touches. */
-export const useRouteSaving = (saved: RouteDetail | undefined): Save => {
+export const useRouteSaving = (saved: RouteDetail | undefined, review: FareReview): Save => {
 	const [create, update] = [useMutation(routeEndpoints.create), useMutation(routeEndpoints.update)];
 	return async (values, roadLine, version) => {
 		await confirmPlaces(values, saved);
@@ -58,6 +60,17 @@ export const useRouteSaving = (saved: RouteDetail | undefined): Save => {
 			...version,
 		};
 		const impact = await callApi(routeEndpoints.preview, { id: saved.id, body });
+		if (input.fare < saved.fare) {
+			const question = { title: "Lower the standard fare?", confirmLabel: "Lower the fare" };
+			if (
+				!(await review.ask(
+					fareEndpoints.previewUpdate,
+					{ id: saved.id, body: { fare: input.fare } },
+					question,
+				))
+			)
+				throw NOT_SAVED;
+		}
 		if (impact.trips > 0)
 			await goOnIfConfirmed("Change the scheduled trips?", describeImpact(impact), "Save changes");
 		return update({ id: saved.id, body });
