@@ -81,3 +81,21 @@ test("the browser's Back and Forward follow the side rail", async ({ page, compa
 	await page.goForward();
 	await expect(button(page, "Sign out")).toBeVisible();
 });
+
+test("an editor that joins an earlier, unfinished read of its record still opens", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { id } = await company.addBus({ name: "Ghat Runner" });
+	await open(company.admin, "/buses");
+	const held = [];
+	await page.route(`**/api/buses/${id}`, (route) => void held.push(route), { times: 1 });
+	await button(page, /Ghat Runner/).click();
+	await expect.poll(() => held.length).toBe(1);
+	await button(page, "Back").click();
+	await button(page, /Ghat Runner/).click();
+	await expect(page.getByRole("heading", { name: "Bus", exact: true })).toBeVisible();
+	await held[0].continue();
+	await expect(field(page, "Name")).toHaveValue("Ghat Runner");
+});

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import AxeBuilder from "@axe-core/playwright";
 import { standInEndpoints } from "@bus-console/domain/contract/stand-in";
 
-import { sampleLink } from "../mobile/src/testing/sample-links";
+import { sampleLink } from "../server/src/testing/sample-links";
 import { type ServerProcess, startServerProcess } from "../server/src/testing/server-process";
 import { button, expect, openAs, test, words } from "./fixtures";
 

@@ -17,8 +17,6 @@ export const toPaise = (rupees: number): Paise => Math.round(rupees * ONE_RUPEE)
 
 export const toRupees = (amount: Paise): number => amount / ONE_RUPEE;
 
-export const roundToRupee = (amount: Paise): Paise => scale(amount, 1, 1, ONE_RUPEE);
-
 /** `percent` may have two decimals. */
 export const percentOf = (amount: Paise, percent: number, unit: Paise = 1): Paise =>
 	scale(amount, Math.round(percent * 100), 10_000, unit);

@@ -8,7 +8,6 @@ import { listOf, pageOf, pageQuery } from "./paging";
 export const CAMPAIGN_STATUSES = ["draft", "live", "paused", "ended"] as const;
 export type CampaignStatus = (typeof CAMPAIGN_STATUSES)[number];
 export const BANNER_EVENT_KINDS = ["impression", "click"] as const;
-export type BannerEventKind = (typeof BANNER_EVENT_KINDS)[number];
 export const MAX_HEADLINE = 60;
 
 export const campaignFields = z.object({

@@ -156,7 +156,6 @@ export const tripOfferSchema = z.object({
 	segment: z.enum(SEGMENTS),
 	...standingSchema.shape,
 });
-export type TripOffer = z.infer<typeof tripOfferSchema>;
 
 export const offerSwitchSchema = z.object({
 	id,

@@ -29,7 +29,6 @@ export const receiptSchema = z.object({
 	repeated: z.number(),
 	shouldShare: z.boolean(),
 });
-export type Receipt = z.infer<typeof receiptSchema>;
 
 /** `not_started` is a scheduled trip, and `no_position` a started one that has sent nothing. */
 export const MOTIONS = [

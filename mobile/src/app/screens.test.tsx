@@ -11,8 +11,8 @@ import { forgetCachedData } from "@/store/session";
 import { statusChanged } from "@/store/session.slice";
 import { store } from "@/store/store";
 import { startDemoServer } from "@/testing/demo-server";
-import { sampleLink } from "@/testing/sample-links";
 
+import { sampleLink } from "../../../server/src/testing/sample-links";
 import { App } from "./app.component";
 
 const PATIENTLY = { timeout: 60_000 };

@@ -65,6 +65,11 @@ export const useQuery = <E extends Endpoint>(
 
 	const hasAnswered = useRef(false);
 	hasAnswered.current ||= !isFetching && (result.startedTimeStamp ?? 0) >= mountedAt;
+	// A read that another screen began just before this one opened is joined, and may already be out of date.
+	const needsOwnRead = Boolean(fresh) && !hasAnswered.current && !isFetching && !isUninitialized;
+	useEffect(() => {
+		if (needsOwnRead) void refetch();
+	}, [needsOwnRead, refetch]);
 	const data = keepPrevious && request ? result.data : result.currentData;
 	return {
 		data: (fresh && !hasAnswered.current ? undefined : data) as ReplyOf<E> | undefined,

@@ -41,6 +41,11 @@ const asyncStorage = {
 			throw new Error("database or disk is full (code 13 SQLITE_FULL)");
 		phone.storage.set(key, value);
 	},
+	multiGet: async (keys: string[]) => keys.map((key) => [key, phone.storage.get(key) ?? null]),
+	multiRemove: async (keys: string[]) => keys.forEach((key) => phone.storage.delete(key)),
+	multiSet: async (pairs: [string, string][]) => {
+		for (const [key, value] of pairs) await asyncStorage.setItem(key, value);
+	},
 };
 
 const secureStore = {

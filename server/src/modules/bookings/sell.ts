@@ -13,7 +13,7 @@ import type { TripRow } from "../trips/tables";
 import type { NamedBooking } from "./queries";
 import { priceWith, quoteView } from "./quote";
 import { readSaleContext } from "./sale-context";
-import { type BookingRow, bookings } from "./tables";
+import { bookings } from "./tables";
 import { countBookings } from "./totals";
 
 export type Seller = { channel: "counter" } | { channel: "marketplace"; externalRef: string };
@@ -78,7 +78,3 @@ export const recordSale = async (
 	await countBookings(db, [booking], 1, now);
 	return { booking, origin, destination, departAt: trip.departAt };
 };
-
-/** `trip` must be locked. */
-export const sellSeats = async (...sale: Parameters<typeof recordSale>): Promise<BookingRow> =>
-	(await recordSale(...sale)).booking;

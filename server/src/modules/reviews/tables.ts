@@ -36,7 +36,6 @@ export const reviews = pgTable(
 		index("reviews_unread").on(table.operatorId).where(isUnread),
 	],
 );
-export type ReviewRow = typeof reviews.$inferSelect;
 
 /** Running totals, so that an average never reads the reviews themselves. */
 export const routeRatings = pgTable(

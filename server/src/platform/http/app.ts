@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { MAX_PHOTO_BYTES } from "@bus-console/domain/contract/photos";
+import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
@@ -69,6 +70,8 @@ export const mountApi = async (app: FastifyInstance, services: Services, routes:
 
 	await parseBodies(app);
 	await app.register(helmet, securityHeaders(services.config));
+	// For lists on a mobile network. Small replies, and the console's ready-made files, pass through.
+	await app.register(compress, { encodings: ["gzip"], threshold: 8192, globalDecompression: false });
 	await app.register(rateLimit, {
 		max: services.config.REQUESTS_PER_MINUTE,
 		timeWindow: "1 minute",
