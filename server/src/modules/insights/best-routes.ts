@@ -1,9 +1,11 @@
+import { setImmediate } from "node:timers/promises";
+
 import type { Day } from "@bus-console/domain/calendar";
 import type { BestRoute, ComputedPageQuery, Ranking } from "@bus-console/domain/contract/insights";
 import type { Page } from "@bus-console/domain/contract/paging";
 import { BEST_ROUTE_DAYS, MIN_BEST_ROUTE_TRIPS, pricingHint } from "@bus-console/domain/insights/best-routes";
 import { lastDays } from "@bus-console/domain/insights/periods";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import { ownedBy } from "../../platform/access/tenancy";
@@ -12,6 +14,8 @@ import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { routes } from "../routes/tables";
 import { trips } from "../trips/tables";
 import { figuresView, isCompleted, sumTrips, TAKINGS } from "./trip-sums";
+
+const ROUTES_PER_SLICE = 25;
 
 type Order = (a: BestRoute, b: BestRoute) => number;
 
@@ -35,13 +39,20 @@ export const listBestRoutes = async (
 		.from(routes)
 		.where(and(ownedBy(routes, tenant), eq(routes.archived, false)));
 	const names = new Map(inUse.map((route) => [route.routeId, route]));
-	const pairs = await sumTrips(db, {
-		scope: ownedBy(trips, tenant),
-		dates: { from: lastDays(BEST_ROUTE_DAYS, today).from },
-		counted: isCompleted,
-		by: [trips.routeId, sql`date_part('dow', ${trips.travelDate})`],
-		measures: TAKINGS,
-	});
+	// A few routes at a time. Slices by date alone would each return nearly every pair of a large fleet.
+	const pairs = [];
+	for (let first = 0; first < inUse.length; first += ROUTES_PER_SLICE) {
+		const routeIds = inUse.slice(first, first + ROUTES_PER_SLICE).map(({ routeId }) => routeId);
+		const sums = await sumTrips(db, {
+			scope: inArray(trips.routeId, routeIds),
+			dates: { from: lastDays(BEST_ROUTE_DAYS, today).from },
+			counted: isCompleted,
+			by: [trips.routeId, sql`date_part('dow', ${trips.travelDate})`],
+			measures: TAKINGS,
+		});
+		pairs.push(...sums);
+		await setImmediate();
+	}
 
 	const ranked = pairs
 		.flatMap(({ keys, ...takings }): BestRoute[] => {
