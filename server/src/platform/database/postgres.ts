@@ -7,7 +7,13 @@ const DEADLOCK = "40P01";
 const ATTEMPTS = 3;
 
 const openPool = (connectionString: string, max: number): pg.Pool => {
-	const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 10_000 });
+	const pool = new pg.Pool({
+		connectionString,
+		max,
+		connectionTimeoutMillis: 10_000,
+		// No query of ours runs long enough to repay compiling it, which can take a third of a second.
+		onConnect: (client) => client.query("set jit = off"),
+	});
 	// A lost connection fails its own query. Without listeners it would also end the process.
 	pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
 	return pool;
