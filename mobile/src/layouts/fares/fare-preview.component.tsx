@@ -33,14 +33,24 @@ export const FareReach = ({
 const firstOf = (title: string, listed: number, count: number): string =>
 	listed < count ? `${title} (the first ${listed} of ${formatCount(count)})` : title;
 
+/** Weekdays and dates together are too long for one line beside the fares, so the weekdays go below. */
+const wordsFor = (shift: FarePreview["days"][number]): Pick<Move, "label" | "detail"> => {
+	if (shift.to === null || shift.weekdays.length % 7 === 0)
+		return { label: describeDays(shift), detail: shift.buses ?? undefined };
+	const weekdays = describeDays({ ...shift, from: null, to: null });
+	return {
+		label: describeDays({ ...shift, weekdays: [] }),
+		detail: [weekdays, shift.buses].filter(Boolean).join(" · "),
+	};
+};
+
 export const FarePreviewFacts = ({ preview }: { preview: FarePreview }): ReactElement => {
 	const { days, trips, pairs, pairCount, cheaperPairCount } = preview;
 	const hasManyRoutes = days.some(({ routeId }) => routeId !== days[0]?.routeId);
 	const dayMoves: Move[] = days.map((shift) => ({
 		...shift,
-		label: describeDays(shift),
+		...wordsFor(shift),
 		group: hasManyRoutes ? shift.route : undefined,
-		detail: shift.buses ?? undefined,
 	}));
 	const cheaperDays = dayMoves.filter(isCheaper);
 	const pairMoves = pairs.map((pair) => ({ ...pair, label: `${pair.from} – ${pair.to}` }));

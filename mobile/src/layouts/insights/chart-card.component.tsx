@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/card.component";
 import { Row } from "@/components/stack.component";
+import { Loading } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 
 const Bars = lazy(() => import("./bars.component"));
@@ -35,7 +36,7 @@ export const ChartCard = ({ title, total, values, unit, ends }: ChartCardProps):
 				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 			>
 				<View style={styles.plot}>
-					<Suspense>
+					<Suspense fallback={<Loading />}>
 						{width > 0 && (
 							<Bars values={values} ticks={ticks} width={width} height={PLOT_HEIGHT} axisWidth={AXIS_WIDTH} />
 						)}

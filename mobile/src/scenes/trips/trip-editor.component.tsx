@@ -30,6 +30,7 @@ import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
 import { useReach } from "./use-reach";
+import { useUsualDeparture } from "./use-usual-departure";
 
 const Fields = ({ control, trip }: { control: Control<TripFormValues>; trip?: Trip }): ReactElement => {
 	const routeId = useWatch({ control, name: "routeId" });
@@ -58,6 +59,7 @@ const NewTrip = ({ date, routeId }: { date: Day; routeId?: string }): ReactEleme
 				first && !second ? StackActions.replace("TripDetail", { id: first.id }) : openModule("Trips", {}),
 			),
 	});
+	useUsualDeparture(editor.form);
 	return (
 		<Screen title="New trip" footer={<SaveBar editor={editor} label="Save trip" />}>
 			<Fields control={editor.control} />
