@@ -1,6 +1,8 @@
 import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { format } from "date-fns/format";
 
+import { countOf } from "./words";
+
 /** Milliseconds since 1970. */
 export type Instant = number;
 /** A day in Indian Standard Time, as YYYY-MM-DD. */
@@ -84,4 +86,10 @@ export const formatDuration = (minutes: number): string => {
 	const [hours, rest] = [Math.floor(whole / 60), whole % 60];
 	if (hours === 0) return `${rest} min`;
 	return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;
+};
+
+/** Roughly, as people say it: "25 min", "6 h", "47 days". */
+export const formatWait = (wait: number): string => {
+	if (wait >= 2 * DAY) return countOf(Math.round(wait / DAY), "day");
+	return formatDuration(wait >= 2 * HOUR ? Math.round(wait / HOUR) * 60 : Math.ceil(wait / MINUTE));
 };

@@ -1,4 +1,4 @@
-import { DAY, formatDuration, HOUR, type Instant, MINUTE } from "../calendar";
+import { formatWait, type Instant } from "../calendar";
 import type { StandingState, StandingView } from "../contract/offers";
 import { toRupees } from "../money";
 import { occupancyPct } from "../occupancy";
@@ -7,11 +7,6 @@ import { countOf } from "../words";
 import { type AppliedOffer, bestOffer, discountedFare } from "./price";
 import { hasReachedStop, type OfferedTrip, seatsAtStop, stepSwitch } from "./switches";
 import { expiresAt, type NamedTerms, placeInWindow, windowEdge } from "./terms";
-
-const formatWait = (wait: number): string => {
-	if (wait >= 2 * DAY) return countOf(Math.round(wait / DAY), "day");
-	return formatDuration(wait >= 2 * HOUR ? Math.round(wait / HOUR) * 60 : Math.ceil(wait / MINUTE));
-};
 
 const stateAndReason = (offer: NamedTerms, trip: OfferedTrip, now: Instant): [StandingState, string] => {
 	const place = placeInWindow(offer, trip.departAt, now);

@@ -1,4 +1,4 @@
-import { formatDuration, formatInstant, HOUR, type Instant, MINUTE } from "../calendar";
+import { formatInstant, formatWait, HOUR, type Instant } from "../calendar";
 import { type Trip, tripLabel } from "../contract/trips";
 
 const EARLY_START = HOUR;
@@ -22,7 +22,7 @@ export const startQuestions = (
 	if (lead > EARLY_START) {
 		questions.push({
 			title: "Start this early?",
-			message: `This trip leaves ${formatInstant(trip.departAt)}, in ${formatDuration(lead / MINUTE)}.`,
+			message: `This trip leaves ${formatInstant(trip.departAt)}, in ${formatWait(lead)}.`,
 			confirmLabel: "Start now",
 		});
 	}
