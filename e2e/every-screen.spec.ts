@@ -21,6 +21,8 @@ let demo: ServerProcess;
 test.beforeAll(async () => void (demo = await startServerProcess({}, { entry: "stand-in/main.ts" })));
 test.afterAll(() => demo.stop());
 
+const QUIET_MS = 500;
+
 const VIEWS = [
 	{ viewport: { width: 390, height: 844 }, colorScheme: "light" },
 	{ viewport: { width: 1280, height: 800 }, colorScheme: "dark" },
@@ -44,9 +46,14 @@ for (const view of VIEWS) {
 						outside.push(request.url())
 					),
 			);
+			let lastTraffic = Date.now();
+			const noteTraffic = () => void (lastTraffic = Date.now());
+			page.on("request", noteTraffic).on("requestfinished", noteTraffic);
 			const expectSound = async (name: string) => {
 				await expect(page.getByRole("heading").first()).toBeVisible();
-				await page.waitForLoadState("networkidle");
+				// "Bus Console" is also the title shown while the account loads.
+				if (name !== "Sign-in") await expect(page.getByRole("heading").first()).not.toHaveText("Bus Console");
+				await expect.poll(() => Date.now() - lastTraffic).toBeGreaterThan(QUIET_MS);
 				await expect
 					.soft(words(page, /^(Something went wrong|This could not be loaded|Not found|Not allowed)/), name)
 					.toHaveCount(0);
