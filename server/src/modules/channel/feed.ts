@@ -6,17 +6,19 @@ import { z } from "zod";
 import { ownedBy } from "../../platform/access/tenancy";
 import { type Db, rowsOf, uuidArray } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
-import { conflict } from "../../platform/http/errors";
 import {
 	asChangeId,
 	type FeedTable,
 	isVisibleIn,
+	leadsTo,
+	missingFrom,
 	type Present,
 	readPresent,
 	type Snapshot,
 	snapshotShape,
 	transactionId,
-} from "./snapshots";
+} from "../../platform/database/snapshots";
+import { conflict } from "../../platform/http/errors";
 
 /**
  * A feed is read in rounds. A round sends the rows whose last change is in the snapshot `upTo` and not in the
@@ -48,12 +50,6 @@ interface Reader {
 	query: FeedQuery;
 }
 
-/** Index ranges that together hold what `since` lacks. An old open transaction adds one probe, not a longer scan. */
-const missingFrom = ({ changeId }: FeedTable, since: Snapshot): SQL[] => [
-	sql`${changeId} = any(${sql.param(since.running.map(String))}::text[]::xid8[])`,
-	sql`${changeId} >= ${asChangeId(since.next)}`,
-];
-
 const readKeys = async (
 	{ db, actor, query }: Reader,
 	{ table, always, atFirst }: Feed<unknown>,
@@ -82,8 +78,7 @@ const positionOf = ({ cursor, syncCursor }: FeedQuery, list: string, present: Pr
 	if (!sent) return {};
 	const shape = positionShape.extend({ list: z.literal(list), lineage: z.string() });
 	const position = decodeCursor(sent, shape, cursor ? "cursor" : "syncCursor");
-	const reached = Math.max(position.since?.next ?? 0, position.upTo?.next ?? 0);
-	if (position.lineage !== present.lineage || reached > present.horizon) {
+	if (![position.since, position.upTo].every((snapshot) => leadsTo(present, position.lineage, snapshot))) {
 		throw conflict(
 			"sync_reset",
 			"The database was restored after this cursor was made. Discard what you hold of this list and read it again without a cursor.",

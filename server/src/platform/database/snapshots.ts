@@ -2,8 +2,8 @@ import { getTableName, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { z } from "zod";
 
-import { ownedBy } from "../../platform/access/tenancy";
-import { type Db, only, rowsOf } from "../../platform/database/database";
+import { ownedBy } from "../access/tenancy";
+import { type Db, only, rowsOf } from "./database";
 
 export type FeedTable = PgTable & Record<"id" | "operatorId" | "changeId" | "updatedAt", PgColumn>;
 
@@ -20,6 +20,8 @@ export interface Present {
 	horizon: number;
 	/** Differs wherever transaction ids mean something else: another server, database, timeline or copy of the table. */
 	lineage: string;
+	/** The reader's own transaction, if it has written anything. */
+	ownChange: number | null;
 }
 
 export const asChangeId = (id: number): SQL => sql`${String(id)}::xid8`;
@@ -28,15 +30,25 @@ export const isVisibleIn = ({ changeId }: FeedTable, { next, running }: Snapshot
 	sql`${changeId} < ${asChangeId(next)}
 		and pg_visible_in_snapshot(${changeId}, ${`${running[0] ?? next}:${next}:${running.join()}`}::pg_snapshot)`;
 
+/** Index ranges that together hold what `since` lacks. An old open transaction adds one probe, not a longer scan. */
+export const missingFrom = ({ changeId }: FeedTable, since: Snapshot): SQL[] => [
+	sql`${changeId} = any(${sql.param(since.running.map(String))}::text[]::xid8[])`,
+	sql`${changeId} >= ${asChangeId(since.next)}`,
+];
+
+/** False after a restore or a failover, when the snapshot's transaction ids say nothing of the present. */
+export const leadsTo = (present: Present, lineage: string, snapshot: Snapshot | undefined): boolean =>
+	lineage === present.lineage && (snapshot?.next ?? 0) <= present.horizon;
+
 export const readPresent = async (
 	db: Db,
 	table: FeedTable,
 	tenant: { operatorId: string },
 ): Promise<Present> => {
-	const { current, lastChange, lineage } = only(
-		await rowsOf<{ current: string; lastChange: string | null; lineage: string }>(
+	const { current, own, lastChange, lineage } = only(
+		await rowsOf<{ current: string; own: string | null; lastChange: string | null; lineage: string }>(
 			db,
-			sql`select pg_current_snapshot()::text as current,
+			sql`select pg_current_snapshot()::text as current, pg_current_xact_id_if_assigned()::text as own,
 				(select ${table.changeId}::text from ${table}
 					where ${ownedBy(table, tenant)} and ${table.changeId} < (select pg_snapshot_xmax(pg_current_snapshot()))
 					order by ${table}.change_id desc limit 1) as "lastChange",
@@ -52,5 +64,6 @@ export const readPresent = async (
 		snapshot: { next, running: (running.match(/\d+/g) ?? []).map(Number).filter((id) => id < next) },
 		horizon: Number(horizon),
 		lineage,
+		ownChange: own === null ? null : Number(own),
 	};
 };
