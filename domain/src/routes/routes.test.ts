@@ -56,26 +56,6 @@ test("an export imports unchanged", () => {
 	);
 });
 
-test.each([
-	"name,time,lat,lng\nA,23:30,13.5,77\nB,00:30 (01-Apr),13.6,77",
-	"\uFEFFNight service\r\n\r\nLATITUDE;Notes;Longitude;Stop Name;Time\r\n13,5;x;77;A;11.30 pm\r\n;;;;\r\n13,6;;77;B;12:30 AM\r\n;Total;154;;",
-	"order\tstop\tduration\tcoordinates\n2\tB\t1h\t13.6, 77\n1\tA\t0\t13.5, 77",
-])("one table in another spelling: %j", (text) => {
-	expect(importStops(text)).toMatchObject({
-		problems: [],
-		stops: [
-			{ name: "A", lat: 13.5, lng: 77, kind: "pickup", offsetMin: 0 },
-			{ name: "B", lat: 13.6, lng: 77, kind: "drop", offsetMin: 60 },
-		],
-	});
-});
-
-test("rows with problems are kept and named, and a clock that slips back is not a new day", () => {
-	const { stops, problems } = importStops("name,time,lat,lng\nA,22:10,13,77\n,22:05,13,77\nC,23:00,,");
-	expect(stops.map((stop) => stop.offsetMin)).toEqual([0, null, 50]);
-	expect(problems.map(({ row, field }) => `${row} ${field}`)).toEqual(["3 time", "3 name", "4 place"]);
-});
-
 test("durations are read as people type them, and an ambiguous one is refused", () => {
 	expect(["90", "1:30", "1h 30m", "1.5 hrs", "1 h 30 min"].map(parseDuration)).toEqual(Array(5).fill(90));
 	expect(["1.30", "1 30", "-5", "soon"].map(parseDuration)).toEqual(Array(4).fill(NaN));

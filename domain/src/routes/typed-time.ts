@@ -21,8 +21,8 @@ export interface TypedClock {
 	minutes: number;
 	/** The days after the departure, when it says so: "05:40 +1". */
 	days: number | undefined;
-	/** It could be morning or evening. */
-	isAmbiguous: boolean;
+	/** It says am or pm. */
+	hasHalf: boolean;
 }
 
 const CLOCK =
@@ -30,7 +30,16 @@ const CLOCK =
 
 /** A time of day: "21:30", "9.30 pm", "05:40 +1". A date before it or a note in brackets after it is passed over. */
 export const parseClock = (typed: string): TypedClock | undefined => {
-	const match = CLOCK.exec(typed.trim().toLowerCase().replace(/\s+/g, " "));
+	const match = CLOCK.exec(
+		typed
+			.trim()
+			.toLowerCase()
+			.replace(/\s+/g, " ")
+			.replace("midnight", "am")
+			.replace("noon", "pm")
+			.replace("next day", "+1")
+			.replace(/day ?([1-8])/, (_, day: string) => `+${Number(day) - 1}`),
+	);
 	if (!match) return undefined;
 	const [, hourText = "", minutes, half, days] = match;
 	const hours = Number(hourText);
@@ -38,7 +47,7 @@ export const parseClock = (typed: string): TypedClock | undefined => {
 	return {
 		minutes: (half ? (hours % 12) + (half === "p" ? 12 : 0) : hours) * 60 + Number(minutes ?? 0),
 		days: days === undefined ? undefined : Number(days),
-		isAmbiguous: !half && hours >= 1 && hours <= 12 && !hourText.startsWith("0"),
+		hasHalf: half !== undefined,
 	};
 };
 

@@ -7,13 +7,14 @@ import { placeWarnings } from "../place-warnings";
 import { stopOrderProblems, usualKind } from "../stops";
 import { isOnEarth, parseDegrees, parsePlace } from "../typed-place";
 import { parseClock } from "../typed-time";
-import { readTable, type TableRow } from "./columns";
+import { readRows, type TableRow } from "./rows";
 import { readTimes } from "./times";
 
 const MAX_ROWS = 20_000;
 const MAX_ROUTES = 500;
 const MAX_MESSAGE = 200;
-const NO_VALUE = /^(-+|–|—|n\/?a|#n\/a|null|none|nan)$/i;
+const TOTAL = /^(grand |sub ?)?total( (km|distance|time|stops))?\W*$/i;
+const NOTE = /^(note|remark)s? ?[:-]/i;
 
 type Report = (row: TableRow, field: TableProblem["field"], message: string) => void;
 
@@ -51,18 +52,26 @@ const inOrder = (rows: TableRow[]): TableRow[] => {
 	return isNumbered ? [...rows].sort((a, b) => orderOf(a) - orderOf(b)) : rows;
 };
 
+/** A "Location" such as "Near the temple" is a landmark. */
+const isInWords = (place: string): boolean =>
+	!/\d[.°]|:\/\/|goo\.gl/.test(place) && "problem" in parsePlace(place);
+
 const readPlace = ({ cells }: TableRow): LatLng | { problem: string } => {
-	const [lat = "", lng = "", place = ""] = [cells.lat, cells.lng, cells.place].map((cell) =>
-		cell?.replace(NO_VALUE, ""),
-	);
-	if (!lat && !lng) return place ? parsePlace(place) : { problem: "No coordinates: place it on the map" };
+	const { lat = "", lng = "", place = "" } = cells;
+	if (!lat && !lng)
+		return place && !isInWords(place)
+			? parsePlace(place)
+			: { problem: "No coordinates: place it on the map" };
 	const point = { lat: parseDegrees(lat), lng: parseDegrees(lng) };
 	return isOnEarth(point) ? point : { problem: `"${lat}" and "${lng}" are not a latitude and a longitude` };
 };
 
-/** A row of units, totals or notes has no name, place or clock time. */
-const isStop = (row: TableRow): boolean =>
-	Boolean(row.cells.name || parseClock(row.cells.time ?? "")) || !("problem" in readPlace(row));
+/** Tells stops from rows of units, rules, totals and notes. */
+const isStop = (row: TableRow): boolean => {
+	const { name = "", time = "", kind } = row.cells;
+	if (TOTAL.test(name) || NOTE.test(name)) return Boolean(kind) && !("problem" in readPlace(row));
+	return foldName(name) !== "" || Boolean(parseClock(time)) || !("problem" in readPlace(row));
+};
 
 const readKind = (typed: string): StopKind | undefined => {
 	const word = foldName(typed);
@@ -74,7 +83,8 @@ const readKind = (typed: string): StopKind | undefined => {
 };
 
 const readStop = (row: TableRow, fallbackKind: StopKind, report: Report): Omit<ImportedStop, "offsetMin"> => {
-	const { name = "", kind = "", landmark = "" } = row.cells;
+	const { name = "", kind = "", place: location = "" } = row.cells;
+	const landmark = row.cells.landmark || (isInWords(location) ? location : "");
 	for (const [field, value] of [
 		["name", name],
 		["landmark", landmark],
@@ -118,9 +128,9 @@ export const importStops = (text: string, routeKey?: string): StopTable => {
 	if (text.trim() === "") return refusal("The table is empty.");
 	if (text.split(/\r\n?|\n/, MAX_ROWS + 2).length > MAX_ROWS + 1)
 		return refusal(`A table has at most ${formatCount(MAX_ROWS)} rows.`);
-	const table = readTable(text);
+	const table = readRows(text);
 	if ("problem" in table) return refusal(table.problem, table.row);
-	const stopRows = table.rows.filter(isStop);
+	const stopRows = table.filter(isStop);
 	if (stopRows.length === 0) return refusal("There are no stops under the header.");
 
 	const byKey = splitRoutes(stopRows);

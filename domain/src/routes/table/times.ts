@@ -1,64 +1,71 @@
 import { MAX_DURATION_MIN } from "../../contract/routes";
 import { clockAfter, MINUTES_A_DAY, parseClock, parseDuration } from "../typed-time";
-import type { TableRow } from "./columns";
+import { readClocks, respelt } from "./clock-column";
+import type { TableRow } from "./rows";
 
-/** A clock that falls back by less than this is a slip, not a wait until the next day. */
-const SLIP_MINUTES = 6 * 60;
-const NOON = 12 * 60;
-
-export interface TableTimes {
+interface TableTimes {
 	offsets: (number | null)[];
 	/** The first clock time, if the table has clock times. */
 	departure: string | null;
 }
 
-type Report = (row: TableRow, message: string) => void;
-type Reader = (typed: string) => number | string;
+interface TimeColumn {
+	cells: string[];
+	/** Minutes, or why the cell cannot be read. */
+	readings: (number | string | null)[];
+	/** The first clock time. Undefined for offsets. */
+	start?: number;
+}
 
-const timeCell = ({ cells }: TableRow): string => cells.time || cells.arrival || "";
+const offsetColumn = (cells: string[]): TimeColumn => ({
+	cells,
+	readings: cells.map((cell) => {
+		const minutes = cell ? parseDuration(cell) : null;
+		return Number.isNaN(minutes) ? "is not a time. Write 90, 1:30 or 1h 30m" : minutes;
+	}),
+});
 
-const readOffset: Reader = (typed) => {
-	const minutes = parseDuration(typed);
-	return Number.isNaN(minutes) ? "is not a time. Write 90, 1:30 or 1h 30m" : minutes;
-};
+/** 1.5 hours is clear, but 1.30 is not, and is left to be refused. */
+const inHours = (cell = ""): string => (/^\d+(\.(0|25|5|75))?$/.test(cell) ? `${cell} h` : cell);
 
-/** Reads clock times in order, moving to the next day whenever the clock passes midnight. */
-const clockReader = (start: number): Reader => {
-	let previous = { at: start, isAmbiguous: false };
-	return (typed) => {
-		const clock = parseClock(typed);
-		if (!clock) return "is not a clock time. Write 21:30 or 9:30 pm";
-		let at = clock.minutes + (clock.days ?? Math.floor(previous.at / MINUTES_A_DAY)) * MINUTES_A_DAY;
-		if (clock.minutes >= MINUTES_A_DAY) at = clock.minutes;
-		else if (clock.days === undefined && previous.at - at >= SLIP_MINUTES) {
-			if (clock.isAmbiguous && previous.isAmbiguous && previous.at % MINUTES_A_DAY < NOON + 60)
-				return "could be am or pm. Add one, or use the 24-hour clock";
-			at += MINUTES_A_DAY;
-		}
-		if (at >= previous.at) previous = { at, isAmbiguous: clock.isAmbiguous };
-		return at - start;
-	};
-};
-
-/** Each row's offset, from a column of offsets or else of clock times. A time that cannot be used is reported and left empty. */
-export const readTimes = (rows: readonly TableRow[], report: Report): TableTimes => {
-	const hasOffsets = rows.some(({ cells }) => cells.offset);
-	const cellOf = hasOffsets ? ({ cells }: TableRow): string => cells.offset ?? "" : timeCell;
-	const typed = rows.map(cellOf).filter(Boolean);
+const clockColumn = (rows: readonly TableRow[]): TimeColumn => {
+	const cells = rows.map(({ cells: { time, arrival } }) => time || arrival || "");
+	const typed = cells.filter(Boolean);
 	// A column headed "time" may hold offsets too. Those begin at 0, or have units.
-	const isClock =
-		!hasOffsets && !/^0\s*(m|$)/i.test(typed[0] ?? "") && !typed.some((cell) => /\d\s*m(in)?s?$/i.test(cell));
-	const start = isClock ? typed.map(parseClock).find(Boolean)?.minutes : undefined;
-	const read = isClock ? clockReader(start ?? 0) : readOffset;
+	if (/^0\s*(m|$)/i.test(typed[0] ?? "") || typed.some((cell) => /\d\s*m(in)?s?$/i.test(cell)))
+		return offsetColumn(cells);
+
+	const dayOf = (row?: TableRow): number => Number(/^(?:day ?)?(\d)$/i.exec(row?.cells.day ?? "")?.[1]);
+	const readings = readClocks(
+		respelt(cells).map((cell, index) => {
+			const days = dayOf(rows[index]) - dayOf(rows[0]);
+			return days > 0 && parseClock(`${cell} +${days}`) ? `${cell} +${days}` : cell;
+		}),
+	);
+	return { cells, readings, start: readings.find((reading) => typeof reading === "number") };
+};
+
+const filledIn = ({ cells }: TimeColumn): number => cells.filter(Boolean).length;
+
+/** Each row's offset. A time that cannot be used is reported and left empty. */
+export const readTimes = (
+	rows: readonly TableRow[],
+	report: (row: TableRow, message: string) => void,
+): TableTimes => {
+	const byClock = clockColumn(rows);
+	const byOffset = offsetColumn(rows.map(({ cells }) => cells.offset || inHours(cells.hours)));
+	// Beside clock times, a "Duration" is as likely to be the halt or the leg.
+	const { cells, readings, start } = filledIn(byOffset) > filledIn(byClock) ? byOffset : byClock;
 
 	let latest = 0;
-	const offsets = rows.map((row) => {
-		const cell = cellOf(row);
-		if (!cell) return null;
-		const offset = read(cell);
-		if (typeof offset === "string") report(row, `"${cell}" ${offset}`);
-		else if (offset < latest) report(row, `"${cell}" is earlier than the stop before`);
-		else if (offset > MAX_DURATION_MIN) report(row, `"${cell}" is more than a week after the start`);
+	const offsets = rows.map((row, index) => {
+		const reading = readings[index] ?? null;
+		if (reading === null) return null;
+		const offset = typeof reading === "string" ? reading : reading - (start ?? 0);
+		const cell = `"${cells[index]}"`;
+		if (typeof offset === "string") report(row, `${cell} ${offset}`);
+		else if (offset < latest) report(row, `${cell} is earlier than the stop before`);
+		else if (offset > MAX_DURATION_MIN) report(row, `${cell} is more than a week after the start`);
 		else return (latest = offset);
 		return null;
 	});

@@ -1,0 +1,64 @@
+import { foldName } from "../../words";
+
+const PICKUPS =
+	"boarding point, boarding points, boarding point name, boarding, boarding place, boarding location, pickup point, pickup points, pickup location, pickup place";
+const DROPS =
+	"dropping point, dropping points, dropping point name, dropping, drop point, drop points, drop off point, drop location, drop place, alighting point";
+
+/** The headers that each column goes by, best first. They are compared without case, spaces or punctuation. */
+const HEADERS = {
+	name: `stop name, name, stop, bus stop, bus stop name, name of the stop, name of stop, ${PICKUPS}, ${DROPS}, point, point name, station, station name, stop names, stops, bus stops, stoppage, stoppages, stage name, place name, location name, halt, place, location, town, city, stage, नाम, स्टॉप, स्थान, பெயர், நிறுத்தம்`,
+	lat: "lat, latitude, stop lat, अक्षांश",
+	lng: "lng, lon, long, longitude, stop lon, stop lng, देशांतर",
+	place:
+		"coordinates, coords, lat lng, lat long, lat lon, gps, map link, map, google maps link, link, location",
+	kind: "kind, stop type, point type, pickup drop, boarding dropping, type",
+	hours: "hours, hrs, offset hours, offset hrs, offset h, duration hours, duration hrs, duration h",
+	offset:
+		"offset min, offset, offset minutes, offset mins, time offset, minutes, mins, min, duration, duration from start, time from start, from start, after departure",
+	time: "time, departure time, departure, dep, departs, dep time, timing, timings, clock time, pickup time, boarding time, scheduled time, scheduled departure, schedule, stop time, etd, out time, dropping time, drop time, reporting time, समय, நேரம்",
+	arrival: "arrival time, arrival, arr, arrives, arr time, scheduled arrival, eta, in time",
+	day: "day",
+	landmark: "landmark, address",
+	order: "order, stop order, stop sequence, sequence, seq, stop no, stage no, s no, sr no, sl no, no",
+	route:
+		"route, route id, route no, route number, route code, service, service id, service no, trip id, route name",
+	routeName: "route name, service name, operator",
+};
+
+export type Column = keyof typeof HEADERS;
+
+const folded = (names: string): string[] => names.split(",").map(foldName);
+
+const FOLDED_HEADERS = Object.entries(HEADERS).map(
+	([column, names]) => [column as Column, folded(names)] as const,
+);
+const [PICKUP_HEADINGS, DROP_HEADINGS] = [folded(PICKUPS), folded(DROPS)];
+
+/** A header with and without its note in brackets, which is a unit or a hint: "Time (24 h)". */
+const readingsOf = (cell: string): string[] => {
+	const header = cell.slice(0, 80);
+	return [header, header.replace(/\([^()]*\)/g, "")].map(foldName);
+};
+
+/** The position of each column that a row of headers names. */
+export const findColumns = (cells: readonly string[]): Map<Column, number> => {
+	const headers = cells.map(readingsOf);
+	const found = new Map<Column, number>();
+	for (const [column, names] of FOLDED_HEADERS) {
+		const index = names
+			.map((name) => headers.findIndex((readings) => readings.includes(name)))
+			.find((at) => at >= 0);
+		if (index === undefined) continue;
+		found.set(column, index);
+		headers[index] = [];
+	}
+	return found;
+};
+
+/** The kind of stop that a heading such as "Boarding points" announces. */
+export const kindHeadedBy = (cell = ""): "pickup" | "drop" | undefined => {
+	const [, heading = ""] = readingsOf(cell);
+	if (PICKUP_HEADINGS.includes(heading)) return "pickup";
+	return DROP_HEADINGS.includes(heading) ? "drop" : undefined;
+};

@@ -1,0 +1,76 @@
+import { expect, test } from "vitest";
+
+import { importStops } from "./import";
+
+test.each([
+	"name,time,lat,lng\nA,23:30,13.5,77\nB,00:30 (01-Apr),13.6,77",
+	"\uFEFFNight service\r\n\r\nLATITUDE;Notes;Longitude;Stop Name;Time\r\n13,5;x;77;A;11.30 pm\r\n;;;;\r\n13,6;;77;B;12:30 AM\r\n;Total;154;;",
+	"order\tstop\tduration\tcoordinates\n2\tB\t1h\t13.6, 77\n1\tA\t0\t13.5, 77",
+])("one table in another spelling: %j", (text) => {
+	expect(importStops(text)).toMatchObject({
+		problems: [],
+		stops: [
+			{ name: "A", lat: 13.5, lng: 77, kind: "pickup", offsetMin: 0 },
+			{ name: "B", lat: 13.6, lng: 77, kind: "drop", offsetMin: 60 },
+		],
+	});
+});
+
+test("rows with problems are kept and named, and a clock that slips back is not a new day", () => {
+	const { stops, problems } = importStops("name,time,lat,lng\nA,22:10,13,77\n,22:05,13,77\nC,23:00,,");
+	expect(stops.map((stop) => stop.offsetMin)).toEqual([0, null, 50]);
+	expect(problems.map(({ row, field }) => `${row} ${field}`)).toEqual(["3 time", "3 name", "4 place"]);
+});
+
+const faultsOf = (problems) => problems.filter(({ field }) => field !== "place");
+
+test.each([
+	"Majestic - 9:30 PM\nBus Stop - 10 pm\nKurnool - 3:50 AM\nMGBS - 7:00 AM",
+	"1. Majestic 21:30\n2. Bus Stop 22:00\n3. Kurnool 03:50\n4. MGBS 07:00 next day",
+	"Stop,Time\nMajestic,9:30 PM\nBus Stop,10:00\nKurnool,3:50\nMGBS,7:00 AM",
+	"Stop,Time\nMajestic,21.3\nBus Stop,22\nKurnool,3.50\nMGBS,7",
+	"Stop,Time\nMajestic,2130\nBus Stop,2200\nKurnool,350\nMGBS,700\nTotal,\nNote: be early,",
+	"Sl.No.,Name of the Stop,Arrival,Departure,Duration\n1,Majestic,--,21:30,\n2,Bus Stop,21:55,22:00,5\n3,Kurnool,03:40,03:50,10\n4,MGBS,07:00,--,",
+	"| Stop | Time |\n|---|---|\n| Majestic | २१:३० |\n| Bus Stop | 22:00 |\n| Kurnool | 03:50 |\n| MGBS | 07:00 (Day 2) |",
+])("a timetable as operators write it: %j", (text) => {
+	const { stops, departure, problems } = importStops(text);
+	expect([departure, faultsOf(problems)]).toEqual(["21:30", []]);
+	expect(stops.map((stop) => `${stop.name} ${stop.offsetMin}`)).toEqual([
+		"Majestic 0",
+		"Bus Stop 30",
+		"Kurnool 380",
+		"MGBS 570",
+	]);
+});
+
+test.each([
+	"Boarding Point,Time,Dropping Point,Time\nA,21:00,C,05:00\nB,21:30,D,05:30",
+	"No,Boarding Point,Time\n1,A,21:00\n2,B,21:30\n\nNo,Dropping Point,Time\n1,C,05:00\n2,D,05:30",
+	"Stop,Time\nBoarding points,\nA,21:00\nB,21:30\nDropping points,\nC,05:00\nD,05:30",
+	"Boarding points:\nA 9 pm\nB 9:30 pm\n\nDropping points:\nC 5 am\nD 5:30 am",
+])("boarding and dropping points that are listed apart make one route: %j", (text) => {
+	expect(importStops(text).stops.map((stop) => `${stop.name} ${stop.kind} ${stop.offsetMin}`)).toEqual([
+		"A pickup 0",
+		"B pickup 30",
+		"C drop 480",
+		"D drop 510",
+	]);
+});
+
+test.each([
+	["Stop,Duration (hours)\nA,0\nB,1.5\nC,1.30", [0, 90, null]],
+	["Stop,Time,Day\nA,21:00,1\nB,06:00,2\nC,22:00,3", [0, 540, 2940]],
+	["Stop,Time\nA,17:00\nB,07:00", [0, 840]],
+	["Stop,Time\nA,09:30\nB,12:45\nC,01:30", [0, 195, null]],
+	["Stop,Time\nA,11:45 PM\nB,12:15 PM\nC,5:00 AM", [0, null, 315]],
+	["Stop,Time\nA,23:50\nB,00:10\nC,23:55\nD,01:00", [0, 20, null, 70]],
+	["Majestic\nBus Stop\nHebbal", [null, null, null]],
+])("a time is never guessed: %j", (text, offsets) => {
+	const { stops, problems } = importStops(text);
+	expect(stops.map((stop) => stop.offsetMin)).toEqual(offsets);
+	expect(faultsOf(problems)).toHaveLength(offsets.includes(0) && offsets.includes(null) ? 1 : 0);
+});
+
+test("a table whose stops are under an unknown header is refused, not read as a list", () => {
+	expect(importStops("Ooru,Time\nA,21:00\nB,22:00").problems[0].message).toMatch(/No column is headed/);
+});
