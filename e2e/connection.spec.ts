@@ -99,3 +99,27 @@ test("an editor that joins an earlier, unfinished read of its record still opens
 	await held[0].continue();
 	await expect(field(page, "Name")).toHaveValue("Ghat Runner");
 });
+
+test("a long list lets go of the pages far from view, and reads them again on the way back up", async ({
+	page,
+	company,
+	open,
+}) => {
+	const nameOf = (index: number) => `Bus ${String(index).padStart(3, "0")}`;
+	for (let index = 0; index < 260; index++) await company.addBus({ name: nameOf(index) });
+	const { items } = await company.admin.call(busEndpoints.list, { query: { limit: 500 } });
+	const cursors: (string | null)[] = [];
+	page.on("request", (request) => void cursors.push(new URL(request.url()).searchParams.get("cursor")));
+	const scrollTo = (index: number, step: number) =>
+		expect(async () => {
+			await page.mouse.wheel(0, step);
+			await expect(words(page, items[index]!.name)).toBeVisible({ timeout: 200 });
+		}).toPass({ intervals: [0] });
+
+	await open(company.admin, "/buses");
+	await words(page, items[0]!.name).hover();
+	await scrollTo(259, 3000);
+	const secondPage = cursors.find(Boolean);
+	await scrollTo(60, -1500);
+	expect(cursors.filter((cursor) => cursor === secondPage).length).toBeGreaterThan(1);
+});

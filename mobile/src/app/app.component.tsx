@@ -9,9 +9,11 @@ import { Provider } from "react-redux";
 import { FlashHost } from "@/components/flash.component";
 import { InputRoot } from "@/components/keyboard.component";
 import { OfflineContext } from "@/components/offline.context";
+import { RailContext } from "@/components/rail.context";
 import { PromptHost } from "@/components/sheet/prompts.component";
 import { FONTS } from "@/components/theme";
 import { AppNavigator } from "@/navigation/app.navigator";
+import { useRailWidth } from "@/navigation/use-rail-width";
 import { startSession } from "@/store/session";
 import { store, useAppSelector, useIsOffline } from "@/store/store";
 
@@ -30,6 +32,7 @@ const FONT_FILES = {
 const Content = (): ReactElement | null => {
 	const [hasFonts, fontError] = useFonts(FONT_FILES);
 	const isOffline = useIsOffline();
+	const railWidth = useRailWidth();
 	const isReady =
 		useAppSelector((state) => state.session.status !== "loading") && (hasFonts || fontError !== null);
 	useEffect(startSession, []);
@@ -41,10 +44,12 @@ const Content = (): ReactElement | null => {
 
 	return isReady ? (
 		<OfflineContext value={isOffline}>
-			<StatusBar style="auto" />
-			<AppNavigator />
-			<PromptHost />
-			<FlashHost />
+			<RailContext value={railWidth}>
+				<StatusBar style="auto" />
+				<AppNavigator />
+				<PromptHost />
+				<FlashHost />
+			</RailContext>
 		</OfflineContext>
 	) : null;
 };

@@ -10,7 +10,7 @@ import { tokenStorage } from "@/services/token-storage.service";
 import { forgetCachedData } from "@/store/session";
 import { statusChanged } from "@/store/session.slice";
 import { store } from "@/store/store";
-import { startDemoServer } from "@/testing/demo-server";
+import { startBuiltServer } from "@/testing/built-server";
 
 import { sampleLink } from "../../../server/src/testing/sample-links";
 import { App } from "./app.component";
@@ -19,13 +19,10 @@ const PATIENTLY = { timeout: 60_000 };
 let demo;
 
 beforeAll(async () => {
-	demo = await startDemoServer();
+	demo = await startBuiltServer("demo");
 	await saveServerAddress(demo.origin);
-	// Answers from a real server arrive outside act(), which is all that this warning says.
-	const { error } = console;
-	jest
-		.spyOn(console, "error")
-		.mockImplementation((...args) => void (/act\(/.test(String(args[0])) || error(...args)));
+	// Answers from a real server arrive in their own time, outside act().
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 afterAll(() => demo?.stop());
 

@@ -1,12 +1,13 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import FlashMessage, { hideMessage, showMessage } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { asFailure } from "@/services/api-failure";
+import { RailContext } from "./rail.context";
 
 import { Text } from "./text.component";
-import { CONTENT_WIDTH, RADIUS, THEMES } from "./theme";
+import { BAR_HEIGHT, CONTENT_WIDTH, RADIUS, THEMES } from "./theme";
 import { Touchable } from "./touchable.component";
 
 type FlashTone = "success" | "danger" | "primary";
@@ -41,10 +42,7 @@ const Banner = ({ message }: { message: Parameters<typeof showMessage>[0] }): Re
 			hideMessage();
 			message.onPress?.();
 		}}
-		style={[
-			styles.banner,
-			{ backgroundColor: message.backgroundColor, marginTop: useSafeAreaInsets().top + 6 },
-		]}
+		style={[styles.banner, { backgroundColor: message.backgroundColor }]}
 	>
 		<Text variant="strong" tone="control">
 			{message.message}
@@ -52,8 +50,12 @@ const Banner = ({ message }: { message: Parameters<typeof showMessage>[0] }): Re
 	</Touchable>
 );
 
+/** Below the top bar, whose buttons stay in reach. */
 export const FlashHost = (): ReactElement => (
-	<FlashMessage position="top" MessageComponent={Banner as never} />
+	<FlashMessage
+		position={{ top: useSafeAreaInsets().top + BAR_HEIGHT + 8, left: useContext(RailContext) }}
+		MessageComponent={Banner as never}
+	/>
 );
 
 const styles = StyleSheet.create({
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
 		paddingVertical: 11,
 		paddingHorizontal: 16,
 		borderRadius: RADIUS,
+		boxShadow: "0 4px 16px rgba(5, 10, 59, 0.35)",
 	},
 });

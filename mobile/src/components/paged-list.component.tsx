@@ -1,11 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import { FlatList, View, type ViewToken } from "react-native";
 
 import type { Paged } from "@/services/loadable";
 
 import { contentColumn } from "./screen.component";
 import { Stack } from "./stack.component";
 import { canShow, EmptyState, type EmptyStateProps, Loading, ReadFailure } from "./states.component";
+import { createStyles, RADIUS, useStyles } from "./theme";
 
 interface PagedListProps<Item> {
 	query: Paged<Item>;
@@ -15,6 +16,15 @@ interface PagedListProps<Item> {
 	header?: ReactNode;
 }
 
+/** The top of a list is always held, and keeps its state when a row is added. Further down, a row and its blank share a key. */
+const ROWS_KEYED_BY_ID = 20;
+
+/** A failure is said here too, since the top of the list is out of view. */
+const NextPage = ({ query }: { query: Paged<unknown> }): ReactElement | null => {
+	if (!query.failure) return <Loading />;
+	return canShow(query.data, query.failure) ? <ReadFailure query={query} /> : null;
+};
+
 /** The frame of every list: paging, pull to refresh, and the loading, empty and error states. Use in a "fill" Screen. */
 export const PagedList = <Item extends { id: string }>({
 	query,
@@ -22,18 +32,44 @@ export const PagedList = <Item extends { id: string }>({
 	empty,
 	header,
 }: PagedListProps<Item>): ReactElement => {
-	const { data, failure, isFetching, hasMore, loadMore, refetch } = query;
+	const { data, rows, failure, isFetching, hasMore, onRowShown, refetch } = query;
+	const styles = useStyles(themedStyles);
 	const [isPulled, setIsPulled] = useState(false);
 	useEffect(() => {
 		if (!isFetching) setIsPulled(false);
 	}, [isFetching]);
-	const items = canShow(data, failure) ? data : undefined;
+	const items = canShow(data, failure) ? rows : undefined;
+
+	// FlatList refuses a viewability callback that changes.
+	const latestOnRowShown = useRef(onRowShown);
+	latestOnRowShown.current = onRowShown;
+	const onViewChange = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+		const index = viewableItems.at(-1)?.index;
+		if (index != null) latestOnRowShown.current(index);
+	}, []);
+
+	// A blank is as tall as its row was, so nothing moves when the row has been read again.
+	const heights = useRef<number[]>([]).current;
+	const renderRow = (item: Item | undefined, index: number): ReactElement =>
+		item ? (
+			<View
+				key={item.id}
+				style={styles.item}
+				onLayout={({ nativeEvent }) =>
+					void (heights[index] = nativeEvent.layout.height || (heights[index] ?? 0))
+				}
+			>
+				{renderItem(item, index)}
+			</View>
+		) : (
+			<View style={[styles.item, styles.blank, { height: heights[index] ?? heights[0] }]} />
+		);
 
 	return (
 		<FlatList
 			data={items}
-			keyExtractor={(item) => item.id}
-			renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+			keyExtractor={(item, index) => (item && index < ROWS_KEYED_BY_ID ? item.id : String(index))}
+			renderItem={({ item, index }) => renderRow(item, index)}
 			ListHeaderComponent={
 				<Stack gap={8} style={Boolean(header || failure) && styles.item}>
 					{header}
@@ -41,8 +77,8 @@ export const PagedList = <Item extends { id: string }>({
 				</Stack>
 			}
 			ListEmptyComponent={items ? <EmptyState {...empty} /> : null}
-			ListFooterComponent={!failure && (!items || hasMore) ? <Loading /> : null}
-			onEndReached={hasMore ? loadMore : undefined}
+			ListFooterComponent={hasMore || !(items || failure) ? <NextPage query={query} /> : null}
+			onViewableItemsChanged={onViewChange}
 			refreshing={isPulled}
 			onRefresh={() => {
 				setIsPulled(true);
@@ -56,4 +92,7 @@ export const PagedList = <Item extends { id: string }>({
 	);
 };
 
-const styles = StyleSheet.create({ item: { marginBottom: 12 } });
+const themedStyles = createStyles({
+	item: { marginBottom: 12 },
+	blank: { borderRadius: RADIUS, backgroundColor: "tint-basic" },
+});

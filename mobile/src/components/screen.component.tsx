@@ -13,7 +13,7 @@ import { OfflineContext } from "./offline.context";
 import { Row } from "./stack.component";
 import { canShow, Loaded } from "./states.component";
 import { Text } from "./text.component";
-import { CONTENT_WIDTH, createStyles, GUTTER, TOUCH_SIZE, useIsWide, useStyles } from "./theme";
+import { BAR_HEIGHT, CONTENT_WIDTH, createStyles, GUTTER, TOUCH_SIZE, useIsWide, useStyles } from "./theme";
 
 export type BarAction = (Action & { icon: IconName }) | false | undefined;
 
@@ -62,7 +62,7 @@ export const Screen = ({
 
 	return (
 		<Layout level="2" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-			<Layout style={[styles.bar, { paddingTop: insets.top, minHeight: 56 + insets.top }]}>
+			<Layout style={[styles.bar, { paddingTop: insets.top, minHeight: BAR_HEIGHT + insets.top }]}>
 				<View style={side}>{goBack && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}</View>
 				<Text
 					accessibilityRole="header"

@@ -11,6 +11,8 @@ export const RADIUS = 10;
 export const TOUCH_SIZE = 44;
 export const GUTTER = 16;
 export const CONTENT_WIDTH = 760;
+export const BAR_HEIGHT = 56;
+export const RAIL_WIDTH = 208;
 
 export type Tone = "basic" | "primary" | "success" | "warning" | "danger";
 

@@ -43,7 +43,8 @@ export const ALL_SCREENS: ScreenEntry[] = [
 export const TAB_SCREENS = TAB_NAMES.flatMap((name) => ALL_SCREENS.filter((entry) => entry.name === name));
 export const STACK_SCREENS = ALL_SCREENS.filter((entry) => !TAB_SCREENS.includes(entry));
 
-const SECTION_OWNERS: Record<string, string> = {
+/** Sections of links that have no module of their own, and the one that leads to each. */
+export const SECTION_OWNERS: Record<string, string> = {
 	fares: "routes",
 	members: "settings",
 	"channel-keys": "settings",

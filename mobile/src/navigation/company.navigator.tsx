@@ -1,12 +1,12 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import { NavigationContainer, StackActions, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useContext, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { RailContext } from "@/components/rail.context";
 
 import { Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
-import { useIsWide } from "@/components/theme";
 import { BackgroundWork } from "@/scenes/shared/background-work.component";
 import { type ModuleName, openModule, TAB_NAMES } from "@/scenes/shared/modules";
 import type { ParamList } from "@/scenes/shared/screens";
@@ -35,7 +35,7 @@ export const CompanyNavigator = ({ role }: { role: Role }): ReactElement => {
 	const [currentModule, setCurrentModule] = useState<string>();
 	const linking = useMemo(() => linkingFor(role), [role]);
 	const isOffice = role !== "driver";
-	const hasRail = useIsWide() && isOffice;
+	const hasRail = useContext(RailContext) > 0;
 	const onStateChange = (): void => setCurrentModule(moduleOf(navigation.getCurrentRoute()?.name));
 
 	const onModulePress = (name: ModuleName): void => {

@@ -8,7 +8,7 @@ import { Icon } from "@/components/icon.component";
 import { Logo } from "@/components/logo.component";
 import { Row } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
-import { createStyles, RADIUS, TOUCH_SIZE, useStyles } from "@/components/theme";
+import { BAR_HEIGHT, createStyles, RADIUS, RAIL_WIDTH, TOUCH_SIZE, useStyles } from "@/components/theme";
 import { Touchable } from "@/components/touchable.component";
 import { useUnreadNoticeCount } from "@/scenes/notices/use-unread-notice-count";
 import { type ModuleName, MODULES } from "@/scenes/shared/modules";
@@ -56,13 +56,13 @@ const themedStyles = createStyles({
 	rail: {
 		flexGrow: 0,
 		flexShrink: 0,
-		width: 208,
+		width: RAIL_WIDTH,
 		borderRightWidth: 1,
 		borderColor: "border-basic-color-3",
 		backgroundColor: "background-basic-color-1",
 	},
 	content: { gap: 2, padding: 10 },
-	brand: { height: 56, marginBottom: 8, paddingHorizontal: 6 },
+	brand: { height: BAR_HEIGHT, marginBottom: 8, paddingHorizontal: 6 },
 	item: {
 		flexDirection: "row",
 		alignItems: "center",

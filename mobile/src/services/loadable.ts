@@ -8,7 +8,10 @@ export interface Loadable<Data> {
 	refetch(): void;
 }
 
+/** `data` is the rows that are held: the first page, and the pages around the row in view. */
 export interface Paged<Item> extends Loadable<Item[]> {
+	/** Every row reached so far, blank where it is no longer held. */
+	rows: (Item | undefined)[];
 	hasMore: boolean;
-	loadMore(): void;
+	onRowShown(index: number): void;
 }

@@ -9,6 +9,18 @@ export interface Read extends ApiRequest {
 	isFleeting?: boolean;
 }
 
+/** A page after a list's first, which is number 0. */
+interface PagePlace {
+	list: ApiRequest;
+	number: number;
+}
+export type LaterPage = Page<unknown> & PagePlace;
+
+const pageRequest = (list: ApiRequest, cursor: string | null): ApiRequest => ({
+	...list,
+	query: { ...list.query, cursor },
+});
+
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request) =>
 	send(request).then(
 		(data) => ({ data }),
@@ -24,7 +36,12 @@ export const api = createApi({
 		read: build.query<unknown, Read>({ query: (request) => request }),
 		readPages: build.infiniteQuery<Page<unknown>, Read, string | null>({
 			infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
-			query: ({ queryArg, pageParam }) => ({ ...queryArg, query: { ...queryArg.query, cursor: pageParam } }),
+			query: ({ queryArg, pageParam }) => pageRequest(queryArg, pageParam),
+		}),
+		readLaterPage: build.query<LaterPage, PagePlace & { cursor: string }>({
+			query: ({ list, cursor }) => pageRequest(list, cursor),
+			transformResponse: (page: Page<unknown>, _meta, { list, number }) => ({ ...page, list, number }),
+			keepUnusedDataFor: 0,
 		}),
 	}),
 });

@@ -22,7 +22,10 @@ const firstPage = (data: unknown): InfiniteData<unknown, unknown> => {
 
 const saveCache = (): Promise<void> => {
 	const entries = (Object.values(store.getState().api.queries) as CacheEntry[])
-		.filter(({ data, originalArgs }) => data !== undefined && !originalArgs.isFleeting)
+		.filter(
+			({ data, endpointName, originalArgs }) =>
+				data !== undefined && endpointName !== "readLaterPage" && !originalArgs.isFleeting,
+		)
 		.sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
 		.map(({ endpointName, originalArgs, data }) => ({
 			endpointName,

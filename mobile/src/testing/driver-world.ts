@@ -2,14 +2,10 @@ import { MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 
 import { createClient } from "../../../server/src/platform/http/client";
 import { createCompany, HYDERABAD_ROUTE } from "../../../server/src/testing/company";
+import { startBuiltServer } from "./built-server";
 import { phone } from "./fake-phone";
 
 const axios = jest.requireActual("axios");
@@ -17,22 +13,9 @@ const axios = jest.requireActual("axios");
 /** The server's time. Tests set the phone's clock back, so that hours of driving are never in its future. */
 export const realNow = Date.now.bind(Date);
 
-/** The built server on a free port. Unlike the demo, it has no simulator that moves the buses. */
+/** Unlike the demo, the real server has no simulator that moves the buses. */
 export const startServer = async () => {
-	const dataDir = mkdtempSync(join(tmpdir(), "bus-console-"));
-	const child = spawn(process.execPath, [join(__dirname, "../../../dist/cli.js")], {
-		env: { PORT: "0", DATA_DIR: dataDir, SIGN_INS_PER_MINUTE: "100000" } as never,
-	});
-	let output = "";
-	for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => (output += chunk));
-	const printed = async (pattern: RegExp) => {
-		while (!pattern.test(output)) {
-			if (child.exitCode !== null) throw new Error(`The server ended:\n${output}`);
-			await new Promise((resolve) => setTimeout(resolve, 10));
-		}
-		return pattern.exec(output)![1]!;
-	};
-	const origin = await printed(/ready at (\S+)\n/);
+	const { origin, printed, stop } = await startBuiltServer("cli");
 
 	const clientWith = (token?: string) =>
 		createClient(async ({ method, url, headers, payload }) => {
@@ -48,7 +31,6 @@ export const startServer = async () => {
 			return { status, text: data };
 		}, token);
 	const signIn = async (email: string) => {
-		output = "";
 		await clientWith().call(authEndpoints.requestCode, { body: { email } });
 		const code = await printed(/Sign-in code for \S+: (\d{6})/);
 		return clientWith((await clientWith().call(authEndpoints.verify, { body: { email, code } })).token);
@@ -89,11 +71,7 @@ export const startServer = async () => {
 				readTrip: () => admin.call(tripEndpoints.read, { id: trip.id }),
 			};
 		},
-		stop: async () => {
-			child.kill("SIGKILL");
-			await once(child, "close");
-			rmSync(dataDir, { recursive: true });
-		},
+		stop,
 	};
 };
 

@@ -74,7 +74,7 @@ const request = async (kind: "foreground" | "background") => {
 };
 
 const location = {
-	Accuracy: { High: 4 },
+	Accuracy: { Balanced: 3, High: 4 },
 	ActivityType: { AutomotiveNavigation: 2 },
 	getForegroundPermissionsAsync: async () => permission("foreground"),
 	getBackgroundPermissionsAsync: async () => permission("background"),

@@ -13,6 +13,13 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 	DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+// An icon whose font is not loaded sets its state later, outside any test. The app loads fonts before it draws.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+// jest-expo passes for Expo Go, which the app never runs in.
+jest.mock("expo/src/environment/ExpoGo", () => ({
+	isRunningInExpoGo: () => false,
+	getExpoGoProjectConfig: () => null,
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-linking", () => ({
 	...jest.requireActual("expo-linking"),

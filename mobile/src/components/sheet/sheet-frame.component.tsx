@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { ScrollView, View } from "react-native";
 import RawSheet from "react-native-raw-bottom-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "../button.component";
+import { RailContext } from "../rail.context";
 import { Row, Stack } from "../stack.component";
 import { Text } from "../text.component";
-import { createStyles, GUTTER, useStyles } from "../theme";
+import { createStyles, GUTTER, useIsWide, useStyles } from "../theme";
 
 export interface SheetProps {
 	title: string;
@@ -16,9 +17,12 @@ export interface SheetProps {
 	children?: ReactNode;
 }
 
+/** Rises from the foot of a phone. In a wide window it is a dialog over the content. */
 export const SheetFrame = ({ title, onClose, footer, children }: SheetProps): ReactElement => {
 	const styles = useStyles(themedStyles);
 	const { bottom } = useSafeAreaInsets();
+	const marginLeft = useContext(RailContext);
+	const place = useIsWide() ? [styles.dialog, { marginLeft }] : { paddingBottom: bottom };
 	return (
 		<RawSheet
 			closeDuration={0}
@@ -29,7 +33,7 @@ export const SheetFrame = ({ title, onClose, footer, children }: SheetProps): Re
 				accessibilityLabel: title,
 				statusBarTranslucent: true,
 			}}
-			customStyles={{ wrapper: styles.backdrop, container: [styles.sheet, { paddingBottom: bottom }] }}
+			customStyles={{ wrapper: styles.backdrop, container: [styles.sheet, place] }}
 		>
 			<Row style={styles.header}>
 				<Stack grow>
@@ -58,6 +62,8 @@ const themedStyles = createStyles({
 		borderTopRightRadius: 20,
 		backgroundColor: "background-basic-color-1",
 	},
+	// Held by its top, so that it stays still while its content grows.
+	dialog: { position: "absolute", top: "10%", maxHeight: "84%", borderRadius: 20 },
 	header: { paddingTop: 8, paddingLeft: GUTTER, paddingRight: 6 },
 	content: { gap: 12, paddingTop: 4, padding: GUTTER },
 });

@@ -28,9 +28,17 @@ export const waitingWords = ({ positions, presses }: Circumstances["waiting"]): 
 		.filter(Boolean)
 		.join(" and ");
 
+const offlineDetail = (isRunning: boolean, isBrowser: boolean): string => {
+	if (isRunning)
+		return "Positions are saved here, and sent in order when the signal is back. Start and End still work.";
+	return `Your location is no longer recorded. ${isBrowser ? "Keep this page open" : "You can close the app"}: the rest is sent when the signal is back.`;
+};
+
 const wordsFor = ({
 	status,
 	waiting,
+	isRunning,
+	isBrowser,
 }: SharingCardProps): { tone: Tone; icon: IconName; title: string; detail: string } => {
 	switch (status.kind) {
 		case "idle":
@@ -52,8 +60,7 @@ const wordsFor = ({
 				tone: "warning",
 				icon: "cloud-offline-outline",
 				title: `Offline: ${waitingWords(waiting) || "nothing"} waiting`,
-				detail:
-					"Positions are saved here, and sent in order when the signal is back. Start and End still work.",
+				detail: offlineDetail(isRunning, isBrowser),
 			};
 		case "server":
 			return {

@@ -42,11 +42,8 @@ const handFix = () => {
 
 beforeAll(async () => {
 	server = await startServer();
-	// Answers from a real server arrive outside act(), which is all that this warning says.
-	const { error } = console;
-	jest
-		.spyOn(console, "error")
-		.mockImplementation((...args) => void (/act\(/.test(String(args[0])) || error(...args)));
+	// Answers from a real server arrive in their own time, outside act().
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 afterAll(() => server?.stop());
 

@@ -85,8 +85,7 @@ const fetchTrips = async (before: Shift, sender: Sender): Promise<void> => {
 	const listed = await Promise.all(items.map((trip) => withStops(trip, before, sender)));
 	await changeShift(async (shift, outbox) => {
 		if (shift.memberId !== sender.memberId) return undefined;
-		const unsent = (await outbox.all()).filter((parcel) => parcel.kind !== "positions");
-		return afterList(shift, listed, unsent, Date.now());
+		return afterList(shift, listed, await outbox.presses(), Date.now());
 	});
 	publish({ listFailure: undefined, ...(sharingState().sendProblem === "offline" && { sendProblem: null }) });
 };

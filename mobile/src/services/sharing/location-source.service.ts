@@ -1,4 +1,5 @@
-import { SECOND } from "@bus-console/domain/calendar";
+import { MINUTE, SECOND } from "@bus-console/domain/calendar";
+import type { LocationUse } from "@bus-console/domain/sharing/location-use";
 import type { LocationAccess } from "@bus-console/domain/sharing/status";
 import { openSettings } from "expo-linking";
 import * as Location from "expo-location";
@@ -6,9 +7,9 @@ import { defineTask } from "expo-task-manager";
 
 import { type LocationSource, readingOf } from "./location-source";
 
-export const LOCATION_TASK = "share-trip-location";
+const LOCATION_TASK = "share-trip-location";
 
-const UPDATES: Location.LocationTaskOptions = {
+const SHARING: Location.LocationTaskOptions = {
 	accuracy: Location.Accuracy.High,
 	// Android only. iOS reports about once a second, and in the background hands those over in groups.
 	timeInterval: 10 * SECOND,
@@ -25,6 +26,21 @@ const UPDATES: Location.LocationTaskOptions = {
 		killServiceOnDestroy: false,
 	},
 };
+
+const WAKING: Location.LocationTaskOptions = {
+	...SHARING,
+	// Masts and Wi-Fi in place of the satellite receiver, which spares the battery.
+	accuracy: Location.Accuracy.Balanced,
+	timeInterval: MINUTE,
+	deferredUpdatesInterval: MINUTE / 2,
+	foregroundService: {
+		notificationTitle: "Waiting for a signal to send your trip",
+		notificationBody: "The trip has ended, and your location is no longer recorded.",
+		killServiceOnDestroy: false,
+	},
+};
+
+const UPDATES: Record<LocationUse, Location.LocationTaskOptions> = { share: SHARING, wake: WAKING };
 
 const readAccess = async (): Promise<LocationAccess> => {
 	const { status, ios, android } = await Location.getForegroundPermissionsAsync();
@@ -55,7 +71,8 @@ export const locationSource: LocationSource = {
 
 	isSwitchedOn: () => Location.hasServicesEnabledAsync(),
 
-	start: () => Location.startLocationUpdatesAsync(LOCATION_TASK, UPDATES),
+	// A task that is running takes the new options in place.
+	start: (use) => Location.startLocationUpdatesAsync(LOCATION_TASK, UPDATES[use]),
 
 	stop: async () => {
 		if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))

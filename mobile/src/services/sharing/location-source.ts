@@ -1,3 +1,4 @@
+import type { LocationUse } from "@bus-console/domain/sharing/location-use";
 import type { Reading } from "@bus-console/domain/sharing/readings";
 import type { LocationAccess } from "@bus-console/domain/sharing/status";
 
@@ -16,7 +17,7 @@ export interface LocationSource {
 	/** With location switched off, Android accepts a start and then reports nothing. */
 	isSwitchedOn(): Promise<boolean>;
 	/** Starts afresh, even if it is running. */
-	start(): Promise<void>;
+	start(use: LocationUse): Promise<void>;
 	stop(): Promise<void>;
 	/** A page cannot open its browser's settings. */
 	openSettings?(): Promise<void>;

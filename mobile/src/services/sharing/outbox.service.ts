@@ -35,6 +35,7 @@ const readEach = async (keys: string[]): Promise<Stored[]> =>
 
 export interface Outbox {
 	all(): Promise<Parcel[]>;
+	presses(): Promise<Press[]>;
 	first(): Promise<Stored | undefined>;
 	addPress(press: Press): Promise<void>;
 	addFixes(tripId: string, fixes: Fix[]): Promise<void>;
@@ -51,8 +52,11 @@ export const outboxOf = (memberId: string): Outbox => {
 		await durableStorage.write(prefix + String(number).padStart(NUMBER_LENGTH, "0"), parcel);
 	};
 
+	const all = async (): Promise<Parcel[]> => (await readEach(await keys())).map(({ parcel }) => parcel);
+
 	return {
-		all: async () => (await readEach(await keys())).map(({ parcel }) => parcel),
+		all,
+		presses: async () => (await all()).filter((parcel) => parcel.kind !== "positions"),
 		first: async () => readAt((await keys())[0]),
 		addPress: append,
 

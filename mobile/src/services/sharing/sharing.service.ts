@@ -1,11 +1,11 @@
-import type { Reading } from "@bus-console/domain/sharing/readings";
-import { afterPress, afterReadings, type Press } from "@bus-console/domain/sharing/shift";
+import { MOVING_INTERVAL, type Reading } from "@bus-console/domain/sharing/readings";
+import { afterPress, afterReadings, type Press, sharedTrip } from "@bus-console/domain/sharing/shift";
 import type { LocationAccess } from "@bus-console/domain/sharing/status";
 
 import { exchangeWithServer } from "./delivery.service";
 import { steerLocation, stopLocationIfIdle } from "./location-control.service";
 import { locationSource } from "./location-source.service";
-import { changeShift, openShift } from "./shift.service";
+import { changeShift, openShift, readShift } from "./shift.service";
 import { oneAtATime } from "./turns";
 
 let wantsTrips = false;
@@ -27,17 +27,28 @@ const record = (readings: Reading[], options?: { evenIfEarly: boolean }): Promis
 		return taken?.shift;
 	});
 
+let wokenAt = 0;
+
+/** With no trip to share, a reading is only a chance to send. iOS gives an open app one every second. */
+const onWoken = async (): Promise<void> => {
+	if (Math.abs(Date.now() - wokenAt) < MOVING_INTERVAL) return;
+	wokenAt = Date.now();
+	await deliver();
+};
+
+const onReadings = async (readings: Reading[]): Promise<void> => {
+	const hasNews = await record(readings);
+	const shift = await readShift();
+	const isShared = shift && sharedTrip(shift, Date.now());
+	latestReading = isShared && readings.at(-1);
+	await stopLocationIfIdle();
+	if (hasNews) await deliver();
+	else if (!isShared) await onWoken();
+};
+
 /** The entry file calls this, since the system may start the app only to hand it readings. */
 export const listenForLocation = (): void =>
-	locationSource.listen({
-		onReadings: async (readings) => {
-			latestReading = readings.at(-1);
-			const hasNews = await record(readings);
-			await stopLocationIfIdle();
-			if (hasNews) await deliver();
-		},
-		onInterrupted: steerLocation,
-	});
+	locationSource.listen({ onReadings, onInterrupted: steerLocation });
 
 /** Brings the phone in step with the server. Sharing resumes first, without waiting for an answer. */
 export const refreshShift = async (memberId: string, options?: { isRestart: boolean }): Promise<void> => {

@@ -146,6 +146,34 @@ describe("the queue", () => {
 		expect([parcels(), status().kind]).toEqual([[], "idle"]);
 	});
 
+	test("after an End with no signal, a closed app is woken to send, and records nothing", async () => {
+		await setOut();
+		phone.isOnline = false;
+		await bus.drive(3);
+		await press("end");
+		expect(phone.updates.foregroundService.notificationBody).toMatch(/no longer recorded/);
+		const stored = [...phone.storage];
+		await bus.drive(5);
+		launch();
+		await bus.drive(5);
+		expect([...phone.storage]).toEqual(stored);
+
+		phone.isOnline = true;
+		await bus.drive(1);
+		expect([(await duty.readTrip()).state, sentTimes().length]).toEqual(["completed", 3]);
+		expect([parcels(), phone.updates]).toEqual([[], null]);
+	});
+
+	test("waking gives up 6 hours after End, and the queue waits for the app to be opened", async () => {
+		await setOut(7 * HOUR);
+		phone.isOnline = false;
+		await press("end");
+		await bus.drive(1, { seconds: 6 * 60 * 60 - 30 });
+		expect(phone.updates).not.toBeNull();
+		await bus.drive(1);
+		expect([phone.updates, parcels().length]).toEqual([null, 1]);
+	});
+
 	test("killed during a trip and opened again offline, the app resumes sharing with its queue whole", async () => {
 		await setOut();
 		phone.isOnline = false;

@@ -1,0 +1,4 @@
+import { createContext } from "react";
+
+/** The width that the side rail takes, or 0. Sheets and flashes centre on what it leaves. */
+export const RailContext = createContext(0);

@@ -1,0 +1,29 @@
+import { linkingFor } from "./linking";
+
+const stackAt = (link, role = "admin") => {
+	const { getStateFromPath, config } = linkingFor(role);
+	return getStateFromPath(link, config)
+		.routes.map(({ name, state, params }) =>
+			[state?.routes[0].name ?? name, ...Object.values(params ?? {})].filter(Boolean).join(" "),
+		)
+		.join(" > ");
+};
+
+test.each([
+	["/trips", "Trips"],
+	["/buses", "Home > Buses"],
+	["/buses/edit", "Home > Buses > BusEditor"],
+	["/buses/edit/7", "Home > Buses > BusEditor 7"],
+	["/campaigns/edit/7", "Home > Campaigns > CampaignDetail 7 > CampaignEditor 7"],
+	["/trips/7/sell", "Trips > TripDetail 7 > CounterSale 7"],
+	["/trips/edit?routeId=7", "Trips > TripEditor 7"],
+	["/routes/7/fares/rule", "Home > Routes > RouteDetail 7 > RouteFares 7 > FareRuleEditor 7"],
+	["/members/edit", "Home > Settings > Members > MemberEditor"],
+	["/insights?tab=benchmark", "Home > Insights benchmark"],
+])("%s opens over the screens that lead to it", (link, stack) => {
+	expect(stackAt(link)).toBe(stack);
+});
+
+test("a driver's link opens over no screen of the office", () => {
+	expect(stackAt("/settings/deletion", "driver")).toBe("Driver > DataDeletion");
+});
