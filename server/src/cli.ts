@@ -18,7 +18,8 @@ const usage = [
 
 await runMain(async () => {
 	const [name = "serve", ...args] = process.argv.slice(2);
-	if (["help", "--help", "-h"].includes(name)) return console.log(usage);
+	if (name === "help" || [name, ...args].some((word) => /^(--help|-h)$/.test(word)))
+		return console.log(usage);
 	const command = commands.get(name);
 	if (command?.takes.length !== args.length) throw new StartError(usage);
 	await command.run(readConfig(process.env), args);

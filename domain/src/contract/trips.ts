@@ -125,7 +125,13 @@ const tripFilter = pageQuery.extend({
 });
 export type TripFilter = z.infer<typeof tripFilter>;
 
-const moment = z.object({ at: instant.optional() });
+const press = z.object({
+	at: instant
+		.optional()
+		.describe(
+			"A time in the future, or over a day before both now and the departure, gives way to the server's",
+		),
+});
 
 export const tripEndpoints = {
 	list: endpoint({
@@ -186,7 +192,7 @@ export const tripEndpoints = {
 		path: "/trips/:id/start",
 		summary: "Start a trip",
 		access: EVERY_ROLE,
-		body: moment,
+		body: press,
 		reply: tripDetailSchema,
 	}),
 	end: endpoint({
@@ -194,7 +200,7 @@ export const tripEndpoints = {
 		path: "/trips/:id/end",
 		summary: "End a trip",
 		access: EVERY_ROLE,
-		body: moment,
+		body: press,
 		reply: tripDetailSchema,
 	}),
 	cancel: endpoint({
@@ -202,7 +208,7 @@ export const tripEndpoints = {
 		path: "/trips/:id/cancel",
 		summary: "Cancel a trip and its bookings",
 		access: OFFICE,
-		body: moment.extend({ applyTo }),
+		body: z.object({ at: instant.optional(), applyTo }),
 		reply: tripDetailSchema,
 	}),
 };

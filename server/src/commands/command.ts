@@ -1,6 +1,8 @@
+import { sql } from "drizzle-orm";
+
 import type { Config } from "../platform/config";
-import type { Database } from "../platform/database/database";
-import { openDatabase } from "../platform/database/open";
+import { type Database, databaseErrorOf } from "../platform/database/database";
+import { connect, openDatabase } from "../platform/database/open";
 import { StartError } from "../platform/start-error";
 
 export interface Command {
@@ -10,11 +12,24 @@ export interface Command {
 	run(config: Config, args: string[]): Promise<void>;
 }
 
+const requireReachable = async (config: Config): Promise<void> => {
+	const postgres = await connect(config);
+	try {
+		await postgres.db.execute(sql`select 1`);
+	} catch (error) {
+		const { message, code } = databaseErrorOf(error);
+		throw new StartError(`DATABASE_URL: cannot connect (${message || code})`);
+	} finally {
+		await postgres.close();
+	}
+};
+
 export const withDatabase = async (
 	config: Config,
 	work: (database: Database) => Promise<void>,
 	open = openDatabase,
 ): Promise<void> => {
+	if (config.DATABASE_URL) await requireReachable(config);
 	const database = await open(config);
 	await work(database).finally(() => database.close());
 };

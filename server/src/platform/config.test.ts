@@ -8,6 +8,8 @@ test("each bad setting is named, without its value", () => {
 	expect(read).toThrow(/PORT: must be a number[^]*SMTP_URL: must be an address/);
 	expect(read).not.toThrow(/secret/);
 	expect(() => readConfig({ TLS_CERT: "cert.pem" })).toThrow("both TLS_CERT and TLS_KEY");
+	expect(() => readConfig({ TRUST_PROXY: "yes" })).toThrow("TRUST_PROXY: must be");
+	expect(() => readConfig({ ROUTING_URL: "http://user:secret@127.0.0.1" })).toThrow("ROUTING_URL: cannot");
 	expect(readConfig({ PORT: "" })).toMatchObject({ PORT: 4000, HOST: "127.0.0.1" });
 });
 
@@ -18,6 +20,7 @@ test.each([
 	[{ HOST: "127.0.0.1.example.com" }, false],
 	[{ HOST: "0.0.0.0", TRUST_PROXY: "false" }, false],
 	[{ HOST: "0.0.0.0", TRUST_PROXY: "1" }, true],
+	[{ HOST: "0.0.0.0", TRUST_PROXY: "loopback, 10.0.0.0/8,::1" }, true],
 	[{ HOST: "0.0.0.0", TLS_CERT: "cert.pem", TLS_KEY: "key.pem" }, true],
 ])("%j may be served: %s", (settings, isAllowed) => {
 	const check = expect(() => requireEncryption(readConfig(settings)));

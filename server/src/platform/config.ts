@@ -1,3 +1,5 @@
+import { isIP } from "node:net";
+
 import { isLoopbackHost } from "@bus-console/domain/server-address";
 import envPaths from "env-paths";
 import { z } from "zod";
@@ -12,12 +14,21 @@ const number = (min: number, max: number): z.ZodNumber => {
 	return z.coerce.number({ error }).min(min, error).max(max, error) as z.ZodNumber;
 };
 
+const isProxyAddress = (entry: string): boolean =>
+	/^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.replace(/\/[\d.]+$/, "")) !== 0;
+
 /** A count of proxies, or their addresses. "true" means one: trusting every hop would let a client pick its address. */
-const trustProxy = z.string().transform((value): number | string | undefined => {
-	if (/^(false|0)$/i.test(value)) return undefined;
-	if (/^true$/i.test(value)) return 1;
-	return /^\d+$/.test(value) ? Number(value) : value;
-});
+const trustProxy = z
+	.string()
+	.transform((value): number | string | undefined => {
+		if (/^(false|0)$/i.test(value)) return undefined;
+		if (/^true$/i.test(value)) return 1;
+		return /^\d+$/.test(value) ? Number(value) : value;
+	})
+	.refine(
+		(value) => typeof value !== "string" || value.split(",").every((entry) => isProxyAddress(entry.trim())),
+		"must be a number of proxies, or their IP addresses with commas between",
+	);
 
 const settings = z.object({
 	PORT: number(0, 65_535).int().default(4000),
@@ -33,7 +44,10 @@ const settings = z.object({
 	TLS_CERT: z.string().optional(),
 	TLS_KEY: z.string().optional(),
 	TRUST_PROXY: trustProxy.optional(),
-	ROUTING_URL: url(/^https?$/, "http://127.0.0.1:5000"),
+	ROUTING_URL: url(/^https?$/, "http://127.0.0.1:5000").refine(
+		(value) => !/\/\/[^/]*@/.test(value ?? ""),
+		"cannot hold a user name or password",
+	),
 	MAP_TILE_URL: z
 		.string()
 		.regex(

@@ -4,7 +4,7 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 
 /** A real SMTP server on loopback that keeps what it receives. */
-export const startMailbox = async (port = 0) => {
+export const startMailbox = async () => {
 	const messages: { to: string[]; source: string }[] = [];
 	const server = new SMTPServer({
 		authOptional: true,
@@ -20,10 +20,9 @@ export const startMailbox = async (port = 0) => {
 		},
 	});
 	server.on("error", () => {});
-	await new Promise<void>((resolve) => server.listen(port, "127.0.0.1", resolve));
+	await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
 	const address = server.server.address() as AddressInfo;
 	return {
-		port: address.port,
 		url: `smtp://127.0.0.1:${address.port}`,
 		messages,
 		codeFor: async (email: string) =>

@@ -40,12 +40,18 @@ export const issueCode = async (db: Db, email: string, now: Instant): Promise<st
 	return code;
 };
 
-/** A code that never left the server does not count against the hourly limit. */
-export const withdrawCode = async (db: Db, email: string): Promise<void> => {
+/** A code that never left the server does not count against the hourly limit, unless it was guessed at or replaced. */
+export const withdrawCode = async (db: Db, email: string, code: string): Promise<void> => {
 	await db
 		.update(signInCodes)
 		.set({ triesLeft: 0, requests: sql`${signInCodes.requests} - 1` })
-		.where(and(eq(signInCodes.email, email), eq(signInCodes.triesLeft, TRIES)));
+		.where(
+			and(
+				eq(signInCodes.email, email),
+				eq(signInCodes.codeHash, hashCode(email, code)),
+				eq(signInCodes.triesLeft, TRIES),
+			),
+		);
 };
 
 /** One statement spends the try, so guesses made at once cannot exceed the limit. A right code uses up the rest. */

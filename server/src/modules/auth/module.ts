@@ -24,12 +24,12 @@ const requestCode = route(
 				text: `Your code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
 				terminalLine: `Sign-in code for ${email}: ${code}`,
 			});
-		} catch (err) {
-			services.log.error({ err }, "mail failed");
-			await withdrawCode(db, email);
+		} catch (cause) {
+			await withdrawCode(db, email, code);
 			throw unavailable(
 				"mail_unavailable",
 				"The code could not be emailed. Check the address, or try again in a moment.",
+				cause,
 			);
 		}
 	},

@@ -8,7 +8,7 @@ import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
 import { lockTrip } from "../trips/queries";
 import { trips } from "../trips/tables";
-import { cancelBookings } from "./cancel";
+import { cancelBooking } from "./cancel";
 import { bookingView, type NamedBooking, readBooking, selectBookings } from "./queries";
 import { priceTicket, quoteView } from "./quote";
 import { recordSale } from "./sell";
@@ -65,11 +65,7 @@ const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
 			"marketplace_booking",
 			"A marketplace booking is cancelled by the marketplace, or with its trip.",
 		);
-	const trip = await lockTrip(db, booking.tripId);
-	if (trip.state === "completed" && booking.status === "confirmed")
-		throw conflict("trip_completed", "This trip is completed, so its bookings stay.");
-	await cancelBookings(db, eq(bookings.id, booking.id), now);
-	return readBooking(db, booking.id);
+	return cancelBooking(db, booking, now);
 });
 
 export const bookingsModule: Module = { routes: [list, read, quote, sell, cancel] };

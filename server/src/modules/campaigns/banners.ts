@@ -12,7 +12,8 @@ import type { Db } from "../../platform/database/database";
 import { created, touched } from "../../platform/database/records";
 import { invalid } from "../../platform/http/errors";
 import { route } from "../../platform/http/route";
-import { inSlices, type Job } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { prune } from "../../platform/prune";
 import { towns } from "../cities/towns";
 import { raiseNotices } from "../notices/raise";
 import { readOperator } from "../operators/queries";
@@ -20,7 +21,6 @@ import { readCampaign, selectCampaigns } from "./queries";
 import { bannerEvents, type CampaignRow, campaigns, campaignTxns, type CampaignTxnRow } from "./tables";
 
 const EVENT_MEMORY = 90 * DAY;
-const EVENTS_PER_SLICE = 5000;
 
 const isTrading = async (db: Db, tenant: { operatorId: string }): Promise<boolean> =>
 	(await readOperator(db, tenant)).deletionRequestedAt === null;
@@ -120,17 +120,5 @@ export const forgetBannerEvents: Job = {
 	name: "forget-banner-events",
 	cron: "40 3 * * *",
 	run: ({ database: { db }, clock }) =>
-		inSlices(async () => {
-			const { operatorId, eventId, createdAt } = bannerEvents;
-			const old = db
-				.select({ operatorId, eventId })
-				.from(bannerEvents)
-				.where(lt(createdAt, clock() - EVENT_MEMORY))
-				.limit(EVENTS_PER_SLICE);
-			const removed = await db
-				.delete(bannerEvents)
-				.where(sql`(${operatorId}, ${eventId}) in ${old}`)
-				.returning({ eventId });
-			return removed.length === EVENTS_PER_SLICE;
-		}),
+		prune(db, bannerEvents, lt(bannerEvents.createdAt, clock() - EVENT_MEMORY)),
 };

@@ -1,6 +1,4 @@
-import type { Stop } from "@bus-console/domain/contract/routes";
-import { channelEndpoints, type ChannelSale } from "@bus-console/domain/contract/channel";
-import { toPaise } from "@bus-console/domain/money";
+import { channelEndpoints } from "@bus-console/domain/contract/channel";
 import { allowsPickup } from "@bus-console/domain/routes/stops";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { and, eq } from "drizzle-orm";
@@ -9,16 +7,17 @@ import { ownedBy } from "../../platform/access/tenancy";
 import { lockNamed } from "../../platform/database/database";
 import { conflict, found, invalid } from "../../platform/http/errors";
 import { type Route, route } from "../../platform/http/route";
-import { cancelBookings } from "../bookings/cancel";
-import { bookingView, readBooking, selectBookings } from "../bookings/queries";
+import { cancelBooking } from "../bookings/cancel";
+import { bookingView, selectBookings } from "../bookings/queries";
 import { priceTicket, quoteView } from "../bookings/quote";
 import { recordSale } from "../bookings/sell";
-import { type BookingRow, bookings } from "../bookings/tables";
+import { bookings } from "../bookings/tables";
 import { readPlan } from "../routes/queries";
 import { isPickupClosed } from "../tracking/pickups";
-import { lockTrip, lockTrips, readTrip } from "../trips/queries";
+import { lockTrips, readTrip } from "../trips/queries";
 import { trips } from "../trips/tables";
 import { readFeed } from "./feed";
+import { isSameSale } from "./repeated-sale";
 
 const isFromMarketplace = eq(bookings.channel, "marketplace");
 
@@ -42,33 +41,24 @@ const quote = route(channelEndpoints.quote, async ({ db, params, query, now }) =
 	quoteView(await priceTicket(db, await readTrip(db, params.id), query, now)),
 );
 
-/** `expectedTotal` is left out: it is a condition of the sale, and a retry may have quoted again. */
-const isSameSale = (first: BookingRow, sale: ChannelSale, stops: Stop[]): boolean =>
-	first.tripId === sale.tripId &&
-	first.seats === sale.seats &&
-	first.segment === sale.segment &&
-	first.fromStopId === (sale.fromStopId ?? stops[0]?.id) &&
-	first.toStopId === (sale.toStopId ?? stops.at(-1)?.id) &&
-	first.farePaid === (sale.farePaid === undefined ? first.quotedTotal : toPaise(sale.farePaid));
-
 const book = route(channelEndpoints.book, async ({ db, actor, body, now }) => {
 	const { externalRef, tripId } = body;
 	const [trip] = await lockTrips(db, and(ownedBy(trips, actor), eq(trips.id, tripId)));
 	if (!trip) throw invalid({ tripId: "This is not one of this operator's trips" });
-	const { stops } = await readPlan(db, trip.planId);
 
 	// The trip's lock is not enough, since one reference may be racing for two trips.
 	await lockNamed(db, `booking:${actor.operatorId}:${externalRef}`);
 	const [first] = await selectBookings(db).where(
 		and(ownedBy(bookings, actor), eq(bookings.externalRef, externalRef)),
 	);
-	if (first && isSameSale(first.booking, body, stops)) return bookingView(first);
+	if (first && (await isSameSale(db, first.booking, body, trip.routeId))) return bookingView(first);
 	if (first) {
 		throw conflict("external_ref_reused", "This externalRef already belongs to a different booking.", {
 			bookingId: first.booking.id,
 		});
 	}
 
+	const { stops } = await readPlan(db, trip.planId);
 	// The sale itself refuses a closed trip and a stop that is no pickup, in its own words.
 	const pickup = body.fromStopId ? stops.find((stop) => stop.id === body.fromStopId) : stops[0];
 	if (isOpen(trip.state) && pickup && allowsPickup(pickup) && (await isPickupClosed(db, trip, pickup, now)))
@@ -77,12 +67,8 @@ const book = route(channelEndpoints.book, async ({ db, actor, body, now }) => {
 });
 
 const cancel = route(channelEndpoints.cancel, async ({ db, params, now }) => {
-	const isBooking = eq(bookings.id, params.id);
-	const { tripId, status } = found(await db.select().from(bookings).where(and(isBooking, isFromMarketplace)));
-	if ((await lockTrip(db, tripId)).state === "completed" && status === "confirmed")
-		throw conflict("trip_completed", "This trip is completed, so its bookings stay.");
-	await cancelBookings(db, isBooking, now);
-	return readBooking(db, params.id);
+	const isBooking = and(eq(bookings.id, params.id), isFromMarketplace);
+	return cancelBooking(db, found(await db.select().from(bookings).where(isBooking)), now);
 });
 
 export const bookingRoutes: Route[] = [list, quote, book, cancel];

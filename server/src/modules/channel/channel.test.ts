@@ -3,6 +3,7 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
 import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
 import { offerEndpoints } from "@bus-console/domain/contract/offers";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
@@ -77,6 +78,15 @@ test("a repeated reference returns the first booking, even racing, repriced or a
 	replies.push(await book(id, sale), await book(id, { ...sale, fromStopId: stops[0]!.id, farePaid: 2000 }));
 	for (const reply of replies) expect(reply).toEqual({ status: 201, body: replies[0]!.body });
 	expect((await readTrip()).seatsSold).toBe(2);
+});
+
+test("a repeated whole-way booking is still the first after the route has grown at both ends", async () => {
+	const { admin, book, id, stops, readTrip } = await setUp();
+	const first = await book(id, { externalRef: "A" });
+	const depot = (name: string, at: number) => ({ ...stops.at(at)!, id: undefined, name, lat: 10 - at });
+	const body = { stops: [depot("Depot", 0), ...stops, depot("Yard", -1)] };
+	await admin.call(routeEndpoints.update, { id: (await readTrip()).routeId, body });
+	expect(await book(id, { externalRef: "A" })).toEqual(first);
 });
 
 test("a reference with other contents is refused, but another operator may use it", async () => {

@@ -1,10 +1,5 @@
 import { DAY, type Instant } from "@bus-console/domain/calendar";
-import {
-	INVITATION_DAYS,
-	type Member,
-	type memberInput,
-	ROLE_LABELS,
-} from "@bus-console/domain/contract/members";
+import { INVITATION_DAYS, type memberInput } from "@bus-console/domain/contract/members";
 import { and, eq, gt } from "drizzle-orm";
 import type { z } from "zod";
 
@@ -13,7 +8,6 @@ import { lockOperator, ownedBy } from "../../platform/access/tenancy";
 import { type Db, only } from "../../platform/database/database";
 import { created, edited } from "../../platform/database/records";
 import { invalid, tooManyRequests } from "../../platform/http/errors";
-import type { Mail } from "../../platform/mail";
 import { unassignDriver } from "../trips/assignments";
 import { type MemberRow, members } from "./tables";
 
@@ -30,7 +24,9 @@ export const invite = async (
 	const [known] = await db
 		.select()
 		.from(members)
-		.where(and(ownedBy(members, actor), eq(members.email, input.email)));
+		.where(and(ownedBy(members, actor), eq(members.email, input.email)))
+		// Accepting an invitation takes no lock on the operator.
+		.for("no key update");
 	if (known?.status === "active") throw invalid({ email: "This person is already a member" });
 	if (
 		(await db.$count(members, and(ownedBy(members, actor), gt(members.createdAt, now - DAY)))) >=
@@ -59,18 +55,3 @@ export const invite = async (
 			.returning(),
 	);
 };
-
-export const invitationMail = (
-	{ email, role }: Member,
-	companyName: string,
-	consoleUrl: string | undefined,
-): Mail => ({
-	to: email,
-	subject: `${companyName} has invited you to Bus Console`,
-	text: [
-		`${companyName} has added you to Bus Console. Your role: ${ROLE_LABELS[role]}.`,
-		`Open ${consoleUrl ?? "the app"} and sign in with this email address within ${INVITATION_DAYS} days.`,
-		"If you do not know this company, ignore this message.\n",
-	].join("\n\n"),
-	terminalLine: `Invitation for ${email}: they can sign in now`,
-});

@@ -85,3 +85,14 @@ test("the last admin cannot be removed, be demoted or leave, even when two leave
 	const results = await Promise.all([admin, second].map((client) => client.attempt(memberEndpoints.leave)));
 	expect(results.map(({ status }) => status).sort()).toEqual([204, 409]);
 });
+
+test("renewing an invitation again and again does not flood the address with mail", async () => {
+	const [company, email] = [await server.newCompany(), newEmail()];
+	for (let round = 0; round < 4; round++) {
+		await invite(company, email);
+		await company.admin.call(memberEndpoints.remove, { id: (await invite(company, email)).id });
+	}
+	expect((await invite(company, email)).status).toBe("invited");
+	await invite(await server.newCompany(), email);
+	expect(server.mails.filter(({ to }) => to === email)).toHaveLength(5 + 1);
+});

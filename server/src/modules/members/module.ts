@@ -14,7 +14,8 @@ import type { Module } from "../../platform/module";
 import { sessions } from "../auth/tables";
 import { readOperator } from "../operators/queries";
 import { unassignDriver } from "../trips/assignments";
-import { invitationMail, invite } from "./invitations";
+import { mailInvitation } from "./invitation-mail";
+import { invite } from "./invitations";
 import { endMembership, joinByInvitation, refuseLosingLastAdmin } from "./membership";
 import { type MemberRow, members } from "./tables";
 import { memberView } from "./view";
@@ -39,8 +40,11 @@ const findMembers = (
 		.orderBy(...byEmail.order)
 		.limit(query.limit + 1);
 
-const readMember = async (db: Db, id: string): Promise<MemberRow> =>
-	found(await db.select().from(members).where(eq(members.id, id)));
+/** The row is locked as well as the operator, since accepting an invitation locks only the row. */
+const lockMember = async (db: Db, actor: MemberActor, id: string): Promise<MemberRow> => {
+	await lockOperator(db, actor);
+	return found(await db.select().from(members).where(eq(members.id, id)).for("no key update"));
+};
 
 const list = route(memberEndpoints.list, async ({ db, actor, query }) =>
 	byEmail.page(
@@ -65,33 +69,27 @@ const drivers = route(memberEndpoints.drivers, async ({ db, actor, query }) =>
 
 const create = route(
 	memberEndpoints.invite,
-	async ({ db, actor, body, now, services, transact }) => {
+	async ({ db, actor, body, now, services, request, transact }) => {
 		const { name } = await readOperator(db, actor);
 		let isRepeat = true;
 		const member = await transact(async (tx) => {
 			isRepeat = false;
 			return memberView(await invite(tx, actor, body, now));
 		});
-		// The invitation works without its mail, so a mail failure must not undo it.
-		if (!isRepeat) {
-			await services
-				.sendMail(invitationMail(member, name, services.config.PUBLIC_URL))
-				.catch((err: unknown) => services.log.error({ err }, "invitation mail failed"));
-		}
+		if (!isRepeat) await mailInvitation(services, request, member, name);
 		return member;
 	},
 	{ ownTransaction: true },
 );
 
 const read = route(memberEndpoints.read, async ({ db, params }) =>
-	memberView(await readMember(db, params.id)),
+	memberView(found(await db.select().from(members).where(eq(members.id, params.id)))),
 );
 
 const update = route(
 	memberEndpoints.update,
 	async ({ db, actor, params, body: { updatedAt, ...changes }, now }) => {
-		await lockOperator(db, actor);
-		const member = await readMember(db, params.id);
+		const member = await lockMember(db, actor, params.id);
 		refuseStaleEdit(member, updatedAt);
 		if (changes.role && changes.role !== member.role) {
 			await refuseLosingLastAdmin(db, member);
@@ -110,15 +108,13 @@ const update = route(
 );
 
 const remove = route(memberEndpoints.remove, async ({ db, actor, params, now }) => {
-	await lockOperator(db, actor);
-	const member = await readMember(db, params.id);
+	const member = await lockMember(db, actor, params.id);
 	await endMembership(db, member, now);
 	if (member.userId) await db.delete(sessions).where(eq(sessions.userId, member.userId));
 });
 
 const leave = route(memberEndpoints.leave, async ({ db, actor, now }) => {
-	await lockOperator(db, actor);
-	await endMembership(db, await readMember(db, actor.memberId), now);
+	await endMembership(db, await lockMember(db, actor, actor.memberId), now);
 });
 
 const acknowledge = route(memberEndpoints.acknowledge, async ({ db, actor }) => {

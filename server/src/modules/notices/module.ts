@@ -5,16 +5,15 @@ import {
 	NOTICE_DAYS_KEPT,
 	noticeEndpoints,
 } from "@bus-console/domain/contract/notices";
-import { and, arrayContains, eq, getTableColumns, inArray, lt, not, sql } from "drizzle-orm";
+import { and, arrayContains, eq, getTableColumns, lt, not, sql } from "drizzle-orm";
 
 import { keyset } from "../../platform/database/keyset";
 import { route } from "../../platform/http/route";
-import { inSlices, type Job } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
 import type { Module } from "../../platform/module";
+import { prune } from "../../platform/prune";
 import { readerOf } from "./reader";
 import { noticeReaders, type NoticeRow, notices } from "./tables";
-
-const PRUNE_SLICE = 1000;
 
 const newestFirst = keyset<NoticeRow>({
 	by: [notices.id],
@@ -83,15 +82,7 @@ const pruneNotices: Job = {
 	name: "prune-notices",
 	cron: "40 3 * * *",
 	run: ({ database: { db }, clock }) =>
-		inSlices(async () => {
-			const old = db
-				.select({ id: notices.id })
-				.from(notices)
-				.where(lt(notices.createdAt, clock() - NOTICE_DAYS_KEPT * DAY))
-				.limit(PRUNE_SLICE);
-			const removed = await db.delete(notices).where(inArray(notices.id, old)).returning({ id: notices.id });
-			return removed.length === PRUNE_SLICE;
-		}),
+		prune(db, notices, lt(notices.createdAt, clock() - NOTICE_DAYS_KEPT * DAY)),
 };
 
 export const noticesModule: Module = {

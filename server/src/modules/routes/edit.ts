@@ -9,7 +9,7 @@ import {
 	soldStopRefusals,
 } from "@bus-console/domain/routes/sold-stops";
 import { wayOf } from "@bus-console/domain/routes/stops";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { lockOperator } from "../../platform/access/tenancy";
@@ -18,9 +18,9 @@ import { edited, refuseStaleEdit, touched } from "../../platform/database/record
 import { conflict, validated } from "../../platform/http/errors";
 import { bookings } from "../bookings/tables";
 import { onStandardFareSet, onStopsChanged } from "../fares/route-fares";
-import { applyPlanToTrips, clashesWithDuration, isAmong, refuseIfTripsAhead } from "../trips/assignments";
-import { lockTrips } from "../trips/queries";
-import { isOpenTrip, type TripRow, trips } from "../trips/tables";
+import { applyPlanToTrips, lockScheduledTrips, isAmong, refuseIfTripsAhead } from "../trips/assignments";
+import { clashesWithDuration } from "../trips/clashes";
+import { type TripRow, trips } from "../trips/tables";
 import { insertPlan, planColumns, type PlanColumns, routeColumns, type RouteColumns } from "./create";
 import { readRoute, routeView, type RouteWithPlan } from "./queries";
 import { routes } from "./tables";
@@ -38,9 +38,6 @@ interface CheckedEdit {
 	scheduled: TripRow[];
 	sold: SoldPair[];
 }
-
-const isScheduledOn = (routeId: string): SQL | undefined =>
-	and(eq(trips.routeId, routeId), isOpenTrip, eq(trips.state, "scheduled"));
 
 const readSoldPairs = (db: Db, scheduled: TripRow[]): Promise<SoldPair[]> =>
 	db
@@ -86,7 +83,7 @@ const checkEdit = async (
 	if (changes.archived) await refuseIfTripsAhead(db, eq(trips.routeId, id), "route");
 	const { route, plan } = withChanges(before, changes);
 	// A sale locks its trip, so none can slip in between this check and the write.
-	const scheduled = await lockTrips(db, isScheduledOn(id));
+	const scheduled = await lockScheduledTrips(db, eq(trips.routeId, id));
 	const sold = plan ? await readSoldPairs(db, scheduled) : [];
 	const refusals = plan ? soldStopRefusals(before.plan.stops, plan.stops, sold) : [];
 	if (refusals.length > 0) {
@@ -142,7 +139,7 @@ export const editRoute = async (
 			.where(eq(routes.id, id))
 			.returning(),
 	);
-	const clashes = edit.plan ? await applyPlanToTrips(db, actor, plan, now) : [];
+	const clashes = edit.plan ? await applyPlanToTrips(db, plan, now) : [];
 	// Trips show their route's cities, so the booking channel must hear of them again.
 	if (edit.changesCities) await db.update(trips).set(touched(trips, now)).where(isAmong(edit.scheduled));
 	await onStandardFareSet(db, actor, { routeId: id, before: before.route.fare, after: route.fare }, now);

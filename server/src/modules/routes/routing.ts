@@ -23,7 +23,8 @@ const osrmReply = z.object({
 	routes: z.array(osrmRoute).default([]),
 });
 
-const failure = (message: string): ApiError => unavailable("routing_unavailable", message);
+const failure = (message: string, cause: unknown): ApiError =>
+	unavailable("routing_unavailable", message, cause);
 
 const reasonFor = ({ code, message }: z.infer<typeof osrmReply>): string => {
 	if (code === "NoRoute") return "The routing service found no road between these stops.";
@@ -44,8 +45,9 @@ const askOsrm = async (base: string, stops: LatLng[]): Promise<z.infer<typeof os
 			redirect: "error",
 		});
 		return osrmReply.parse(await response.json());
-	} catch {
-		throw failure("The routing service cannot be reached.");
+	} catch (error) {
+		// Fetch says only "fetch failed", and keeps the reason in its cause.
+		throw failure("The routing service cannot be reached.", (error as Error).cause ?? error);
 	}
 };
 
@@ -54,7 +56,7 @@ export const estimateRoute = async (routingUrl: string | undefined, stops: LatLn
 	if (!routingUrl) return { ...timeLegs(straightLegs(stops)), source: "estimate", roadLine: null };
 	const reply = await askOsrm(routingUrl, stops);
 	const [road] = reply.routes;
-	if (reply.code !== "Ok" || road?.legs.length !== stops.length - 1) throw failure(reasonFor(reply));
+	if (reply.code !== "Ok" || road?.legs.length !== stops.length - 1) throw failure(reasonFor(reply), reply);
 	return {
 		...timeLegs(road.legs.map((leg) => ({ km: leg.distance / 1000, carMinutes: leg.duration / 60 }))),
 		source: "osrm",

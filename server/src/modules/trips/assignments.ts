@@ -3,7 +3,6 @@ import type { Clash } from "@bus-console/domain/contract/trips";
 import { countOf } from "@bus-console/domain/words";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import { conflict } from "../../platform/http/errors";
@@ -14,8 +13,6 @@ import type { PlanRow } from "../routes/tables";
 import { clashesWithDuration } from "./clashes";
 import { lockTrips } from "./queries";
 import { isOpenTrip, type TripRow, trips } from "./tables";
-
-export { clashesWithDuration };
 
 export const idsOf = (rows: Pick<TripRow, "id">[]): string[] => rows.map((row) => row.id);
 
@@ -44,13 +41,17 @@ export const refuseFewerSeats = (resized: Pick<TripRow, "seatsSold">[], bus: Pic
 	);
 };
 
+/** Locks the running ones too, in the same pass, since repricing goes on to lock them. */
+export const lockScheduledTrips = async (db: Db, which: SQL): Promise<TripRow[]> =>
+	(await lockTrips(db, and(which, isOpenTrip))).filter((trip) => trip.state === "scheduled");
+
 /** Brings a bus's scheduled trips in line with its seats and class. The operator must be locked. */
 export const applyBusToTrips = async (
 	db: Db,
 	bus: BusRow,
 	{ confirmFewerSeats, now }: { confirmFewerSeats: boolean; now: Instant },
 ): Promise<void> => {
-	const scheduled = await lockTrips(db, and(eq(trips.busId, bus.id), eq(trips.state, "scheduled")));
+	const scheduled = await lockScheduledTrips(db, eq(trips.busId, bus.id));
 	const resized = scheduled.filter((trip) => trip.seats !== bus.seats);
 	if (!confirmFewerSeats) refuseFewerSeats(resized, bus);
 	await stepOfferSwitches(db, bus, idsOf(resized), "clock", now);
@@ -65,14 +66,10 @@ export const applyBusToTrips = async (
 /** Gives a route's scheduled trips its new plan, and says which of them now clash. The operator must be locked. */
 export const applyPlanToTrips = async (
 	db: Db,
-	tenant: { operatorId: string },
 	plan: Pick<PlanRow, "id" | "routeId" | "durationMin">,
 	now: Instant,
 ): Promise<Clash[]> => {
-	const scheduled = await lockTrips(
-		db,
-		and(ownedBy(trips, tenant), eq(trips.routeId, plan.routeId), eq(trips.state, "scheduled")),
-	);
+	const scheduled = await lockScheduledTrips(db, eq(trips.routeId, plan.routeId));
 	const clashes = await clashesWithDuration(db, plan.routeId, plan.durationMin);
 	await db
 		.update(trips)
@@ -87,10 +84,7 @@ export const applyPlanToTrips = async (
 
 /** Takes a member off the trips that have not started. The operator must be locked. */
 export const unassignDriver = async (db: Db, member: { id: string }, now: Instant): Promise<void> => {
-	const scheduled = await lockTrips(
-		db,
-		and(eq(trips.driverMemberId, member.id), eq(trips.state, "scheduled")),
-	);
+	const scheduled = await lockScheduledTrips(db, eq(trips.driverMemberId, member.id));
 	await db
 		.update(trips)
 		.set({ driverMemberId: null, ...touched(trips, now) })

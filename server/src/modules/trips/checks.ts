@@ -34,6 +34,8 @@ export const usableRoute = async (db: Db, actor: MemberActor, routeId: string): 
 		}),
 	);
 
+export const mayDrive = and(eq(members.role, "driver"), ne(members.status, "removed"));
+
 export const requireOwnDriver = async (
 	db: Db,
 	actor: MemberActor,
@@ -44,7 +46,7 @@ export const requireOwnDriver = async (
 		ids: memberId ? [memberId] : [],
 		field: "driverMemberId",
 		message: "Choose one of your drivers",
-		usable: and(eq(members.role, "driver"), ne(members.status, "removed")),
+		usable: mayDrive,
 	});
 };
 

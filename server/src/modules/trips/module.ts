@@ -1,5 +1,6 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import { pressTime } from "@bus-console/domain/press-time";
 import { endByHand, type RunChange, startByHand } from "@bus-console/domain/trips/lifecycle";
 
 import { lockOperator } from "../../platform/access/tenancy";
@@ -36,10 +37,13 @@ const update = route(tripEndpoints.update, async ({ db, actor, params, body, now
 const press = (
 	endpoint: typeof tripEndpoints.start | typeof tripEndpoints.end,
 	rule: (trip: TripRow, pressedAt: Instant, now: Instant) => RunChange,
+	sets: "startedAt" | "endedAt",
 ): Route =>
 	route(endpoint, async ({ db, actor, params, body, now }) => {
 		const trip = await lockTrip(db, params.id);
-		await saveRunChange(db, trip, rule(trip, body.at ? Date.parse(body.at) : now, now), now);
+		const sentAt = body.at ? Date.parse(body.at) : now;
+		const at = pressTime(sentAt, { departAt: trip.departAt, recorded: trip[sets] }, now);
+		await saveRunChange(db, trip, rule(trip, at, now), now);
 		return readTripDetail(db, params.id, actor.role);
 	});
 
@@ -67,8 +71,8 @@ export const tripsModule: Module = {
 		read,
 		following,
 		update,
-		press(tripEndpoints.start, startByHand),
-		press(tripEndpoints.end, endByHand),
+		press(tripEndpoints.start, startByHand, "startedAt"),
+		press(tripEndpoints.end, endByHand, "endedAt"),
 		takeBack(tripEndpoints.undoStart, undoStart),
 		takeBack(tripEndpoints.reopen, reopen),
 		cancel,

@@ -1,20 +1,22 @@
 import { type Instant, MINUTE } from "@bus-console/domain/calendar";
 import { soldStopRefusals } from "@bus-console/domain/routes/sold-stops";
 import { canReopen, isOpen, reopened, type RunChange, UNDO_START } from "@bus-console/domain/trips/lifecycle";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { lockOperator } from "../../platform/access/tenancy";
 import { type Db, only, uuidArray } from "../../platform/database/database";
 import { edited, touched } from "../../platform/database/records";
-import { conflict } from "../../platform/http/errors";
+import { type ApiError, conflict } from "../../platform/http/errors";
 import { cancelBookings } from "../bookings/cancel";
 import { bookings } from "../bookings/tables";
-import { buses } from "../buses/tables";
+import { buses, type BusRow } from "../buses/tables";
 import { repriceTrips } from "../fares/trip-fares";
+import { members } from "../members/tables";
 import { stepOfferSwitches } from "../offers/switches";
 import { readPlan, readRoute } from "../routes/queries";
 import { idsOf, isAmong } from "./assignments";
+import { mayDrive } from "./checks";
 import { refuseOverlaps } from "./clashes";
 import { lockTrip, readTickets } from "./queries";
 import { type TripRow, trips } from "./tables";
@@ -33,18 +35,22 @@ export const saveRunChange = async (
 		.where(eq(trips.id, trip.id));
 };
 
+const busOf = async (db: Db, trip: TripRow): Promise<BusRow> =>
+	only(await db.select().from(buses).where(eq(buses.id, trip.busId)));
+
 /**
- * A trip that is scheduled again takes the edits that its route, bus and fares had while it was not.
+ * A trip that is scheduled again takes the edits that its route, bus, driver and fares had while it was not.
  * It keeps its old stops if the new ones would strand a passenger.
  */
 const catchUp = async (db: Db, trip: TripRow, now: Instant): Promise<void> => {
 	const [own, { plan: latest }] = [await readPlan(db, trip.planId), await readRoute(db, trip.routeId)];
 	const sold = await readTickets(db, trip.id);
 	const plan = soldStopRefusals(own.stops, latest.stops, sold).length === 0 ? latest : own;
-	const { seats } = only(await db.select().from(buses).where(eq(buses.id, trip.busId)));
+	const { seats } = await busOf(db, trip);
+	const driverMemberId = sql`(select id from ${members} where ${and(eq(members.id, trips.driverMemberId), mayDrive)})`;
 	await db
 		.update(trips)
-		.set({ planId: plan.id, arriveAt: trip.departAt + plan.durationMin * MINUTE, seats })
+		.set({ planId: plan.id, arriveAt: trip.departAt + plan.durationMin * MINUTE, seats, driverMemberId })
 		.where(eq(trips.id, trip.id));
 	await repriceTrips(db, trip, eq(trips.id, trip.id), now);
 	await stepOfferSwitches(db, trip, [trip.id], seats === trip.seats ? "clock" : "bus_change", now);
@@ -60,6 +66,9 @@ export const undoStart = async (db: Db, actor: MemberActor, id: string, now: Ins
 	await catchUp(db, trip, now);
 };
 
+const restoreFirst = (noun: "bus" | "route"): ApiError =>
+	conflict("cannot_reopen", `This trip's ${noun} is archived. Restore it first.`);
+
 export const reopen = async (db: Db, actor: MemberActor, id: string, now: Instant): Promise<void> => {
 	await lockOperator(db, actor);
 	const trip = await lockTrip(db, id);
@@ -72,6 +81,8 @@ export const reopen = async (db: Db, actor: MemberActor, id: string, now: Instan
 				: "This trip is past the time when it would have ended by itself, so it cannot be reopened.",
 		);
 	}
+	if (!(await busOf(db, trip)).active) throw restoreFirst("bus");
+	if ((await readRoute(db, trip.routeId)).route.archived) throw restoreFirst("route");
 	await refuseOverlaps(db, [trip]);
 	await saveRunChange(db, trip, reopened(trip), now);
 	if (trip.startedAt === null) await catchUp(db, trip, now);

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
@@ -46,6 +47,35 @@ test("a late Start and End correct a trip that completed by itself", async () =>
 		endedAt,
 		untracked: false,
 	});
+});
+
+const WRONG_CLOCK = { at: "1970-01-01T00:05:00Z" };
+
+test("a press from a phone with a wrong clock counts, at the server's time", async () => {
+	const { driver, id } = await setUp();
+	expect((await driver.call(start, { id, body: WRONG_CLOCK })).startedAt).toBe(toIso(START));
+	server.clock.now += 10 * HOUR;
+	expect(await driver.call(end, { id, body: WRONG_CLOCK })).toMatchObject({
+		state: "completed",
+		endedAt: toIso(START + 10 * HOUR),
+	});
+});
+
+test("a wrong clock does not correct an automatic time", async () => {
+	const { driver, id } = await setUp();
+	server.clock.now += 3 * DAY;
+	await server.runJob("patrol-trips");
+	expect((await driver.call(end, { id, body: WRONG_CLOCK })).endedAt).toBe(toIso(START + 16 * HOUR));
+});
+
+test.each([
+	[DAY, -DAY],
+	[DAY + 1, 7 * DAY],
+])("a Start from %i ms before the departure, sent a week late, is put at %i ms", async (early, expected) => {
+	const { driver, id } = await setUp();
+	server.clock.now += 7 * DAY;
+	const { startedAt } = await driver.call(start, { id, body: { at: toIso(START - early) } });
+	expect(startedAt).toBe(toIso(START + expected));
 });
 
 test("nothing undoes a cancellation, and a completed trip cannot be cancelled or changed", async () => {
@@ -103,6 +133,27 @@ test("a trip whose Start is undone keeps its stops if a passenger needs one that
 	await admin.call(bookingEndpoints.sell, { id, body: { seats: 2, fromStopId: stops[1]!.id } });
 	await admin.call(routeEndpoints.update, { id: trip.routeId, body: { stops: stops.toSpliced(1, 1) } });
 	expect((await admin.call(undoStart, { id })).stops.map((stop) => stop.seatsBoarding)).toEqual([0, 2, 0, 0]);
+});
+
+test("a trip whose Start is undone loses a driver who has been removed since", async () => {
+	const { admin, driver, id, press } = await setUp();
+	await driver.call(start, press);
+	expect((await admin.call(undoStart, { id })).driverMemberId).toBe(driver.member.id);
+	await driver.call(start, press);
+	await admin.call(memberEndpoints.remove, { id: driver.member.id });
+	expect((await admin.call(undoStart, { id })).driverMemberId).toBeNull();
+});
+
+test("an ended trip does not reopen on an archived bus or route", async () => {
+	const { admin, trip, id, press } = await setUp();
+	await admin.call(end, press);
+	await admin.call(busEndpoints.remove, { id: trip.busId });
+	await admin.call(routeEndpoints.remove, { id: trip.routeId });
+	expect((await admin.attempt(reopen, { id })).body.message).toContain("bus is archived");
+	await admin.call(busEndpoints.update, { id: trip.busId, body: { active: true } });
+	expect((await admin.attempt(reopen, { id })).body.message).toContain("route is archived");
+	await admin.call(routeEndpoints.update, { id: trip.routeId, body: { archived: false } });
+	expect((await admin.call(reopen, { id })).state).toBe("scheduled");
 });
 
 test("an ended trip reopens until its automatic deadline, unless its bus is taken", async () => {

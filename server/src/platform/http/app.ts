@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { createSecureContext } from "node:tls";
 
 import { MAX_PHOTO_BYTES } from "@bus-console/domain/contract/photos";
 import compress from "@fastify/compress";
@@ -12,6 +13,7 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { Config } from "../config";
 import { databaseErrorOf } from "../database/database";
 import type { Services } from "../services";
+import { StartError } from "../start-error";
 import { toApiError, tooManyRequests } from "./errors";
 import { mountRoute } from "./mount";
 import type { Route } from "./route";
@@ -28,10 +30,22 @@ const withoutSecrets = (error: Error): { type: string; message: string; stack: s
 	return { type: code ?? error.name, message, stack: frames.join("\n") };
 };
 
+const readCertificate = (certFile: string, keyFile: string): { cert: Buffer; key: Buffer } => {
+	try {
+		const pair = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
+		createSecureContext(pair);
+		return pair;
+	} catch (error) {
+		throw new StartError(
+			`TLS_CERT and TLS_KEY: must be the paths of a PEM certificate and its key (${(error as Error).message})`,
+		);
+	}
+};
+
 export const createApp = (config: Config): FastifyInstance => {
 	const { TLS_CERT, TLS_KEY, TRUST_PROXY } = config;
-	return fastify({
-		...(TLS_CERT && TLS_KEY && { https: { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) } }),
+	const app = fastify({
+		...(TLS_CERT && TLS_KEY && { https: readCertificate(TLS_CERT, TLS_KEY) }),
 		logger: { level: config.LOG_LEVEL, serializers: { err: withoutSecrets } },
 		logController: new LogController({ disableRequestLogging: config.LOG_LEVEL !== "debug" }),
 		trustProxy:
@@ -39,6 +53,8 @@ export const createApp = (config: Config): FastifyInstance => {
 		bodyLimit: MAX_BODY_BYTES,
 		requestTimeout: 60_000,
 	} as FastifyServerOptions);
+	// Closing drops only the connections that are idle at that moment. A busy one would then be kept for 72 s more.
+	return app.addHook("preClose", async () => void (app.server.keepAliveTimeout = 1));
 };
 
 const parseBodies = async (app: FastifyInstance): Promise<void> => {

@@ -7,8 +7,10 @@ export class ApiError extends Error {
 	constructor(
 		readonly statusCode: number,
 		readonly body: ErrorBody,
+		/** For the log, never for the caller. */
+		cause?: unknown,
 	) {
-		super(body.message);
+		super(body.message, { cause });
 	}
 }
 
@@ -34,7 +36,8 @@ export const invalid = (fields: FieldErrors): ApiError =>
 export const tooManyRequests = (message: string): ApiError =>
 	new ApiError(429, { code: "too_many_requests", message });
 
-export const unavailable = (code: string, message: string): ApiError => new ApiError(503, { code, message });
+export const unavailable = (code: string, message: string, cause?: unknown): ApiError =>
+	new ApiError(503, { code, message }, cause);
 
 export const found = <Row>(rows: Row[]): Row => {
 	if (rows[0] === undefined) throw notFound();

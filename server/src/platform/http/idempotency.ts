@@ -5,6 +5,7 @@ import type { FastifyRequest } from "fastify";
 import type { Actor } from "../access/actors";
 import { type Db, only } from "../database/database";
 import type { Job } from "../jobs";
+import { prune } from "../prune";
 import { hashSecret } from "../secrets";
 import { idempotencyKeys } from "../tables";
 import { conflict } from "./errors";
@@ -55,7 +56,6 @@ export const oncePerKey = async <T>(
 export const forgetOldKeys: Job = {
 	name: "forget-idempotency-keys",
 	cron: "17 * * * *",
-	run: async ({ database, clock }) => {
-		await database.db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, clock() - 2 * DAY));
-	},
+	run: ({ database: { db }, clock }) =>
+		prune(db, idempotencyKeys, lt(idempotencyKeys.createdAt, clock() - 2 * DAY)),
 };

@@ -1,0 +1,108 @@
+import { setTimeout } from "node:timers/promises";
+
+import { DAY, toIso } from "@bus-console/domain/calendar";
+import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import { type SQL, sql } from "drizzle-orm";
+import { describe, expect, test } from "vitest";
+
+import { type Db, rowsOf } from "./platform/database/database";
+import { newEmail } from "./testing/company";
+import { postgresUrl } from "./testing/databases";
+import { LAST_MINUTE, offerCalls } from "./testing/offers";
+import { START, startTestServer } from "./testing/test-server";
+
+const server = await startTestServer();
+
+// The embedded database runs one transaction at a time, so it has no races.
+describe.runIf(postgresUrl)("on PostgreSQL", () => {
+	const waitingCalls = async () =>
+		(
+			await rowsOf(
+				server.db,
+				sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+			)
+		).length;
+
+	/** Holds a row's lock while the calls queue up in the order given, then lets them all go. */
+	const queuedBehind = async (
+		row: SQL,
+		calls: (() => Promise<unknown>)[],
+		meanwhile = async (_db: Db) => {},
+	) => {
+		const answers: Promise<unknown>[] = [];
+		await server.services.database.transaction(async (db) => {
+			await db.execute(sql`select from ${row} for no key update`);
+			for (const call of calls) {
+				answers.push(call());
+				while ((await waitingCalls()) < answers.length) await setTimeout(10);
+			}
+			await meanwhile(db);
+		});
+		return Promise.all(answers);
+	};
+	const expectUnlocked = (row: SQL) => async (db: Db) =>
+		expect(await rowsOf(db, sql`select from ${row} for no key update skip locked`)).toHaveLength(1);
+
+	test("a cancellation, like a sale, takes the day's total after the offer, so the two cannot deadlock", async () => {
+		const { admin, operator, addTrip } = await server.newCompany();
+		const { addOffer, sell, cancel, historyOf } = offerCalls(admin, START);
+		const offer = await addOffer(LAST_MINUTE);
+		const booking = await sell(await addTrip(), 28);
+		await queuedBehind(
+			sql`offers where id = ${offer.id}`,
+			[() => cancel(booking)],
+			expectUnlocked(sql`daily_sales where operator_id = ${operator.id}`),
+		);
+		expect((await historyOf(offer)).at(-1)).toMatchObject({
+			isOn: true,
+			cause: "cancellation",
+			seatsSold: 0,
+		});
+	});
+
+	test.each(["bus", "route"])(
+		"an edit of a %s locks its running and scheduled trips in order",
+		async (kind) => {
+			const { admin, addTrip } = await server.newCompany();
+			const { id, busId, routeId } = await addTrip();
+			const later = await addTrip({ busId, routeId, departAt: toIso(START + 2 * DAY) });
+			await admin.call(tripEndpoints.start, { id, body: {} });
+			const edit = () =>
+				kind === "bus"
+					? admin.call(busEndpoints.update, { id: busId, body: { seats: 44 } })
+					: admin.call(routeEndpoints.update, { id: routeId, body: { fare: 1200 } });
+			await queuedBehind(
+				sql`trips where id = ${id}`,
+				[edit],
+				expectUnlocked(sql`trips where id = ${later.id}`),
+			);
+		},
+	);
+
+	test("renewing an invitation while it is being accepted does not put the new member out", async () => {
+		const [{ admin }, email] = [await server.newCompany(), newEmail()];
+		const person = await server.signIn(email);
+		const invite = () => admin.attempt(memberEndpoints.invite, { body: { email, role: "staff" } });
+		const { id } = (await invite()).body;
+		await queuedBehind(sql`members where id = ${id}`, [
+			() => person.call(memberEndpoints.join, { body: { invitationId: id } }),
+			invite,
+		]);
+		expect((await person.call(authEndpoints.account)).member?.status).toBe("active");
+	});
+
+	test("removing an invitation while it is being accepted ends the sign-in", async () => {
+		const [{ admin }, email] = [await server.newCompany(), newEmail()];
+		const person = await server.signIn(email);
+		const { id } = await admin.call(memberEndpoints.invite, { body: { email, role: "staff" } });
+		await queuedBehind(sql`members where id = ${id}`, [
+			() => person.call(memberEndpoints.join, { body: { invitationId: id } }),
+			() => admin.call(memberEndpoints.remove, { id }),
+		]);
+		expect((await person.attempt(authEndpoints.account)).status).toBe(401);
+	});
+});

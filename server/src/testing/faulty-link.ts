@@ -1,0 +1,43 @@
+import { once } from "node:events";
+import { type AddressInfo, connect, createServer, type Socket } from "node:net";
+import { pipeline } from "node:stream";
+import { setTimeout } from "node:timers/promises";
+
+/** Stands before a mock on loopback. It passes connections on, refuses them, or accepts them and says nothing. */
+export const startFaultyLink = async (targetUrl: string) => {
+	const url = new URL(targetUrl);
+	const target = Number(url.port);
+	const sockets = new Set<Socket>();
+	const held = new Set<Socket>();
+	let isHanging = false;
+	const server = createServer((socket) => {
+		sockets.add(socket);
+		socket.on("error", () => {}).on("close", () => [sockets, held].forEach((set) => set.delete(socket)));
+		if (isHanging) held.add(socket.resume());
+		else pipeline(socket, connect(target, "127.0.0.1"), socket, () => {});
+	});
+	await once(server.listen(0, "127.0.0.1"), "listening");
+	const { port } = server.address() as AddressInfo;
+	url.port = String(port);
+
+	const dropAll = () => sockets.forEach((socket) => socket.destroy());
+	const accept = async (hangs: boolean) => {
+		isHanging = hangs;
+		if (!server.listening) await once(server.listen(port, "127.0.0.1"), "listening");
+	};
+	return {
+		url: url.href,
+		dropAll,
+		pass: () => accept(false),
+		hang: () => accept(true),
+		refuse: async () => {
+			const closed = new Promise((resolve) => server.close(resolve));
+			dropAll();
+			await closed;
+		},
+		/** Waits until this many callers hang at the same moment. */
+		holds: async (count: number) => {
+			while (held.size < count) await setTimeout(10);
+		},
+	};
+};
