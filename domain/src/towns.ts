@@ -28,6 +28,23 @@ export interface TownIndex {
 export const cityPairKey = (origin: City, destination: City): string =>
 	[origin, destination].map(({ name, state }) => `${foldName(name)}|${foldName(state ?? "")}`).join(">");
 
+/** Two cities as a route or a campaign stores them. */
+export interface CityPair {
+	origin: string;
+	originState: string | null;
+	destination: string;
+	destinationState: string | null;
+	routeKey: string;
+}
+
+export const cityPairOf = (origin: City, destination: City): CityPair => ({
+	origin: origin.name,
+	originState: origin.state,
+	destination: destination.name,
+	destinationState: destination.state,
+	routeKey: cityPairKey(origin, destination),
+});
+
 export const indexTowns = (towns: readonly Town[]): TownIndex => {
 	const entries = [...towns]
 		.sort((a, b) => b.population - a.population)

@@ -5,7 +5,7 @@ import {
 	checkCampaignTarget,
 } from "@bus-console/domain/contract/campaigns";
 import { toPaise } from "@bus-console/domain/money";
-import { type City, cityPairKey } from "@bus-console/domain/towns";
+import { type City, type CityPair, cityPairOf } from "@bus-console/domain/towns";
 import { and, eq } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
@@ -26,7 +26,7 @@ import {
 	selectCampaigns,
 	txnView,
 } from "./queries";
-import { type CampaignRow, campaigns, type CampaignTxnRow, campaignTxns } from "./tables";
+import { campaigns, type CampaignTxnRow, campaignTxns } from "./tables";
 
 const newestFirst = keyset<CampaignToday>({
 	by: [campaigns.createdAt, campaigns.id],
@@ -46,24 +46,11 @@ const targetSchema = campaignFields
 	.pick({ origin: true, destination: true, from: true, to: true })
 	.superRefine(checkCampaignTarget);
 
-type Target = Pick<
-	CampaignRow,
-	"origin" | "originState" | "destination" | "destinationState" | "routeKey" | "from" | "to"
->;
-
 /** Checked once the cities are canonical, since Bangalore and Bengaluru are one city. */
-const targetOf = (origin: City, destination: City, from: Day, to: Day): Target => {
+const targetOf = (origin: City, destination: City, from: Day, to: Day): CityPair & { from: Day; to: Day } => {
 	const spelt = ({ name, state }: City): string => `${name} ${state ?? ""}`.slice(0, 100);
 	validated(targetSchema, { origin: spelt(origin), destination: spelt(destination), from, to });
-	return {
-		origin: origin.name,
-		originState: origin.state,
-		destination: destination.name,
-		destinationState: destination.state,
-		routeKey: cityPairKey(origin, destination),
-		from,
-		to,
-	};
+	return { ...cityPairOf(origin, destination), from, to };
 };
 
 const refusePastEnd = (to: Day, today: Day): void => {

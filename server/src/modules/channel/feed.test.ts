@@ -28,6 +28,18 @@ const setUp = async (days: number, query = {}) => {
 	return { ...company, routeId, mirror, ids };
 };
 
+test("a copy filtered by city is reset when a route leaves that city, but not when one is added", async () => {
+	const { admin, addTrip, routeId, mirror } = await setUp(2, { origin: "Bangalore" });
+	await admin.call(routeEndpoints.update, { id: routeId, body: { destination: "Pune" } });
+	await addTrip();
+	expect(await mirror.sync()).toHaveLength(3);
+
+	await admin.call(routeEndpoints.update, { id: routeId, body: { origin: "Mysuru" } });
+	await expect(mirror.sync()).rejects.toThrow("sync_reset");
+	mirror.syncCursor = undefined;
+	expect(await mirror.sync()).toHaveLength(1);
+});
+
 test("sales, repricing and cancellations arrive once each, and then nothing does", async () => {
 	const { admin, channel, book, routeId, mirror, ids } = await setUp(5, { limit: 2 });
 	const bookings = mirrorOf(channel, "bookings");

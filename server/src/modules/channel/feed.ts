@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import type { FeedPage, FeedQuery } from "@bus-console/domain/contract/channel";
 import { id } from "@bus-console/domain/contract/fields";
 import { and, getTableName, gte, type SQL, sql } from "drizzle-orm";
@@ -18,7 +20,7 @@ import {
 	snapshotShape,
 	transactionId,
 } from "../../platform/database/snapshots";
-import { conflict } from "../../platform/http/errors";
+import { type ApiError, conflict } from "../../platform/http/errors";
 
 /**
  * A feed is read in rounds. A round sends the rows whose last change is in the snapshot `upTo` and not in the
@@ -41,6 +43,8 @@ export interface Feed<Item> {
 	always?: SQL;
 	/** Filters on what can change. They hold only in the first round, or a record could leave the list unannounced. */
 	atFirst?: SQL;
+	/** The ids, oldest first, of other records that `always` depends on. One that drops out resets the cursor. */
+	readScope?(): Promise<string[]>;
 	load(which: SQL): Promise<Item[]>;
 }
 
@@ -73,17 +77,33 @@ const readKeys = async (
 	return rows.map((row) => [Number(row.change), row.id]);
 };
 
-const positionOf = ({ cursor, syncCursor }: FeedQuery, list: string, present: Present): Position => {
+/** Of a fixed size, however many ids. Ids grow with time, so records made after `last` do not alter it. */
+const markOf = (scope: string[], last = scope.at(-1) ?? ""): { last: string; digest: string } => ({
+	last,
+	digest: hash("sha256", scope.filter((scopeId) => scopeId <= last).join(), "base64url"),
+});
+
+const syncReset = (reason: string): ApiError =>
+	conflict("sync_reset", `${reason} Discard what you hold of this list and read it again without a cursor.`);
+
+const positionOf = (
+	{ cursor, syncCursor }: FeedQuery,
+	list: string,
+	present: Present,
+	scope: string[] = [],
+): Position => {
 	const sent = cursor || syncCursor;
 	if (!sent) return {};
-	const shape = positionShape.extend({ list: z.literal(list), lineage: z.string() });
+	const shape = positionShape.extend({
+		list: z.literal(list),
+		lineage: z.string(),
+		mark: z.object({ last: z.string(), digest: z.string() }).optional(),
+	});
 	const position = decodeCursor(sent, shape, cursor ? "cursor" : "syncCursor");
-	if (![position.since, position.upTo].every((snapshot) => leadsTo(present, position.lineage, snapshot))) {
-		throw conflict(
-			"sync_reset",
-			"The database was restored after this cursor was made. Discard what you hold of this list and read it again without a cursor.",
-		);
-	}
+	if (![position.since, position.upTo].every((snapshot) => leadsTo(present, position.lineage, snapshot)))
+		throw syncReset("The database was restored after this cursor was made.");
+	if (position.mark && markOf(scope, position.mark.last).digest !== position.mark.digest)
+		throw syncReset("The routes that match these filters have changed.");
 	return position;
 };
 
@@ -94,6 +114,7 @@ export const readFeed = async <Item extends { id: string }>(
 	const { db, actor, query } = reader;
 	const list = `${getTableName(feed.table)} ${actor.operatorId}`;
 	const present = await readPresent(db, feed.table, actor);
+	const scope = await feed.readScope?.();
 	const ids: string[] = [];
 
 	const advance = async ({ since, upTo = present.snapshot, after }: Position): Promise<Position> => {
@@ -104,10 +125,15 @@ export const readFeed = async <Item extends { id: string }>(
 		// A round that began in an earlier call has fallen behind, and the last page must mean "up to date".
 		return since && upTo !== present.snapshot ? advance({ since: upTo }) : { since: upTo };
 	};
-	const position = await advance(positionOf(query, list, present));
+	const position = await advance(positionOf(query, list, present, scope));
 
 	const loaded = ids.length > 0 ? await feed.load(sql`${feed.table.id} = any(${uuidArray(ids)})`) : [];
-	const syncCursor = encodeCursor({ list, lineage: present.lineage, ...position });
+	const syncCursor = encodeCursor({
+		list,
+		lineage: present.lineage,
+		mark: scope && markOf(scope),
+		...position,
+	});
 	return {
 		items: loaded.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
 		nextCursor: position.upTo ? syncCursor : null,

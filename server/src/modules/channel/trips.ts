@@ -83,21 +83,20 @@ const hasCity = (half: 1 | 2, typed: string | undefined): SQL | undefined => {
 export const listTrips = route(channelEndpoints.trips, ({ db, actor, query, now }) => {
 	const [from, to] = [query.date ?? query.from, query.date ?? query.to];
 	const cities = and(hasCity(1, query.origin), hasCity(2, query.destination));
+	const matchingRoutes = db
+		.select({ id: routes.id })
+		.from(routes)
+		.where(and(ownedBy(routes, actor), cities))
+		.orderBy(routes.id);
 	return readFeed(
 		{ db, actor, query },
 		{
 			table: trips,
 			always: and(
 				query.routeId ? eq(trips.routeId, query.routeId) : undefined,
-				cities &&
-					inArray(
-						trips.routeId,
-						db
-							.select({ id: routes.id })
-							.from(routes)
-							.where(and(ownedBy(routes, actor), cities)),
-					),
+				cities && inArray(trips.routeId, matchingRoutes),
 			),
+			readScope: cities && (async () => (await matchingRoutes).map(({ id }) => id)),
 			atFirst: and(
 				from ? gte(trips.departAt, startOfDay(from)) : undefined,
 				to ? lt(trips.departAt, startOfDay(addDays(to, 1))) : undefined,

@@ -3,7 +3,7 @@ import type { RouteInput, Stop, StopInput } from "@bus-console/domain/contract/r
 import { toPaise } from "@bus-console/domain/money";
 import { recogniseStops } from "@bus-console/domain/routes/identity";
 import { returnOf } from "@bus-console/domain/routes/mirror";
-import { cityPairKey } from "@bus-console/domain/towns";
+import { cityPairOf } from "@bus-console/domain/towns";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { lockOperator } from "../../platform/access/tenancy";
@@ -22,11 +22,7 @@ export const routeColumns = (input: RouteInput): RouteColumns => {
 	const origin = towns().resolve(input.origin, input.originState);
 	const destination = towns().resolve(input.destination, input.destinationState);
 	return {
-		origin: origin.name,
-		originState: origin.state,
-		destination: destination.name,
-		destinationState: destination.state,
-		routeKey: cityPairKey(origin, destination),
+		...cityPairOf(origin, destination),
 		nickname: input.nickname ?? "",
 		usualDeparture: input.usualDeparture ?? null,
 		fare: toPaise(input.fare),
