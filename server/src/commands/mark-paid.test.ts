@@ -15,10 +15,10 @@ afterAll(() => rmSync(settings.DATA_DIR, { recursive: true }));
 test("mark-paid settles an invoice by its number, once, and names a wrong number", async () => {
 	const config = readConfig(settings);
 	const now = Date.parse("2027-03-10T10:00:00+05:30");
-	await withDatabase(config, async ({ db, transaction }) => {
+	await withDatabase(config, async (database) => {
 		const operator = { id: newId(), name: "Konkan Lines", taxId: null, createdAt: now };
-		await transaction((tx) => issueFinalInvoices(tx, config, operator, now));
-		await db.update(invoices).set({ total: 1180_50, status: "open" });
+		await issueFinalInvoices(database, config, operator, now);
+		await database.db.update(invoices).set({ total: 1180_50, status: "open" });
 	});
 	const markPaid = (number: string) => spawnCommand(["mark-paid", number], settings).exited;
 

@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import { TIME_ZONE } from "@bus-console/domain/calendar";
 import { Cron } from "croner";
 import { eq, sql } from "drizzle-orm";
@@ -14,11 +12,6 @@ export interface Job {
 	cron: string;
 	run(services: Services): Promise<void>;
 }
-
-/** Repeats `slice` while it says that work is left, letting requests in between. */
-export const inSlices = async (slice: () => Promise<boolean>): Promise<void> => {
-	while (await slice()) await setImmediate();
-};
 
 /** Runs the job unless another process is running it, or has already run this turn of it. */
 export const runJobIfDue = (services: Services, job: Job, { evenIfEarly = false } = {}): Promise<void> =>

@@ -2,7 +2,7 @@ import { type SQL, sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 
 import { type Db, rowsOf } from "./database/database";
-import { inSlices } from "./jobs";
+import { inSlices } from "./slices";
 
 const ROWS_PER_SLICE = 2000;
 

@@ -46,6 +46,7 @@ export const bookings = pgTable(
 	},
 	(table) => [
 		index().on(table.operatorId, table.bookedAt, table.id),
+		index().on(table.operatorId, table.updatedAt),
 		index().on(table.tripId),
 		index().on(table.operatorId, table.changeId, table.id),
 		index()

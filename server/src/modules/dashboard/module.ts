@@ -9,8 +9,9 @@ import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
 import { departsIn, isNotCancelled } from "../insights/trip-sums";
 import { bookAtVersion, type Tenant } from "../offers/book";
+import { offersWithStatus } from "../offers/queries";
 import { isUnread } from "../reviews/tables";
-import { countActiveOffers } from "./running-offers";
+import { isRunningTrip } from "../trips/tables";
 
 interface Today
 	extends Load, Pick<Dashboard, "seatsSoldToday" | "activeTrips" | "unreadReviews" | "nextStep"> {
@@ -24,7 +25,7 @@ const readToday = async (db: Db, { operatorId }: Tenant, today: Day): Promise<To
 	const rows = await rowsOf<Today>(
 		db,
 		sql`select load.*, coalesce(sales.revenue, 0)::float8 as revenue, coalesce(sales.seats, 0) as "seatsSoldToday",
-				(select count(*)::int from trips where ${isOurs} and state = 'in_progress') as "activeTrips",
+				(select count(*)::int from trips where ${isOurs} and ${isRunningTrip}) as "activeTrips",
 				(select count(*)::int from reviews where ${isOurs} and ${isUnread}) as "unreadReviews",
 				(select version from offer_versions where ${isOurs}) as "offersVersion",
 				case
@@ -51,7 +52,7 @@ const read = route(dashboardEndpoints.read, async ({ db, actor, now }) => {
 		avgOccupancyPct: occupancyPct(today),
 		activeTrips: today.activeTrips,
 		unreadReviews: today.unreadReviews,
-		runningOffers: await countActiveOffers(db, actor, offers, now),
+		runningOffers: (await offersWithStatus(db, actor, offers, "active", now)).length,
 		nextStep: today.nextStep,
 	};
 });

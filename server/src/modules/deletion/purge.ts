@@ -4,7 +4,8 @@ import { and, eq, gte, isNotNull, sql } from "drizzle-orm";
 import { lockOperator, ownedBy } from "../../platform/access/tenancy";
 import { tablesInOrder } from "../../platform/database/catalogue";
 import { rowsOf } from "../../platform/database/database";
-import { inSlices, type Job } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { inSlices } from "../../platform/slices";
 import type { Services } from "../../platform/services";
 import { channelKeys } from "../channel/tables";
 import { issueFinalInvoices } from "../invoices/issue";
@@ -18,7 +19,7 @@ import { isOpenTrip, trips } from "../trips/tables";
 import { deleteAccounts } from "./erase-person";
 
 const KEPT_FOR_TAX = "invoices";
-const ROWS_PER_SLICE = 2000;
+const ROWS_PER_SLICE = 1000;
 const TRIPS_PER_SLICE = 100;
 
 const cancelLateTrips = ({ database, clock }: Services, tenant: { operatorId: string }): Promise<void> =>
@@ -42,8 +43,7 @@ const cancelLateTrips = ({ database, clock }: Services, tenant: { operatorId: st
 const purge = async ({ database, config, clock }: Services, operator: OperatorRow): Promise<void> => {
 	const tenant = { operatorId: operator.id };
 	await database.transaction(async (db) => {
-		await issueFinalInvoices(db, config, operator, clock());
-		// Nobody may write while the rest is deleted.
+		// Nobody may write while the rest is billed and deleted.
 		const people = await db
 			.update(members)
 			.set({ status: "removed" })
@@ -55,6 +55,7 @@ const purge = async ({ database, config, clock }: Services, operator: OperatorRo
 		);
 		await db.delete(channelKeys).where(ownedBy(channelKeys, tenant));
 	});
+	await issueFinalInvoices(database, config, operator, clock());
 	const tenantTables = (await tablesInOrder(database.db)).filter(
 		({ name, columns }) => name !== KEPT_FOR_TAX && columns.some((column) => column.name === "operator_id"),
 	);

@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import type { Day } from "@bus-console/domain/calendar";
 import type { BestRoute, ComputedPageQuery, Ranking } from "@bus-console/domain/contract/insights";
 import type { Page } from "@bus-console/domain/contract/paging";
@@ -11,9 +9,10 @@ import { z } from "zod";
 import { ownedBy } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
+import { eachSlice } from "../../platform/slices";
 import { routes } from "../routes/tables";
 import { trips } from "../trips/tables";
-import { figuresView, isCompleted, sumTrips, TAKINGS } from "./trip-sums";
+import { figuresView, isCompleted, sumTrips, TAKINGS, type TripSums, type TripTakings } from "./trip-sums";
 
 const ROUTES_PER_SLICE = 25;
 
@@ -40,9 +39,8 @@ export const listBestRoutes = async (
 		.where(and(ownedBy(routes, tenant), eq(routes.archived, false)));
 	const names = new Map(inUse.map((route) => [route.routeId, route]));
 	// A few routes at a time. Slices by date alone would each return nearly every pair of a large fleet.
-	const pairs = [];
-	for (let first = 0; first < inUse.length; first += ROUTES_PER_SLICE) {
-		const routeIds = inUse.slice(first, first + ROUTES_PER_SLICE).map(({ routeId }) => routeId);
+	const pairs: TripSums<keyof TripTakings>[] = [];
+	await eachSlice([...names.keys()], ROUTES_PER_SLICE, async (routeIds) => {
 		const sums = await sumTrips(db, {
 			scope: inArray(trips.routeId, routeIds),
 			dates: { from: lastDays(BEST_ROUTE_DAYS, today).from },
@@ -51,8 +49,7 @@ export const listBestRoutes = async (
 			measures: TAKINGS,
 		});
 		pairs.push(...sums);
-		await setImmediate();
-	}
+	});
 
 	const ranked = pairs
 		.flatMap(({ keys, ...takings }): BestRoute[] => {

@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import { addDays, type Day, dayOf, toIso } from "@bus-console/domain/calendar";
 import { periodsIn } from "@bus-console/domain/insights/periods";
 import { and, eq, gte, isNull, lte, max, sql } from "drizzle-orm";
@@ -8,6 +6,7 @@ import { ownedBy } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import type { Job } from "../../platform/jobs";
 import type { Services } from "../../platform/services";
+import { eachInTurn, giveWay } from "../../platform/slices";
 import { operators } from "../operators/tables";
 import { patrolTrips } from "../tracking/patrol";
 import { trips } from "../trips/tables";
@@ -31,6 +30,7 @@ const computeDays = async (
 		by: [trips.routeId, trips.travelDate],
 		measures: TAKINGS,
 	});
+	await giveWay();
 	await database.transaction(async (db) => {
 		await db
 			.delete(marketDays)
@@ -65,10 +65,9 @@ const computeOperator = async (services: Services, tenant: Tenant): Promise<void
 	const span = await travelSpan(db, eq(trips.operatorId, tenant.operatorId));
 	if (!span) return;
 	const from = (await resumeFrom(db, tenant, today)) ?? span.from;
-	for (const week of periodsIn({ from, to: span.to < today ? span.to : today }, "week")) {
-		await computeDays(services, tenant, week);
-		await setImmediate();
-	}
+	await eachInTurn(periodsIn({ from, to: span.to < today ? span.to : today }, "week"), (week) =>
+		computeDays(services, tenant, week),
+	);
 	// A trip that was started and ended ahead of its date is completed all the same.
 	if (span.to > today) await computeDays(services, tenant, { from: addDays(today, 1) });
 };
@@ -83,9 +82,6 @@ export const computeMarketStats: Job = {
 			.select({ operatorId: operators.id })
 			.from(operators)
 			.where(isNull(operators.deletionRequestedAt));
-		for (const tenant of tenants) {
-			await computeOperator(services, tenant);
-			await setImmediate();
-		}
+		await eachInTurn(tenants, (tenant) => computeOperator(services, tenant));
 	},
 };

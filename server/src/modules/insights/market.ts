@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import { type Day, toIso } from "@bus-console/domain/calendar";
 import type { QueryOf } from "@bus-console/domain/contract/endpoint";
 import { day } from "@bus-console/domain/contract/fields";
@@ -13,6 +11,7 @@ import { z } from "zod";
 import { ownedBy } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
+import { giveWay } from "../../platform/slices";
 import { operators } from "../operators/tables";
 import { routes } from "../routes/tables";
 import { marketDays } from "./tables";
@@ -104,7 +103,7 @@ export const listMarketStats = async (
 	for (const pair of pairs) {
 		if (stats.length > query.limit) break;
 		stats.push(...(await readDays(db, pair, query, pair.routeKey === afterKey ? afterDay : undefined)));
-		await setImmediate();
+		await giveWay();
 	}
 	const last = stats.length > query.limit ? stats[query.limit - 1] : undefined;
 	return {

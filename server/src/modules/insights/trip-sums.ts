@@ -7,10 +7,10 @@ import { occupancyPct } from "@bus-console/domain/occupancy";
 import { and, gte, lt, max, min, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import { type Db, rowsOf } from "../../platform/database/database";
-import { inSlices } from "../../platform/jobs";
+import { inSlices } from "../../platform/slices";
 import { trips } from "../trips/tables";
 
-const SLICE_TRIPS = 4000;
+const SLICE_TRIPS = 8000;
 
 /** With no `to`, every later day too. */
 export type TravelDates = Pick<DayRange, "from"> & Partial<DayRange>;

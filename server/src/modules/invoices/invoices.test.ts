@@ -110,7 +110,7 @@ test("nothing is billed after a final invoice, even if the purge was cut short",
 	const trader = await createTrader(server);
 	const { database, config } = server.services;
 	const operator = { ...trader.operator, createdAt: server.clock.now };
-	await database.transaction((db) => issueFinalInvoices(db, config, operator, server.clock.now));
+	await issueFinalInvoices(database, config, operator, server.clock.now);
 	await billAt("2027-05-02T04:00");
 	expect(await invoicesOf(trader)).toMatchObject([{ period: "2027-03" }]);
 });

@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import { addMonths, dayOf, type Instant, MINUTE, monthOf } from "@bus-console/domain/calendar";
 import { billFor, invoiceNumber } from "@bus-console/domain/invoices/bill";
 import { desc, eq, max } from "drizzle-orm";
@@ -8,6 +6,7 @@ import type { Config } from "../../platform/config";
 import { type Database, type Db, lockNamed } from "../../platform/database/database";
 import { created } from "../../platform/database/records";
 import type { Job } from "../../platform/jobs";
+import { eachInTurn } from "../../platform/slices";
 import { type OperatorRow, operators } from "../operators/tables";
 import { patrolTrips } from "../tracking/patrol";
 import { type InvoiceRow, invoices } from "./tables";
@@ -65,7 +64,7 @@ const saveInvoice = async (db: Db, draft: Draft, isFinal: boolean): Promise<void
 
 /** Bills every month since the operator's last invoice, oldest first. Only the saving holds a transaction. */
 const issueThrough = async (
-	{ db, transaction }: Pick<Database, "db" | "transaction">,
+	{ db, transaction }: Database,
 	config: Config,
 	operator: Billed,
 	{ lastPeriod, isFinal = false, now }: { lastPeriod: string; isFinal?: boolean; now: Instant },
@@ -84,9 +83,14 @@ const issueThrough = async (
 	}
 };
 
-/** Bills everything up to now, this month included. Call it in the purge's transaction, before anything is deleted. */
-export const issueFinalInvoices = (db: Db, config: Config, operator: Billed, now: Instant): Promise<void> =>
-	issueThrough({ db, transaction: (work) => work(db) }, config, operator, {
+/** Bills everything up to now, this month included. Call it once nobody can write, and before anything is deleted. */
+export const issueFinalInvoices = (
+	database: Database,
+	config: Config,
+	operator: Billed,
+	now: Instant,
+): Promise<void> =>
+	issueThrough(database, config, operator, {
 		lastPeriod: monthOf(dayOf(now)),
 		isFinal: true,
 		now,
@@ -102,9 +106,8 @@ export const issueInvoices: Job = {
 		await patrolTrips.run(services);
 		const now = clock();
 		const lastPeriod = addMonths(monthOf(dayOf(now - SETTLING_TIME)), -1);
-		for (const operator of await database.db.select().from(operators).orderBy(operators.id)) {
-			await issueThrough(database, config, operator, { lastPeriod, now });
-			await setImmediate();
-		}
+		await eachInTurn(await database.db.select().from(operators).orderBy(operators.id), (operator) =>
+			issueThrough(database, config, operator, { lastPeriod, now }),
+		);
 	},
 };

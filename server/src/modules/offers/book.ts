@@ -2,6 +2,7 @@ import { type Day, dayOf, type Instant } from "@bus-console/domain/calendar";
 import { and, eq, gte, ne, type SQL } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
+import { boundedCache } from "../../platform/bounded-cache";
 import { newId } from "../../platform/database/columns";
 import type { Db } from "../../platform/database/database";
 import { type OfferRow, offers, offerVersions } from "./tables";
@@ -11,8 +12,11 @@ export type Tenant = { operatorId: string };
 /** An operator's running and paused offers, oldest first. */
 export type OfferBook = readonly OfferRow[];
 
-const MOST_BOOKS_KEPT = 2000;
-const kept = new Map<string, { version: string; day: Day; book: OfferBook }>();
+/** Counted in offers. */
+const kept = boundedCache<{ version: string; day: Day; book: OfferBook }>(
+	20_000,
+	({ book }) => 1 + book.length,
+);
 
 export const isUnexpired = (now: Instant): SQL => gte(offers.validTo, dayOf(now));
 
@@ -35,10 +39,7 @@ export const bookAtVersion = async (
 			and(ownedBy(offers, tenant), isUnexpired(now), eq(offers.archived, false), ne(offers.setting, "draft")),
 		)
 		.orderBy(offers.createdAt, offers.id);
-	kept.delete(tenant.operatorId);
-	kept.set(tenant.operatorId, { version, day, book });
-	if (kept.size > MOST_BOOKS_KEPT) kept.delete(kept.keys().next().value as string);
-	return book;
+	return kept.set(tenant.operatorId, { version, day, book }).book;
 };
 
 export const loadOfferBook = async (db: Db, tenant: Tenant, now: Instant): Promise<OfferBook> => {

@@ -4,30 +4,28 @@ import { switchesItself } from "@bus-console/domain/offers/terms";
 import { and, eq, lt } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
-import type { Db } from "../../platform/database/database";
+import { type Db, readIds } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
-import { inSlices, type Job } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { eachInTurn, eachSlice } from "../../platform/slices";
 import type { Services } from "../../platform/services";
 import { lockTrips } from "../trips/queries";
 import { trips } from "../trips/tables";
 import { loadOfferBook, type Tenant } from "./book";
-import { hasIdAmong, isOpenFrom, readOfferedTrips, readTripsInWindows } from "./offered-trips";
+import { hasIdAmong, isOpenFrom, readOfferedTrips } from "./offered-trips";
+import { readOpenTrips } from "./open-trips";
 import { readSwitchCounts } from "./queries";
 import { LONGEST_RUN } from "./save";
 import { storeSwitches, touchTrips } from "./switches";
 import { hasSwitches, mayStillChange, offers, tripOffers } from "./tables";
 
-const TRIPS_PER_SLICE = 200;
+const TRIPS_PER_SLICE = 100;
 
 /** Found without locks, so a run that has nothing to change holds up no sale. */
 const findTripsToStep = async (db: Db, tenant: Tenant, now: Instant): Promise<string[]> => {
 	const automatic = (await loadOfferBook(db, tenant, now)).filter(switchesItself);
-	const withSwitches = await db
-		.select({ id: tripOffers.tripId })
-		.from(tripOffers)
-		.where(and(ownedBy(tripOffers, tenant), hasSwitches));
-	const toStep = new Set(withSwitches.map(({ id }) => id));
-	for (const trip of await readTripsInWindows(db, tenant, automatic, now)) {
+	const toStep = new Set(await readIds(db, tripOffers.tripId, and(ownedBy(tripOffers, tenant), hasSwitches)));
+	for (const trip of automatic.length > 0 ? await readOpenTrips(db, tenant) : []) {
 		if (areSameSwitches(trip.switches, stepSwitches(automatic, trip, now))) toStep.delete(trip.id);
 		else toStep.add(trip.id);
 	}
@@ -36,9 +34,8 @@ const findTripsToStep = async (db: Db, tenant: Tenant, now: Instant): Promise<st
 
 const stepTrips = async ({ database, clock }: Services, tenant: Tenant): Promise<void> => {
 	const waiting = await findTripsToStep(database.db, tenant, clock());
-	if (waiting.length === 0) return;
-	await inSlices(async () => {
-		const slice = hasIdAmong(waiting.splice(0, TRIPS_PER_SLICE));
+	await eachSlice(waiting, TRIPS_PER_SLICE, async (ids) => {
+		const slice = hasIdAmong(ids);
 		await database.transaction(async (db) => {
 			await lockTrips(db, slice);
 			const now = clock();
@@ -50,7 +47,6 @@ const stepTrips = async ({ database, clock }: Services, tenant: Tenant): Promise
 				now,
 			});
 		});
-		return waiting.length > 0;
 	});
 };
 
@@ -89,12 +85,9 @@ export const stepOffers: Job = {
 			.selectDistinct({ operatorId: offers.operatorId })
 			.from(offers)
 			.where(mayStillChange);
-		await inSlices(async () => {
-			const tenant = tenants.pop();
-			if (!tenant) return false;
+		await eachInTurn(tenants, async (tenant) => {
 			await stepTrips(services, tenant);
 			await announceStatuses(services, tenant);
-			return true;
 		});
 	},
 };

@@ -1,10 +1,10 @@
-import { HOUR, type Instant, startOfDay, toIso } from "@bus-console/domain/calendar";
+import { type Instant, startOfDay, toIso } from "@bus-console/domain/calendar";
 import type { OfferTrip } from "@bus-console/domain/contract/offers";
 import { occupancyPct } from "@bus-console/domain/occupancy";
 import { standingOf } from "@bus-console/domain/offers/standing";
 import type { OfferedTrip, OfferMemory } from "@bus-console/domain/offers/switches";
 import { expiresAt, type NamedTerms, type Terms } from "@bus-console/domain/offers/terms";
-import { and, eq, gte, lt, lte, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
@@ -22,6 +22,13 @@ export const memoryColumns = {
 };
 
 export const hasIdAmong = (tripIds: readonly string[]): SQL => sql`${trips.id} = any(${uuidArray(tripIds)})`;
+
+/** Locks trips as `lockTrips` does, without reading what may be thousands of rows. */
+export const holdTrips = async (db: Db, tripIds: readonly string[]): Promise<void> => {
+	await db.execute(
+		sql`select count(*) from (select from trips where ${hasIdAmong(tripIds)} order by id for no key update) held`,
+	);
+};
 
 /** In order of departure. */
 export const readOfferedTrips = (db: Db, which: SQL | undefined) =>
@@ -48,20 +55,6 @@ export const isOpenFrom = (tenant: Tenant, from: Instant): SQL | undefined =>
 /** Narrows what is read. `covers` has the last word. */
 export const isInSeasonOf = (terms: Terms): SQL | undefined =>
 	and(gte(trips.departAt, startOfDay(terms.validFrom)), lt(trips.departAt, expiresAt(terms)));
-
-/** Every trip that could be in the window of one of these self-switching offers. */
-export const readTripsInWindows = async (
-	db: Db,
-	tenant: Tenant,
-	automatic: readonly Terms[],
-	now: Instant,
-): Promise<TripWithOffers[]> => {
-	if (automatic.length === 0) return [];
-	const furthest = automatic.map((terms) =>
-		terms.type === "last_minute" ? now + (terms.windowHours ?? 0) * HOUR : expiresAt(terms),
-	);
-	return readOfferedTrips(db, and(isOpenFrom(tenant, now), lte(trips.departAt, Math.max(...furthest))));
-};
 
 export type RouteNames = Map<string, { origin: string; destination: string }>;
 

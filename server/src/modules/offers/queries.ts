@@ -1,5 +1,5 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import type { Offer, OfferDetail } from "@bus-console/domain/contract/offers";
+import type { Offer, OfferDetail, OfferStatus } from "@bus-console/domain/contract/offers";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { toRupees } from "@bus-console/domain/money";
 import { describeOffer } from "@bus-console/domain/offers/describe";
@@ -10,8 +10,9 @@ import { eq, inArray } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
 import { found } from "../../platform/http/errors";
-import { loadOfferBook, type Tenant } from "./book";
-import { hasIdAmong, readOfferedTrips, readRouteNames, readTripsInWindows } from "./offered-trips";
+import { loadOfferBook, type OfferBook, type Tenant } from "./book";
+import { hasIdAmong, readOfferedTrips, readRouteNames, type TripWithOffers } from "./offered-trips";
+import { readOpenTrips } from "./open-trips";
 import { offerResults, type OfferRow, offers } from "./tables";
 
 export type SwitchCounts = Map<string, SwitchCount>;
@@ -29,8 +30,8 @@ export const readSwitchCounts = async (
 	const automatic = rows.filter(
 		(row) => switchesItself(row) && row.setting === "active" && now < expiresAt(row),
 	);
-	const inWindows = await readTripsInWindows(db, tenant, automatic, now);
-	return new Map(automatic.map((row) => [row.id, countSwitches(row, inWindows, now)]));
+	const open = automatic.length > 0 ? await readOpenTrips(db, tenant) : [];
+	return new Map(automatic.map((row) => [row.id, countSwitches(row, open as TripWithOffers[], now)]));
 };
 
 const viewsWith = async (
@@ -91,6 +92,17 @@ export const offerDetailViews = async (
 	});
 };
 
+export const offersWithStatus = async (
+	db: Db,
+	tenant: Tenant,
+	book: OfferBook,
+	status: OfferStatus,
+	now: Instant,
+): Promise<OfferBook> => {
+	const counts = await readSwitchCounts(db, tenant, book, now);
+	return book.filter((row) => statusOf(row, counts.get(row.id), now) === status);
+};
+
 /** Tells `active` from `paused_auto`, which no column holds. */
 export const offerIdsWithStatus = async (
 	db: Db,
@@ -99,8 +111,7 @@ export const offerIdsWithStatus = async (
 	now: Instant,
 ): Promise<string[]> => {
 	const book = await loadOfferBook(db, tenant, now);
-	const counts = await readSwitchCounts(db, tenant, book, now);
-	return book.filter((row) => statusOf(row, counts.get(row.id), now) === status).map(({ id }) => id);
+	return (await offersWithStatus(db, tenant, book, status, now)).map(({ id }) => id);
 };
 
 /** For each trip's id, the ids of the offers that are on for it, for any segment, oldest first. */

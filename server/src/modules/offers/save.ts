@@ -10,17 +10,17 @@ import {
 import { MAX_DURATION_MIN } from "@bus-console/domain/contract/routes";
 import { formatCount } from "@bus-console/domain/money";
 import { resetsSwitches, stepSwitches, withoutSwitch } from "@bus-console/domain/offers/switches";
-import { covers, type Terms, termsOf, termsView } from "@bus-console/domain/offers/terms";
-import { and, eq, or } from "drizzle-orm";
+import { covers, placeInWindow, type Terms, termsOf, termsView } from "@bus-console/domain/offers/terms";
+import { and, eq } from "drizzle-orm";
 
 import { lockOperator, ownedBy, referencedRows } from "../../platform/access/tenancy";
 import { type Db, only } from "../../platform/database/database";
 import { created, edited, refuseStaleEdit } from "../../platform/database/records";
 import { conflict, invalid, validated } from "../../platform/http/errors";
 import { routes } from "../routes/tables";
-import { lockTrips } from "../trips/queries";
 import { isUnexpired, loadOfferBook, renewOfferBook, type Tenant } from "./book";
-import { hasIdAmong, isInSeasonOf, isOpenFrom, readOfferedTrips, type TripWithOffers } from "./offered-trips";
+import { holdTrips, type TripWithOffers } from "./offered-trips";
+import { readOpenTrips } from "./open-trips";
 import { readOffer } from "./queries";
 import { storeSwitches, touchTrips } from "./switches";
 import { type OfferRow, offers } from "./tables";
@@ -59,22 +59,23 @@ const refuseTooMany = async (db: Db, tenant: Tenant, now: Instant): Promise<void
 const settingOf = (status: OfferStatus | undefined): OfferSetting | undefined =>
 	OFFER_SETTINGS.find((setting) => setting === status);
 
-/** With these locked, no booking is priced halfway through the save. */
+/** Covers any save, so that a Last Minute window cannot open unseen while one runs. */
+const SAVING_TIME = 5 * MINUTE;
+
+/** With these locked, no booking is priced halfway through the save. A window that has yet to open needs nothing. */
 const lockCoveredTrips = async (
 	db: Db,
 	tenant: Tenant,
 	versions: Terms[],
 	now: Instant,
 ): Promise<TripWithOffers[]> => {
-	const inSeason = await readOfferedTrips(
-		db,
-		and(isOpenFrom(tenant, now - LONGEST_RUN), or(...versions.map(isInSeasonOf))),
-	);
-	const isCovered = hasIdAmong(
-		inSeason.filter((trip) => versions.some((terms) => covers(terms, trip))).map(({ id }) => id),
-	);
-	await lockTrips(db, isCovered);
-	return readOfferedTrips(db, isCovered);
+	const isReached = (trip: TripWithOffers): boolean =>
+		versions.some(
+			(terms) => covers(terms, trip) && placeInWindow(terms, trip.departAt, now + SAVING_TIME) !== "early",
+		);
+	const ids = new Set((await readOpenTrips(db, tenant)).filter(isReached).map(({ id }) => id));
+	await holdTrips(db, [...ids]);
+	return (await readOpenTrips(db, tenant)).filter(({ id }) => ids.has(id));
 };
 
 /** Writes an offer with `write`, and brings the trips that it covered or now covers in line. */
@@ -99,10 +100,15 @@ const saveOffer = async (
 	await renewOfferBook(db, tenant);
 	const book = await loadOfferBook(db, tenant, now);
 	const isReset = before !== undefined && resetsSwitches(before, terms);
-	await storeSwitches(db, tenant, { book, offered, cause: "offer_saved", now }, (trip) =>
+	const stepped = await storeSwitches(db, tenant, { book, offered, cause: "offer_saved", now }, (trip) =>
 		stepSwitches(book, isReset ? withoutSwitch(trip, offer.id) : trip, now),
 	);
-	await touchTrips(db, offered, now);
+	// Those whose switches changed have been touched already.
+	await touchTrips(
+		db,
+		offered.filter((trip, index) => trip === stepped[index]),
+		now,
+	);
 	return offer;
 };
 

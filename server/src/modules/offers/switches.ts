@@ -6,6 +6,7 @@ import { sql } from "drizzle-orm";
 
 import { type Db, uuidArray } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
+import { eachSlice } from "../../platform/slices";
 import { trips } from "../trips/tables";
 import { loadOfferBook, type OfferBook, type Tenant } from "./book";
 import { announceFlips, type Flip } from "./notices";
@@ -14,11 +15,6 @@ import { offers, offerSwitches, tripOffers } from "./tables";
 
 /** Keeps a statement well under the limit on parameters. */
 const ROWS_PER_INSERT = 1000;
-
-const inChunks = async <Row>(rows: Row[], write: (chunk: Row[]) => PromiseLike<unknown>): Promise<void> => {
-	for (let from = 0; from < rows.length; from += ROWS_PER_INSERT)
-		await write(rows.slice(from, from + ROWS_PER_INSERT));
-};
 
 /** Shows the trips to the channel as changed. They must be locked. */
 export const touchTrips = async (db: Db, changed: { id: string }[], now: Instant): Promise<void> => {
@@ -45,7 +41,7 @@ export const recordFlips = async (
 		.where(
 			sql`${offers.id} in (select id from offers where id = any(${uuidArray(offerIds)}) order by id for no key update)`,
 		);
-	await inChunks(flips, (chunk) =>
+	await eachSlice(flips, ROWS_PER_INSERT, (chunk) =>
 		db.insert(offerSwitches).values(
 			chunk.map(({ offer, trip, isOn }) => ({
 				operatorId,
@@ -88,7 +84,7 @@ export const storeSwitches = async (
 		return trip;
 	});
 
-	await inChunks(changed, (chunk) =>
+	await eachSlice(changed, ROWS_PER_INSERT, (chunk) =>
 		db
 			.insert(tripOffers)
 			.values(chunk.map(({ id, switches }) => ({ tripId: id, operatorId: tenant.operatorId, switches })))

@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import { type Day, daysBetween, monthOf } from "@bus-console/domain/calendar";
 import type { ComputedPageQuery } from "@bus-console/domain/contract/insights";
 import type { ReportPage, ReportQuery } from "@bus-console/domain/contract/reports";
@@ -10,6 +8,7 @@ import { z } from "zod";
 import type { Db } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { invalid } from "../../platform/http/errors";
+import { giveWay } from "../../platform/slices";
 
 export interface ReportRequest extends ReportQuery {
 	db: Db;
@@ -40,7 +39,7 @@ export const pageOfGroups = async (groups: Group[], { cursor, limit }: ComputedP
 			return { items, nextCursor: encodeCursor(group.key), percentRead };
 		}
 		if (row) items.push(row);
-		await setImmediate();
+		await giveWay();
 	}
 	return { items, nextCursor: null, percentRead: 100 };
 };

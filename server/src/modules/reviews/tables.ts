@@ -31,6 +31,7 @@ export const reviews = pgTable(
 		index().on(table.operatorId, table.createdAt, table.id),
 		index().on(table.operatorId, table.rating, table.createdAt, table.id),
 		index().on(table.routeId, table.createdAt, table.id),
+		index().on(table.operatorId, table.updatedAt),
 		index().on(table.tripId),
 		index("reviews_unreplied").on(table.operatorId, table.createdAt, table.id).where(isUnreplied),
 		index("reviews_unread").on(table.operatorId).where(isUnread),

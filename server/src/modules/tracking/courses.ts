@@ -2,7 +2,7 @@ import { buildCourse, type Course } from "@bus-console/domain/tracking/course";
 
 import type { Db } from "../../platform/database/database";
 import { readPlan } from "../routes/queries";
-import { boundedCache } from "./bounded-cache";
+import { boundedCache } from "../../platform/bounded-cache";
 
 /** Counted in road corners, of which a stop is worth five. About 70 MB. */
 const courses = boundedCache<Course>(

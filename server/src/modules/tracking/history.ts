@@ -4,7 +4,7 @@ import { and, desc, eq } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { trips } from "../trips/tables";
-import { boundedCache } from "./bounded-cache";
+import { boundedCache } from "../../platform/bounded-cache";
 import { readCourse } from "./courses";
 import { type TrackedTrip, trackOf } from "./queries";
 import { tracks } from "./tables";

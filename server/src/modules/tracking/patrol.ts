@@ -4,8 +4,9 @@ import { alertMessage, isOver } from "@bus-console/domain/tracking/alerts";
 import { automaticChange } from "@bus-console/domain/tracking/automatic";
 import { and, eq, exists, inArray, not, or, sql } from "drizzle-orm";
 
-import type { Database } from "../../platform/database/database";
-import { inSlices, type Job } from "../../platform/jobs";
+import { type Database, readIds } from "../../platform/database/database";
+import type { Job } from "../../platform/jobs";
+import { eachSlice } from "../../platform/slices";
 import { raiseNotices } from "../notices/raise";
 import { trips } from "../trips/tables";
 import { takeFixes } from "./intake";
@@ -58,11 +59,8 @@ export const patrolTrips: Job = {
 	cron: "* * * * *",
 	run: async ({ database, clock }) => {
 		const { db } = database;
-		const ids = (await db.select({ id: trips.id }).from(trips).where(isWatched(clock()))).map(({ id }) => id);
-		await inSlices(async () => {
-			await patrolSlice(database, ids.splice(0, SLICE), clock());
-			return ids.length > 0;
-		});
+		const ids = await readIds(db, trips.id, isWatched(clock()));
+		await eachSlice(ids, SLICE, (slice) => patrolSlice(database, slice, clock()));
 		const stillWatched = db
 			.select({ one: sql`1` })
 			.from(trips)

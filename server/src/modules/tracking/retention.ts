@@ -3,7 +3,8 @@ import { NEW_FILTER } from "@bus-console/domain/tracking/jump-filter";
 import { and, eq, inArray, lt, not, sql } from "drizzle-orm";
 
 import type { Database } from "../../platform/database/database";
-import { inSlices, type Job } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { eachInTurn, inSlices } from "../../platform/slices";
 import { isOpenTrip, trips } from "../trips/tables";
 import { packTrail } from "./packing";
 import { hasLooseTrail, hasPackedTrail, positions, tracks } from "./tables";
@@ -47,11 +48,7 @@ export const tidyTrails: Job = {
 			.from(tracks)
 			.innerJoin(trips, eq(trips.id, tracks.tripId))
 			.where(and(hasLooseTrail, not(isOpenTrip), lt(tracks.updatedAt, now - QUIET_BEFORE_PACKING)));
-		await inSlices(async () => {
-			const next = ended.pop();
-			if (next) await pack(database, next.tripId);
-			return ended.length > 0;
-		});
+		await eachInTurn(ended, ({ tripId }) => pack(database, tripId));
 
 		const isExpired = and(hasPackedTrail, lt(tracks.departAt, now - config.TRAIL_DAYS * DAY));
 		await inSlices(async () => {

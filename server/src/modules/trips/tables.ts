@@ -11,6 +11,13 @@ import { routePlans, routes } from "../routes/tables";
 
 /** Written out, not as parameters, so that the planner can use the partial indexes. */
 export const isOpenTrip = sql`trips.state in ('scheduled', 'in_progress')`;
+export const isRunningTrip = sql`trips.state = 'in_progress'`;
+
+const SUMMED = ["state", "travelDate", "planId", "seats", "seatsSold", "revenue"] as const;
+
+/** Carried in an index, so that insights and reports read it alone: a day's rows lie all over the table. */
+const summed = <Column>(table: Record<(typeof SUMMED)[number], Column>): Column[] =>
+	SUMMED.map((name) => table[name]);
 
 export const trips = pgTable(
 	"trips",
@@ -48,15 +55,23 @@ export const trips = pgTable(
 		changeId: changeColumn(),
 	},
 	(table) => [
-		index().on(table.operatorId, table.departAt, table.id),
+		index("trips_by_operator").on(
+			table.operatorId,
+			table.departAt,
+			table.id,
+			table.routeId,
+			...summed(table),
+		),
+		index("trips_by_route").on(table.routeId, table.departAt, ...summed(table)),
+		index("trips_by_bus").on(table.busId, table.departAt, ...summed(table)),
+		index("trips_by_driver").on(table.driverMemberId, table.departAt, ...summed(table)),
+		index().on(table.operatorId, table.updatedAt),
 		index().on(table.operatorId, table.changeId, table.id),
 		index().on(table.operatorId, table.state, table.departAt, table.id),
 		index("trips_open_in_series").on(table.seriesId).where(isOpenTrip),
 		index("trips_open_by_driver").on(table.driverMemberId, table.departAt).where(isOpenTrip),
-		index().on(table.routeId, table.departAt),
-		index().on(table.busId, table.departAt),
-		index().on(table.driverMemberId, table.departAt),
 		index("trips_open").on(table.departAt).where(isOpenTrip),
+		index("trips_running").on(table.operatorId).where(isRunningTrip),
 	],
 );
 export type TripRow = typeof trips.$inferSelect;

@@ -1,5 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
-import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+import type { PgColumn, PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 /** A handle for queries: the pool, or one transaction. */
 export type Db = Omit<PgDatabase<PgQueryResultHKT>, "transaction">;
@@ -25,6 +25,15 @@ export const only = <Row>(rows: Row[]): Row => {
 	if (rows[0] === undefined) throw new Error("The statement returned no row");
 	return rows[0];
 };
+
+/** As one JSON value, which for thousands of ids is several times cheaper than a row each. */
+export const readIds = async (db: Db, column: PgColumn, which: SQL | undefined): Promise<string[]> =>
+	only(
+		await db
+			.select({ ids: sql<string[]>`coalesce(json_agg(${column}), '[]')` })
+			.from(column.table)
+			.where(which),
+	).ids;
 
 /** Builds something once per handle, such as a prepared statement. */
 export const oncePer = <Owner extends object, Made>(
