@@ -83,6 +83,16 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
 		},
 	);
 
+	test("a new registration number waits for the bus's trips before it locks the bus, which a sale checks", async () => {
+		const { admin, addTrip } = await server.newCompany();
+		const { id, busId } = await addTrip();
+		await queuedBehind(
+			sql`trips where id = ${id}`,
+			[() => admin.call(busEndpoints.update, { id: busId, body: { regNo: "KA02CD5678" } })],
+			expectUnlocked(sql`buses where id = ${busId}`),
+		);
+	});
+
 	test("renewing an invitation while it is being accepted does not put the new member out", async () => {
 		const [{ admin }, email] = [await server.newCompany(), newEmail()];
 		const person = await server.signIn(email);

@@ -11,7 +11,7 @@ import { found, invalid } from "../../platform/http/errors";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
 import { requireOwnPhotos } from "../photos/queries";
-import { applyBusToTrips, hasTrips, refuseIfTripsAhead } from "../trips/assignments";
+import { applyBusToTrips, hasTrips, lockScheduledTrips, refuseIfTripsAhead } from "../trips/assignments";
 import { trips } from "../trips/tables";
 import { type BusRow, buses } from "./tables";
 
@@ -79,6 +79,8 @@ const update = route(busEndpoints.update, async ({ db, actor, params, body, now 
 	if (changes.regNo && changes.regNo !== before.regNo) await refuseDuplicate(db, actor, changes.regNo);
 	if (changes.active === false) await refuseIfTripsAhead(db, eq(trips.busId, before.id), "bus");
 	await requireOwnPhotos(db, actor, changes.photoIds ?? [], "photoIds");
+	// Before the bus: a new number locks its row against the foreign key check of a sale that holds a trip.
+	const scheduled = await lockScheduledTrips(db, eq(trips.busId, before.id));
 	const bus = only(
 		await db
 			.update(buses)
@@ -86,7 +88,7 @@ const update = route(busEndpoints.update, async ({ db, actor, params, body, now 
 			.where(eq(buses.id, before.id))
 			.returning(),
 	);
-	await applyBusToTrips(db, bus, { confirmFewerSeats, now });
+	await applyBusToTrips(db, bus, scheduled, { confirmFewerSeats, now });
 	return busView(bus);
 });
 

@@ -45,13 +45,13 @@ export const refuseFewerSeats = (resized: Pick<TripRow, "seatsSold">[], bus: Pic
 export const lockScheduledTrips = async (db: Db, which: SQL): Promise<TripRow[]> =>
 	(await lockTrips(db, and(which, isOpenTrip))).filter((trip) => trip.state === "scheduled");
 
-/** Brings a bus's scheduled trips in line with its seats and class. The operator must be locked. */
+/** Brings a bus's scheduled trips in line with its seats and class. They and the operator must be locked. */
 export const applyBusToTrips = async (
 	db: Db,
 	bus: BusRow,
+	scheduled: TripRow[],
 	{ confirmFewerSeats, now }: { confirmFewerSeats: boolean; now: Instant },
 ): Promise<void> => {
-	const scheduled = await lockScheduledTrips(db, eq(trips.busId, bus.id));
 	const resized = scheduled.filter((trip) => trip.seats !== bus.seats);
 	if (!confirmFewerSeats) refuseFewerSeats(resized, bus);
 	await stepOfferSwitches(db, bus, idsOf(resized), "clock", now);
