@@ -113,11 +113,11 @@ test("a bulk change is refused under ₹1, previewed, undone and kept in the his
 	await page.getByRole("radio", { name: "Take off ₹" }).click();
 	await field(page, "Rupees").fill("1000");
 	await field(page, "Name").fill("Monsoon sale");
-	await button(page, "Preview").click();
+	await button(page, "Review and save").click();
 	await expect(words(page, "A fare cannot be less than ₹1")).toBeVisible();
 
 	await field(page, "Rupees").fill("150");
-	await button(page, "Preview").click();
+	await button(page, "Review and save").click();
 	await expect(sheet(page)).toContainText("₹1,000 → ₹850");
 	await button(page, "Change the fares").click();
 	await expect(button(page, "Undo Monsoon sale")).toBeVisible();

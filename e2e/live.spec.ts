@@ -76,6 +76,8 @@ test("the office sees trouble first, follows a bus, and replays its trip, with n
 	await slider.press("ArrowRight");
 	await expect(slider).toHaveAttribute("aria-valuetext", /41 km\/h/);
 	await expect.poll(async () => (await marker(page, "KA01AA0001").boundingBox()).y).toBeGreaterThan(atEnd.y);
+	await button(page, "Replay the trip").click();
+	await expect(slider).toHaveAttribute("aria-valuetext", /60 km\/h/);
 	expect([...origins]).toEqual([server.origin]);
 });
 

@@ -82,7 +82,7 @@ test("an overnight route from Bengaluru to Hyderabad, with stops placed in every
 	await field(page, "Time from start").fill("3h 55m");
 	await button(page, "Add next").click();
 
-	await field(page, "Stop name").fill("Kurnool");
+	await field(page, "Stop name").fill("Kurnool Bypass");
 	await suggestion(page, "Town in Andhra Pradesh").click();
 	await field(page, "Clock time").fill("03:55");
 	await button(page, "Add next").click();
@@ -101,6 +101,12 @@ test("an overnight route from Bengaluru to Hyderabad, with stops placed in every
 		.locator(".leaflet-container")
 		.click({ position: { x: 90, y: 90 } });
 	await expect(field(page, "Place")).not.toHaveValue("17.2603, 78.3969");
+	const tapped = await field(page, "Place").inputValue();
+	await page.locator(".map-pin").dragTo(page.getByRole("dialog").locator(".leaflet-container"), {
+		targetPosition: { x: 120, y: 150 },
+		steps: 4,
+	});
+	await expect(field(page, "Place")).not.toHaveValue(tapped);
 	await page.getByRole("radio", { name: "Drop" }).click();
 	await field(page, "Time from start").fill("9:25");
 	await button(page, "Done").click();
@@ -109,10 +115,7 @@ test("an overnight route from Bengaluru to Hyderabad, with stops placed in every
 	await field(page, "Time from start").fill("10:10");
 	await button(page, "Done").click();
 	await button(page, "Save route").click();
-	await expect(words(page, "Not saved. Stop 5, Jadcherla Toll: Needs a time")).toBeVisible();
-	await button(page, "Calculate").click();
-	await expect(field(page, "Duration")).toHaveValue("10 h 10 min");
-	await button(page, "Save route").click();
+	await expect(words(page, "with the missing figures estimated")).toBeVisible();
 	await expect(button(page, "Edit route")).toBeVisible();
 	await expect(timeline(page)).toContainText("07:40 +1");
 
@@ -126,7 +129,7 @@ test("an overnight route from Bengaluru to Hyderabad, with stops placed in every
 		["Hyderabad", "pickup", 0],
 		["Airport Road", "pickup", 45],
 		["Jadcherla Toll", "both", 610 - toll.offsetMin],
-		["Kurnool", "both", 225],
+		["Kurnool Bypass", "both", 225],
 		["Anantapur Bypass", "both", 375],
 		["Hebbal Flyover", "drop", 580],
 		["Bengaluru", "drop", 610],
@@ -183,8 +186,8 @@ test("a pasted table of two routes is previewed and completed, and its export im
 	await field(page, "From").fill("Chennai");
 	await field(page, "To").fill("Our Depot");
 	await field(page, "Standard fare").fill("700");
-	await button(page, "Import table").click();
-	await field(page, "Or paste cells from a spreadsheet").fill(
+	await button(page, "Import stops").click();
+	await field(page, "Or paste a list, or cells from a spreadsheet").fill(
 		[
 			"Service\tStop\tTime",
 			"Day\tChennai\t09:00",
@@ -218,7 +221,7 @@ test("a pasted table of two routes is previewed and completed, and its export im
 	]);
 
 	await button(page, "Edit route").click();
-	await button(page, "Import table").click();
+	await button(page, "Import stops").click();
 	const chooser = page.waitForEvent("filechooser");
 	await button(page, "Open a CSV file").click();
 	await (await chooser).setFiles({ name: "stops.csv", mimeType: "text/csv", buffer });

@@ -16,12 +16,11 @@ test("a repeat is picked on the calendar, refused at a clash, and saved whole", 
 	await company.addTrip({ departAt: `${clashDay}T22:00:00+05:30` });
 	await open(company.admin, "/trips");
 	await button(page, "Schedule trip").click();
-	await choose(page, "Route", /Bengaluru/);
-	await choose(page, "Bus", /Night Rider/);
-	await field(page, "Departure date").fill(firstDay);
+	await expect(button(page, /^Bus: Night Rider/)).toBeVisible();
 	await field(page, "Departure time").fill("21:30");
 	await page.getByRole("switch", { name: "Repeat" }).click();
 	await page.getByRole("radio", { name: "7 days" }).click();
+	await field(page, "Departure date").fill(firstDay);
 	await button(page, `${formatDay(firstDay, "EEEE d MMMM")}, selected`).click();
 	await expect(words(page, "6 trips:")).toBeVisible();
 
@@ -33,6 +32,7 @@ test("a repeat is picked on the calendar, refused at a clash, and saved whole", 
 	await button(page, "Save trip").click();
 	await expect(words(page, "5 trips scheduled")).toBeVisible();
 	await expect(button(page, /21:30 – 07:30 \+1/)).toHaveCount(5);
+	await expect(words(page, `From ${formatDay(addDays(firstDay, 1), "d MMM")}`)).toBeVisible();
 });
 
 test("staff swap the bus for the rest of a series, start and undo, and cancel it, told each time what it touches", async ({

@@ -1,7 +1,7 @@
 import { type Day, formatDay, WEEKDAY_NAMES } from "../calendar";
-import type { OfferStatus, OfferType, SwitchCause } from "../contract/offers";
+import type { OfferStatus, OfferType, StandingView, SwitchCause } from "../contract/offers";
 import type { Segment } from "../contract/pricing";
-import { formatPaise } from "../money";
+import { formatPaise, formatRupees } from "../money";
 import { countOf } from "../words";
 import { seatsAtStart, seatsAtStop } from "./switches";
 import type { Discount, Terms } from "./terms";
@@ -104,6 +104,20 @@ export const describeOffer = (
 	const routes = describeRoutes(terms.routeIds, routeLabelOf);
 	return `${AUDIENCES[terms.segment]} ${discount} on ${routes}, for travel ${describeDays(terms)}${describeControl(terms)}.`;
 };
+
+/** Why passengers get another offer instead, if they do. */
+export const describeRival = ({
+	beatenBy,
+	offerFare,
+}: Pick<StandingView, "beatenBy" | "offerFare">): string | undefined => {
+	if (!beatenBy) return undefined;
+	return beatenBy.fare < offerFare
+		? `Beaten by ${beatenBy.name}, at ${formatRupees(beatenBy.fare)}`
+		: `${beatenBy.name} gives the same fare, and applies because it is older`;
+};
+
+/** The size of bus that thresholds are restated in until a coming trip gives a real one. */
+export const COMMON_SEATS = 40;
 
 /** The thresholds in seats, for one size of bus. */
 export const describeThresholds = (

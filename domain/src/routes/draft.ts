@@ -101,6 +101,12 @@ export const withCityStop = (
 		: [...stops, { ...blankStop(id, 1), ...place, kind: "drop" }];
 };
 
+/** Every stop is placed, and only figures that an estimate gives are missing. */
+export const lacksOnlyFigures = ({ stops, distanceKm, durationMin }: Draft): boolean =>
+	stops.length >= 2 &&
+	stops.every(isPlaced) &&
+	[distanceKm, durationMin, ...stops.map((stop) => stop.offsetMin)].includes(null);
+
 /** Fills what is empty or was calculated before. What a person entered stays. */
 export const withEstimate = (draft: Draft, estimate: Estimate, previous?: Estimate): Draft => {
 	const fixed = draft.stops.map((stop) => (stop.isProposed ? null : stop.offsetMin));

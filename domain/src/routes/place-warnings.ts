@@ -11,7 +11,7 @@ export interface PlaceWarning {
 type Placed = LatLng & { index: number; offsetMin: number | null };
 
 /** A smaller detour is an ordinary call at a town beside the highway. */
-const MIN_DETOUR_KM = 40;
+export const MIN_DETOUR_KM = 40;
 const MIN_FAST_LEG_KM = 20;
 const IMPOSSIBLE_KMH = 110;
 const LOOP_ENDS_KM = 5;

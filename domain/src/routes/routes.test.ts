@@ -11,6 +11,7 @@ import { stopRows } from "./table/export";
 import { importStops } from "./table/import";
 import { parsePlace } from "./typed-place";
 import { parseDuration } from "./typed-time";
+import { nearestGap, placesNamedIn, rankPlaces, wordsToSearch } from "./way";
 
 const SEEDED = { seed: 7, numRuns: 200 };
 const degrees = (min, max) => fc.integer({ min: min * 1e5, max: max * 1e5 }).map((value) => value / 1e5);
@@ -86,4 +87,17 @@ test("proposed times fit between typed ones, and so does a new stop between lear
 	const stops = [0, 50, 100].map((offsetMin, index) => ({ id: `s${index}`, offsetMin }));
 	const learned = withLearnedOffsets(stops, [{ stopId: "s2", learnedOffsetMin: 120 }]);
 	expect(learned.map((stop) => stop.offsetMin)).toEqual([0, 60, 120]);
+});
+
+test("places on a route's way come first, and a point joins the leg that it lies on", () => {
+	const stops = [13, 15, 17].map((lat) => ({ lat, lng: 77.6 }));
+	const [north, near] = [
+		{ name: "Anantnag", lat: 33.7, lng: 75.1 },
+		{ name: "Anantapur", lat: 14.7, lng: 77.6 },
+	];
+	expect(rankPlaces([north, near], "anant", stops)).toEqual([near, north]);
+	expect(rankPlaces([near, north], "Anantnag", stops)).toEqual([north, near]);
+	expect(wordsToSearch("Old Bypass, Anantapur")).toEqual(["Bypass", "Anantapur"]);
+	expect(placesNamedIn([north, near, near], "Anantnag Dhaba, Anantapur", stops)).toEqual([near]);
+	expect([14, 16].map((lat) => nearestGap(stops, { lat, lng: 77.7 }).index)).toEqual([1, 2]);
 });

@@ -51,6 +51,10 @@ export const parseClock = (typed: string): TypedClock | undefined => {
 	};
 };
 
+/** "05:40 +1" for a stop of a trip. */
+export const clockAtStop = (departAt: string, { offsetMin }: { offsetMin: number }): string =>
+	formatClockFrom(departAt, Date.parse(departAt) + offsetMin * MINUTE);
+
 // India has no daylight saving, so any day gives the same clock times.
 const ANY_DAY = "2000-01-01";
 

@@ -84,6 +84,7 @@ export const readRows = (text: string): TableRow[] | { row: number | null; probl
 			delimiter,
 			at,
 			found: findColumns(cells),
+			cellCount: cells.length,
 			isStop:
 				cells.some((cell) => parseClock(cell) || /\d\.\d{3}/.test(cell)) ||
 				(at > 0 && COMMON_STOP.test(cells.join(""))),
@@ -93,7 +94,7 @@ export const readRows = (text: string): TableRow[] | { row: number | null; probl
 		.sort((a, b) => b.found.size - a.found.size);
 
 	// A lone "Boarding points" or "Stops" may just as well head a plain list.
-	const list = (header?.found.size ?? 0) <= 1 && readPlainList(lines.split("\n"), header?.at);
+	const list = (header?.cellCount ?? 1) === 1 && readPlainList(lines.split("\n"), header?.at);
 	if (list) return underHeader(list, header && list[0]);
 	if (!header) {
 		const problem =

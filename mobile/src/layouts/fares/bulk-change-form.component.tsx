@@ -53,6 +53,7 @@ export const BulkChangeForm = ({
 				control={control}
 				name="name"
 				label="Name"
+				placeholder="Optional"
 				hint="Shown in “Why this fare?”, such as Diesel surcharge. It comes on top of rules, and can be undone."
 			/>
 		</Card>

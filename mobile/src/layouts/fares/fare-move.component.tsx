@@ -1,9 +1,10 @@
 import { formatRupees } from "@bus-console/domain/money";
-import { Fragment, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/button.component";
-import { ListRow } from "@/components/list-row.component";
-import { Stack } from "@/components/stack.component";
+
+import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
 export interface Move {
@@ -17,17 +18,35 @@ export interface Move {
 
 export const isCheaper = ({ before, after }: Pick<Move, "before" | "after">): boolean => after < before;
 
-const FareMove = (move: Move): ReactElement => (
-	<ListRow
-		label={move.label}
-		detail={move.detail}
-		accessory={
-			<Text variant="strong" tone={isCheaper(move) ? "warning" : "basic"}>
-				{`${formatRupees(move.before)} → ${formatRupees(move.after)}`}
-			</Text>
-		}
-	/>
-);
+const FareMove = ({ move, previous }: { move: Move; previous: Move | undefined }): ReactElement => {
+	const isInSameGroup = move.group === previous?.group;
+	// Several classes on the same days are listed under one date.
+	const continues = isInSameGroup && move.detail && move.label === previous?.label;
+	const fares = (
+		<Text
+			variant="strong"
+			tone={isCheaper(move) ? "warning" : "basic"}
+		>{`${formatRupees(move.before)} → ${formatRupees(move.after)}`}</Text>
+	);
+	return (
+		<Stack gap={0} style={!continues && styles.apart}>
+			{move.group && !isInSameGroup ? <Text variant="strong">{move.group}</Text> : null}
+			{move.detail && !continues ? <Text>{move.label}</Text> : null}
+			<Row>
+				<Stack grow>
+					{move.detail ? (
+						<Text variant="caption" tone="hint">
+							{move.detail}
+						</Text>
+					) : (
+						<Text>{move.label}</Text>
+					)}
+				</Stack>
+				{fares}
+			</Row>
+		</Stack>
+	);
+};
 
 const MORE_AT_A_TIME = 50;
 
@@ -35,7 +54,7 @@ const MORE_AT_A_TIME = 50;
 export const FareMoves = ({
 	title,
 	moves,
-	shownAtFirst = 4,
+	shownAtFirst = 6,
 }: {
 	title: string;
 	moves: Move[];
@@ -44,17 +63,12 @@ export const FareMoves = ({
 	const [shown, setShown] = useState(shownAtFirst);
 	if (moves.length === 0) return null;
 	return (
-		<Stack gap={4}>
+		<Stack gap={0}>
 			<Text variant="label" tone="hint">
 				{title}
 			</Text>
 			{moves.slice(0, shown).map((move, index) => (
-				<Fragment key={index}>
-					{move.group && move.group !== moves[index - 1]?.group ? (
-						<Text variant="strong">{move.group}</Text>
-					) : null}
-					<FareMove {...move} />
-				</Fragment>
+				<FareMove key={index} move={move} previous={moves[index - 1]} />
 			))}
 			{moves.length > shown && (
 				<Button
@@ -67,3 +81,5 @@ export const FareMoves = ({
 		</Stack>
 	);
 };
+
+const styles = StyleSheet.create({ apart: { marginTop: 10 } });

@@ -20,7 +20,7 @@ export const FareReach = ({
 	<Stack gap={2}>
 		<Text variant="strong">
 			{tripCount === 0
-				? "No scheduled trip changes"
+				? "No scheduled trip is affected"
 				: `Changes ${countOf(tripCount, "trip")}, with ${countOf(seatsSold, "seat")} sold`}
 		</Text>
 		{seatsSold > 0 && <Text tone="hint">Tickets already sold keep their price.</Text>}

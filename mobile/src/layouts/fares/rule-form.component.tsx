@@ -42,6 +42,7 @@ export const RuleForm = ({ control, standardFare, routeOptions }: RuleFormProps)
 					control={control}
 					name="name"
 					label="Name"
+					placeholder="Optional"
 					hint={`Shown in “Why this fare?”, such as ${isDated ? "Diwali" : "Weekend"}`}
 				/>
 			</Card>

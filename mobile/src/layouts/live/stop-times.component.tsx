@@ -13,15 +13,18 @@ const LONG_HALT_MIN = 5;
 
 export const isBehind = ({ state }: StopProgress): boolean => state === "passed" || state === "skipped";
 
-const noteOn = (stop: StopProgress, hasEnded: boolean): string => {
+const noteOn = (stop: StopProgress, { motion, stale }: TripProgress): string => {
 	const { state, actualAt, leftAt, delayMin } = stop;
+	const hasEnded = motion === "finished";
 	if (state === "skipped") return "Skipped";
-	if (hasEnded && !actualAt) return "No time recorded";
+	if (hasEnded && !actualAt) return "";
+	// Before the start, or with no fresh position, "On time" would be a guess.
+	const isGuess = !actualAt && (stale || motion === "not_started");
 	const haltMin = actualAt && leftAt ? minutesBetween(actualAt, leftAt) : 0;
 	return [
 		state === "next" && !hasEnded && "Next",
 		state === "passed" && !hasEnded && "Passed",
-		delayMin !== null && formatDelay(delayMin),
+		delayMin !== null && !isGuess && formatDelay(delayMin),
 		haltMin >= LONG_HALT_MIN && `stood ${haltMin} min`,
 	]
 		.filter(Boolean)
@@ -59,7 +62,7 @@ export const StopTimes = ({
 				const at = stop.actualAt ?? stop.etaAt;
 				const planned = formatClockFrom(departAt, stop.scheduledAt);
 				const arrival = at ? `${isRough(stop) ? "~" : ""}${formatClockFrom(departAt, at)}` : "–";
-				const note = noteOn(stop, hasEnded);
+				const note = noteOn(stop, progress);
 				return (
 					<TimelineRow
 						key={stop.stopId}

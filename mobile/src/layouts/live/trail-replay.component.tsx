@@ -6,10 +6,13 @@ import { SIGNAL_LOST_AFTER } from "@bus-console/domain/tracking/fix";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
 
+import { IconButton } from "@/components/button.component";
 import { Notice } from "@/components/notice.component";
 import { Slider } from "@/components/slider.component";
 import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
+
+import { usePlayback } from "./use-playback";
 
 export interface Replay {
 	/** Null for the end of the trail. */
@@ -29,6 +32,29 @@ const describe = ({ recordedAt, speedKmh }: Position, at: Instant, departAt: str
 	if (at - Date.parse(recordedAt) > SIGNAL_LOST_AFTER)
 		return `last seen ${formatClockFrom(departAt, recordedAt)}`;
 	return speedKmh === null ? "speed unknown" : `${Math.round(speedKmh)} km/h`;
+};
+
+interface ScrubberProps {
+	step: number;
+	lastStep: number;
+	moment: string;
+	onStep(step: number): void;
+}
+
+const Scrubber = ({ step, lastStep, moment, onStep }: ScrubberProps): ReactElement => {
+	const { isPlaying, toggle } = usePlayback(step, lastStep, onStep);
+	return (
+		<Row gap={4}>
+			<IconButton
+				icon={isPlaying ? "pause" : "play"}
+				label={isPlaying ? "Pause the replay" : "Replay the trip"}
+				onPress={toggle}
+			/>
+			<Stack grow>
+				<Slider label="Time of the trip" value={step} max={lastStep} valueText={moment} onChange={onStep} />
+			</Stack>
+		</Row>
+	);
 };
 
 /** Moves the bus along a finished trail, a minute a step. */
@@ -58,24 +84,12 @@ export const TrailReplay = ({ trail, replay, departAt }: TrailReplayProps): Reac
 					{`${formatCount(Math.round(trail.distanceKm))} km in ${formatDuration(minutesBetween(first.recordedAt, last.recordedAt))}`}
 				</Text>
 			</Row>
-			<Slider
-				label="Time of the trip"
-				value={stepOf(at)}
-				max={Math.max(1, stepOf(to))}
-				valueText={moment}
-				onChange={(step) => replay.onChange(from + step * MINUTE)}
+			<Scrubber
+				step={stepOf(at)}
+				lastStep={Math.max(1, stepOf(to))}
+				moment={moment}
+				onStep={(step) => replay.onChange(from + step * MINUTE)}
 			/>
-			<Row spread>
-				<Text variant="caption" tone="hint">
-					{formatClockFrom(departAt, from)}
-				</Text>
-				<Text variant="caption" tone="hint">
-					Drag to replay the trip
-				</Text>
-				<Text variant="caption" tone="hint">
-					{formatClockFrom(departAt, to)}
-				</Text>
-			</Row>
 		</Stack>
 	);
 };

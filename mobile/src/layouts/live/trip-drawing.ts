@@ -1,7 +1,7 @@
 import type { Position, StopProgress, TripProgress } from "@bus-console/domain/contract/tracking";
 import { headingOf } from "@bus-console/domain/live/replay";
 
-import type { MapLine, MapMarker } from "@/components/map/map.component";
+import type { MapMarker } from "@/components/map/map.component";
 import type { Tone } from "@/components/theme";
 
 import { isBehind } from "./stop-times.component";
@@ -12,11 +12,6 @@ const toneOfStop = (stop: StopProgress, index: number, { stops, motion }: TripPr
 	if (index === stops.length - 1) return "danger";
 	return isBehind(stop) && motion !== "finished" ? "basic" : "primary";
 };
-
-export const routeLineOf = ({ roadLine, stops }: TripProgress): MapLine =>
-	roadLine
-		? { id: "route", kind: "route", points: roadLine.map(([lng, lat]) => ({ lat, lng })) }
-		: { id: "route", kind: "direct", points: stops };
 
 /** The stops, and the bus: at its last position or, once the trip has ended, at the end of `trail`. */
 export const markersOfTrip = (

@@ -1,7 +1,12 @@
 import type { Day } from "@bus-console/domain/calendar";
 import type { OfferInput, OfferPreview, OfferType } from "@bus-console/domain/contract/offers";
 import { formatRupees } from "@bus-console/domain/money";
-import { describeHours, OFFER_TYPE_LABELS, SEGMENT_LABELS } from "@bus-console/domain/offers/describe";
+import {
+	COMMON_SEATS,
+	describeHours,
+	OFFER_TYPE_LABELS,
+	SEGMENT_LABELS,
+} from "@bus-console/domain/offers/describe";
 import { thresholdOrderProblem } from "@bus-console/domain/offers/problems";
 import { switchesItself, valueKindOf } from "@bus-console/domain/offers/terms";
 import type { ReactElement } from "react";
@@ -31,9 +36,6 @@ const TYPE_HINTS: Record<OfferType, string> = {
 	advance_booking: "For those who book early. Switches off as each bus fills",
 };
 const VALUE_KINDS = optionsOf({ percent: "Percent off", flat: "Rupees off" });
-
-/** The size of bus that thresholds are restated in until a coming trip gives a real one. */
-export const COMMON_SEATS = 40;
 
 const isPercentage = (value: number | null | undefined): value is number =>
 	Number.isInteger(value) && value! >= 0 && value! <= 100;

@@ -21,9 +21,9 @@ export const PreviewResult = ({ preview }: { preview: OfferPreview }): ReactElem
 			{tripsReached > 0 && (
 				<Figures
 					figures={{
-						"Coming trips reached": formatCount(tripsReached),
+						"Trips reached": formatCount(tripsReached),
 						"On right away": formatCount(tripsOn),
-						[`Beaten by another offer${among}`]: formatCount(tripsBeaten),
+						[`Get another offer instead${among}`]: formatCount(tripsBeaten),
 					}}
 				/>
 			)}

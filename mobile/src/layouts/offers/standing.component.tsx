@@ -1,5 +1,6 @@
 import type { StandingState, StandingView } from "@bus-console/domain/contract/offers";
 import { formatRupees } from "@bus-console/domain/money";
+import { describeRival } from "@bus-console/domain/offers/describe";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -39,7 +40,7 @@ export const Standing = ({ standing }: { standing: StandingView }): ReactElement
 			</Row>
 			{beatenBy && (
 				<Text variant="caption" tone="warning">
-					{`Beaten by ${beatenBy.name}, at ${formatRupees(beatenBy.fare)}`}
+					{describeRival(standing)}
 				</Text>
 			)}
 		</Stack>

@@ -11,7 +11,7 @@ export const DurationBox = (props: NumberBoxProps): ReactElement => (
 		parse={parseDuration}
 		format={formatDuration}
 		inputMode="text"
-		placeholder="1:30"
+		placeholder="h:mm"
 		autoCorrect={false}
 		autoCapitalize="none"
 		maxLength={20}

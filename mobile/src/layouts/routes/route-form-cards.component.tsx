@@ -3,8 +3,9 @@ import type { TownMatch } from "@bus-console/domain/contract/cities";
 import type { Estimate } from "@bus-console/domain/contract/stops";
 import type { RouteEnd } from "@bus-console/domain/routes/draft";
 import type { RouteFormInput, RouteFormOutput } from "@bus-console/domain/routes/draft-checks";
-import type { ReactElement } from "react";
-import type { Control } from "react-hook-form";
+import type { Input } from "@ui-kitten/components";
+import { type ReactElement, type RefObject, useRef, useState } from "react";
+import { type Control, useWatch } from "react-hook-form";
 
 import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
@@ -19,38 +20,47 @@ import { DurationField } from "./duration-box.component";
 
 export type RouteControl = Control<RouteFormInput, unknown, RouteFormOutput>;
 
+/** Choosing a town moves on to the next box of a new route, so it is filled in without leaving the keyboard. */
 export const CitiesCard = ({
 	control,
 	onTownChosen,
 }: {
 	control: RouteControl;
 	onTownChosen(end: RouteEnd, town: TownMatch): void;
-}): ReactElement => (
-	<Card title="Cities and fare">
-		<CityField
-			control={control}
-			name="origin"
-			label="From"
-			onTownChosen={(town) => onTownChosen("origin", town)}
-		/>
-		<CityField
-			control={control}
-			name="destination"
-			label="To"
-			onTownChosen={(town) => onTownChosen("destination", town)}
-		/>
-		<Columns>
-			<NumberField
-				control={control}
-				name="fare"
-				label="Standard fare"
-				prefix="₹"
-				hint="One seat, the whole way"
-			/>
-			<TextField control={control} name="nickname" label="Nickname (optional)" hint="Such as via Kurnool" />
-		</Columns>
-	</Card>
-);
+}): ReactElement => {
+	const [destinationBox, fareBox] = [useRef<Input>(null), useRef<Input>(null)];
+	const [isNew] = useState(!useWatch({ control, name: "origin" }));
+	const city = (end: RouteEnd, next: RefObject<Input | null>) =>
+		({
+			control,
+			name: end,
+			blurOnSubmit: false,
+			submitBehavior: "submit",
+			onTownChosen: (town: TownMatch): void => {
+				onTownChosen(end, town);
+				if (isNew) next.current?.focus();
+			},
+		}) as const;
+	return (
+		<Card title="Cities and fare">
+			<Columns minWidth={220}>
+				<CityField {...city("origin", destinationBox)} label="From" autoFocus={isNew} />
+				<CityField {...city("destination", fareBox)} label="To" ref={destinationBox} />
+			</Columns>
+			<Columns>
+				<NumberField
+					control={control}
+					name="fare"
+					ref={fareBox}
+					label="Standard fare"
+					prefix="₹"
+					hint="One seat, the whole way"
+				/>
+				<TextField control={control} name="nickname" label="Nickname (optional)" hint="Such as via Kurnool" />
+			</Columns>
+		</Card>
+	);
+};
 
 const SOURCE_NOTES: Record<Estimate["source"], string> = {
 	estimate: "This is an estimate from straight lines and usual bus speeds. Correct it if you know better.",
@@ -97,7 +107,7 @@ export const DistanceCard = ({
 			<Text variant="caption" tone="hint">
 				{estimate
 					? SOURCE_NOTES[estimate.source]
-					: "Calculate fills in these and the stops' times, and keeps whatever you typed."}
+					: "Calculate fills in these and the stops' times, and keeps whatever you typed. Saving does it for any left empty."}
 			</Text>
 		</Card>
 	);

@@ -1,14 +1,16 @@
 import type { LatLng, RoadLine } from "@bus-console/domain/geo";
 import { type DraftStop, isPlaced } from "@bus-console/domain/routes/draft";
-import { wayOf } from "@bus-console/domain/routes/stops";
+
 import { memo, type ReactElement, type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FormScrollView } from "@/components/keyboard.component";
 import { MapView } from "@/components/map/map.component";
-import type { MapLine, MapMarker } from "@/components/map/map-props";
+import type { MapMarker } from "@/components/map/map-props";
+import { wayLine } from "@/components/map/way-line";
 import { contentColumn } from "@/components/screen.component";
-import { RADIUS, useIsWide } from "@/components/theme";
+import { Text } from "@/components/text.component";
+import { createStyles, RADIUS, useIsWide, useStyles } from "@/components/theme";
 
 export const stopMarkers = (stops: readonly DraftStop[]): MapMarker[] =>
 	stops.flatMap((stop, index): MapMarker[] => {
@@ -18,35 +20,47 @@ export const stopMarkers = (stops: readonly DraftStop[]): MapMarker[] =>
 		return [{ id: stop.id, lat: stop.lat, lng: stop.lng, label: stop.name, kind: "stop", tone }];
 	});
 
-export const wayLine = (stops: readonly LatLng[], roadLine?: RoadLine | null): MapLine[] => [
-	roadLine
-		? { id: "road", kind: "route", points: roadLine.map(([lng, lat]) => ({ lat, lng })) }
-		: { id: "direct", kind: "direct", points: stops },
-];
+/** A stop that is added among the others leaves the view where the user put it. */
+const extentOf = (points: readonly LatLng[]): string =>
+	[points.map(({ lat }) => lat), points.map(({ lng }) => lng)]
+		.flatMap((values) => [Math.min(...values), Math.max(...values)])
+		.join();
 
 interface RouteMapProps {
 	stops: readonly DraftStop[];
 	roadLine: RoadLine | null;
 	onStopPress?(id: string): void;
+	/** Only in a wide window. On a phone the map lies under a scrolling thumb. */
+	onPointPress?(point: LatLng): void;
 }
 
 export const RouteMap = memo(function RouteMap({
 	stops,
 	roadLine,
 	onStopPress,
+	onPointPress,
 }: RouteMapProps): ReactElement {
 	const isWide = useIsWide();
 	const markers = useMemo(() => stopMarkers(stops), [stops]);
-	const lines = useMemo(() => wayLine(markers, roadLine), [markers, roadLine]);
+	const lines = useMemo(() => [wayLine(markers, roadLine)], [markers, roadLine]);
+	const { tip } = useStyles(themedStyles);
 	return (
-		<MapView
-			markers={markers}
-			lines={lines}
-			fitKey={wayOf(markers)}
-			fillsScreen={isWide}
-			onMarkerPress={onStopPress}
-			style={isWide ? styles.fill : styles.inCard}
-		/>
+		<View style={isWide ? styles.fill : styles.inCard}>
+			<MapView
+				markers={markers}
+				lines={lines}
+				fitKey={extentOf(markers)}
+				fillsScreen={isWide}
+				onMarkerPress={onStopPress}
+				onMapPress={isWide ? onPointPress : undefined}
+				style={[styles.fill, !isWide && styles.rounded]}
+			/>
+			{isWide && onPointPress && (
+				<Text variant="label" style={tip}>
+					Click the map to add a stop there
+				</Text>
+			)}
+		</View>
 	);
 });
 
@@ -73,8 +87,22 @@ export const CardsWithMap = ({
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
-	inCard: { height: 220, borderRadius: RADIUS },
+	inCard: { height: 260 },
+	rounded: { borderRadius: RADIUS },
 	sideBySide: { flex: 1, flexDirection: "row" },
 	side: { width: "50%", minWidth: 400, maxWidth: 600 },
 	cards: { ...contentColumn, gap: 12 },
+});
+
+const themedStyles = createStyles({
+	tip: {
+		position: "absolute",
+		top: 8,
+		left: 8,
+		paddingHorizontal: 10,
+		paddingVertical: 6,
+		borderRadius: RADIUS,
+		pointerEvents: "none",
+		backgroundColor: "background-basic-color-1",
+	},
 });

@@ -42,7 +42,7 @@ export const StopTimeFields = (props: StopTimeFieldsProps): ReactElement => {
 			<Text variant="caption" tone="hint">
 				{clock
 					? `${clock} when the bus leaves at ${departure}.`
-					: "Leave it empty, and Calculate proposes one."}
+					: "Left empty, it is worked out from the distance."}
 			</Text>
 		</Stack>
 	);

@@ -39,7 +39,7 @@ export const StopsCard = (props: StopsCardProps): ReactElement => {
 				map
 			) : (
 				<Text tone="hint">
-					Choose the cities to get a first and last stop, or bring in a table from a spreadsheet.
+					Choose the cities to get a first and last stop, or import a list or a spreadsheet.
 				</Text>
 			)}
 			<Columns minWidth={130} gap={8}>
@@ -55,7 +55,7 @@ export const StopsCard = (props: StopsCardProps): ReactElement => {
 					size="small"
 					appearance="outline"
 					icon="grid-outline"
-					label="Import table"
+					label="Import stops"
 					edits
 					onPress={onImportPress}
 				/>
@@ -70,7 +70,7 @@ export const StopsCard = (props: StopsCardProps): ReactElement => {
 				<>
 					<TimeBox
 						label="Usual departure"
-						hint="Only for the clock times below. Each trip has its own."
+						hint="For the clock times below. A new trip starts with it."
 						value={field.value}
 						error={fieldState.error?.message}
 						onChange={field.onChange}

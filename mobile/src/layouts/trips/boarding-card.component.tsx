@@ -1,5 +1,5 @@
-import { formatClockFrom, MINUTE } from "@bus-console/domain/calendar";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
+import { clockAtStop } from "@bus-console/domain/routes/typed-time";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/card.component";
@@ -25,9 +25,7 @@ export const BoardingCard = ({ trip: { stops, departAt } }: { trip: TripDetail }
 						<Stack grow>
 							<Text>{stop.name}</Text>
 						</Stack>
-						<Text variant="label">
-							{formatClockFrom(departAt, Date.parse(departAt) + stop.offsetMin * MINUTE)}
-						</Text>
+						<Text variant="label">{clockAtStop(departAt, stop)}</Text>
 					</Row>
 					{stop.landmark ? (
 						<Text variant="caption" tone="hint">

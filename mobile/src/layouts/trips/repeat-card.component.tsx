@@ -1,7 +1,7 @@
-import { addDays, type Day, formatDay, monthOf, weekdayOf } from "@bus-console/domain/calendar";
+import { addDays, type Day, daysBetween, formatDay, monthOf, weekdayOf } from "@bus-console/domain/calendar";
 import { lastRepeatDay, MAX_REPEAT_DAYS, repeatDays } from "@bus-console/domain/trips/schedule";
 import { countOf } from "@bus-console/domain/words";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 
 import { MonthCalendar } from "@/components/calendar/month-calendar.component";
@@ -41,6 +41,16 @@ export const RepeatCard = ({
 	});
 	const endAfter = (span: number): Day => addDays(firstDay, span - 1);
 
+	// "For 30 days" stays 30 days when the first day moves. A last day chosen on the calendar stays put.
+	const earlierFirstDay = useRef(firstDay);
+	const onFirstDayMoved = useEffectEvent(() => {
+		const span = until.value ? daysBetween(earlierFirstDay.current, until.value) + 1 : 0;
+		if (SPANS.includes(span)) until.onChange(endAfter(span));
+		earlierFirstDay.current = firstDay;
+		setTurnedTo(undefined);
+	});
+	useEffect(() => onFirstDayMoved(), [firstDay]);
+
 	const onRepeatChange = (isOn: boolean): void => {
 		until.onChange(isOn ? endAfter(USUAL_SPAN) : null);
 		weekdays.onChange(isOn ? EVERY_DAY : null);
@@ -56,7 +66,7 @@ export const RepeatCard = ({
 		<Card>
 			<SwitchRow
 				label="Repeat"
-				hint={`Daily or on chosen weekdays`}
+				hint="Daily or on chosen weekdays"
 				value={Boolean(until.value)}
 				onChange={onRepeatChange}
 			/>

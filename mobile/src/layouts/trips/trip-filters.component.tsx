@@ -12,6 +12,8 @@ import { Row, Stack } from "@/components/stack.component";
 
 export interface TripChoice {
 	date?: Day;
+	/** Without a `date`: the first day to list. */
+	from?: Day;
 	state?: TripState;
 	routeId?: string;
 }
@@ -26,18 +28,19 @@ interface TripFiltersProps {
 const STATES = [{ value: undefined, label: "All" }, ...optionsOf(TRIP_STATE_LABELS)];
 
 export const TripFilters = ({ choice, today, routes = [], onChange }: TripFiltersProps): ReactElement => {
-	const { date, state, routeId } = choice;
+	const { date, from, state, routeId } = choice;
 	const [calendarMonth, setCalendarMonth] = useState<string>();
 	const days = [
 		{ value: undefined, label: state ? "Any day" : "Upcoming" },
 		{ value: today, label: "Today" },
 		{ value: addDays(today, 1), label: "Tomorrow" },
 	];
-	const otherDay = days.some(({ value }) => value === date) ? undefined : date;
+	const otherDay = from ?? (days.some(({ value }) => value === date) ? undefined : date);
+	const named = (day: Day, pattern?: string): string => `${from ? "From " : ""}${formatDay(day, pattern)}`;
 
 	const onDayPress = (day: Day): void => {
 		setCalendarMonth(undefined);
-		onChange({ date: day });
+		onChange({ date: day, from: undefined });
 	};
 
 	return (
@@ -47,16 +50,16 @@ export const TripFilters = ({ choice, today, routes = [], onChange }: TripFilter
 					<FilterChips<Day | undefined>
 						label="Day"
 						options={days}
-						value={date}
-						onChange={(value) => onChange({ date: value })}
+						value={from ? null : date}
+						onChange={(value) => onChange({ date: value, from: undefined })}
 					/>
 				</Stack>
 				<Chip
 					icon="calendar-outline"
-					label={otherDay ? formatDay(otherDay, "d MMM") : "Date"}
-					accessibilityLabel={otherDay ? `Choose a date: ${formatDay(otherDay)}` : "Choose a date"}
+					label={otherDay ? named(otherDay, "d MMM") : "Date"}
+					accessibilityLabel={otherDay ? `Choose a date: ${named(otherDay)}` : "Choose a date"}
 					isSelected={otherDay !== undefined}
-					onPress={() => setCalendarMonth(monthOf(date ?? today))}
+					onPress={() => setCalendarMonth(monthOf(date ?? from ?? today))}
 				/>
 			</Row>
 			<FilterChips<TripState | undefined>

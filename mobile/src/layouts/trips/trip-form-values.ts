@@ -1,5 +1,5 @@
 import { type Day, dayOf, formatClock, instantOn, toIso } from "@bus-console/domain/calendar";
-import { day } from "@bus-console/domain/contract/fields";
+import { day, id } from "@bus-console/domain/contract/fields";
 import { repeatFields, type Trip, tripFields } from "@bus-console/domain/contract/trips";
 import { repeatProblem } from "@bus-console/domain/trips/schedule";
 import type { DefaultValues } from "react-hook-form";
@@ -20,10 +20,13 @@ export const tripForm = tripFields
 	});
 export type TripFormValues = z.infer<typeof tripForm>;
 
-export const newTripValues = (departAt: Day, routeId?: string): DefaultValues<TripFormValues> => ({
-	routeId,
-	busId: undefined,
-	driverMemberId: null,
+export const newTripValues = (
+	departAt: Day,
+	given: { routeId?: string; busId?: string; driverId?: string },
+): DefaultValues<TripFormValues> => ({
+	routeId: id.safeParse(given.routeId).data,
+	busId: id.safeParse(given.busId).data,
+	driverMemberId: id.safeParse(given.driverId).data ?? null,
 	departAt,
 	departTime: undefined,
 	baseFare: null,

@@ -1,10 +1,10 @@
-import { bookingEndpoints, type Quote, saleInput } from "@bus-console/domain/contract/bookings";
+import { type Booking, bookingEndpoints, type Quote, saleInput } from "@bus-console/domain/contract/bookings";
 import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { formatRupees } from "@bus-console/domain/money";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
 
@@ -14,43 +14,28 @@ import { SaveBar } from "@/components/form/save-bar.component";
 import { Fact } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
-import { confirm } from "@/components/sheet/prompts.component";
+
 import { EmptyState, Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 import { PriceSteps } from "@/layouts/bookings/price-steps.component";
 import { type SaleValues, TicketFields } from "@/layouts/bookings/sale-form.component";
 import { TripLoad } from "@/layouts/bookings/trip-load.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
-import { callApi } from "@/services/api-client.service";
-import { asFailure, isTemporary } from "@/services/api-failure";
+import { useEditor } from "@/scenes/shared/use-editor";
 import type { Loadable } from "@/services/loadable";
-import { useMutation } from "@/store/use-mutation";
+
 import { useQuery } from "@/store/use-query";
+
+import { useSale } from "./use-sale";
 
 const ticketSchema = saleInput.omit({ farePaid: true, expectedTotal: true });
 const formSchema = ticketSchema.extend({ farePaid: saleInput.shape.farePaid.nullable() });
 
 const REFRESH_MS = 30_000;
 
-const confirmNewPrice = (
-	was: number,
-	{ total, offerName }: Quote,
-	farePaid: number | undefined,
-): Promise<boolean> =>
-	confirm({
-		title: "The price has changed",
-		message: `It was ${formatRupees(was)} and is now ${formatRupees(total)}${offerName ? `, with ${offerName}` : ""}. Nothing has been sold yet.`,
-		confirmLabel: `Sell for ${formatRupees(farePaid ?? total)}`,
-		cancelLabel: "Not now",
-	});
-
 const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
 	const navigation = useNavigation();
-	const sell = useMutation(bookingEndpoints.sell);
-	// A sale that got no answer may have gone through. Its retry must be the same request, whatever the quote says by then.
-	const unanswered = useRef<{ values: string; expectedTotal: number }>(undefined);
-
+	const sell = useSale(trip.id);
 	const editor = useEditor({
 		schema: formSchema as z.ZodType<z.output<typeof formSchema>, SaleValues>,
 		defaultValues: {
@@ -64,27 +49,8 @@ const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
 			`Sold ${countOf(seats, "seat")} for ${formatRupees(farePaid)}`,
 		onSaved: () =>
 			navigation.canGoBack() ? navigation.goBack() : navigation.navigate("TripDetail", { id: trip.id }),
-		save: async ({ farePaid, ...sold }) => {
-			const body = { ...sold, farePaid: farePaid ?? undefined };
-			const values = JSON.stringify(body);
-			let expectedTotal: number =
-				unanswered.current?.values === values
-					? unanswered.current.expectedTotal
-					: (quote.data ?? (await callApi(bookingEndpoints.quote, { id: trip.id, query: sold }))).total;
-			for (;;) {
-				try {
-					return await sell({ id: trip.id, body: { ...body, expectedTotal } });
-				} catch (error) {
-					const refusal = asFailure(error);
-					unanswered.current = isTemporary(refusal) ? { values, expectedTotal } : undefined;
-					if (refusal.code !== "price_changed") throw error;
-					const moved = refusal.quote as Quote;
-					quote.refetch();
-					if (!(await confirmNewPrice(expectedTotal, moved, body.farePaid))) throw NOT_SAVED;
-					expectedTotal = moved.total;
-				}
-			}
-		},
+		save: ({ farePaid, ...sold }): Promise<Booking> =>
+			sell({ ...sold, farePaid: farePaid ?? undefined }, quote),
 	});
 	const ticket = ticketSchema.safeParse(useWatch({ control: editor.control })).data;
 	const quote: Loadable<Quote> = useQuery(

@@ -1,7 +1,8 @@
-import { type Day, formatDay } from "@bus-console/domain/calendar";
+import type { Day } from "@bus-console/domain/calendar";
 import { type FareRule, fareRuleInput, type RouteFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { day as daySchema } from "@bus-console/domain/contract/fields";
+import { usualRuleName } from "@bus-console/domain/fares/names";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
@@ -10,14 +11,16 @@ import { SaveBar } from "@/components/form/save-bar.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { RuleForm } from "@/layouts/fares/rule-form.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { useEditor } from "@/scenes/shared/use-editor";
 import { useRouteOptions } from "@/scenes/shared/use-options";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
+import { withOptionalName } from "./optional-name";
 import { useFareReview } from "./use-fare-review";
 
 const TITLE = "Fare rule";
+const formSchema = withOptionalName(fareRuleInput, usualRuleName);
 const BLANK = {
 	name: "",
 	weekdays: [],
@@ -28,15 +31,7 @@ const BLANK = {
 };
 
 const newRule = ({ rules }: RouteFares, day: Day | undefined): Partial<FareRule> => {
-	if (day)
-		return {
-			...BLANK,
-			kind: "dated",
-			from: day,
-			to: day,
-			adjustment: "set",
-			name: `${formatDay(day, "d MMM")} fare`,
-		};
+	if (day) return { ...BLANK, kind: "dated", from: day, to: day, adjustment: "set" };
 	// Once the weekend has its rule, the next one is most likely a festival's.
 	return { ...BLANK, kind: rules.some(({ kind }) => kind === "weekday") ? "dated" : "weekday" };
 };
@@ -57,18 +52,18 @@ const RuleEditor = ({
 	const update = useMutation(fareRuleEndpoints.update);
 	const remove = useMutation(fareRuleEndpoints.remove);
 	const editor = useEditor({
-		schema: fareRuleInput,
+		schema: formSchema,
 		defaultValues: { ...(rule ?? newRule(fares, day)), routeIds: [fares.routeId] },
 		updatedAt: rule?.updatedAt,
 		savedMessage: "Rule saved",
 		save: async (body, version) => {
 			const question = { title: `Save “${body.name}”?`, confirmLabel: "Save rule" };
 			if (!rule) {
-				if (!(await review.ask(fareRuleEndpoints.previewCreate, { body }, question))) throw NOT_SAVED;
+				await review.beforeSaving(fareRuleEndpoints.previewCreate, { body }, question);
 				return create({ body });
 			}
 			const request = { id: rule.id, body: { ...body, ...version } };
-			if (!(await review.ask(fareRuleEndpoints.previewUpdate, request, question))) throw NOT_SAVED;
+			await review.beforeSaving(fareRuleEndpoints.previewUpdate, request, question);
 			return update(request);
 		},
 	});

@@ -24,7 +24,7 @@ import { Text } from "@/components/text.component";
 import { PairList } from "@/layouts/fares/pair-list.component";
 import { PickupPicker } from "@/layouts/fares/pickup-picker.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { useEditor } from "@/scenes/shared/use-editor";
 import { useCan } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
@@ -75,7 +75,7 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 			refuseBadFares();
 			const request = { id: route.id, body: { fares: edits, ...version } };
 			const question = { title: "Save these fares?", confirmLabel: "Save fares" };
-			if (!(await review.ask(fareEndpoints.previewPairs, request, question))) throw NOT_SAVED;
+			await review.beforeSaving(fareEndpoints.previewPairs, request, question);
 			return update(request);
 		},
 	});

@@ -13,7 +13,7 @@ import { LoadedScreen, Screen } from "@/components/screen.component";
 import { Columns } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { useEditor } from "@/scenes/shared/use-editor";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
@@ -43,7 +43,7 @@ const StandardFaresEditor = ({ fares }: { fares: RouteFares }): ReactElement => 
 			});
 			const request = { id: fares.routeId, body: { fare: values.fare, classFares, ...version } };
 			const question = { title: "Save these fares?", confirmLabel: "Save fares" };
-			if (!(await review.ask(fareEndpoints.previewUpdate, request, question))) throw NOT_SAVED;
+			await review.beforeSaving(fareEndpoints.previewUpdate, request, question);
 			return update(request);
 		},
 	});

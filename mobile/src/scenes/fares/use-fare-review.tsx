@@ -7,6 +7,7 @@ import { Button } from "@/components/button.component";
 import { Sheet } from "@/components/sheet/sheet.component";
 import { Stack } from "@/components/stack.component";
 import { FarePreviewFacts } from "@/layouts/fares/fare-preview.component";
+import { NOT_SAVED } from "@/scenes/shared/use-editor";
 import { callApi } from "@/services/api-client.service";
 
 interface Question {
@@ -14,13 +15,17 @@ interface Question {
 	confirmLabel: string;
 }
 
+type Asking<Answer> = <E extends Endpoint & { reply: typeof farePreviewSchema }>(
+	endpoint: E,
+	request: RequestOf<E>,
+	question: Question,
+) => Promise<Answer>;
+
 export interface FareReview {
 	/** Previews a change and shows what it would do. True if the user goes ahead. A refusal rejects. */
-	ask<E extends Endpoint & { reply: typeof farePreviewSchema }>(
-		endpoint: E,
-		request: RequestOf<E>,
-		question: Question,
-	): Promise<boolean>;
+	ask: Asking<boolean>;
+	/** The same inside an editor's `save`, which it ends if the user backs out. */
+	beforeSaving: Asking<void>;
 	/** Render this anywhere in the screen. */
 	sheet: ReactElement | undefined;
 }
@@ -32,11 +37,15 @@ export const useFareReview = (): FareReview => {
 		setAsked(undefined);
 		asked?.resolve(isYes);
 	};
+	const ask: FareReview["ask"] = async (endpoint, request, question) => {
+		const preview = (await callApi(endpoint, request)) as FarePreview;
+		Keyboard.dismiss();
+		return new Promise((resolve) => setAsked({ ...question, preview, resolve }));
+	};
 	return {
-		ask: async (endpoint, request, question) => {
-			const preview = (await callApi(endpoint, request)) as FarePreview;
-			Keyboard.dismiss();
-			return new Promise((resolve) => setAsked({ ...question, preview, resolve }));
+		ask,
+		beforeSaving: async (endpoint, request, question) => {
+			if (!(await ask(endpoint, request, question))) throw NOT_SAVED;
 		},
 		sheet: asked && (
 			<Sheet

@@ -28,7 +28,8 @@ export const TripTrackingCard = ({ trip }: { trip: TrackedTrip }): ReactElement 
 			}
 		>
 			<MapView {...map} style={styles.map} />
-			<TripProgressView {...tracking} />
+			{/* Until then, the stop times would only repeat the timetable above. */}
+			{tracking.progress.data?.motion !== "not_started" && <TripProgressView {...tracking} />}
 		</Card>
 	);
 };

@@ -5,7 +5,8 @@ import { trailUntil } from "@bus-console/domain/live/replay";
 import { useMemo, useState } from "react";
 
 import type { MapViewProps } from "@/components/map/map.component";
-import { markersOfTrip, routeLineOf } from "@/layouts/live/trip-drawing";
+import { wayLine } from "@/components/map/way-line";
+import { markersOfTrip } from "@/layouts/live/trip-drawing";
 import type { TripProgressViewProps } from "@/layouts/live/trip-progress.component";
 import { useQuery } from "@/store/use-query";
 
@@ -26,7 +27,7 @@ export const useTripTracking = ({ id, regNo, departAt }: TrackedTrip): TripTrack
 	const replayAt = status?.motion === "finished" ? at : null;
 
 	const travelled = useMemo(() => trailUntil(points ?? [], replayAt ?? Infinity), [points, replayAt]);
-	const routeLine = useMemo(() => status && routeLineOf(status), [status]);
+	const routeLine = useMemo(() => status && wayLine(status.stops, status.roadLine), [status]);
 	const map = useMemo(
 		(): MapViewProps => ({
 			markers: status ? markersOfTrip(status, travelled, regNo) : [],

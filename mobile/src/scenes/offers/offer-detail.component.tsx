@@ -5,6 +5,7 @@ import {
 	type OfferTrip,
 } from "@bus-console/domain/contract/offers";
 import { tripLabel } from "@bus-console/domain/contract/trips";
+import { COMMON_SEATS } from "@bus-console/domain/offers/describe";
 import { switchesItself } from "@bus-console/domain/offers/terms";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
@@ -16,7 +17,7 @@ import { FilterChips, optionsOf } from "@/components/form/choice-field.component
 import { PagedList } from "@/components/paged-list.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { confirm, showActions } from "@/components/sheet/prompts.component";
-import { COMMON_SEATS } from "@/layouts/offers/offer-form.component";
+
 import { OfferOverview } from "@/layouts/offers/offer-overview.component";
 import { OfferTripRow, SwitchCard } from "@/layouts/offers/offer-trip.component";
 import type { SceneProps } from "@/scenes/shared/screens";

@@ -7,32 +7,33 @@ import {
 	type OfferTrial,
 	offerTrialInput,
 	type OfferType,
-	REPLAY_DAYS,
 } from "@bus-console/domain/contract/offers";
-import { describeOffer } from "@bus-console/domain/offers/describe";
+
 import { thresholdOrderProblem } from "@bus-console/domain/offers/problems";
-import { resetsSwitches } from "@bus-console/domain/offers/switches";
+
 import { switchesItself, termsOf, termsView, valueKindOf } from "@bus-console/domain/offers/terms";
 import { type ReactElement, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 
-import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
 import { ChoiceField, optionsOf } from "@/components/form/choice-field.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { useSettled } from "@/components/form/search-box.component";
-import { Notice } from "@/components/notice.component";
+
 import { LoadedScreen, Screen } from "@/components/screen.component";
-import { Loaded } from "@/components/states.component";
+
 import { Text } from "@/components/text.component";
+import { FormWithPreview } from "@/layouts/offers/form-with-preview.component";
 import { OfferForm } from "@/layouts/offers/offer-form.component";
-import { PreviewResult, ReplayResult } from "@/layouts/offers/offer-trial.component";
+
 import { StartingPoints } from "@/layouts/offers/starting-points.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useEditor } from "@/scenes/shared/use-editor";
 import { useRouteOptions } from "@/scenes/shared/use-options";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
+
+import { OfferTrialCards } from "./offer-trial-cards.component";
 
 const AFTER_SAVING = optionsOf({ active: "Run it", draft: "Keep as a draft" });
 const NO_SWITCH = { windowHours: null, startOccPct: null, stopOccPct: null };
@@ -54,27 +55,6 @@ const blankOffer = (today: Day): Partial<OfferInput> => ({
 });
 
 const valuesOf = (offer: OfferInput): OfferInput => ({ name: offer.name, ...termsView(termsOf(offer)) });
-
-const Replay = ({ trial }: { trial: OfferTrial }): ReactElement => {
-	// Asked for, because it reads a month of bookings; and hidden again once the terms differ from those replayed.
-	const [replayed, setReplayed] = useState<string>();
-	const isAsked = replayed === JSON.stringify(trial);
-	const replay = useQuery(offerEndpoints.replay, isAsked ? { body: trial } : null, { isFleeting: true });
-	return (
-		<Card title="What would this have cost?">
-			{isAsked ? (
-				<Loaded query={replay}>{(result) => <ReplayResult replay={result} />}</Loaded>
-			) : (
-				<Button
-					label={`Replay the last ${REPLAY_DAYS} days`}
-					icon="play-back-outline"
-					appearance="outline"
-					onPress={() => setReplayed(JSON.stringify(trial))}
-				/>
-			)}
-		</Card>
-	);
-};
 
 interface OfferEditorProps extends Pick<SceneProps<"OfferEditor">, "navigation"> {
 	offer?: Offer;
@@ -133,47 +113,40 @@ const OfferEditor = ({ navigation, offer, copyOf }: OfferEditorProps): ReactElem
 			keepPrevious: true,
 		},
 	);
-	const terms = trial && termsOf(trial);
+	const trialCards = trial ? (
+		<OfferTrialCards {...{ trial, preview, routeOptions }} running={isUnpublished ? undefined : offer} />
+	) : (
+		<Card title="Preview">
+			<Text tone="hint">{`${checked.error?.issues[0]?.message}. The preview then runs on your coming trips.`}</Text>
+		</Card>
+	);
 
 	return (
 		<Screen
 			title={offer ? "Edit offer" : "New offer"}
 			footer={<SaveBar editor={editor} label="Save offer" />}
+			body="fill"
 		>
-			{!offer && !copyOf && (
-				<StartingPoints
-					today={today}
-					onChoose={(point) => fill({ ...valuesOf(point), routeIds: values.routeIds })}
-				/>
-			)}
-			<OfferForm
-				control={control}
-				today={today}
-				routeOptions={routeOptions}
-				preview={trial && preview.data}
-				onTypeChange={onTypeChange}
-			/>
-			<Card title="Preview">
-				{terms ? (
-					<>
-						<Text>
-							{describeOffer(terms, (id) => routeOptions?.find(({ value }) => value === id)?.label)}
-						</Text>
-						{offer && !isUnpublished && switchesItself(terms) && resetsSwitches(termsOf(offer), terms) && (
-							<Notice message="Saving starts this offer's switch afresh on every trip." />
-						)}
-						<Loaded query={preview}>{(result) => <PreviewResult preview={result} />}</Loaded>
-					</>
-				) : (
-					<Text tone="hint">{`${checked.error?.issues[0]?.message}. The preview then runs on your coming trips.`}</Text>
+			<FormWithPreview preview={trialCards}>
+				{!offer && !copyOf && (
+					<StartingPoints
+						today={today}
+						onChoose={(point) => fill({ ...valuesOf(point), routeIds: values.routeIds })}
+					/>
 				)}
-			</Card>
-			{trial && <Replay trial={trial} />}
-			{isUnpublished && (
-				<Card>
-					<ChoiceField control={control} name="status" label="After saving" options={AFTER_SAVING} />
-				</Card>
-			)}
+				<OfferForm
+					control={control}
+					today={today}
+					routeOptions={routeOptions}
+					preview={trial && preview.data}
+					onTypeChange={onTypeChange}
+				/>
+				{isUnpublished && (
+					<Card>
+						<ChoiceField control={control} name="status" label="After saving" options={AFTER_SAVING} />
+					</Card>
+				)}
+			</FormWithPreview>
 		</Screen>
 	);
 };

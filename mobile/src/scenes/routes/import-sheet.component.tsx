@@ -17,7 +17,7 @@ import { asFailure } from "@/services/api-failure";
 import { pickTextFile } from "@/services/pick-text-file.service";
 
 const TITLE = "Import stops";
-const EXAMPLE = "name, time, lat, lng\nMajestic, 21:30, 12.9767, 77.5713\nKurnool, 03:55, 15.8281, 78.0373";
+const EXAMPLE = "Majestic 21:30\nAnantapur 01:25\nKurnool 03:55";
 
 interface ImportSheetProps {
 	current: readonly DraftStop[];
@@ -76,8 +76,8 @@ export const ImportSheet = ({ current, departure, onImport, onClose }: ImportShe
 			>
 				<Button appearance="outline" icon="document-outline" label="Open a CSV file" onPress={onFilePress} />
 				<TextBox
-					label="Or paste cells from a spreadsheet"
-					hint="Include the row of headers. Only name is needed; time, kind, lat, lng and landmark are read too."
+					label="Or paste a list, or cells from a spreadsheet"
+					hint="One stop a line, with its time if you know it. Under a row of headers, kind, lat, lng and landmark are read too."
 					placeholder={EXAMPLE}
 					multiline
 					autoCorrect={false}

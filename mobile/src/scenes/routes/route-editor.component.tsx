@@ -2,7 +2,7 @@ import { type RouteDetail, routeEndpoints } from "@bus-console/domain/contract/r
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import {
 	type DraftStop,
-	isPlaced,
+	lacksOnlyFigures,
 	nextStopIndex,
 	withCityStop,
 	withLearnedOffsets,
@@ -11,7 +11,7 @@ import { routeForm, type RouteFormInput, stopNotes } from "@bus-console/domain/r
 import { swappedBack } from "@bus-console/domain/routes/place-warnings";
 import { countOf } from "@bus-console/domain/words";
 import { randomUUID } from "expo-crypto";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
 
 import { cityText } from "@/components/form/city-field.component";
 import { SaveBar } from "@/components/form/save-bar.component";
@@ -20,6 +20,7 @@ import { LoadedScreen, Screen } from "@/components/screen.component";
 import { LearnedTimes } from "@/layouts/routes/learned-times.component";
 import { CitiesCard, DistanceCard } from "@/layouts/routes/route-form-cards.component";
 import { CardsWithMap, RouteMap } from "@/layouts/routes/route-map.component";
+import { StopNotices } from "@/layouts/routes/stop-notices.component";
 import { EXAMPLE_DEPARTURE } from "@/layouts/routes/stop-timeline.component";
 import { StopsCard } from "@/layouts/routes/stops-card.component";
 import { useFareReview } from "@/scenes/fares/use-fare-review";
@@ -53,11 +54,15 @@ interface RouteEditorProps {
 const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 	const fareReview = useFareReview();
 	const save = useRouteSaving(route, fareReview);
+	const [savesEstimated, setSavesEstimated] = useState(0);
 	const editor = useEditor({
 		schema: routeForm,
 		defaultValues: formValuesOf(route),
 		updatedAt: route?.updatedAt,
-		savedMessage: "Route saved",
+		savedMessage: (): string =>
+			savesEstimated > 0 && calculation.estimate
+				? "Route saved, with the missing figures estimated"
+				: "Route saved",
 		save: (values, version): Promise<RouteDetail> => save(values, calculation.roadLine, version),
 		onSaved: route ? undefined : ({ id }) => navigation.replace("RouteDetail", { id }),
 	});
@@ -69,13 +74,20 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 		isFleeting: true,
 	}).data;
 	const [sheet, setSheet] = useState<OpenStop | "import">();
-	const menu = useStopMenu(changes, setSheet);
+	const { onPointPress, ...menu } = useStopMenu(changes, setSheet);
 	const notes = useMemo(() => stopNotes(stops), [stops]);
 	const closeSheet = (): void => setSheet(undefined);
 
-	const unplaced = stops.filter((stop) => !isPlaced(stop));
-	const untimedCount = stops.filter((stop) => stop.offsetMin === null).length;
-	const swappedCount = stops.filter((stop) => swappedBack(stop) !== stop).length;
+	// Saves a render after the estimate, which brings the road line with it.
+	const onEstimated = useEffectEvent(editor.submit);
+	useEffect(() => {
+		if (savesEstimated > 0) void onEstimated();
+	}, [savesEstimated]);
+	const submit = async (): Promise<void> => {
+		if (!lacksOnlyFigures(changes.read())) return editor.submit();
+		await calculation.calculate();
+		setSavesEstimated((count) => count + 1);
+	};
 
 	const onImport = (imported: DraftStop[], departure: string | null): void => {
 		changeStops(() => imported, `Imported ${countOf(imported.length, "stop")}`);
@@ -95,12 +107,19 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 					{notice && undo && (
 						<Notice tone="basic" message={notice} action={{ label: "Undo", onPress: undo }} />
 					)}
-					<SaveBar editor={editor} label="Save route" />
+					<SaveBar editor={{ ...editor, submit }} label="Save route" />
 				</>
 			}
 		>
 			<CardsWithMap
-				map={<RouteMap stops={stops} roadLine={calculation.roadLine} onStopPress={menu.onStopPress} />}
+				map={
+					<RouteMap
+						stops={stops}
+						roadLine={calculation.roadLine}
+						onStopPress={menu.onStopPress}
+						onPointPress={onPointPress}
+					/>
+				}
 			>
 				{(map) => (
 					<>
@@ -115,29 +134,12 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 							onAddPress={() => setSheet(newStopAt(nextStopIndex(stops)))}
 							onImportPress={() => setSheet("import")}
 						>
-							{unplaced[0] && (
-								<Notice
-									tone="warning"
-									message={`${countOf(unplaced.length, "stop needs", "stops need")} a place.`}
-									action={{ label: "Place them", onPress: () => menu.onStopPress(unplaced[0]!.id) }}
-								/>
-							)}
-							{swappedCount > 0 && (
-								<Notice
-									tone="warning"
-									message={`${countOf(swappedCount, "stop has", "stops have")} latitude and longitude swapped.`}
-									action={{ label: "Swap back", onPress: () => changeStops((now) => now.map(swappedBack)) }}
-								/>
-							)}
-							{untimedCount > 0 && unplaced.length === 0 && stops.length > 5 && (
-								<Notice
-									tone={calculation.problem ? "warning" : "primary"}
-									message={
-										calculation.problem ?? `${countOf(untimedCount, "stop has", "stops have")} no time yet.`
-									}
-									action={{ label: "Propose times", edits: true, onPress: calculation.calculate }}
-								/>
-							)}
+							<StopNotices
+								stops={stops}
+								calculation={calculation}
+								onStopPress={menu.onStopPress}
+								onSwapBackPress={() => changeStops((now) => now.map(swappedBack))}
+							/>
 							{learned && (
 								<LearnedTimes
 									learned={learned}

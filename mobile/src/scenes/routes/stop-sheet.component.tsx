@@ -16,10 +16,11 @@ import { TextBox } from "@/components/form/text-field.component";
 import { Notice } from "@/components/notice.component";
 import { Sheet } from "@/components/sheet/sheet.component";
 import { Columns } from "@/components/stack.component";
-import { StopPlaceFields } from "@/layouts/routes/stop-place-fields.component";
+
 import { StopTimeFields } from "@/layouts/routes/stop-time-fields.component";
 import { confirmDiscard } from "@/scenes/shared/use-leave-guard";
 
+import { StopPlaceFields } from "./stop-place-fields.component";
 import type { DraftChanges } from "./use-draft";
 
 const KINDS = optionsOf(STOP_KIND_LABELS);
@@ -28,6 +29,8 @@ const KINDS = optionsOf(STOP_KIND_LABELS);
 export interface OpenStop {
 	stop: DraftStop;
 	index: number;
+	/** One stop for one click: the sheet closes after it, ready for the next click. */
+	isFromMap?: boolean;
 }
 
 export const newStopAt = (index: number): OpenStop => ({ stop: blankStop(randomUUID(), index), index });
@@ -89,6 +92,7 @@ export const StopSheet = ({
 		(other) => !isPlaced(other),
 	);
 	const next = (): OpenStop | undefined => {
+		if (opened.isFromMap) return undefined;
 		if (isNew) return result.length < MAX_STOPS ? newStopAt(index + 1) : undefined;
 		return nextUnplaced && { stop: nextUnplaced, index: result.indexOf(nextUnplaced) };
 	};
@@ -99,7 +103,7 @@ export const StopSheet = ({
 		else onClose();
 	};
 	const onNextPress = (): void => keepThenOpen(next());
-	const onDonePress = (): void => (isUntouched ? onClose() : keepThenOpen(undefined));
+	const onDonePress = (): void => (isUntouched && !opened.isFromMap ? onClose() : keepThenOpen(undefined));
 	const onChange = (changes: Partial<DraftStop>): void =>
 		// "My location" may answer after the sheet has gone on to another stop.
 		setEntry((now) => (now.stop.id === stop.id ? { ...now, stop: { ...now.stop, ...changes } } : now));
@@ -109,7 +113,7 @@ export const StopSheet = ({
 		setEntry({ ...entry, index: position, stop: fits ? stop : { ...stop, offsetMin: null } });
 	};
 
-	const hasNext = isNew || nextUnplaced !== undefined;
+	const hasNext = !opened.isFromMap && (isNew || nextUnplaced !== undefined);
 	return (
 		<Sheet
 			title={`${isNew ? "New stop" : "Stop"} ${index + 1} of ${result.length}`}

@@ -62,14 +62,11 @@ export const useRouteSaving = (saved: RouteDetail | undefined, review: FareRevie
 		const impact = await callApi(routeEndpoints.preview, { id: saved.id, body });
 		if (input.fare < saved.fare) {
 			const question = { title: "Lower the standard fare?", confirmLabel: "Lower the fare" };
-			if (
-				!(await review.ask(
-					fareEndpoints.previewUpdate,
-					{ id: saved.id, body: { fare: input.fare } },
-					question,
-				))
-			)
-				throw NOT_SAVED;
+			await review.beforeSaving(
+				fareEndpoints.previewUpdate,
+				{ id: saved.id, body: { fare: input.fare } },
+				question,
+			);
 		}
 		if (impact.trips > 0)
 			await goOnIfConfirmed("Change the scheduled trips?", describeImpact(impact), "Save changes");

@@ -1,5 +1,8 @@
 import { MAX_STOPS } from "@bus-console/domain/contract/routes";
-import { swapWithNext } from "@bus-console/domain/routes/draft";
+import type { LatLng } from "@bus-console/domain/geo";
+import { nextStopIndex, swapWithNext } from "@bus-console/domain/routes/draft";
+import { roundedPlace } from "@bus-console/domain/routes/typed-place";
+import { nearestGap } from "@bus-console/domain/routes/way";
 import { useMemo } from "react";
 
 import { showActions } from "@/components/sheet/prompts.component";
@@ -10,9 +13,10 @@ import type { DraftChanges } from "./use-draft";
 interface StopMenu {
 	onStopPress(id: string): void;
 	onStopMenuPress(id: string): void;
+	onPointPress(point: LatLng): void;
 }
 
-/** What a row of the timeline does. `open` shows a stop in its sheet. */
+/** What the rows of the timeline and the map do. `open` shows a stop in its sheet. */
 export const useStopMenu = ({ read, changeStops }: DraftChanges, open: (stop: OpenStop) => void): StopMenu =>
 	useMemo(() => {
 		const find = (id: string): OpenStop & { count: number } => {
@@ -22,6 +26,12 @@ export const useStopMenu = ({ read, changeStops }: DraftChanges, open: (stop: Op
 		};
 		return {
 			onStopPress: (id) => open(find(id)),
+			onPointPress: (point) => {
+				const { stops } = read();
+				const { stop, index } = newStopAt(nearestGap(stops, point)?.index ?? nextStopIndex(stops));
+				if (stops.length < MAX_STOPS)
+					open({ stop: { ...stop, ...roundedPlace(point) }, index, isFromMap: true });
+			},
 			onStopMenuPress: (id) => {
 				const { stop, index, count } = find(id);
 				const name = stop.name || `stop ${index + 1}`;

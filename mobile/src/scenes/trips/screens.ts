@@ -8,9 +8,10 @@ import { TripListScene } from "./trip-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
-		Trips: { date?: string; state?: string; routeId?: string } | undefined;
+		Trips: { date?: string; from?: string; state?: string; routeId?: string } | undefined;
 		TripDetail: { id: string };
-		TripEditor: { id?: string; routeId?: string; date?: string } | undefined;
+		TripEditor:
+			{ id?: string; routeId?: string; date?: string; busId?: string; driverId?: string } | undefined;
 	}
 }
 

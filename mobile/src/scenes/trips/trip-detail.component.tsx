@@ -1,5 +1,6 @@
-import { SECOND } from "@bus-console/domain/calendar";
+import { DAY, dayOf, SECOND } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
@@ -31,6 +32,15 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 	// Until the bus moves, selling matters more than the map.
 	const hasStarted = trip.startedAt !== null;
 	const nextStep = start || end || reopen;
+	const returnRouteId = useQuery(routeEndpoints.read, { id: trip.routeId }, { isFleeting: true }).data
+		?.returnRouteId;
+	const scheduleOn = (routeId: string, earliest: number) => (): void =>
+		navigation.navigate("TripEditor", {
+			routeId,
+			busId: trip.busId,
+			driverId: trip.driverMemberId ?? undefined,
+			date: dayOf(Math.max(earliest, Date.now())),
+		});
 
 	const onMorePress = (): void =>
 		showActions("Trip", [
@@ -38,6 +48,22 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 				label: "Open route",
 				icon: "git-branch-outline",
 				onPress: () => navigation.navigate("RouteDetail", { id: trip.routeId }),
+			},
+			returnRouteId
+				? {
+						label: "Schedule the return",
+						detail: "With the same bus and driver",
+						icon: "swap-vertical-outline",
+						edits: true,
+						onPress: scheduleOn(returnRouteId, Date.parse(trip.arriveAt)),
+					}
+				: undefined,
+			{
+				label: "Schedule it again",
+				detail: "On another day, or as a repeat",
+				icon: "copy-outline",
+				edits: true,
+				onPress: scheduleOn(trip.routeId, Date.parse(trip.departAt) + DAY),
 			},
 			end !== nextStep && end,
 			undoStart,

@@ -1,10 +1,10 @@
-import { type Day, dayOf } from "@bus-console/domain/calendar";
+import { dayOf } from "@bus-console/domain/calendar";
 import { day } from "@bus-console/domain/contract/fields";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { type NavigationAction, StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { type Control, useWatch } from "react-hook-form";
 
@@ -30,7 +30,7 @@ import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
 import { useReach } from "./use-reach";
-import { useUsualDeparture } from "./use-usual-departure";
+import { useTripDefaults } from "./use-trip-defaults";
 
 const Fields = ({ control, trip }: { control: Control<TripFormValues>; trip?: Trip }): ReactElement => {
 	const routeId = useWatch({ control, name: "routeId" });
@@ -46,20 +46,28 @@ const Fields = ({ control, trip }: { control: Control<TripFormValues>; trip?: Tr
 	);
 };
 
-const NewTrip = ({ date, routeId }: { date: Day; routeId?: string }): ReactElement => {
+/** One trip opens its page. A repeat opens its route's trips, from its first day. */
+const showScheduled = ([first, second]: Trip[]): NavigationAction => {
+	if (!first) return openModule("Trips");
+	if (!second) return StackActions.replace("TripDetail", { id: first.id });
+	const firstDay = dayOf(Date.parse(first.departAt));
+	return openModule("Trips", {
+		routeId: first.routeId,
+		from: firstDay > dayOf(Date.now()) ? firstDay : undefined,
+	});
+};
+
+const NewTrip = ({ given = {} }: { given: SceneProps<"TripEditor">["route"]["params"] }): ReactElement => {
 	const navigation = useNavigation();
 	const create = useMutation(tripEndpoints.create);
 	const editor = useEditor<TripFormValues, TripFormValues, { items: Trip[] }>({
 		schema: tripForm,
-		defaultValues: newTripValues(date, routeId),
+		defaultValues: newTripValues(day.safeParse(given.date).data ?? dayOf(Date.now()), given),
 		save: (values) => create({ body: tripBody(values) }),
 		savedMessage: ({ items }) => `${items.length === 1 ? "Trip" : countOf(items.length, "trip")} scheduled`,
-		onSaved: ({ items: [first, second] }) =>
-			navigation.dispatch(
-				first && !second ? StackActions.replace("TripDetail", { id: first.id }) : openModule("Trips", {}),
-			),
+		onSaved: ({ items }) => navigation.dispatch(showScheduled(items)),
 	});
-	useUsualDeparture(editor.form);
+	useTripDefaults(editor.form);
 	return (
 		<Screen title="New trip" footer={<SaveBar editor={editor} label="Save trip" />}>
 			<Fields control={editor.control} />
@@ -113,8 +121,7 @@ const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 export const TripEditorScene = ({ route: { params } }: SceneProps<"TripEditor">): ReactElement => {
 	const id = params?.id;
 	const query = useQuery(tripEndpoints.read, id ? { id } : null, { fresh: true });
-	if (!id)
-		return <NewTrip date={day.safeParse(params?.date).data ?? dayOf(Date.now())} routeId={params?.routeId} />;
+	if (!id) return <NewTrip given={params} />;
 	return (
 		<LoadedScreen title="Edit trip" query={query}>
 			{(trip) =>

@@ -23,7 +23,7 @@ const travelDayOf = (trip: Trip | undefined): Day | undefined => trip && dayOf(D
 
 /** Without a day, the list looks ahead, except for trips that are over, where the latest matter most. */
 const filterFor = (choice: TripChoice): Partial<TripFilter> => {
-	if (choice.date) return choice;
+	if (choice.date || choice.from) return choice;
 	if (!choice.state) return { ...choice, scope: "upcoming" };
 	return isOpen(choice.state) ? choice : { ...choice, order: "latest" };
 };
@@ -32,10 +32,11 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 	const today = dayOf(Date.now());
 	const choice: TripChoice = {
 		date: day.safeParse(params?.date).data,
+		from: params?.date ? undefined : day.safeParse(params?.from).data,
 		state: TRIP_STATES.find((state) => state === params?.state),
 		routeId: id.safeParse(params?.routeId).data,
 	};
-	const { date, state, routeId } = choice;
+	const { date, from, state, routeId } = choice;
 	const trips = usePagedQuery(tripEndpoints.list, { query: filterFor(choice) }, { pollMs: MINUTE });
 	const routes = useRouteOptions();
 	const add = {
@@ -67,14 +68,19 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 				header={<TripFilters choice={choice} today={today} routes={routes} onChange={navigation.setParams} />}
 				renderItem={renderTrip}
 				empty={
-					date || state || routeId
+					date || from || state || routeId
 						? {
 								icon: "search-outline",
 								title: "No trips match",
 								action: {
 									label: "Show upcoming trips",
 									onPress: () =>
-										navigation.setParams({ date: undefined, state: undefined, routeId: undefined }),
+										navigation.setParams({
+											date: undefined,
+											from: undefined,
+											state: undefined,
+											routeId: undefined,
+										}),
 								},
 							}
 						: {

@@ -152,13 +152,16 @@ const LeafletMap = (props: MapViewProps): ReactElement => {
 	useEffect(() => markerLayer?.show(markers, canDrag), [markerLayer, markers, canDrag]);
 	useEffect(() => void container.current?.classList.toggle("map-placing", canPlace), [canPlace]);
 
+	// Zooming about the middle would soon push a pin out of view.
+	const onZoomPress = (steps: number): void => {
+		const pin = markers.find(({ kind }) => kind === "pin");
+		map?.setView(pin && map.getBounds().contains(pin) ? pin : map.getCenter(), map.getZoom() + steps);
+	};
+
 	return (
 		<div className="map-root" style={variablesOf(palette, coveredHeight)}>
 			<div ref={container} role="group" aria-label="Map" />
-			<MapButtons
-				onFitPress={onFitPress}
-				onZoomPress={isWide || canPlace ? (steps) => map?.setZoom(map.getZoom() + steps) : undefined}
-			/>
+			<MapButtons onFitPress={onFitPress} onZoomPress={isWide || canPlace ? onZoomPress : undefined} />
 		</div>
 	);
 };

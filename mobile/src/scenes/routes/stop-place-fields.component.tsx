@@ -1,22 +1,19 @@
 import type { FieldErrors } from "@bus-console/domain/contract/errors";
 import type { Place } from "@bus-console/domain/contract/stops";
-import type { LatLng } from "@bus-console/domain/geo";
+
 import { type DraftStop, isPlaced } from "@bus-console/domain/routes/draft";
 import { formatPlace, parsePlace, roundedPlace } from "@bus-console/domain/routes/typed-place";
-import { type ReactElement, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
 import { TextBox } from "@/components/form/text-field.component";
-import { MapView } from "@/components/map/map.component";
 import { Row, Stack } from "@/components/stack.component";
-import { Text } from "@/components/text.component";
-import { RADIUS } from "@/components/theme";
+import { PinMap } from "@/layouts/routes/pin-map.component";
+import { describePlace, PlaceSuggestions } from "@/layouts/routes/place-suggestions.component";
 import { asFailure } from "@/services/api-failure";
 import { currentPosition } from "@/services/current-position.service";
 
-import { describePlace, PlaceSuggestions, usePlaceSearch } from "./place-suggestions.component";
-import { stopMarkers, wayLine } from "./route-map.component";
+import { usePlaceSearch } from "./use-place-search";
 
 interface StopPlaceFieldsProps {
 	stop: DraftStop;
@@ -28,43 +25,9 @@ interface StopPlaceFieldsProps {
 	onSubmit(): void;
 }
 
-const PinMap = ({
-	stop: { id, lat, lng },
-	others,
-	index,
-	fitKey,
-	onPin,
-}: Pick<StopPlaceFieldsProps, "stop" | "others" | "index"> & {
-	fitKey: number;
-	onPin(point: LatLng): void;
-}): ReactElement => {
-	const view = useMemo(() => {
-		const markers = stopMarkers(others);
-		const pins =
-			lat === null || lng === null ? [] : [{ id, lat, lng, label: "This stop", kind: "pin" as const }];
-		const neighbours = [others.slice(0, index).filter(isPlaced).at(-1), others.slice(index).find(isPlaced)];
-		const fitTo = pins.length > 0 ? pins : neighbours.filter((stop) => stop !== undefined);
-		return { markers: [...markers, ...pins], lines: wayLine(markers), fitTo };
-	}, [id, lat, lng, others, index]);
-	return (
-		<Stack gap={4}>
-			<MapView
-				{...view}
-				fitKey={fitKey}
-				onMapPress={onPin}
-				onMarkerDrag={(_id, point) => onPin(point)}
-				style={styles.map}
-			/>
-			<Text variant="caption" tone="hint">
-				Tap the map to drop the pin, or drag the pin.
-			</Text>
-		</Stack>
-	);
-};
-
 /** A stop's name and every way of placing it. Choosing a suggestion for the name does both at once. */
 export const StopPlaceFields = (props: StopPlaceFieldsProps): ReactElement => {
-	const { stop, errors, onChange, onSubmit } = props;
+	const { stop, others, errors, onChange, onSubmit } = props;
 	// What is in the place box, with the place that it gave. It is shown until the stop is placed some other way.
 	const [typed, setTyped] = useState<
 		{ text: string; problem?: string; hint?: string } & Pick<DraftStop, "lat" | "lng">
@@ -76,7 +39,10 @@ export const StopPlaceFields = (props: StopPlaceFieldsProps): ReactElement => {
 	const isSearchingPlace = Boolean(entry?.problem) && /^[^\d:/]+$/.test(entry?.text ?? "");
 	const isSearchingName = !isPlaced(stop) && !entry?.text;
 	const nameQuery = isSearchingName ? stop.name : "";
-	const { places, best } = usePlaceSearch(isSearchingPlace ? (entry?.text ?? "") : nameQuery);
+	const { places, best, isPartial } = usePlaceSearch(
+		isSearchingPlace ? (entry?.text ?? "") : nameQuery,
+		others,
+	);
 
 	const place = (changes: Partial<DraftStop>): void => {
 		setLocationProblem(undefined);
@@ -88,7 +54,8 @@ export const StopPlaceFields = (props: StopPlaceFieldsProps): ReactElement => {
 		setTyped({ lat, lng, text: formatPlace(chosen), hint: `${chosen.name}: ${describePlace(chosen)}` });
 		place({ lat, lng, name, landmark: stop.landmark || chosen.landmark });
 	};
-	const onNameChosen = (chosen: Place): void => onSuggestionPress(chosen, chosen.name);
+	const onNameChosen = (chosen: Place): void =>
+		onSuggestionPress(chosen, isPartial ? stop.name : chosen.name);
 	const onPlaceChosen = (chosen: Place): void => onSuggestionPress(chosen, stop.name || chosen.name);
 	const onPlaceTyped = (text: string): void => {
 		const read = parsePlace(text);
@@ -164,5 +131,3 @@ export const StopPlaceFields = (props: StopPlaceFieldsProps): ReactElement => {
 		</>
 	);
 };
-
-const styles = StyleSheet.create({ map: { height: 260, borderRadius: RADIUS } });
