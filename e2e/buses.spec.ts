@@ -11,6 +11,11 @@ test("check 2: a duplicate registration number is refused at its field, and noth
 	await company.addBus({ regNo: "KA01AB1234" });
 	await open(company.admin, "/buses");
 	await button(page, "Add bus").click();
+	await page.getByRole("switch", { name: "Air conditioned" }).press("Space");
+	await expect(page.getByRole("switch", { name: "Air conditioned" })).not.toBeChecked();
+	await button(page, "Save bus").click();
+	await expect(words(page, "Not saved. Registration number: This is required")).toBeVisible();
+	await expect(field(page, "Registration number")).toBeFocused();
 	await field(page, "Registration number").fill("ka-01 ab 1234");
 	await field(page, "Name").fill("Second bus");
 	await field(page, "Seats").fill("36");
@@ -43,7 +48,7 @@ test("leaving a changed form asks first, from the app's back button and from the
 	await expect(words(page, "No buses yet")).toBeVisible();
 });
 
-test("a large photo is shrunk before it is sent, and is kept with the bus", async ({
+test("a large photo is shrunk before it is sent, and is kept with the bus even if Save is pressed meanwhile", async ({
 	page,
 	company,
 	open,
@@ -54,24 +59,38 @@ test("a large photo is shrunk before it is sent, and is kept with the bus", asyn
 	const buffer = await sharp({ create: { width: 4000, height: 3000, channels: 3, background: "navy" } })
 		.png()
 		.toBuffer();
+	const held = [];
+	await page.route("**/api/photos", (route) => void held.push(route));
 	const chooser = page.waitForEvent("filechooser");
 	await button(page, "Add photos").click();
 	await (await chooser).setFiles({ name: "bus.png", mimeType: "image/png", buffer });
-	await expect(button(page, "Remove photo 1")).toBeVisible();
+	await expect.poll(() => held.length).toBe(1);
 	await button(page, "Save bus").click();
+	await held[0].continue();
 	await expect(words(page, "Bus saved")).toBeVisible();
+	await expect(page).toHaveURL(`${server.origin}/buses`);
 
 	const [photoId] = (await company.admin.call(busEndpoints.read, { id: bus.id })).photoIds;
 	const stored = await (await fetch(`${server.origin}/api/photos/${photoId}`)).arrayBuffer();
 	expect(await sharp(stored).metadata()).toMatchObject({ format: "jpeg", width: 1600, height: 1200 });
 });
 
-test("a bus with a future trip cannot be deleted", async ({ page, company, open }) => {
+test("a bus with a future trip cannot be deleted, and an idle one goes without a question about its changes", async ({
+	page,
+	company,
+	open,
+}) => {
 	const trip = await company.addTrip();
 	await open(company.admin, `/buses/edit/${trip.busId}`);
 	await button(page, "Delete bus").click();
 	await button(page, "Delete").click();
 	await expect(words(page, "This bus has 1 scheduled or running trip")).toBeVisible();
+
+	await open(company.admin, `/buses/edit/${(await company.addBus()).id}`);
+	await field(page, "Name").fill("Half typed");
+	await button(page, "Delete bus").click();
+	await button(page, "Delete").click();
+	await expect(button(page, "Add bus")).toBeVisible();
 });
 
 test("the second of two admins editing one bus is told, and keeps what they typed", async ({

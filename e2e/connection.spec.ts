@@ -74,7 +74,11 @@ test("a save whose answer never comes times out after 15 s, and Retry saves once
 test("the browser's Back and Forward follow the side rail", async ({ page, company, open }) => {
 	await page.setViewportSize({ width: 1280, height: 800 });
 	await open(company.admin);
-	for (const name of ["Buses", "Settings"]) await page.getByRole("link", { name }).click();
+	await page.getByRole("link", { name: "Buses" }).press("Enter");
+	await expect(words(page, "No buses yet")).toBeVisible();
+	await page.keyboard.press("Tab");
+	await expect(button(page, "Add bus")).toBeFocused();
+	await page.getByRole("link", { name: "Settings" }).click();
 	await expect(page).toHaveURL(/\/settings$/);
 	await page.goBack();
 	await expect(words(page, "No buses yet")).toBeVisible();

@@ -115,9 +115,9 @@ test("a whole trip made offline arrives with the times of its Start and End", as
 
 	await context.setOffline(true);
 	await button(page, "Start trip").click();
-	await expect(words(page, "1 position and 1 button press waiting")).toBeVisible();
+	await expect(words(page, "Start and 1 position waiting")).toBeVisible();
 	await bus.moveTo(1);
-	await expect(words(page, "2 positions and 1 button press waiting")).toBeVisible();
+	await expect(words(page, "Start and 2 positions waiting")).toBeVisible();
 	await button(page, "End trip").click();
 	await button(page, "Yes, end trip").click();
 	await expect(words(page, "Completed")).toBeVisible();

@@ -11,12 +11,13 @@ test("thin market data, beside a benchmark, the charts, the best routes and the 
 	try {
 		const admin = await demo.clientWith().call(standInEndpoints.signIn, { body: { role: "admin" } });
 		await openAs(page, demo.origin, admin, "/insights");
-		const tab = (name: string) => page.getByRole("radio", { name, exact: true }).click();
-		const card = (title: string) => page.getByText(title, { exact: true }).locator("../../..");
+		const tab = (name: string) => page.getByRole("tab", { name, exact: true }).click();
+		const card = (title: string) =>
+			page.getByText(title, { exact: true }).filter({ visible: true }).locator("../../..");
 
 		await expect(page.getByRole("img", { name: "Chart of occupancy" })).toContainText("75%");
 		await expect(page.getByRole("row")).toHaveCount(31);
-		await tab("By week");
+		await page.getByRole("radio", { name: "By week" }).click();
 		await expect(page.getByRole("columnheader", { name: "Week of" })).toBeVisible();
 
 		// Two operators run to Chennai, and three to Hyderabad.

@@ -113,8 +113,8 @@ test("a new notice flashes and opens its subject, an old one waits in the list, 
 	await button(page, "Mark all read").click();
 	await expect(page.getByRole("button", { name: /Unread/ })).toHaveCount(0);
 
-	await button(page, "Choose").click();
+	await button(page, "Choose notices").click();
 	await page.getByRole("switch", { name: "New review" }).click();
 	await expect(page.getByRole("switch", { name: "New review" })).not.toBeChecked();
-	expect((await company.admin.call(noticeEndpoints.list)).items).toEqual([]);
+	await expect.poll(async () => (await company.admin.call(noticeEndpoints.list)).items).toEqual([]);
 });

@@ -19,6 +19,7 @@ test("check 1: a new account creates a company and finds an empty Dashboard", as
 	const code = await mailbox.codeFor(email);
 	await field(page, "Sign-in code").fill(code === "000000" ? "111111" : "000000");
 	await expect(words(page, "That code is wrong")).toBeVisible();
+	await expect(field(page, "Sign-in code")).toHaveValue("");
 	await field(page, "Sign-in code").fill(code);
 
 	await field(page, "Company name").fill("Konkan Lines");

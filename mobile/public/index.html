@@ -18,7 +18,7 @@
 				display: flex;
 			}
 			/* UI Kitten removes outlines. Text boxes show focus by their border. */
-			:focus-visible:not(input, textarea) {
+			:focus-visible:not(input, textarea, [data-screen]) {
 				outline: 2px solid #7387d7 !important;
 				outline-offset: -2px;
 			}

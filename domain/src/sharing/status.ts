@@ -1,6 +1,6 @@
 import { type Instant, MINUTE } from "../calendar";
 import { STANDING_INTERVAL } from "./readings";
-import { lastFixAt, runningTrips, sharedTrip, type Shift } from "./shift";
+import { lastFixAt, type Press, runningTrips, sharedTrip, type Shift } from "./shift";
 
 /** `while_open` is a phone that refused "all the time": it shares until the system closes the app. */
 export type LocationAccess = "granted" | "while_open" | "unasked" | "denied" | "approximate";
@@ -16,7 +16,7 @@ export interface Circumstances {
 	locationProblem: string | null;
 	/** How the last exchange with the server failed: with no answer, or with one that asks to come back later. */
 	sendProblem: "offline" | "server" | null;
-	waiting: { positions: number; presses: number };
+	waiting: { positions: number; presses: Press["kind"][] };
 }
 
 export type SharingStatus =
@@ -35,7 +35,7 @@ const ACCESS_REASONS: Partial<Record<LocationAccess, string>> = {
 /** Says "sharing" only when positions are being both taken and delivered. */
 export const sharingStatus = (shift: Shift, circumstances: Circumstances, now: Instant): SharingStatus => {
 	const { access, locationProblem, sendProblem, waiting } = circumstances;
-	const backlog = waiting.positions + waiting.presses > 0 ? sendProblem : null;
+	const backlog = waiting.positions + waiting.presses.length > 0 ? sendProblem : null;
 	const [running] = runningTrips(shift);
 	if (!running) return { kind: backlog ?? "idle" };
 

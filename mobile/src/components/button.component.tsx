@@ -51,6 +51,8 @@ export const Button = (props: ButtonProps): ReactElement => {
 
 	return (
 		<KittenButton
+			// UI Kitten keeps its pressed or focused colours on a button that is disabled in that state.
+			key={String(isDisabled)}
 			accessibilityRole="button"
 			accessibilityLabel={props.accessibilityLabel ?? label}
 			aria-busy={isBusy}

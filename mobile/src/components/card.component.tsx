@@ -19,7 +19,10 @@ export const Card = ({ title, accessory, onPress, style, children }: CardProps):
 	const styles = useStyles(themedStyles);
 	const Frame = onPress ? Touchable : View;
 	return (
-		<Frame {...(onPress && { onPress })} style={[styles.card, onPress && styles.compact, style]}>
+		<Frame
+			{...(onPress && { onPress, hoverStyle: styles.hovered })}
+			style={[styles.card, onPress && styles.compact, style]}
+		>
 			{title !== undefined && (
 				<Row>
 					<Stack grow>
@@ -42,5 +45,6 @@ const themedStyles = createStyles({
 		borderColor: "border-basic-color-3",
 		backgroundColor: "background-basic-color-1",
 	},
+	hovered: { borderColor: "border-control" },
 	compact: { gap: 8 },
 });

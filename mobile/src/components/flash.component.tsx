@@ -1,5 +1,5 @@
 import { type ReactElement, useContext } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from "react-native";
 import FlashMessage, { hideMessage, showMessage } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,7 +7,7 @@ import { asFailure } from "@/services/api-failure";
 import { RailContext } from "./rail.context";
 
 import { Text } from "./text.component";
-import { BAR_HEIGHT, CONTENT_WIDTH, RADIUS, THEMES } from "./theme";
+import { BAR_HEIGHT, CONTENT_WIDTH, GUTTER, RADIUS, THEMES } from "./theme";
 import { Touchable } from "./touchable.component";
 
 type FlashTone = "success" | "danger" | "primary";
@@ -42,7 +42,13 @@ const Banner = ({ message }: { message: Parameters<typeof showMessage>[0] }): Re
 			hideMessage();
 			message.onPress?.();
 		}}
-		style={[styles.banner, { backgroundColor: message.backgroundColor }]}
+		style={[
+			styles.banner,
+			{
+				backgroundColor: message.backgroundColor,
+				maxWidth: Math.min(useWindowDimensions().width - 2 * GUTTER, CONTENT_WIDTH / 1.5),
+			},
+		]}
 	>
 		<Text variant="strong" tone="control">
 			{message.message}
@@ -61,8 +67,7 @@ export const FlashHost = (): ReactElement => (
 const styles = StyleSheet.create({
 	banner: {
 		alignSelf: "center",
-		width: "94%",
-		maxWidth: CONTENT_WIDTH / 1.5,
+
 		paddingVertical: 11,
 		paddingHorizontal: 16,
 		borderRadius: RADIUS,

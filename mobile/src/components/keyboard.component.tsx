@@ -6,6 +6,7 @@ import {
 	KeyboardProvider,
 	KeyboardStickyView,
 } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const FOOTER_ROOM = 110;
 
@@ -19,6 +20,7 @@ export const FormScrollView = (props: ScrollViewProps): ReactElement => (
 	<KeyboardAwareScrollView bottomOffset={FOOTER_ROOM} {...props} />
 );
 
+/** The keyboard covers the home bar, so the room that was left for that is taken back. */
 export const AboveKeyboard = ({ children }: { children: ReactNode }): ReactElement => (
-	<KeyboardStickyView>{children}</KeyboardStickyView>
+	<KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>{children}</KeyboardStickyView>
 );

@@ -5,7 +5,7 @@ import { type Action, useIsDisabled } from "./button.component";
 import { Icon } from "./icon.component";
 import { Row, Stack } from "./stack.component";
 import { Text } from "./text.component";
-import { TOUCH_SIZE } from "./theme";
+import { RADIUS, TOUCH_SIZE, useColors } from "./theme";
 import { Touchable } from "./touchable.component";
 
 interface ListRowProps extends Omit<Action, "onPress"> {
@@ -25,9 +25,13 @@ export const ListRow = (props: ListRowProps): ReactElement => {
 		accessory = onPress && <Icon name="chevron-forward" tone="hint" size={18} />,
 	} = props;
 	const isDisabled = useIsDisabled(props);
+	const hoverStyle = [styles.hovered, { backgroundColor: useColors()("tint-basic") }];
 	const Frame = onPress ? Touchable : View;
 	return (
-		<Frame {...(onPress && { onPress: () => onPress(), disabled: isDisabled })} style={styles.row}>
+		<Frame
+			{...(onPress && { onPress: () => onPress(), disabled: isDisabled, hoverStyle })}
+			style={styles.row}
+		>
 			{icon && <Icon name={icon} tone={tone ?? "primary"} />}
 			<Stack grow gap={0}>
 				<Text tone={tone}>{label}</Text>
@@ -64,6 +68,7 @@ export const Fact = ({
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: TOUCH_SIZE },
+	hovered: { marginHorizontal: -8, paddingHorizontal: 8, borderRadius: RADIUS },
 	fact: { alignItems: "flex-start" },
 	factLabel: { flexShrink: 1 },
 	factValue: { maxWidth: "65%", textAlign: "right" },

@@ -6,14 +6,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Loadable } from "@/services/loadable";
 
-import { type Action, Button, IconButton } from "./button.component";
+import type { Action } from "./button.component";
 import { Icon, type IconName } from "./icon.component";
 import { AboveKeyboard, FormScrollView } from "./keyboard.component";
 import { OfflineContext } from "./offline.context";
+import { ModuleContext, RailContext } from "./rail.context";
 import { Row } from "./stack.component";
 import { canShow, Loaded } from "./states.component";
 import { Text } from "./text.component";
-import { BAR_HEIGHT, CONTENT_WIDTH, createStyles, GUTTER, TOUCH_SIZE, useIsWide, useStyles } from "./theme";
+import { CONTENT_WIDTH, createStyles, GUTTER, useStyles } from "./theme";
+import { TopBar } from "./top-bar.component";
 
 export type BarAction = (Action & { icon: IconName }) | false | undefined;
 
@@ -23,8 +25,8 @@ interface ScreenProps {
 	actions?: BarAction[];
 	/** Stays in view at the foot, above the keyboard: the screen's main button. */
 	footer?: ReactNode;
-	/** "scroll" is a padded column of readable width. "fill" gives the whole area to a list or map. */
-	body?: "scroll" | "fill";
+	/** "scroll" is a padded column of readable width, and "table" a wider one. "fill" gives the whole area to a list or map. */
+	body?: "scroll" | "table" | "fill";
 	/** Takes the place of going back, for a step inside one screen. */
 	onBackPress?(): void;
 	/** For a screen that still works offline. */
@@ -35,7 +37,7 @@ interface ScreenProps {
 const OfflineBanner = ({ message = "showing saved data, read-only" }): ReactElement => (
 	<Row accessibilityRole="alert" style={useStyles(themedStyles).offline}>
 		<Icon name="cloud-offline-outline" tone="warning" size={18} />
-		<Text variant="label" tone="warning">
+		<Text variant="label" tone="warning" style={{ flexShrink: 1 }}>
 			Offline: {message}
 		</Text>
 	</Row>
@@ -52,36 +54,17 @@ export const Screen = ({
 }: ScreenProps): ReactElement => {
 	const styles = useStyles(themedStyles);
 	const insets = useSafeAreaInsets();
-	const isWide = useIsWide();
+	const isModule = useContext(ModuleContext);
+	const isOnRail = useContext(RailContext) > 0 && isModule;
 	const navigation = useContext(NavigationContext);
 	const isTab = navigation?.getState().type === "tab";
-	const goBack = onBackPress ?? (!isTab && navigation?.canGoBack() ? navigation.goBack : undefined);
-	const shownActions = actions.filter((action) => !!action);
-	const side = isWide ? styles.wideSide : { width: TOUCH_SIZE * Math.max(1, shownActions.length) };
+	const goBack =
+		onBackPress ?? (!isTab && !isOnRail && navigation?.canGoBack() ? navigation.goBack : undefined);
 	useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 
 	return (
 		<Layout level="2" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-			<Layout style={[styles.bar, { paddingTop: insets.top, minHeight: BAR_HEIGHT + insets.top }]}>
-				<View style={side}>{goBack && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}</View>
-				<Text
-					accessibilityRole="header"
-					variant="title"
-					numberOfLines={2}
-					style={[styles.title, !isWide && styles.fill]}
-				>
-					{title}
-				</Text>
-				<Row gap={0} style={[side, styles.actions]}>
-					{shownActions.map((action) =>
-						isWide ? (
-							<Button key={action.label} appearance="ghost" size="small" {...action} />
-						) : (
-							<IconButton key={action.label} {...action} />
-						),
-					)}
-				</Row>
-			</Layout>
+			<TopBar title={title} actions={actions.filter((action) => !!action)} onBackPress={goBack} />
 			{useContext(OfflineContext) && <OfflineBanner message={offlineMessage} />}
 			{body === "fill" ? (
 				<View style={styles.fill}>{children}</View>
@@ -89,7 +72,7 @@ export const Screen = ({
 				<FormScrollView
 					tabIndex={0}
 					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={styles.column}
+					contentContainerStyle={[styles.column, body === "table" && styles.tableColumn]}
 				>
 					{children}
 				</FormScrollView>
@@ -134,18 +117,9 @@ export const contentColumn = {
 
 const themedStyles = createStyles({
 	fill: { flex: 1 },
-	bar: {
-		flexDirection: "row",
-		alignItems: "center",
-		paddingHorizontal: 6,
-		borderBottomWidth: 1,
-		borderColor: "border-basic-color-3",
-	},
-	title: { flexShrink: 1, textAlign: "center" },
-	wideSide: { flex: 1, minWidth: 280 },
-	actions: { justifyContent: "flex-end" },
 	offline: { justifyContent: "center", padding: 8, backgroundColor: "tint-warning" },
 	column: { ...contentColumn, gap: 12 },
+	tableColumn: { maxWidth: 2 * CONTENT_WIDTH },
 	footer: { borderTopWidth: 1, borderColor: "border-basic-color-3" },
 	footerColumn: { gap: 8, paddingVertical: 10 },
 });

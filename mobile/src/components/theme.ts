@@ -68,6 +68,7 @@ export const THEMES = {
 		...eva.dark,
 		...shared,
 		...steps("primary", "#566ABF", "#495CAF", "#3A4B9A"),
+		backdrop: "rgba(0, 0, 0, 0.6)",
 		"text-hint-color": "#AEB8D0",
 		"text-primary-color": "#B4C2F5",
 		"text-success-color": "#86D986",

@@ -1,9 +1,12 @@
-import { useIsFocused } from "@react-navigation/native";
 import { Component, type ReactElement, type ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform } from "react-native";
+import { ModuleContext } from "@/components/rail.context";
 
 import { Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
+import { MODULES } from "@/scenes/shared/modules";
+
+import { ScreenCover } from "./screen-cover.component";
 
 /** A fault in one screen leaves the rest of the app usable. */
 class FaultBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
@@ -29,18 +32,16 @@ class FaultBoundary extends Component<{ children: ReactNode }, { hasFailed: bool
 	}
 }
 
-/** In a browser, a screen that is only covered could still be reached with the Tab key. */
-const HiddenWhenCovered = ({ children }: { children: ReactNode }): ReactElement => (
-	<View style={[styles.fill, !useIsFocused() && Platform.OS === "web" && styles.hidden]}>{children}</View>
+export const screenLayout = ({
+	route,
+	children,
+}: {
+	route: { name: string };
+	children: ReactNode;
+}): ReactElement => (
+	<ScreenCover>
+		<ModuleContext value={MODULES.some(({ name }) => name === route.name)}>
+			<FaultBoundary>{children}</FaultBoundary>
+		</ModuleContext>
+	</ScreenCover>
 );
-
-export const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
-	<HiddenWhenCovered>
-		<FaultBoundary>{children}</FaultBoundary>
-	</HiddenWhenCovered>
-);
-
-const styles = StyleSheet.create({
-	fill: { flex: 1 },
-	hidden: { visibility: "hidden" } as object,
-});

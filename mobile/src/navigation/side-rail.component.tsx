@@ -1,6 +1,6 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import type { ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { type GestureResponderEvent, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Badge } from "@/components/chip.component";
@@ -13,6 +13,8 @@ import { Touchable } from "@/components/touchable.component";
 import { useUnreadNoticeCount } from "@/scenes/notices/use-unread-notice-count";
 import { type ModuleName, MODULES } from "@/scenes/shared/modules";
 
+import { ALL_SCREENS } from "./all-screens";
+
 interface SideRailProps {
 	role: Role;
 	current: string | undefined;
@@ -22,6 +24,16 @@ interface SideRailProps {
 export const SideRail = ({ role, current, onModulePress }: SideRailProps): ReactElement => {
 	const styles = useStyles(themedStyles);
 	const unreadNotices = useUnreadNoticeCount();
+	// In a browser these are real links, which Enter follows and which open in a new tab too.
+	const linkTo = (name: ModuleName): { href: string; onPress(event: GestureResponderEvent): void } => ({
+		href: `/${ALL_SCREENS.find((entry) => entry.name === name)?.path}`,
+		onPress: (event) => {
+			const { ctrlKey, metaKey, shiftKey } = event as unknown as MouseEvent;
+			if (ctrlKey || metaKey || shiftKey) return;
+			event.preventDefault();
+			onModulePress(name);
+		},
+	});
 	return (
 		<ScrollView
 			role="navigation"
@@ -38,7 +50,8 @@ export const SideRail = ({ role, current, onModulePress }: SideRailProps): React
 					accessibilityRole="link"
 					accessibilityLabel={name}
 					aria-current={name === current ? "page" : undefined}
-					onPress={() => onModulePress(name)}
+					{...linkTo(name)}
+					hoverStyle={name !== current && styles.hovered}
 					style={[styles.item, name === current && styles.current]}
 				>
 					<Icon name={icon} tone={name === current ? "primary" : "hint"} size={20} />
@@ -71,5 +84,6 @@ const themedStyles = createStyles({
 		paddingHorizontal: 12,
 		borderRadius: RADIUS,
 	},
+	hovered: { backgroundColor: "tint-basic" },
 	current: { backgroundColor: "tint-primary" },
 });

@@ -17,7 +17,7 @@ export const optionsOf = <Value extends string>(labels: Record<Value, string>): 
 export const toggled = <Value,>(values: readonly Value[], value: Value): Value[] =>
 	values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
-interface ChoiceProps<Value> extends InputProps<Value> {
+export interface ChoiceProps<Value> extends InputProps<Value> {
 	options: readonly Option<Value>[];
 }
 

@@ -4,6 +4,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 import { Stack } from "../stack.component";
 import { Text } from "../text.component";
 import { createStyles, RADIUS } from "../theme";
+import { noteLabel } from "./field-labels";
 
 export interface FieldFrameProps {
 	label: string;
@@ -60,8 +61,11 @@ export const asField =
 		...props
 	}: Binding<Values, Output> & Omit<Props, "value" | "onChange" | "error">): ReactElement => {
 		const { field, fieldState } = useController({ control, name });
+		noteLabel(control, name, props.label);
 		return (
 			<Input
+				// A text box takes the focus when it is the first that is wrong.
+				ref={field.ref}
 				{...(props as unknown as Props)}
 				value={field.value}
 				onChange={field.onChange}

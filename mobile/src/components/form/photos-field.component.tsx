@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import type { ImagePickerAsset } from "expo-image-picker";
 import { type ReactElement, useRef, useState } from "react";
 import { View } from "react-native";
 
@@ -10,6 +11,7 @@ import { Button, IconButton } from "../button.component";
 import { Row } from "../stack.component";
 import { createStyles, RADIUS, useStyles } from "../theme";
 import { asField, FieldFrame, type InputProps } from "./field.component";
+import { holdSaveFor } from "./uploads";
 
 /** The value is a list of photo ids. Each picture is uploaded as it is chosen. */
 export const PhotosBox = ({
@@ -26,15 +28,18 @@ export const PhotosBox = ({
 	latest.current = photoIds;
 	const change = (ids: string[]): void => onChange((latest.current = ids));
 
+	const uploadEach = async (photos: ImagePickerAsset[]): Promise<void> => {
+		for (const photo of photos) {
+			const photoId = await uploadPhoto(photo);
+			change([...latest.current, photoId]);
+		}
+	};
 	const onAddPress = async (): Promise<void> => {
 		const room = most - photoIds.length;
 		try {
 			const photos = await choosePhotos(room);
 			setProblem(photos.length > room ? `There is room for ${most}, so the rest were left out.` : undefined);
-			for (const photo of photos.slice(0, room)) {
-				const photoId = await uploadPhoto(photo);
-				change([...latest.current, photoId]);
-			}
+			await holdSaveFor(uploadEach(photos.slice(0, room)));
 		} catch (error) {
 			setProblem(asFailure(error).message);
 		}

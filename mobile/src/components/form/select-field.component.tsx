@@ -5,7 +5,7 @@ import { Button } from "../button.component";
 import { Icon } from "../icon.component";
 import { ListRow } from "../list-row.component";
 import { Sheet } from "../sheet/sheet.component";
-import { Stack } from "../stack.component";
+import { Columns, Stack } from "../stack.component";
 import { Loading } from "../states.component";
 import { Text } from "../text.component";
 import { Touchable } from "../touchable.component";
@@ -129,7 +129,21 @@ export const MultiSelectBox = <Value,>({
 				onPress={() => setIsOpen(true)}
 			/>
 			{isOpen && (
-				<Sheet title={box.label} onClose={close} footer={<Button label="Done" onPress={close} />}>
+				<Sheet
+					title={box.label}
+					onClose={close}
+					footer={
+						<Columns minWidth={120}>
+							<Button
+								label="Clear"
+								appearance="outline"
+								disabled={chosen.length === 0}
+								onPress={() => onChange([])}
+							/>
+							<Button label="Done" onPress={close} />
+						</Columns>
+					}
+				>
 					<OptionList
 						role="checkbox"
 						options={options}

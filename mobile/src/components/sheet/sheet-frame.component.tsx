@@ -36,7 +36,7 @@ export const SheetFrame = ({ title, onClose, footer, children }: SheetProps): Re
 			customStyles={{ wrapper: styles.backdrop, container: [styles.sheet, place] }}
 		>
 			<Row style={styles.header}>
-				<Stack grow>
+				<Stack grow style={styles.title}>
 					<Text accessibilityRole="header" variant="title">
 						{title}
 					</Text>
@@ -65,5 +65,6 @@ const themedStyles = createStyles({
 	// Held by its top, so that it stays still while its content grows.
 	dialog: { position: "absolute", top: "10%", maxHeight: "84%", borderRadius: 20 },
 	header: { paddingTop: 8, paddingLeft: GUTTER, paddingRight: 6 },
+	title: { paddingVertical: 8 },
 	content: { gap: 12, paddingTop: 4, padding: GUTTER },
 });

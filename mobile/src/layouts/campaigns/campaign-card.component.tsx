@@ -58,7 +58,7 @@ export const CampaignCard = ({ campaign, today, onPress }: CampaignCardProps): R
 				{onPress ? `${routeLabel(campaign)}\n` : ""}
 				{formatDay(from, "d MMM yyyy")} to {formatDay(to, "d MMM yyyy")} · {formatRupees(dailyBudget)} a day
 			</Text>
-			<Columns minWidth={80}>
+			<Columns minWidth={76} gap={8}>
 				<Total label="Impressions" value={formatCount(campaign.impressions)} />
 				<Total label="Clicks" value={formatCount(campaign.clicks)} />
 				<Total label="Spend" value={formatRupees(campaign.spend)} />

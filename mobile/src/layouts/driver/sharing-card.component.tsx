@@ -19,14 +19,16 @@ interface SharingCardProps {
 	onRetryPress(): unknown;
 }
 
-/** "3 positions and 1 button press", or "" when nothing is waiting. */
+/** "Start, 3 positions and End", or "" when nothing is waiting. */
 export const waitingWords = ({ positions, presses }: Circumstances["waiting"]): string =>
 	[
+		presses.includes("start") && "Start",
 		positions > 0 && countOf(positions, "position"),
-		presses > 0 && countOf(presses, "button press", "button presses"),
+		presses.includes("end") && "End",
 	]
 		.filter(Boolean)
-		.join(" and ");
+		.join(", ")
+		.replace(/(.*), /, "$1 and ");
 
 const offlineDetail = (isRunning: boolean, isBrowser: boolean): string => {
 	if (isRunning)

@@ -23,7 +23,7 @@ const TILES: {
 		label: "Revenue",
 		note: "Booked today",
 		icon: "wallet-outline",
-		format: (value) => formatRupees(value),
+		format: (value) => formatRupees(Math.round(value)),
 	},
 	{
 		name: "seatsSoldToday",

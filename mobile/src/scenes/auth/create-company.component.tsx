@@ -7,6 +7,7 @@ import { Card } from "@/components/card.component";
 import { attempt } from "@/components/flash.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { ListRow } from "@/components/list-row.component";
+import { Text } from "@/components/text.component";
 import { CompanyFields } from "@/layouts/auth/company-fields.component";
 import { WelcomeFrame } from "@/layouts/auth/welcome-frame.component";
 import { useEditor } from "@/scenes/shared/use-editor";
@@ -29,7 +30,11 @@ export const CreateCompanyScene = (): ReactElement => {
 	return (
 		<WelcomeFrame
 			title={invitations.length > 0 ? "Choose your company" : "Create company"}
-			message={`Signed in as ${email}`}
+			message={
+				invitations.length > 0
+					? `Signed in as ${email}`
+					: `Signed in as ${email}. To join a company instead, ask its admin to invite this address.`
+			}
 		>
 			{invitations.length > 0 && (
 				<Card title="You are invited to">
@@ -44,6 +49,7 @@ export const CreateCompanyScene = (): ReactElement => {
 					))}
 				</Card>
 			)}
+			{invitations.length > 0 && <Text variant="strong">Or create your own</Text>}
 			<CompanyFields control={editor.control} />
 			<SaveBar editor={editor} label="Create company" />
 			<Button appearance="ghost" size="small" label="Sign out" onPress={signOut} />

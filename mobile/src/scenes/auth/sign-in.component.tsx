@@ -15,6 +15,7 @@ import { CodeBox } from "@/layouts/auth/code-box.component";
 import { WelcomeFrame } from "@/layouts/auth/welcome-frame.component";
 import { useEditor } from "@/scenes/shared/use-editor";
 import { callApi } from "@/services/api-client.service";
+import { asFailure } from "@/services/api-failure";
 import { canChooseServer } from "@/services/server-address.service";
 import { signIn } from "@/store/session";
 import { useQuery } from "@/store/use-query";
@@ -86,11 +87,19 @@ const CodeStep = ({
 	codesGoToTerminal: boolean;
 	onBackPress(): void;
 }): ReactElement => {
+	const [refusals, setRefusals] = useState(0);
 	const editor = useEditor({
 		schema: codeAnswer,
 		defaultValues: { email, code: "" },
 		asksBeforeLeaving: false,
-		save: async (body) => signIn((await callApi(authEndpoints.verify, { body })).token),
+		save: (body) =>
+			callApi(authEndpoints.verify, { body }).then(
+				({ token }) => signIn(token),
+				(error: unknown) => {
+					if (asFailure(error).fields) setRefusals(refusals + 1);
+					throw error;
+				},
+			),
 		onSaved: () => {},
 	});
 	const { setValue, formState } = editor.form;
@@ -103,6 +112,8 @@ const CodeStep = ({
 				<Notice message="This server has no mail set up, so it prints the code in its terminal." />
 			)}
 			<CodeBox
+				// A refused code gives way to empty boxes.
+				key={refusals}
 				error={formState.errors.code?.message}
 				onChange={(code) => setValue("code", code)}
 				onFilled={editor.submit}

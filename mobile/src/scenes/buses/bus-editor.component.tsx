@@ -1,5 +1,4 @@
 import { type Bus, busEndpoints, busInput } from "@bus-console/domain/contract/buses";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { attempt } from "@/components/flash.component";
@@ -27,7 +26,6 @@ const NEW_BUS = {
 };
 
 const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
-	const navigation = useNavigation();
 	const [create, update, remove] = [
 		useMutation(busEndpoints.create),
 		useMutation(busEndpoints.update),
@@ -49,7 +47,7 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 	});
 
 	const leaveAfter = async (work: () => Promise<unknown>, doneMessage: string): Promise<void> => {
-		if (await attempt(work, doneMessage)) navigation.goBack();
+		if (await attempt(work, doneMessage)) editor.leave();
 	};
 	const onDeletePress = async ({ id, name }: Bus): Promise<void> => {
 		const question = {

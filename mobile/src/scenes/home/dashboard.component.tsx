@@ -1,5 +1,6 @@
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { useNavigation } from "@react-navigation/native";
@@ -19,6 +20,8 @@ import type { SceneProps } from "@/scenes/shared/screens";
 import { useAccount, useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
+import { NextTrips } from "./next-trips.component";
+
 const TILE_MODULES: Record<TileName, ModuleName> = {
 	revenueToday: "Bookings",
 	seatsSoldToday: "Bookings",
@@ -31,7 +34,7 @@ const TILE_MODULES: Record<TileName, ModuleName> = {
 const STEPS = {
 	bus: {
 		title: "Step 1 of 3: a bus",
-		message: "Its number and seats are enough to begin.",
+		message: "Its number, a name and its seats are enough to begin.",
 		label: "Add your first bus",
 		opens: "BusEditor",
 		needs: busEndpoints.create,
@@ -101,7 +104,16 @@ export const DashboardScene = ({ navigation }: SceneProps<"Dashboard">): ReactEl
 					detail="Your fleet, amenities and photos"
 					onPress={() => open("Buses")}
 				/>
+				{useCan(memberEndpoints.invite) && (
+					<ListRow
+						icon="people-outline"
+						label="Members"
+						detail="Invite drivers and staff"
+						onPress={() => navigation.navigate("Members")}
+					/>
+				)}
 			</Card>
+			<NextTrips />
 		</Screen>
 	);
 };

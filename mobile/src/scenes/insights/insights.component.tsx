@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
-import { FilterChips, optionsOf } from "@/components/form/choice-field.component";
+import { optionsOf } from "@/components/form/choice-field.component";
 import { Screen } from "@/components/screen.component";
+import { TabStrip } from "@/components/tab-strip.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 
 import { BenchmarkTab } from "./benchmark-tab.component";
@@ -13,7 +14,7 @@ const TABS = optionsOf({ trends: "Trends", benchmark: "Benchmark", "best-routes"
 export const InsightsScene = ({ navigation, route }: SceneProps<"Insights">): ReactElement => {
 	const tab = TABS.find(({ value }) => value === route.params?.tab)?.value ?? "trends";
 	const tabs = (
-		<FilterChips
+		<TabStrip
 			label="Insight"
 			options={TABS}
 			value={tab}

@@ -7,7 +7,6 @@ import {
 	memberLabel,
 	ROLE_LABELS,
 } from "@bus-console/domain/contract/members";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -32,7 +31,6 @@ const ROLE_HINTS: Record<Role, string> = {
 };
 
 const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
-	const navigation = useNavigation();
 	const [invite, update, remove] = [
 		useMutation(memberEndpoints.invite),
 		useMutation(memberEndpoints.update),
@@ -58,7 +56,7 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 			tone: "danger",
 		} as const;
 		if ((await confirm(question)) && (await attempt(() => remove({ id: removed.id }), "Member removed")))
-			navigation.goBack();
+			editor.leave();
 	};
 
 	return (
@@ -73,7 +71,12 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 					onPress: () => onRemovePress(member),
 				},
 			]}
-			footer={<SaveBar editor={editor} label={isActive ? "Save member" : "Send invitation"} />}
+			footer={
+				<SaveBar
+					editor={editor}
+					label={isActive ? "Save member" : member ? "Send invitation again" : "Send invitation"}
+				/>
+			}
 		>
 			{!isActive && (
 				<Notice message={`They join by signing in with this email within ${INVITATION_DAYS} days.`} />

@@ -1,13 +1,13 @@
 import { type Member, memberEndpoints, memberLabel, ROLE_LABELS } from "@bus-console/domain/contract/members";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/card.component";
 import { Tag } from "@/components/chip.component";
-import { Icon } from "@/components/icon.component";
+import { ListRow } from "@/components/list-row.component";
 import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
-import { Row } from "@/components/stack.component";
-import { Text } from "@/components/text.component";
+import { Stack } from "@/components/stack.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { usePagedQuery } from "@/store/use-query";
 
@@ -15,25 +15,22 @@ const MemberCard = ({ member, onPress }: { member: Member; onPress(): void }): R
 	const hasExpired =
 		member.invitationExpiresAt !== null && Date.parse(member.invitationExpiresAt) <= Date.now();
 	return (
-		<Card
-			title={memberLabel(member)}
-			accessory={<Icon name="chevron-forward" tone="hint" size={18} />}
-			onPress={onPress}
-		>
-			{member.name ? (
-				<Text variant="caption" tone="hint">
-					{member.email}
-				</Text>
-			) : null}
-			<Row wrap gap={6}>
-				<Tag label={ROLE_LABELS[member.role]} tone="primary" />
-				{member.status === "invited" && (
-					<Tag
-						label={hasExpired ? "Invitation expired" : "Invited"}
-						tone={hasExpired ? "danger" : "warning"}
-					/>
-				)}
-			</Row>
+		<Card onPress={onPress} style={styles.card}>
+			<ListRow
+				label={memberLabel(member)}
+				detail={member.name ? member.email : undefined}
+				accessory={
+					<Stack gap={4} style={styles.tags}>
+						<Tag label={ROLE_LABELS[member.role]} tone="primary" />
+						{member.status === "invited" && (
+							<Tag
+								label={hasExpired ? "Invitation expired" : "Invited"}
+								tone={hasExpired ? "danger" : "warning"}
+							/>
+						)}
+					</Stack>
+				}
+			/>
 		</Card>
 	);
 };
@@ -61,3 +58,5 @@ export const MemberListScene = ({ navigation }: SceneProps<"Members">): ReactEle
 		</Screen>
 	);
 };
+
+const styles = StyleSheet.create({ card: { paddingVertical: 10 }, tags: { alignItems: "flex-end" } });

@@ -38,7 +38,11 @@ export const NoticeListScene = ({ navigation }: SceneProps<"Notices">): ReactEle
 						edits: true,
 						onPress: () => attempt(() => markReadUpTo({ id: newest.id })),
 					},
-				{ label: "Choose", icon: "options-outline", onPress: () => navigation.navigate("NoticeSettings") },
+				{
+					label: "Choose notices",
+					icon: "options-outline",
+					onPress: () => navigation.navigate("NoticeSettings"),
+				},
 			]}
 		>
 			<PagedList

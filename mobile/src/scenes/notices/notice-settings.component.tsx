@@ -1,5 +1,5 @@
-import { NOTICE_KINDS, noticeEndpoints } from "@bus-console/domain/contract/notices";
-import type { ReactElement } from "react";
+import { NOTICE_KINDS, noticeEndpoints, type NoticeKind } from "@bus-console/domain/contract/notices";
+import { type ReactElement, useState } from "react";
 
 import { Card } from "@/components/card.component";
 import { attempt } from "@/components/flash.component";
@@ -14,6 +14,13 @@ import { useQuery } from "@/store/use-query";
 export const NoticeSettingsScene = (): ReactElement => {
 	const choices = useQuery(noticeEndpoints.choices, {});
 	const choose = useMutation(noticeEndpoints.choose);
+	// A switch moves at once, and moves back if the server refuses.
+	const [switched, setSwitched] = useState<Partial<Record<NoticeKind, boolean>>>({});
+	const onSwitch = async (kind: NoticeKind, isOn: boolean): Promise<void> => {
+		setSwitched((before) => ({ ...before, [kind]: isOn }));
+		if (!(await attempt(() => choose({ body: { [kind]: isOn } }))))
+			setSwitched((before) => ({ ...before, [kind]: !isOn }));
+	};
 	return (
 		<Screen title="Notifications">
 			<Text tone="hint">
@@ -29,8 +36,8 @@ export const NoticeSettingsScene = (): ReactElement => {
 								edits
 								label={NOTICE_LOOKS[kind].title}
 								hint={NOTICE_LOOKS[kind].when}
-								value={chosen[kind] ?? true}
-								onChange={(isOn) => void attempt(() => choose({ body: { [kind]: isOn } }))}
+								value={switched[kind] ?? chosen[kind] ?? true}
+								onChange={(isOn) => void onSwitch(kind, isOn)}
 							/>
 						))}
 					</Card>

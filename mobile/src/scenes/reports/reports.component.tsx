@@ -37,6 +37,7 @@ export const ReportsScene = (): ReactElement => {
 	return (
 		<Screen
 			title="Reports"
+			body="table"
 			footer={
 				progress ? (
 					<Progress {...progress} onCancelPress={cancel} />

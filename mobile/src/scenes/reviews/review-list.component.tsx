@@ -78,7 +78,7 @@ export const ReviewListScene = (): ReactElement => {
 				header={
 					<>
 						{summary && <RatingSummary summary={summary} isOneRoute={routeId !== ""} />}
-						<Columns>
+						<Columns minWidth={130}>
 							<SelectBox
 								label="Route"
 								hideLabel

@@ -3,7 +3,6 @@ import { operatorEndpoints } from "@bus-console/domain/contract/operator";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/card.component";
-import { Tag } from "@/components/chip.component";
 import { ListRow } from "@/components/list-row.component";
 import { Screen } from "@/components/screen.component";
 import { Text } from "@/components/text.component";
@@ -39,10 +38,16 @@ export const SettingsScene = ({ navigation }: SceneProps<"Settings">): ReactElem
 					/>
 				</Card>
 			)}
-			<Card title={email} accessory={member && <Tag label={ROLE_LABELS[member.role]} tone="primary" />}>
+			<Card>
+				<ListRow
+					icon="person-circle-outline"
+					label={email}
+					detail={member ? ROLE_LABELS[member.role] : undefined}
+				/>
 				<ListRow
 					icon="notifications-outline"
-					label="Which notices to get"
+					label="Notifications"
+					detail="Which notices to get"
 					onPress={() => navigation.navigate("NoticeSettings")}
 				/>
 				<ListRow icon="log-out-outline" label="Sign out" accessory={null} onPress={signOut} />

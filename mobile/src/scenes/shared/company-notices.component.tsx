@@ -35,7 +35,7 @@ export const CompanyNotices = (): ReactElement => {
 			{justJoined && member && (
 				<Card title={`You have joined ${company?.name}`}>
 					<Text tone="hint">Your role: {ROLE_LABELS[member.role]}</Text>
-					<Columns minWidth={150}>
+					<Columns minWidth={180}>
 						<Button label="That's right" edits onPress={() => attempt(() => acknowledge({}))} />
 						<Button label="Not my company" appearance="outline" edits onPress={leave} />
 					</Columns>

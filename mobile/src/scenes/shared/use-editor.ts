@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import {
 	type DefaultValues,
-	type FieldErrors,
 	type FieldPath,
 	type FieldValues,
 	useForm,
@@ -13,8 +12,10 @@ import type { z } from "zod";
 
 import { flash } from "@/components/flash.component";
 import type { Saving } from "@/components/form/save-bar.component";
+import { haveUploadsWorked } from "@/components/form/uploads";
 import { confirm } from "@/components/sheet/prompts.component";
 import { asFailure, isTemporary } from "@/services/api-failure";
+import { firstProblem } from "./form-problems";
 
 import { confirmDiscard, useLeaveGuard } from "./use-leave-guard";
 
@@ -40,15 +41,9 @@ export interface Editor<Input extends FieldValues, Output> extends Saving {
 	control: UseFormReturn<Input, unknown, Output>["control"];
 	/** For a form in a sheet: runs `close`, asking first if there are changes. */
 	closeWith(close: () => void): () => void;
+	/** Goes back without asking about changes, as when the record has been deleted. */
+	leave(): void;
 }
-
-const firstMessage = (errors: FieldErrors | undefined): string | undefined =>
-	typeof errors?.message === "string"
-		? errors.message
-		: Object.entries(errors ?? {})
-				.filter(([key, inner]) => key !== "ref" && typeof inner === "object")
-				.map(([, inner]) => firstMessage(inner as FieldErrors))
-				.find(Boolean);
 
 const confirmOverwrite = (): Promise<boolean> =>
 	confirm({
@@ -70,7 +65,7 @@ export const useEditor = <Input extends FieldValues, Output extends FieldValues,
 	const { isDirty, isSubmitting, errors } = form.formState;
 	const openedVersion = useRef(options.updatedAt);
 	const [failure, setFailure] = useState<Saving["problem"]>();
-	const [done, setDone] = useState<{ saved: Saved }>();
+	const [done, setDone] = useState<{ saved: Saved } | "left">();
 	useLeaveGuard(asksBeforeLeaving && isDirty && !done);
 
 	// Runs a render after the save, once the guard has let go.
@@ -80,7 +75,7 @@ export const useEditor = <Input extends FieldValues, Output extends FieldValues,
 		if (!done) return;
 		form.reset(form.getValues());
 		setDone(undefined);
-		if (onSaved.current) onSaved.current(done.saved);
+		if (onSaved.current && done !== "left") onSaved.current(done.saved);
 		else navigation.goBack();
 	}, [done, form, navigation]);
 
@@ -103,7 +98,7 @@ export const useEditor = <Input extends FieldValues, Output extends FieldValues,
 	};
 
 	// The field may be scrolled out of view, so its message is repeated by the button.
-	const fieldProblem = firstMessage(errors);
+	const fieldProblem = firstProblem(errors, form.control);
 	return {
 		form,
 		control: form.control,
@@ -116,9 +111,12 @@ export const useEditor = <Input extends FieldValues, Output extends FieldValues,
 		submit: async () => {
 			if (isSubmitting) return;
 			setFailure(undefined);
+			if (!(await haveUploadsWorked()))
+				return setFailure({ message: "Not saved. A picture could not be uploaded.", canRetry: false });
 			await form.handleSubmit((values) => trySaving(values, openedVersion.current))();
 		},
 		closeWith: (close) => async () => (!isDirty || (await confirmDiscard())) && close(),
+		leave: () => setDone("left"),
 	};
 };
 

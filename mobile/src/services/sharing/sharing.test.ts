@@ -134,7 +134,7 @@ describe("the queue", () => {
 		await bus.drive(6);
 		expect(status().kind).toBe("offline");
 		await press("end");
-		expect(app.sharingState().waiting).toEqual({ positions: 6, presses: 2 });
+		expect(app.sharingState().waiting).toEqual({ positions: 6, presses: ["start", "end"] });
 
 		const endedAt = toIso(Date.now());
 		bus.setClock(Date.now() + 20 * MINUTE);

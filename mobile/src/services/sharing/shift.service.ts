@@ -2,7 +2,7 @@ import { newShift, type Shift } from "@bus-console/domain/sharing/shift";
 
 import { durableStorage } from "./durable-storage.service";
 import { forgetAbandonedParcels, type Outbox, outboxOf } from "./outbox.service";
-import { NOBODY_SHARING, publish } from "./sharing-state.service";
+import { NOBODY_SHARING, publish, type SharingState } from "./sharing-state.service";
 import { takingTurns } from "./turns";
 
 const KEY = "driver-shift";
@@ -13,10 +13,10 @@ const inTurn = takingTurns();
 const read = (): Promise<Shift | undefined> => durableStorage.read<Shift>(KEY);
 
 const show = async (shift: Shift): Promise<void> => {
-	const waiting = { positions: 0, presses: 0 };
+	const waiting: SharingState["waiting"] = { positions: 0, presses: [] };
 	for (const parcel of await outboxOf(shift.memberId).all()) {
 		if (parcel.kind === "positions") waiting.positions += parcel.rows.length;
-		else waiting.presses++;
+		else waiting.presses.push(parcel.kind);
 	}
 	publish({ shift, waiting, isStorageFull: durableStorage.isFull() });
 };
