@@ -3,6 +3,7 @@ import { setTimeout } from "node:timers/promises";
 import { DAY, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
@@ -62,6 +63,35 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
 			cause: "cancellation",
 			seatsSold: 0,
 		});
+	});
+
+	test("a request that is withdrawn while the purge is busy with another company is not carried out", async () => {
+		const [first, second] = [await server.newCompany(), await server.newCompany()];
+		await first.admin.call(deletionEndpoints.request);
+		server.clock.now += 1000;
+		await second.admin.call(deletionEndpoints.request);
+		server.clock.now = START + 30 * DAY;
+		await queuedBehind(
+			sql`members where operator_id = ${first.operator.id}`,
+			[() => server.runJob("carry-out-deletions")],
+			async () => {
+				await second.admin.call(deletionEndpoints.withdraw);
+				server.clock.now += 2000;
+			},
+		);
+		expect((await first.admin.attempt(deletionEndpoints.read)).status).toBe(401);
+		expect(await second.admin.call(deletionEndpoints.read)).toMatchObject({ requestedAt: null });
+	});
+
+	test("someone who has just become the last admin cannot erase their account", async () => {
+		const { admin, addMember } = await server.newCompany();
+		const staff = await addMember("staff");
+		const answers = await queuedBehind(sql`members where id = ${staff.member.id}`, [
+			() => admin.attempt(memberEndpoints.update, { id: staff.member.id, body: { role: "admin" } }),
+			() => admin.attempt(memberEndpoints.leave),
+			() => staff.attempt(deletionEndpoints.eraseAccount),
+		]);
+		expect(answers).toMatchObject([{ status: 200 }, { status: 204 }, { body: { code: "last_admin" } }]);
 	});
 
 	test.each(["bus", "route"])(

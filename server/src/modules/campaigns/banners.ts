@@ -7,7 +7,7 @@ import { formatPaise, toPaise } from "@bus-console/domain/money";
 import { cityPairKey } from "@bus-console/domain/towns";
 import { and, eq, gte, lt, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { created, touched } from "../../platform/database/records";
 import { invalid } from "../../platform/http/errors";
@@ -22,7 +22,7 @@ import { bannerEvents, type CampaignRow, campaigns, campaignTxns, type CampaignT
 
 const EVENT_MEMORY = 90 * DAY;
 
-const isTrading = async (db: Db, tenant: { operatorId: string }): Promise<boolean> =>
+const isTrading = async (db: Db, tenant: Tenant): Promise<boolean> =>
 	(await readOperator(db, tenant)).deletionRequestedAt === null;
 
 /** Adds to the day's transaction and to the campaign's totals, which so always agree. */

@@ -5,7 +5,7 @@ import { id } from "@bus-console/domain/contract/fields";
 import { and, getTableName, gte, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, rowsOf, uuidArray } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import {
@@ -50,7 +50,7 @@ export interface Feed<Item> {
 
 interface Reader {
 	db: Db;
-	actor: { operatorId: string };
+	actor: Tenant;
 	query: FeedQuery;
 }
 

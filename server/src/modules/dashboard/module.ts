@@ -4,11 +4,12 @@ import { type Paise, toRupees } from "@bus-console/domain/money";
 import { type Load, occupancyPct } from "@bus-console/domain/occupancy";
 import { sql } from "drizzle-orm";
 
+import type { Tenant } from "../../platform/access/tenancy";
 import { type Db, only, rowsOf } from "../../platform/database/database";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
 import { departsIn, isNotCancelled } from "../insights/trip-sums";
-import { bookAtVersion, type Tenant } from "../offers/book";
+import { bookAtVersion } from "../offers/book";
 import { offersWithStatus } from "../offers/queries";
 import { isUnread } from "../reviews/tables";
 import { isRunningTrip } from "../trips/tables";

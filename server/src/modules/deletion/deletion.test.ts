@@ -2,6 +2,7 @@ import { DAY, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
@@ -85,11 +86,18 @@ test("a driver's request erases their account and keeps the company's trips", as
 	const { admin, addMember, addTrip } = await server.newCompany();
 	const driver = await addMember("driver");
 	const { id } = await addTrip({ driverMemberId: driver.member.id });
-	await driver.call(tripEndpoints.start, { id, body: {} });
+	const start = () => admin.attempt(tripEndpoints.start, { id, body: {} }, { "idempotency-key": "start" });
+	const invitation = { body: { email: driver.member.email, role: "staff" } } as const;
+	await start();
+	await (
+		await server.newCompany()
+	).admin.call(memberEndpoints.invite, invitation, { "idempotency-key": "invite" });
 	await driver.call(tripEndpoints.end, { id, body: {} });
 	await driver.call(deletionEndpoints.eraseAccount);
 
 	expect(mentioning(await dumpTables(server.db), driver.member.email)).toEqual({});
+	// Its stored reply named the driver.
+	expect((await start()).body.code).toBe("already_done");
 	expect(await admin.call(tripEndpoints.read, { id })).toMatchObject({
 		state: "completed",
 		driverName: "Former member",

@@ -1,9 +1,10 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { and, eq, inArray, ne, sql } from "drizzle-orm";
 
-import { lockOperator } from "../../platform/access/tenancy";
+import { lockOperator, ownedBy } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { edited } from "../../platform/database/records";
+import { forgetRepliesNaming } from "../../platform/http/idempotency";
 import { signInCodes, users } from "../auth/tables";
 import { endMembership } from "../members/membership";
 import { members } from "../members/tables";
@@ -17,17 +18,22 @@ export const deleteAccounts = async (db: Db, emails: string[]): Promise<void> =>
 /** Past trips and fare changes keep their member, who no longer has a name or an address. */
 export const erasePerson = async (db: Db, email: string, now: Instant): Promise<void> => {
 	const isTheirs = eq(members.email, email);
-	for (const member of await db
-		.select()
-		.from(members)
-		.where(and(isTheirs, ne(members.status, "removed")))
-		.orderBy(members.operatorId)) {
-		await lockOperator(db, member);
-		await endMembership(db, member, now);
+	const isCurrent = and(isTheirs, ne(members.status, "removed"));
+	for (const tenant of await db.select().from(members).where(isCurrent).orderBy(members.operatorId)) {
+		await lockOperator(db, tenant);
+		// Read again, since the role decides whether they may leave.
+		const [member] = await db
+			.select()
+			.from(members)
+			.where(and(isCurrent, ownedBy(members, tenant)))
+			.for("no key update");
+		if (member) await endMembership(db, member, now);
 	}
-	await db
+	const erased = await db
 		.update(members)
 		.set({ name: "Former member", email: sql`${members.id} || '@erased.invalid'`, ...edited(members, now) })
-		.where(isTheirs);
+		.where(isTheirs)
+		.returning({ id: members.id });
 	await deleteAccounts(db, [email]);
+	await forgetRepliesNaming(db, [email, ...erased.map(({ id }) => id)]);
 };

@@ -13,9 +13,8 @@ import type { Module } from "../../platform/module";
 import { readOperator } from "../operators/queries";
 import { operators } from "../operators/tables";
 import { routes } from "../routes/tables";
-import { isAmong } from "../trips/assignments";
-import { lockTrips } from "../trips/queries";
-import { isOpenTrip, trips } from "../trips/tables";
+import { lockTrips, isAmong } from "../trips/queries";
+import { isOpenTripOfFleet, trips } from "../trips/tables";
 import { erasePerson } from "./erase-person";
 import { carryOutDeletions } from "./purge";
 
@@ -24,7 +23,7 @@ const LISTED_TRIPS = 200;
 const readDeletion = async (db: Db, actor: MemberActor, now: Instant): Promise<Deletion> => {
 	const { deletionRequestedAt } = await readOperator(db, actor);
 	const purgeAt = purgeTime(deletionRequestedAt ?? now);
-	const isSold = and(ownedBy(trips, actor), isOpenTrip, gt(trips.seatsSold, 0));
+	const isSold = and(ownedBy(trips, actor), isOpenTripOfFleet, gt(trips.seatsSold, 0));
 	const sold = await db
 		.select({
 			id: trips.id,
@@ -58,7 +57,7 @@ const setRequestedAt = async (
 	deletionRequestedAt: Instant | null,
 	now: Instant,
 ): Promise<void> => {
-	const open = await lockTrips(db, and(ownedBy(trips, actor), isOpenTrip));
+	const open = await lockTrips(db, and(ownedBy(trips, actor), isOpenTripOfFleet));
 	await db.update(trips).set(touched(trips, now)).where(isAmong(open));
 	await db
 		.update(operators)
@@ -74,11 +73,12 @@ const request = route(deletionEndpoints.request, async ({ db, actor, now }) => {
 	return readDeletion(db, actor, now);
 });
 
-const withdraw = route(deletionEndpoints.withdraw, async ({ db, actor, now }) => {
+const withdraw = route(deletionEndpoints.withdraw, async ({ db, actor, now, services }) => {
 	await lockOperator(db, actor);
 	const { deletionRequestedAt } = await readOperator(db, actor);
 	if (deletionRequestedAt === null) return;
-	if (now >= purgeTime(deletionRequestedAt))
+	// The time after the wait for the lock, which the purge may have held.
+	if (services.clock() >= purgeTime(deletionRequestedAt))
 		throw conflict("too_late", "The time to withdraw has passed, and the data is being deleted.");
 	await setRequestedAt(db, actor, null, now);
 });

@@ -1,28 +1,28 @@
+import type { Instant } from "@bus-console/domain/calendar";
 import { lateTripsCancelTime, purgeTime } from "@bus-console/domain/deletion";
 import { and, eq, gte, isNotNull, sql } from "drizzle-orm";
 
-import { lockOperator, ownedBy } from "../../platform/access/tenancy";
+import { lockOperator, ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { tablesInOrder } from "../../platform/database/catalogue";
-import { rowsOf } from "../../platform/database/database";
+import type { Db } from "../../platform/database/database";
 import type { Job } from "../../platform/jobs";
 import { inSlices } from "../../platform/slices";
+import { prune } from "../../platform/prune";
 import type { Services } from "../../platform/services";
 import { channelKeys } from "../channel/tables";
 import { issueFinalInvoices } from "../invoices/issue";
 import { members } from "../members/tables";
 import { readOperator } from "../operators/queries";
 import { type OperatorRow, operators } from "../operators/tables";
-import { isAmong } from "../trips/assignments";
 import { cancelTrips } from "../trips/run";
-import { lockTrips } from "../trips/queries";
+import { lockTrips, isAmong } from "../trips/queries";
 import { isOpenTrip, trips } from "../trips/tables";
 import { deleteAccounts } from "./erase-person";
 
 const KEPT_FOR_TAX = "invoices";
-const ROWS_PER_SLICE = 1000;
 const TRIPS_PER_SLICE = 100;
 
-const cancelLateTrips = ({ database, clock }: Services, tenant: { operatorId: string }): Promise<void> =>
+const cancelLateTrips = ({ database, clock }: Services, tenant: Tenant): Promise<void> =>
 	inSlices(() =>
 		database.transaction(async (db) => {
 			await lockOperator(db, tenant);
@@ -39,35 +39,35 @@ const cancelLateTrips = ({ database, clock }: Services, tenant: { operatorId: st
 		}),
 	);
 
+/** Shuts everyone out, unless the request has been withdrawn since the job began. */
+const closeCompany = async (db: Db, tenant: Tenant, now: Instant): Promise<OperatorRow | undefined> => {
+	await lockOperator(db, tenant);
+	const operator = await readOperator(db, tenant);
+	if (operator.deletionRequestedAt === null || now < purgeTime(operator.deletionRequestedAt))
+		return undefined;
+	const people = await db
+		.update(members)
+		.set({ status: "removed" })
+		.where(ownedBy(members, tenant))
+		.returning();
+	await deleteAccounts(
+		db,
+		people.filter(({ userId }) => userId !== null).map(({ email }) => email),
+	);
+	await db.delete(channelKeys).where(ownedBy(channelKeys, tenant));
+	return operator;
+};
+
 /** The operator's own row goes last, so a purge that is cut short is taken up again. */
-const purge = async ({ database, config, clock }: Services, operator: OperatorRow): Promise<void> => {
-	const tenant = { operatorId: operator.id };
-	await database.transaction(async (db) => {
-		// Nobody may write while the rest is billed and deleted.
-		const people = await db
-			.update(members)
-			.set({ status: "removed" })
-			.where(ownedBy(members, tenant))
-			.returning();
-		await deleteAccounts(
-			db,
-			people.filter(({ userId }) => userId !== null).map(({ email }) => email),
-		);
-		await db.delete(channelKeys).where(ownedBy(channelKeys, tenant));
-	});
+const purge = async ({ database, config, clock }: Services, tenant: Tenant): Promise<void> => {
+	const operator = await database.transaction((db) => closeCompany(db, tenant, clock()));
+	if (!operator) return;
 	await issueFinalInvoices(database, config, operator, clock());
 	const tenantTables = (await tablesInOrder(database.db)).filter(
 		({ name, columns }) => name !== KEPT_FOR_TAX && columns.some((column) => column.name === "operator_id"),
 	);
-	for (const table of tenantTables.reverse().map(({ name }) => sql.identifier(name))) {
-		await inSlices(async () => {
-			const slice = sql`array(select ctid from ${table} where operator_id = ${operator.id} limit ${ROWS_PER_SLICE})`;
-			return (
-				(await rowsOf(database.db, sql`delete from ${table} where ctid = any(${slice}) returning 1`)).length >
-				0
-			);
-		});
-	}
+	for (const { name } of tenantTables.reverse())
+		await prune(database.db, sql.identifier(name), sql`operator_id = ${operator.id}`);
 	await database.db.delete(operators).where(eq(operators.id, operator.id));
 };
 
@@ -78,11 +78,12 @@ export const carryOutDeletions: Job = {
 		for (const operator of await services.database.db
 			.select()
 			.from(operators)
-			.where(isNotNull(operators.deletionRequestedAt))) {
+			.where(isNotNull(operators.deletionRequestedAt))
+			.orderBy(operators.deletionRequestedAt)) {
+			const tenant = { operatorId: operator.id };
 			const requestedAt = operator.deletionRequestedAt ?? Infinity;
-			if (services.clock() >= purgeTime(requestedAt)) await purge(services, operator);
-			else if (services.clock() >= lateTripsCancelTime(requestedAt))
-				await cancelLateTrips(services, { operatorId: operator.id });
+			if (services.clock() >= purgeTime(requestedAt)) await purge(services, tenant);
+			else if (services.clock() >= lateTripsCancelTime(requestedAt)) await cancelLateTrips(services, tenant);
 		}
 	},
 };

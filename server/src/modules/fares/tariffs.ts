@@ -2,12 +2,10 @@ import type { Day } from "@bus-console/domain/calendar";
 import type { Modifier, Tariff } from "@bus-console/domain/fares/tariff";
 import { and, eq, gte, isNull, or, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
 import { routes } from "../routes/tables";
 import { type BulkChangeRow, bulkFareChanges, type FareRuleRow, fareRules, routeFares } from "./tables";
-
-export type Tenant = { operatorId: string };
 
 /** By route id. */
 export type Tariffs = Map<string, Tariff>;

@@ -4,13 +4,13 @@ import { baseFareOf } from "@bus-console/domain/fares/tariff";
 import type { Paise } from "@bus-console/domain/money";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import { buses } from "../buses/tables";
 import { isOpenTrip, type TripRow, trips } from "../trips/tables";
 import { keptFares } from "./tables";
-import { loadTariffs, tariffOf, type Tariffs, type Tenant } from "./tariffs";
+import { loadTariffs, tariffOf, type Tariffs } from "./tariffs";
 
 export interface FareBook {
 	/** The fare of a trip that has none set by hand. */

@@ -6,7 +6,7 @@ import { lastDays } from "@bus-console/domain/insights/periods";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import { z } from "zod";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { eachSlice } from "../../platform/slices";
@@ -28,7 +28,7 @@ const ORDERS: Record<Ranking, Order> = {
 
 export const listBestRoutes = async (
 	db: Db,
-	tenant: { operatorId: string },
+	tenant: Tenant,
 	{ by, cursor, limit }: ComputedPageQuery & { by: Ranking },
 	today: Day,
 ): Promise<Page<BestRoute>> => {

@@ -2,7 +2,7 @@ import { addDays, type Day, dayOf, toIso } from "@bus-console/domain/calendar";
 import { periodsIn } from "@bus-console/domain/insights/periods";
 import { and, eq, gte, isNull, lte, max, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import type { Job } from "../../platform/jobs";
 import type { Services } from "../../platform/services";
@@ -15,8 +15,6 @@ import { isCompleted, sumTrips, TAKINGS, type TravelDates, travelSpan } from "./
 
 /** A trip can complete, or be reopened, some time after it left, so this many days are computed again. */
 const UNSETTLED_DAYS = 21;
-
-type Tenant = { operatorId: string };
 
 const computeDays = async (
 	{ database, clock }: Services,

@@ -8,7 +8,7 @@ import type { Takings } from "@bus-console/domain/insights/takings";
 import { and, count, eq, gt, gte, isNull, lte, max, type SQL, sql, sum } from "drizzle-orm";
 import { z } from "zod";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { giveWay } from "../../platform/slices";
@@ -79,7 +79,7 @@ const readDays = async (db: Db, pair: CityPair, query: StatsQuery, after?: Day):
 /** By city pair and then by day, for the pairs that the operator has a route between. */
 export const listMarketStats = async (
 	db: Db,
-	tenant: { operatorId: string },
+	tenant: Tenant,
 	query: StatsQuery,
 ): Promise<Page<MarketStat>> => {
 	const [afterKey, afterDay] = query.cursor ? decodeCursor(query.cursor, z.tuple([z.string(), day])) : [];

@@ -1,4 +1,4 @@
-import { toIso } from "@bus-console/domain/calendar";
+import { HOUR, toIso } from "@bus-console/domain/calendar";
 import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
 import { invoiceEndpoints } from "@bus-console/domain/contract/invoices";
 import { operatorEndpoints } from "@bus-console/domain/contract/operator";
@@ -55,6 +55,41 @@ test("a month is billed once it is over: campaign spend, commission on marketpla
 	expect(await trader.admin.call(invoiceEndpoints.read, { id: invoice!.id })).toEqual(invoice);
 	const stranger = await server.newCompany();
 	expect((await stranger.admin.attempt(invoiceEndpoints.read, { id: invoice!.id })).status).toBe(404);
+});
+
+const salesBilled = async (trader: Trader) =>
+	(await invoicesOf(trader)).map((invoice) => invoice.marketplaceSales).reverse();
+
+test("an End pressed weeks after a trip ended by itself does not bill it again", async () => {
+	const trader = await createTrader(server);
+	const trip = await trader.addTrip();
+	await trader.book(trip, 10);
+	await billAt("2027-04-01T04:00");
+	await billAt("2027-05-01T04:00");
+	await (await server.signIn(trader.email)).call(tripEndpoints.end, { id: trip.id, body: {} });
+	await billAt("2027-06-01T04:00");
+	expect(await salesBilled(trader)).toEqual([10_000, 0, 0]);
+});
+
+test("a credit for a billed trip that was cancelled waits for the sales to take it from", async () => {
+	moveTo("2027-03-31T21:00");
+	const trader = await createTrader(server);
+	const carry = async (seats: number) => {
+		const trip = await trader.addTrip({ departAt: toIso(server.clock.now + HOUR) });
+		await trader.book(trip, seats);
+		await trader.complete(trip);
+		return trip;
+	};
+	const { id } = await carry(10);
+	await billAt("2027-04-01T04:00");
+	await trader.admin.call(tripEndpoints.reopen, { id });
+	await trader.admin.call(tripEndpoints.cancel, { id, body: {} });
+	await carry(3);
+	await billAt("2027-05-01T04:00");
+	await carry(12);
+	await billAt("2027-06-01T04:00");
+	await billAt("2027-07-01T04:00");
+	expect(await salesBilled(trader)).toEqual([10_000, 0, 5000, 0]);
 });
 
 test("after months of downtime each gets its invoice, with the trips that were due to complete in it", async () => {

@@ -15,14 +15,14 @@ import { campaignSpendIn, marketplaceSalesIn } from "./usage";
 /** Lets the clicks and trips of a month's last moments be saved before it is billed. */
 const SETTLING_TIME = 10 * MINUTE;
 
-type Draft = Omit<typeof invoices.$inferInsert, "serial" | "number" | "isFinal">;
+type Draft = Omit<typeof invoices.$inferInsert, "serial" | "number">;
 type Billed = Pick<OperatorRow, "id" | "name" | "taxId" | "createdAt">;
 
 const draftInvoice = async (
 	db: Db,
 	config: Config,
 	operator: Billed,
-	{ period, previous }: { period: string; previous: InvoiceRow | undefined },
+	{ period, previous, isFinal }: { period: string; previous: InvoiceRow | undefined; isFinal: boolean },
 	now: Instant,
 ): Promise<Draft> => {
 	const tenant = { operatorId: operator.id };
@@ -31,13 +31,16 @@ const draftInvoice = async (
 		? (await marketplaceSalesIn(db, tenant, previous.period)) -
 			(previous.marketplaceSales - previous.carriedSales)
 		: 0;
-	const marketplaceSales = (await marketplaceSalesIn(db, tenant, period)) + carriedSales;
+	const balance = (await marketplaceSalesIn(db, tenant, period)) + carriedSales;
+	// A credit that the month's sales do not cover comes out as the next invoice's difference, if there is to be one.
+	const marketplaceSales = isFinal ? balance : Math.max(0, balance);
 	const rates = { commissionPct: config.COMMISSION_PCT, gstPct: config.GST_PCT };
 	const bill = billFor({ campaignSpend: await campaignSpendIn(db, tenant, period), marketplaceSales }, rates);
 	return {
 		...tenant,
 		...created(now),
 		period,
+		isFinal,
 		billingName: operator.name,
 		taxId: operator.taxId,
 		marketplaceSales,
@@ -49,7 +52,7 @@ const draftInvoice = async (
 };
 
 /** `db` must be a transaction. A second invoice for one operator and month is dropped, and takes no number. */
-const saveInvoice = async (db: Db, draft: Draft, isFinal: boolean): Promise<void> => {
+const saveInvoice = async (db: Db, draft: Draft): Promise<void> => {
 	await lockNamed(db, "invoice-numbers");
 	const [last] = await db
 		.select({ serial: max(invoices.serial) })
@@ -58,7 +61,7 @@ const saveInvoice = async (db: Db, draft: Draft, isFinal: boolean): Promise<void
 	const serial = (last?.serial ?? 0) + 1;
 	await db
 		.insert(invoices)
-		.values({ ...draft, isFinal, serial, number: invoiceNumber(draft.period, serial) })
+		.values({ ...draft, serial, number: invoiceNumber(draft.period, serial) })
 		.onConflictDoNothing({ target: [invoices.operatorId, invoices.period] });
 };
 
@@ -78,8 +81,14 @@ const issueThrough = async (
 			.limit(1);
 		const period = previous ? addMonths(previous.period, 1) : monthOf(dayOf(operator.createdAt));
 		if (period > lastPeriod || previous?.isFinal) return;
-		const draft = await draftInvoice(db, config, operator, { period, previous }, now);
-		await transaction((saving) => saveInvoice(saving, draft, isFinal && period === lastPeriod));
+		const draft = await draftInvoice(
+			db,
+			config,
+			operator,
+			{ period, previous, isFinal: isFinal && period === lastPeriod },
+			now,
+		);
+		await transaction((saving) => saveInvoice(saving, draft));
 	}
 };
 

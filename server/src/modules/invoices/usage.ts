@@ -2,13 +2,11 @@ import { addMonths, monthRange, startOfDay } from "@bus-console/domain/calendar"
 import type { Paise } from "@bus-console/domain/money";
 import { and, between, gte, lt, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, only } from "../../platform/database/database";
 import { campaignTxns } from "../campaigns/tables";
 import { isCompleted, sumTrips } from "../insights/trip-sums";
 import { trips } from "../trips/tables";
-
-type Tenant = { operatorId: string };
 
 /** Trips are indexed by departure. One completes by itself within about two weeks of it, so this is ample. */
 const DEPARTED_MONTHS_BEFORE = 2;

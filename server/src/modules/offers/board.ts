@@ -13,11 +13,10 @@ import { keyset } from "../../platform/database/keyset";
 import { found, invalid } from "../../platform/http/errors";
 import { route } from "../../platform/http/route";
 import { routes } from "../routes/tables";
-import { lockTrip } from "../trips/queries";
+import { lockTrip, hasIdAmong } from "../trips/queries";
 import { trips } from "../trips/tables";
 import { loadOfferBook } from "./book";
 import {
-	hasIdAmong,
 	isInSeasonOf,
 	isOpenFrom,
 	offerTripViews,

@@ -1,13 +1,11 @@
 import { type Day, dayOf, type Instant } from "@bus-console/domain/calendar";
 import { and, eq, gte, ne, type SQL } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { boundedCache } from "../../platform/bounded-cache";
 import { newId } from "../../platform/database/columns";
 import type { Db } from "../../platform/database/database";
 import { type OfferRow, offers, offerVersions } from "./tables";
-
-export type Tenant = { operatorId: string };
 
 /** An operator's running and paused offers, oldest first. */
 export type OfferBook = readonly OfferRow[];

@@ -3,16 +3,16 @@ import { areSameSwitches, statusOf, stepSwitches } from "@bus-console/domain/off
 import { switchesItself } from "@bus-console/domain/offers/terms";
 import { and, eq, lt } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, readIds } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import type { Job } from "../../platform/jobs";
 import { eachInTurn, eachSlice } from "../../platform/slices";
 import type { Services } from "../../platform/services";
-import { lockTrips } from "../trips/queries";
+import { lockTrips, hasIdAmong } from "../trips/queries";
 import { trips } from "../trips/tables";
-import { loadOfferBook, type Tenant } from "./book";
-import { hasIdAmong, isOpenFrom, readOfferedTrips } from "./offered-trips";
+import { loadOfferBook } from "./book";
+import { isOpenFrom, readOfferedTrips } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { readSwitchCounts } from "./queries";
 import { LONGEST_RUN } from "./save";

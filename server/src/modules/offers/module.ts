@@ -2,13 +2,13 @@ import type { Instant } from "@bus-console/domain/calendar";
 import { type OfferDetail, offerEndpoints, type OfferStatus } from "@bus-console/domain/contract/offers";
 import { and, eq, inArray, not, type SQL, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, only } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
 import { boardRoutes } from "./board";
-import { isUnexpired, type Tenant } from "./book";
+import { isUnexpired } from "./book";
 import { stepOffers } from "./job";
 import { offerDetailViews, offerIdsWithStatus, readOffer } from "./queries";
 import { changeOffer, createOffer } from "./save";

@@ -6,11 +6,11 @@ import type { OfferedTrip, OfferMemory } from "@bus-console/domain/offers/switch
 import { expiresAt, type NamedTerms, type Terms } from "@bus-console/domain/offers/terms";
 import { and, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
 import { routes } from "../routes/tables";
 import { isOpenTrip, trips } from "../trips/tables";
-import type { OfferBook, Tenant } from "./book";
+import type { OfferBook } from "./book";
 import { tripOffers } from "./tables";
 
 export type TripWithOffers = OfferedTrip & { id: string };
@@ -19,15 +19,6 @@ export type TripWithOffers = OfferedTrip & { id: string };
 export const memoryColumns = {
 	switches: sql<OfferMemory["switches"]>`coalesce(${tripOffers.switches}, '{}')`,
 	pausedOfferIds: sql<OfferMemory["pausedOfferIds"]>`coalesce(${tripOffers.pausedOfferIds}, '[]')`,
-};
-
-export const hasIdAmong = (tripIds: readonly string[]): SQL => sql`${trips.id} = any(${uuidArray(tripIds)})`;
-
-/** Locks trips as `lockTrips` does, without reading what may be thousands of rows. */
-export const holdTrips = async (db: Db, tripIds: readonly string[]): Promise<void> => {
-	await db.execute(
-		sql`select count(*) from (select from trips where ${hasIdAmong(tripIds)} order by id for no key update) held`,
-	);
 };
 
 /** In order of departure. */

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { and, eq, or, type SQL, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { boundedCache } from "../../platform/bounded-cache";
 import { type Db, readIds } from "../../platform/database/database";
 import {
@@ -14,9 +14,9 @@ import {
 	readPresent,
 } from "../../platform/database/snapshots";
 import { eachSlice } from "../../platform/slices";
-import { isOpenTrip, trips } from "../trips/tables";
-import type { Tenant } from "./book";
-import { hasIdAmong, readOfferedTrips, type TripWithOffers } from "./offered-trips";
+import { hasIdAmong } from "../trips/queries";
+import { isOpenTripOfFleet, trips } from "../trips/tables";
+import { readOfferedTrips, type TripWithOffers } from "./offered-trips";
 
 const TRIPS_PER_READ = 500;
 
@@ -64,7 +64,7 @@ export const readOpenTrips = async (db: Db, tenant: Tenant): Promise<OpenTrips> 
 	const isWriting = present.ownChange !== null;
 	if (copy && !isWriting && isDeepStrictEqual(copy.snapshot, present.snapshot)) return copy.open;
 
-	const toRead = and(ownedBy(trips, tenant), copy ? changedSince(copy, present) : isOpenTrip);
+	const toRead = and(ownedBy(trips, tenant), copy ? changedSince(copy, present) : isOpenTripOfFleet);
 	const open = await withFresh(db, copy?.open ?? [], await readIds(db, trips.id, toRead));
 	// What this transaction has written may yet be rolled back.
 	if (!isWriting) copies.set(tenant.operatorId, { ...present, open });

@@ -7,11 +7,13 @@ import { countSwitches, isInForce, statusOf, type SwitchCount } from "@bus-conso
 import { expiresAt, switchesItself, termsView } from "@bus-console/domain/offers/terms";
 import { eq, inArray } from "drizzle-orm";
 
+import type { Tenant } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
 import { found } from "../../platform/http/errors";
-import { loadOfferBook, type OfferBook, type Tenant } from "./book";
-import { hasIdAmong, readOfferedTrips, readRouteNames, type TripWithOffers } from "./offered-trips";
+import { isAmong } from "../trips/queries";
+import { loadOfferBook, type OfferBook } from "./book";
+import { readOfferedTrips, readRouteNames, type TripWithOffers } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { offerResults, type OfferRow, offers } from "./tables";
 
@@ -122,7 +124,7 @@ export const offersOnForTrips = async (
 	now: Instant,
 ): Promise<Map<string, string[]>> => {
 	const book = await loadOfferBook(db, tenant, now);
-	const offered = await readOfferedTrips(db, hasIdAmong(wanted.map(({ id }) => id)));
+	const offered = await readOfferedTrips(db, isAmong(wanted));
 	return new Map(
 		offered.map((trip) => [trip.id, book.filter((row) => isInForce(row, trip, now)).map(({ id }) => id)]),
 	);

@@ -11,12 +11,11 @@ import {
 import type { NamedTerms } from "@bus-console/domain/offers/terms";
 import { and, gt, gte, ne, sql } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, readIds } from "../../platform/database/database";
 import { eachSlice } from "../../platform/slices";
+import { hasIdAmong } from "../trips/queries";
 import { trips } from "../trips/tables";
-import type { Tenant } from "./book";
-import { hasIdAmong } from "./offered-trips";
 import { LONGEST_RUN } from "./save";
 
 const TRIPS_PER_SLICE = 100;

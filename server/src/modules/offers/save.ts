@@ -13,13 +13,14 @@ import { resetsSwitches, stepSwitches, withoutSwitch } from "@bus-console/domain
 import { covers, placeInWindow, type Terms, termsOf, termsView } from "@bus-console/domain/offers/terms";
 import { and, eq } from "drizzle-orm";
 
-import { lockOperator, ownedBy, referencedRows } from "../../platform/access/tenancy";
+import { lockOperator, ownedBy, referencedRows, type Tenant } from "../../platform/access/tenancy";
 import { type Db, only } from "../../platform/database/database";
 import { created, edited, refuseStaleEdit } from "../../platform/database/records";
 import { conflict, invalid, validated } from "../../platform/http/errors";
 import { routes } from "../routes/tables";
-import { isUnexpired, loadOfferBook, renewOfferBook, type Tenant } from "./book";
-import { holdTrips, type TripWithOffers } from "./offered-trips";
+import { holdTrips } from "../trips/queries";
+import { isUnexpired, loadOfferBook, renewOfferBook } from "./book";
+import type { TripWithOffers } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { readOffer } from "./queries";
 import { storeSwitches, touchTrips } from "./switches";

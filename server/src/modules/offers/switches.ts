@@ -4,13 +4,15 @@ import { areSameSwitches, beginsOn, stepSwitches, type Switches } from "@bus-con
 import { switchesItself } from "@bus-console/domain/offers/terms";
 import { sql } from "drizzle-orm";
 
+import type { Tenant } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import { eachSlice } from "../../platform/slices";
+import { hasIdAmong, isAmong } from "../trips/queries";
 import { trips } from "../trips/tables";
-import { loadOfferBook, type OfferBook, type Tenant } from "./book";
+import { loadOfferBook, type OfferBook } from "./book";
 import { announceFlips, type Flip } from "./notices";
-import { hasIdAmong, readOfferedTrips, type TripWithOffers } from "./offered-trips";
+import { readOfferedTrips, type TripWithOffers } from "./offered-trips";
 import { offers, offerSwitches, tripOffers } from "./tables";
 
 /** Keeps a statement well under the limit on parameters. */
@@ -18,11 +20,7 @@ const ROWS_PER_INSERT = 1000;
 
 /** Shows the trips to the channel as changed. They must be locked. */
 export const touchTrips = async (db: Db, changed: { id: string }[], now: Instant): Promise<void> => {
-	if (changed.length > 0)
-		await db
-			.update(trips)
-			.set(touched(trips, now))
-			.where(hasIdAmong(changed.map(({ id }) => id)));
+	if (changed.length > 0) await db.update(trips).set(touched(trips, now)).where(isAmong(changed));
 };
 
 /** Adds to the history, raises notices, and shows the offers to the channel as changed, since their status may have. */

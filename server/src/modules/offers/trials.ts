@@ -3,10 +3,10 @@ import { previewOffer } from "@bus-console/domain/offers/preview";
 import { resetsSwitches, withoutSwitch } from "@bus-console/domain/offers/switches";
 import { type NamedTerms, termsOf } from "@bus-console/domain/offers/terms";
 
-import { referencedRows } from "../../platform/access/tenancy";
+import { referencedRows, type Tenant } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { route } from "../../platform/http/route";
-import { loadOfferBook, type Tenant } from "./book";
+import { loadOfferBook } from "./book";
 import { offerTripViews } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { replayOffer } from "./replay";

@@ -1,6 +1,6 @@
 import { and, inArray } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import type { Db } from "../../platform/database/database";
 import { invalid } from "../../platform/http/errors";
 import { photos } from "./tables";
@@ -8,7 +8,7 @@ import { photos } from "./tables";
 /** Counts instead of reading, since each row holds a picture. `ids` must be distinct. */
 export const requireOwnPhotos = async (
 	db: Db,
-	tenant: { operatorId: string },
+	tenant: Tenant,
 	ids: string[],
 	field: string,
 ): Promise<void> => {

@@ -4,7 +4,7 @@ import { routeLabel } from "@bus-console/domain/contract/routes";
 import { and, eq, sql } from "drizzle-orm";
 import type { z } from "zod";
 
-import { ownedBy, referencedRows } from "../../platform/access/tenancy";
+import { ownedBy, referencedRows, type Tenant } from "../../platform/access/tenancy";
 import { type Db, only } from "../../platform/database/database";
 import { created } from "../../platform/database/records";
 import { conflict } from "../../platform/http/errors";
@@ -16,7 +16,7 @@ import { reviews, routeRatings } from "./tables";
 /** Stores a review once for each `externalRef`, however often the channel sends it. */
 export const storeReview = async (
 	db: Db,
-	tenant: { operatorId: string },
+	tenant: Tenant,
 	input: z.output<typeof reviewInput>,
 	now: Instant,
 ): Promise<{ review: Review; isNew: boolean }> => {

@@ -18,8 +18,9 @@ import { edited, refuseStaleEdit, touched } from "../../platform/database/record
 import { conflict, validated } from "../../platform/http/errors";
 import { bookings } from "../bookings/tables";
 import { onStandardFareSet, onStopsChanged } from "../fares/route-fares";
-import { applyPlanToTrips, lockScheduledTrips, isAmong, refuseIfTripsAhead } from "../trips/assignments";
+import { applyPlanToTrips, lockScheduledTrips, refuseIfTripsAhead } from "../trips/assignments";
 import { clashesWithDuration } from "../trips/clashes";
+import { isAmong } from "../trips/queries";
 import { type TripRow, trips } from "../trips/tables";
 import { insertPlan, planColumns, type PlanColumns, routeColumns, type RouteColumns } from "./create";
 import { readRoute, routeView, type RouteWithPlan } from "./queries";

@@ -1,30 +1,23 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { type Situation, type Status, statusOf } from "@bus-console/domain/tracking/status";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import { and, eq, gte, lte, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, lte, or, type SQL, sql } from "drizzle-orm";
 
 import type { Database, Db } from "../../platform/database/database";
 import { buses } from "../buses/tables";
 import { members } from "../members/tables";
 import { memberName } from "../members/view";
 import { routes } from "../routes/tables";
-import { isOpenTrip, isRunningTrip, trips } from "../trips/tables";
+import { isOpenTripOfFleet, isRunningTrip, trips } from "../trips/tables";
 import { readCourse } from "./courses";
 import { historyFor } from "./history";
 import { takeFixes } from "./intake";
 import { isOutdated, trackedColumns, trackOf, wasReplanned } from "./queries";
 import { tracks } from "./tables";
 
-/** Running, or due to have left. The lower bound tells the planner that these are few, or it would read every trip. */
+/** Running, or due to have left. */
 export const isWatched = (now: Instant): SQL | undefined =>
-	or(
-		isRunningTrip,
-		and(
-			isOpenTrip,
-			gte(trips.departAt, sql`(select min(depart_at) from trips where ${isOpenTrip})`),
-			lte(trips.departAt, now),
-		),
-	);
+	or(isRunningTrip, and(isOpenTripOfFleet, lte(trips.departAt, now)));
 
 const nextDepartAt = sql`(
 	select later.depart_at from trips later

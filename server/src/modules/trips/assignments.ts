@@ -3,7 +3,7 @@ import type { Clash } from "@bus-console/domain/contract/trips";
 import { countOf } from "@bus-console/domain/words";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
-import { type Db, uuidArray } from "../../platform/database/database";
+import type { Db } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import { conflict } from "../../platform/http/errors";
 import type { BusRow } from "../buses/tables";
@@ -11,13 +11,8 @@ import { repriceTrips } from "../fares/trip-fares";
 import { stepOfferSwitches } from "../offers/switches";
 import type { PlanRow } from "../routes/tables";
 import { clashesWithDuration } from "./clashes";
-import { lockTrips } from "./queries";
+import { lockTrips, idsOf, isAmong } from "./queries";
 import { isOpenTrip, type TripRow, trips } from "./tables";
-
-export const idsOf = (rows: Pick<TripRow, "id">[]): string[] => rows.map((row) => row.id);
-
-export const isAmong = (rows: Pick<TripRow, "id">[]): SQL =>
-	sql`${trips.id} = any(${uuidArray(idsOf(rows))})`;
 
 export const hasTrips = async (db: Db, which: SQL): Promise<boolean> =>
 	(await db.select({ id: trips.id }).from(trips).where(which).limit(1)).length > 0;

@@ -13,9 +13,9 @@ import { recordTripFare } from "../fares/history";
 import { loadFareBook } from "../fares/trip-fares";
 import { stepOfferSwitches } from "../offers/switches";
 import { readPlan } from "../routes/queries";
-import { idsOf } from "./assignments";
 import { fareIsTheAdmins, requireOwnDriver, requireSchedulable, usableBus, usableRoute } from "./checks";
 import { refuseOverlaps } from "./clashes";
+import { idsOf } from "./queries";
 import { type TripRow, trips } from "./tables";
 
 /** Staff may send the route's own fare, which sets nothing by hand. */

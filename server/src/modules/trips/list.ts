@@ -72,7 +72,9 @@ const statementFor = (db: Db, shape: Shape): ReturnType<typeof prepare> => {
 	const statements = statementsOf(db);
 	const filterDigits = shape.filters.map((filter) => FILTER_NAMES.indexOf(filter)).join("");
 	const name = `trips_${shape.scope}_${shape.state}_${shape.isLatestFirst}_${shape.isUsualSize}_${filterDigits}`;
-	const statement = statements.get(name) ?? prepare(db, shape, name);
+	// Which index suits `updatedSince` depends on its value, and an unnamed statement is planned for each.
+	const statement =
+		statements.get(name) ?? prepare(db, shape, shape.filters.includes("updatedSince") ? "" : name);
 	statements.set(name, statement);
 	return statement;
 };

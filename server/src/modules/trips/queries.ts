@@ -1,18 +1,31 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import type { SoldPair } from "@bus-console/domain/routes/sold-stops";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
-import { type Db, only } from "../../platform/database/database";
+import { type Db, only, uuidArray } from "../../platform/database/database";
 import { found } from "../../platform/http/errors";
 import { bookings } from "../bookings/tables";
 import { routePlans } from "../routes/tables";
 import { type TripRow, trips } from "./tables";
 import { selectTrips, tripView } from "./view";
 
+export const idsOf = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
+
+export const hasIdAmong = (tripIds: readonly string[]): SQL => sql`${trips.id} = any(${uuidArray(tripIds)})`;
+
+export const isAmong = (rows: readonly { id: string }[]): SQL => hasIdAmong(idsOf(rows));
+
 /** Locks in id order, so that two callers never wait for each other. */
 export const lockTrips = (db: Db, which: SQL | undefined): Promise<TripRow[]> =>
 	db.select().from(trips).where(which).orderBy(trips.id).for("no key update");
+
+/** The same lock, without reading what may be thousands of rows. */
+export const holdTrips = async (db: Db, tripIds: readonly string[]): Promise<void> => {
+	await db.execute(
+		sql`select count(*) from (select from trips where ${hasIdAmong(tripIds)} order by id for no key update) held`,
+	);
+};
 
 export const lockTrip = async (db: Db, id: string): Promise<TripRow> =>
 	found(await lockTrips(db, eq(trips.id, id)));

@@ -15,10 +15,9 @@ import { repriceTrips } from "../fares/trip-fares";
 import { members } from "../members/tables";
 import { stepOfferSwitches } from "../offers/switches";
 import { readPlan, readRoute } from "../routes/queries";
-import { idsOf, isAmong } from "./assignments";
 import { mayDrive } from "./checks";
 import { refuseOverlaps } from "./clashes";
-import { lockTrip, readTickets } from "./queries";
+import { lockTrip, readTickets, idsOf, isAmong } from "./queries";
 import { type TripRow, trips } from "./tables";
 
 /** `trip` must be locked. */

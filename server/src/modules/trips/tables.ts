@@ -11,6 +11,8 @@ import { routePlans, routes } from "../routes/tables";
 
 /** Written out, not as parameters, so that the planner can use the partial indexes. */
 export const isOpenTrip = sql`trips.state in ('scheduled', 'in_progress')`;
+/** The same, with a bound that keeps the planner from walking through history when it expects many. */
+export const isOpenTripOfFleet = sql`${isOpenTrip} and trips.depart_at >= (select min(depart_at) from trips where ${isOpenTrip})`;
 export const isRunningTrip = sql`trips.state = 'in_progress'`;
 
 const SUMMED = ["state", "travelDate", "planId", "seats", "seatsSold", "revenue"] as const;

@@ -14,10 +14,10 @@ import type { BusRow } from "../buses/tables";
 import { recordTripFare } from "../fares/history";
 import { repriceTrips } from "../fares/trip-fares";
 import { stepOfferSwitches } from "../offers/switches";
-import { idsOf, isAmong, refuseFewerSeats } from "./assignments";
+import { refuseFewerSeats } from "./assignments";
 import { fareIsTheAdmins, requireOwnDriver, requireSchedulable, usableBus } from "./checks";
 import { refuseOverlaps } from "./clashes";
-import { readTrip } from "./queries";
+import { readTrip, idsOf, isAmong } from "./queries";
 import { lockReach } from "./series";
 import { type TripRow, trips } from "./tables";
 

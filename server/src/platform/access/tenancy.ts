@@ -6,7 +6,7 @@ import { type Db, lockNamed, rowsOf } from "../database/database";
 import { invalid, notFound } from "../http/errors";
 import type { ChannelActor, MemberActor } from "./actors";
 
-type Tenant = Pick<MemberActor, "operatorId">;
+export type Tenant = Pick<MemberActor, "operatorId">;
 type TenantTable = PgTable & { id: PgColumn; operatorId: PgColumn };
 
 /** Every query on a tenant's table starts from this, or from an `:id` that the guard has checked. */

@@ -11,6 +11,7 @@ import { spawnCommand, temporaryFolder } from "../../testing/server-process";
 import { dumpTables } from "../../testing/tables";
 import { START, startTestServer } from "../../testing/test-server";
 import { readConfig } from "../config";
+import { rowsOf } from "../database/database";
 import { openInMemory } from "../database/embedded";
 import { FORMAT_VERSION, migrate } from "../database/migrate";
 import { openDatabase } from "../database/open";
@@ -61,8 +62,15 @@ test.each([
 	expect(Object.values(await dumpTables(target.db)).flat()).toEqual([]);
 });
 
-test("every row of every table comes back, and is never overwritten", async () => {
+test("every row of every table comes back, is never overwritten, and leaves other people's tables alone", async () => {
+	const tables = await rowsOf<{ name: string }>(
+		target.db,
+		sql`select tablename as name from pg_tables where schemaname = 'public'`,
+	);
+	expect([...Object.keys(original), "format_versions"].sort()).toEqual(tables.map(({ name }) => name).sort());
+	await target.db.execute(sql`create table payroll as select 1 as paid`);
 	await restoreBackup(target.services.database, file);
+	expect(await rowsOf(target.db, sql`select * from payroll`)).toEqual([{ paid: 1 }]);
 	expect(await inUtc(target.services.database)).toEqual(original);
 	await expect(restoreBackup(target.services.database, file)).rejects.toThrow("already has data");
 });

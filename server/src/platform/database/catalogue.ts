@@ -1,13 +1,14 @@
 import { sql } from "drizzle-orm";
 
 import { type Db, rowsOf } from "./database";
+import { OUR_TABLES } from "./migrate";
 
 export interface TableShape {
 	name: string;
 	columns: { name: string; type: string }[];
 }
 
-/** Every table of data, each after those that it refers to. Read from the database, so none can be forgotten. */
+/** Every table of our data, each after those that it refers to. Nobody lists them by hand, so none can be forgotten. */
 export const tablesInOrder = async (db: Db): Promise<TableShape[]> => {
 	const tables = await rowsOf<TableShape & { parents: string[] }>(
 		db,
@@ -17,7 +18,8 @@ export const tablesInOrder = async (db: Db): Promise<TableShape[]> => {
 				(select coalesce(json_agg(parent.relname), '[]') from pg_constraint join pg_class parent on parent.oid = confrelid
 					where conrelid = t.oid and contype = 'f' and confrelid <> t.oid) as parents
 			from pg_class t
-			where t.relkind = 'r' and t.relnamespace = current_schema()::regnamespace and t.relname <> 'format_versions'
+			where t.relkind = 'r' and t.relnamespace = current_schema()::regnamespace
+				and t.relname = any(${sql.param(OUR_TABLES)}::text[])
 			order by 1`,
 	);
 	const ordered = new Set<TableShape>();

@@ -10,6 +10,11 @@ const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
 /** The format of stored data: the number of migrations applied. */
 export const FORMAT_VERSION = migrations.length;
 
+/** Every table that any format has had. The database may hold other people's too, which are never touched. */
+export const OUR_TABLES = migrations
+	.flatMap((migration) => migration.sql)
+	.flatMap((statement) => /^\s*CREATE TABLE "(\w+)"/.exec(statement)?.[1] ?? []);
+
 export const refuseNewerFormat = (version: number): void => {
 	if (version <= FORMAT_VERSION) return;
 	throw new StartError(

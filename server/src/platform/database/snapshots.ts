@@ -2,7 +2,7 @@ import { getTableName, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { z } from "zod";
 
-import { ownedBy } from "../access/tenancy";
+import { ownedBy, type Tenant } from "../access/tenancy";
 import { type Db, only, rowsOf } from "./database";
 
 export type FeedTable = PgTable & Record<"id" | "operatorId" | "changeId" | "updatedAt", PgColumn>;
@@ -40,11 +40,7 @@ export const missingFrom = ({ changeId }: FeedTable, since: Snapshot): SQL[] => 
 export const leadsTo = (present: Present, lineage: string, snapshot: Snapshot | undefined): boolean =>
 	lineage === present.lineage && (snapshot?.next ?? 0) <= present.horizon;
 
-export const readPresent = async (
-	db: Db,
-	table: FeedTable,
-	tenant: { operatorId: string },
-): Promise<Present> => {
+export const readPresent = async (db: Db, table: FeedTable, tenant: Tenant): Promise<Present> => {
 	const { current, own, lastChange, lineage } = only(
 		await rowsOf<{ current: string; own: string | null; lastChange: string | null; lineage: string }>(
 			db,

@@ -1,9 +1,9 @@
 import { DAY, type Instant } from "@bus-console/domain/calendar";
-import { eq, lt } from "drizzle-orm";
+import { eq, like, lt, or } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 
 import type { Actor } from "../access/actors";
-import { type Db, only } from "../database/database";
+import { containing, type Db, only } from "../database/database";
 import type { Job } from "../jobs";
 import { prune } from "../prune";
 import { hashSecret } from "../secrets";
@@ -49,8 +49,16 @@ export const oncePerKey = async <T>(
 	if (first.requestHash !== requestHash)
 		throw conflict("idempotency_key_reused", "This Idempotency-Key was used for a different request.");
 	if (first.reply === null)
-		throw conflict("already_done", "This was already done, and its secret is shown only once.");
+		throw conflict("already_done", "This was already done, and its reply cannot be shown again.");
 	return (JSON.parse(first.reply) as { result: T }).result;
+};
+
+/** The keys stay, so a repeat still takes effect only once. */
+export const forgetRepliesNaming = async (db: Db, values: string[]): Promise<void> => {
+	await db
+		.update(idempotencyKeys)
+		.set({ reply: null })
+		.where(or(...values.map((value) => like(idempotencyKeys.reply, containing(JSON.stringify(value))))));
 };
 
 export const forgetOldKeys: Job = {
