@@ -35,7 +35,7 @@ test("thin market data, beside a benchmark, the charts, the best routes and the 
 		await expect(words(page, "Standard fare")).toBeVisible();
 
 		await page.goto(`${demo.origin}/reports`);
-		await tab("Invoices");
+		await page.getByRole("radio", { name: "Invoices" }).click();
 		await expect(page.getByRole("row", { name: /INV-/ }).first()).toContainText("Paid");
 		await expect(page.getByRole("row", { name: /Open/ }).first()).toBeVisible();
 	} finally {

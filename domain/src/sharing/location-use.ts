@@ -7,7 +7,7 @@ import { type Press, sharedTrip, type Shift } from "./shift";
  */
 export type LocationUse = "share" | "wake";
 
-export const WAKES_AFTER_END_FOR = 6 * HOUR;
+const WAKES_AFTER_END_FOR = 6 * HOUR;
 
 export const locationUse = (shift: Shift, unsent: Press[], now: Instant): LocationUse | undefined => {
 	if (sharedTrip(shift, now)) return "share";

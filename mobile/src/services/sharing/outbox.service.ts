@@ -5,7 +5,7 @@ import type { Fix } from "@bus-console/domain/tracking/fix";
 import { durableStorage } from "./durable-storage.service";
 
 /** About 10 KB stored and 25 KB sent, which a weak connection carries within the time limit of a call. */
-export const FIXES_PER_PARCEL = 250;
+const FIXES_PER_PARCEL = 250;
 const KEPT_FOR_OTHERS = 30 * DAY;
 const PREFIX = "outbox:";
 const NUMBER_LENGTH = 9;
