@@ -2,9 +2,9 @@ import { type Instant, toIso } from "@bus-console/domain/calendar";
 import { MAX_DRAWN_POINTS, trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { toFix, toPosition } from "@bus-console/domain/tracking/fix";
 import { learnOffsets } from "@bus-console/domain/tracking/learned-offsets";
-import { byUrgency, isLocated } from "@bus-console/domain/tracking/live-list";
+import { byUrgency, isLocated, type LiveTrip } from "@bus-console/domain/tracking/live-list";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { z } from "zod";
 
 import { ownedBy } from "../../platform/access/tenancy";
@@ -23,7 +23,7 @@ import type { StoredTrack } from "./queries";
 import { tidyTrails } from "./retention";
 import { readFixes } from "./trails";
 import { liveView, progressView } from "./views";
-import { isWatched, watchTrips } from "./watch";
+import { eachWatchedSlice, watchTrips } from "./watch";
 
 const report = route(
 	trackingEndpoints.report,
@@ -85,9 +85,12 @@ const trail = route(trackingEndpoints.trail, async ({ db, services, params, now 
 	};
 });
 
-const latest = route(trackingEndpoints.latest, async ({ services, actor, now }) => {
-	const watched = await watchTrips(services.database, and(ownedBy(trips, actor), isWatched(now)), now);
-	const live = watched.map(liveView).sort(byUrgency);
+const latest = route(trackingEndpoints.latest, async ({ db, services, actor, now }) => {
+	const live: LiveTrip[] = [];
+	await eachWatchedSlice(db, ownedBy(trips, actor), now, async (which) =>
+		live.push(...(await watchTrips(services.database, which, now)).map(liveView)),
+	);
+	live.sort(byUrgency);
 	return {
 		items: live.filter(isLocated),
 		unlocated: live.filter((trip) => !isLocated(trip)),

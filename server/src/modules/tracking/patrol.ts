@@ -2,18 +2,15 @@ import { formatClock, type Instant } from "@bus-console/domain/calendar";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { alertMessage, isOver } from "@bus-console/domain/tracking/alerts";
 import { automaticChange } from "@bus-console/domain/tracking/automatic";
-import { and, eq, exists, inArray, not, or, sql } from "drizzle-orm";
+import { and, eq, exists, inArray, not, or, type SQL, sql } from "drizzle-orm";
 
-import { type Database, readIds } from "../../platform/database/database";
+import type { Database } from "../../platform/database/database";
 import type { Job } from "../../platform/jobs";
-import { eachSlice } from "../../platform/slices";
 import { raiseNotices } from "../notices/raise";
 import { trips } from "../trips/tables";
 import { takeFixes } from "./intake";
 import { openAlerts } from "./tables";
-import { isWatched, type WatchedTrip, watchTrips } from "./watch";
-
-const SLICE = 100;
+import { eachWatchedSlice, isWatched, type WatchedTrip, watchTrips } from "./watch";
 
 const subjectOf = (watched: WatchedTrip): string =>
 	`${watched.regNo} (${routeLabel(watched)}, ${formatClock(watched.trip.departAt)})`;
@@ -44,8 +41,7 @@ const updateAlerts = (database: Database, watched: WatchedTrip[], now: Instant):
 		await raiseNotices(db, notices, now);
 	});
 
-const patrolSlice = async (database: Database, ids: string[], now: Instant): Promise<void> => {
-	const which = inArray(trips.id, ids);
+const patrolSlice = async (database: Database, which: SQL, now: Instant): Promise<void> => {
 	let watched = await watchTrips(database, which, now);
 	const due = watched.filter(({ trip, situation }) => automaticChange(trip, situation.track, now));
 	for (const { trip } of due) await takeFixes(database, { tripId: trip.id, now });
@@ -59,8 +55,7 @@ export const patrolTrips: Job = {
 	cron: "* * * * *",
 	run: async ({ database, clock }) => {
 		const { db } = database;
-		const ids = await readIds(db, trips.id, isWatched(clock()));
-		await eachSlice(ids, SLICE, (slice) => patrolSlice(database, slice, clock()));
+		await eachWatchedSlice(db, undefined, clock(), (which) => patrolSlice(database, which, clock()));
 		const stillWatched = db
 			.select({ one: sql`1` })
 			.from(trips)

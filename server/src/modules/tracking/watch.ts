@@ -3,11 +3,13 @@ import { type Situation, type Status, statusOf } from "@bus-console/domain/track
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { and, eq, lte, or, type SQL, sql } from "drizzle-orm";
 
-import type { Database, Db } from "../../platform/database/database";
+import { type Database, type Db, readIds } from "../../platform/database/database";
+import { eachSlice } from "../../platform/slices";
 import { buses } from "../buses/tables";
 import { members } from "../members/tables";
 import { memberName } from "../members/view";
 import { routes } from "../routes/tables";
+import { hasIdAmong } from "../trips/queries";
 import { isOpenTripOfFleet, isRunningTrip, trips } from "../trips/tables";
 import { readCourse } from "./courses";
 import { historyFor } from "./history";
@@ -15,9 +17,22 @@ import { takeFixes } from "./intake";
 import { isOutdated, trackedColumns, trackOf, wasReplanned } from "./queries";
 import { tracks } from "./tables";
 
+const TRIPS_PER_SLICE = 200;
+
 /** Running, or due to have left. */
 export const isWatched = (now: Instant): SQL | undefined =>
 	or(isRunningTrip, and(isOpenTripOfFleet, lte(trips.departAt, now)));
+
+/** Hands `work` the watched trips within `scope` a few at a time, so that positions are taken in between. */
+export const eachWatchedSlice = async (
+	db: Db,
+	scope: SQL | undefined,
+	now: Instant,
+	work: (which: SQL) => Promise<unknown>,
+): Promise<void> =>
+	eachSlice(await readIds(db, trips.id, and(scope, isWatched(now))), TRIPS_PER_SLICE, (ids) =>
+		work(hasIdAmong(ids)),
+	);
 
 const nextDepartAt = sql`(
 	select later.depart_at from trips later
