@@ -3,7 +3,7 @@ export interface BoundedCache<Value> {
 	set(key: string, value: Value): Value;
 }
 
-/** Forgets its oldest entries once their sizes add up to more than `capacity`. */
+/** Forgets its oldest entries once their sizes add up to more than `capacity`. The newest always stays. */
 export const boundedCache = <Value>(
 	capacity: number,
 	sizeOf: (value: Value) => number,
@@ -22,7 +22,7 @@ export const boundedCache = <Value>(
 			entries.set(key, value);
 			used += sizeOf(value);
 			for (const oldest of entries.keys()) {
-				if (used <= capacity) break;
+				if (used <= capacity || oldest === key) break;
 				forget(oldest);
 			}
 			return value;
