@@ -57,7 +57,7 @@ export const describeDiscount = (discount: Discount): string =>
 		? `${formatPaise(discount.amount)} off`
 		: `${discount.percent}% off${discount.cap === null ? "" : `, up to ${formatPaise(discount.cap)}`}`;
 
-export const describeSeason = (from: Day, to: Day): string => {
+const describeSeason = (from: Day, to: Day): string => {
 	const last = formatDay(to, "d MMM yyyy");
 	if (from === to) return `on ${last}`;
 	return `from ${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? "d MMM" : "d MMM yyyy")} to ${last}`;

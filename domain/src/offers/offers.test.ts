@@ -4,7 +4,7 @@ import { describe, expect, test } from "vitest";
 import { DAY, HOUR, MINUTE } from "../calendar";
 import { fieldErrorsOf } from "../contract/errors";
 import { offerInput, type TermsInput } from "../contract/offers";
-import { describeOffer, describeThresholds } from "./describe";
+import { describeOffer, describeThresholds, describeRival } from "./describe";
 import { whyNeverApplies } from "./preview";
 import { bestOffer, discountedFare } from "./price";
 import { NOTHING_REPLAYED, replayResult, replayTrip } from "./replay";
@@ -241,4 +241,10 @@ test("a replay follows bookings and cancellations in their order, and counts onl
 		discountGiven: 2600,
 		extraSeatsToBreakEven: 4,
 	});
+});
+
+test("a tie is not called a defeat", () => {
+	const beatenBy = { id: "older", name: "Early bird", fare: 900 };
+	expect(describeRival({ beatenBy, offerFare: 950 })).toBe("Beaten by Early bird, at ₹900");
+	expect(describeRival({ beatenBy, offerFare: 900 })).toMatch(/^Early bird gives the same fare/);
 });

@@ -42,7 +42,7 @@ export const stepSwitch = (terms: Terms, load: Load, wasOn = beginsOn(terms)): b
 };
 
 /** Whether only a pause or the switch could keep the offer off this trip now. */
-export const isInPlay = (terms: Terms, trip: TripFacts, now: Instant): boolean =>
+const isInPlay = (terms: Terms, trip: TripFacts, now: Instant): boolean =>
 	isOpen(trip.state) &&
 	placeInWindow(terms, trip.departAt, now) === "inside" &&
 	covers(terms, trip) &&
@@ -95,7 +95,7 @@ export const countSwitches = (offer: NamedTerms, trips: OfferedTrip[], now: Inst
 	};
 };
 
-export const isOffEverywhere = ({ tripsInWindow, tripsOn }: SwitchCount): boolean =>
+const isOffEverywhere = ({ tripsInWindow, tripsOn }: SwitchCount): boolean =>
 	tripsInWindow > 0 && tripsOn === 0;
 
 export const statusOf = (

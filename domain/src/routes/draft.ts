@@ -3,6 +3,7 @@ import type { Estimate, ImportedStop, Place } from "../contract/stops";
 import type { LatLng } from "../geo";
 import { proposeOffsets } from "./estimate";
 import { recogniseStops } from "./identity";
+import { usualKind } from "./stops";
 
 export type RouteEnd = "origin" | "destination";
 
@@ -140,14 +141,23 @@ export const hasSameFigures = (one: Draft, other: Draft): boolean =>
 		(stop, index) => Math.abs((stop.offsetMin ?? 0) - (other.stops[index]?.offsetMin ?? 0)) <= 1,
 	);
 
+/** How many of the draft's stops would lose their own kind to a table that gives only the usual ones. */
+export const kindsLeftOut = (current: readonly DraftStop[], rows: readonly ImportedStop[]): number => {
+	if (rows.some((row, index) => row.kind !== usualKind(index, rows.length))) return 0;
+	return recogniseStops(current, rows).filter(
+		(known, index) => rows[index]?.kind === "both" && known && !known.standsFor && known.kind !== "both",
+	).length;
+};
+
 /** A table's stops in place of the draft's. One that the draft already has keeps its id, and whatever its row leaves out. */
 export const withImportedStops = (
 	current: readonly DraftStop[],
 	rows: readonly ImportedStop[],
-	{ newId, usesSuggestions }: { newId(): string; usesSuggestions: boolean },
+	{ newId, usesSuggestions, keepsKinds }: { newId(): string; usesSuggestions: boolean; keepsKinds: boolean },
 ): DraftStop[] => {
 	const matches = recogniseStops(current, rows);
 	const hasTimes = rows.some((row) => row.offsetMin !== null);
+	const hasKinds = !keepsKinds || kindsLeftOut(current, rows) === 0;
 	return rows.map((row, index) => {
 		const known = matches[index];
 		const sources: (DraftStop | ImportedStop | Place | undefined)[] = [
@@ -161,7 +171,7 @@ export const withImportedStops = (
 			name: row.name,
 			lat: place?.lat ?? null,
 			lng: place?.lng ?? null,
-			kind: row.kind,
+			kind: hasKinds || row.kind !== "both" || !known || known.standsFor ? row.kind : known.kind,
 			offsetMin: hasTimes ? row.offsetMin : (known?.offsetMin ?? null),
 			isProposed: !hasTimes && known?.isProposed,
 			landmark: row.landmark || known?.landmark || place?.landmark || "",

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 
 import { routeInput, STOP_KINDS } from "../contract/routes";
 import { toCsv } from "../csv";
-import { withLearnedOffsets } from "./draft";
+import { withImportedStops, withLearnedOffsets } from "./draft";
 import { proposeOffsets } from "./estimate";
 import { returnOf } from "./mirror";
 import { placeWarnings } from "./place-warnings";
@@ -100,4 +100,15 @@ test("places on a route's way come first, and a point joins the leg that it lies
 	expect(wordsToSearch("Old Bypass, Anantapur")).toEqual(["Bypass", "Anantapur"]);
 	expect(placesNamedIn([north, near, near], "Anantnag Dhaba, Anantapur", stops)).toEqual([near]);
 	expect([14, 16].map((lat) => nearestGap(stops, { lat, lng: 77.7 }).index)).toEqual([1, 2]);
+});
+
+test("a new timetable keeps the stops' kinds, unless it gives its own or is told not to", () => {
+	const current = importStops("name,kind\nA,pickup\nB,pickup\nC,drop\nD,drop").stops;
+	const kinds = (text, keepsKinds) =>
+		withImportedStops(current, importStops(text).stops, { newId: () => "new", keepsKinds })
+			.map((stop) => stop.kind)
+			.join();
+	expect(kinds("A 21:00\nB 21:30\nC 05:00\nD 06:00", true)).toBe("pickup,pickup,drop,drop");
+	expect(kinds("A 21:00\nB 21:30\nC 05:00\nD 06:00", false)).toBe("pickup,both,both,drop");
+	expect(kinds("name,kind\nA,pickup\nB,both\nC,drop\nD,drop", true)).toBe("pickup,both,drop,drop");
 });

@@ -24,7 +24,7 @@ export const nearestGap = (
 		.sort((a, b) => a.extraKm - b.extraKm)[0];
 };
 
-const isOnTheWay = (stops: readonly DraftStop[], point: LatLng): boolean => {
+export const isOnTheWay = (stops: readonly DraftStop[], point: LatLng): boolean => {
 	const gap = nearestGap(stops, point);
 	return !gap || gap.extraKm <= Math.max(MIN_DETOUR_KM, gap.legKm / 2);
 };

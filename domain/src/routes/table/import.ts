@@ -61,7 +61,7 @@ const readPlace = ({ cells }: TableRow): LatLng | { problem: string } => {
 	if (!lat && !lng)
 		return place && !isInWords(place)
 			? parsePlace(place)
-			: { problem: "No coordinates: place it on the map" };
+			: { problem: "No coordinates, so it needs a place" };
 	const point = { lat: parseDegrees(lat), lng: parseDegrees(lng) };
 	return isOnEarth(point) ? point : { problem: `"${lat}" and "${lng}" are not a latitude and a longitude` };
 };

@@ -12,6 +12,7 @@ export interface TableRow {
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const MAX_TITLE_ROWS = 30;
+const MAX_COLUMNS = 200;
 /** What timetables put where there is nothing to say. */
 const NO_VALUE = /^([-–—]+|n\/?a|#n\/a|nil|null|none|nan|source|destination|starts?|ends?)$/i;
 /** Headers that, further down a plain list, are the name of a stop. */
@@ -79,8 +80,12 @@ const underHeader = (rows: TableRow[], header: TableRow | undefined): TableRow[]
 /** The rows of a table, whose header may follow a title and use any usual separator, or of a plain list. */
 export const readRows = (text: string): TableRow[] | { row: number | null; problem: string } => {
 	const lines = text.replace(/\r\n?/g, "\n");
+	const parse = (delimiter: string, preview = 0): Papa.ParseResult<string[]> => {
+		const result = Papa.parse<string[]>(lines, { delimiter, preview });
+		return { ...result, data: result.data.map((cells) => cells.slice(0, MAX_COLUMNS)) };
+	};
 	const [header] = SEPARATORS.flatMap((delimiter) =>
-		Papa.parse<string[]>(lines, { delimiter, preview: MAX_TITLE_ROWS }).data.map((cells, at) => ({
+		parse(delimiter, MAX_TITLE_ROWS).data.map((cells, at) => ({
 			delimiter,
 			at,
 			found: findColumns(cells),
@@ -102,7 +107,7 @@ export const readRows = (text: string): TableRow[] | { row: number | null; probl
 		return { row: null, problem };
 	}
 
-	const { data, errors } = Papa.parse<string[]>(lines, { delimiter: header.delimiter });
+	const { data, errors } = parse(header.delimiter);
 	const unclosed = errors.find((error) => error.type === "Quotes");
 	if (unclosed) {
 		return {

@@ -5,7 +5,7 @@ import { countOf } from "@bus-console/domain/words";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
-import { Fact } from "@/components/list-row.component";
+import { ListRow } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { Sheet } from "@/components/sheet/sheet.component";
 import { Text } from "@/components/text.component";
@@ -50,10 +50,11 @@ export const LearnedTimes = ({ learned, stops, onAccept }: LearnedTimesProps): R
 				>
 					<Text tone="hint">{`When the bus usually arrived, counted from the start, over ${learned.tripCount} finished trips.`}</Text>
 					{changes.map(({ id, name, offsetMin, real }) => (
-						<Fact
+						<ListRow
 							key={id}
 							label={name}
-							value={`${formatDuration(real)}\n${formatDuration(Math.abs(real - offsetMin))} ${real > offsetMin ? "later" : "earlier"}`}
+							detail={`${formatDuration(Math.abs(real - offsetMin))} ${real > offsetMin ? "later" : "earlier"} than planned`}
+							accessory={<Text variant="strong">{formatDuration(real)}</Text>}
 						/>
 					))}
 				</Sheet>

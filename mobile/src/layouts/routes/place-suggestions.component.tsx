@@ -1,4 +1,6 @@
 import type { Place } from "@bus-console/domain/contract/stops";
+import type { DraftStop } from "@bus-console/domain/routes/draft";
+import { isOnTheWay } from "@bus-console/domain/routes/way";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/list-row.component";
@@ -8,9 +10,11 @@ export const describePlace = ({ source, detail }: Place): string =>
 
 export const PlaceSuggestions = ({
 	places,
+	stops,
 	onPlacePress,
 }: {
 	places: readonly Place[];
+	stops: readonly DraftStop[];
 	onPlacePress(place: Place): void;
 }): ReactElement => (
 	<>
@@ -19,7 +23,7 @@ export const PlaceSuggestions = ({
 				key={`${place.name} ${place.lat} ${place.lng}`}
 				icon={place.source === "stop" ? "bus-outline" : "business-outline"}
 				label={place.name}
-				detail={describePlace(place)}
+				detail={`${describePlace(place)}${isOnTheWay(stops, place) ? "" : " · off this route's way"}`}
 				accessory={null}
 				onPress={() => onPlacePress(place)}
 			/>

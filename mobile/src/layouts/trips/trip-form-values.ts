@@ -22,13 +22,13 @@ export type TripFormValues = z.infer<typeof tripForm>;
 
 export const newTripValues = (
 	departAt: Day,
-	given: { routeId?: string; busId?: string; driverId?: string },
+	given: { time?: string; routeId?: string; busId?: string; driverId?: string },
 ): DefaultValues<TripFormValues> => ({
 	routeId: id.safeParse(given.routeId).data,
 	busId: id.safeParse(given.busId).data,
 	driverMemberId: id.safeParse(given.driverId).data ?? null,
 	departAt,
-	departTime: undefined,
+	departTime: tripForm.shape.departTime.safeParse(given.time).data,
 	baseFare: null,
 	repeatUntil: null,
 	repeatWeekdays: null,

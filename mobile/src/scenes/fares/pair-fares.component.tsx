@@ -1,6 +1,6 @@
 import type { PairFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
-import { type Route, routeEndpoints } from "@bus-console/domain/contract/routes";
+import { type Route, routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
 import {
 	editPairs,
 	fillByDistance,
@@ -121,6 +121,7 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 				onChange={canEdit ? setFare : undefined}
 				header={
 					<>
+						<Text variant="strong">{routeLabel(route)}</Text>
 						<Text variant="caption" tone="hint">
 							{`A ride without a fare costs the whole way's ${formatRupees(standardFare)}. On a trip with a higher or lower fare, these move in proportion.`}
 						</Text>

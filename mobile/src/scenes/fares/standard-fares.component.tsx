@@ -2,6 +2,7 @@ import { BUS_TYPES, busClassLabel } from "@bus-console/domain/contract/buses";
 import type { RouteFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
 import { fare } from "@bus-console/domain/contract/fields";
+import { routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
 import { isSameClass } from "@bus-console/domain/fares/tariff";
 import type { ReactElement } from "react";
 import { z } from "zod";
@@ -28,6 +29,7 @@ const formSchema = z.object({ fare, byClass: z.array(fare.nullable()) });
 const StandardFaresEditor = ({ fares }: { fares: RouteFares }): ReactElement => {
 	const update = useMutation(fareEndpoints.update);
 	const review = useFareReview();
+	const route = useQuery(routeEndpoints.read, { id: fares.routeId }).data;
 	const editor = useEditor({
 		schema: formSchema,
 		defaultValues: {
@@ -50,7 +52,7 @@ const StandardFaresEditor = ({ fares }: { fares: RouteFares }): ReactElement => 
 
 	return (
 		<Screen title={TITLE} footer={<SaveBar editor={editor} label="Review and save" />}>
-			<Card>
+			<Card title={route ? routeLabel(route) : "The whole way"}>
 				<NumberField
 					control={editor.control}
 					name="fare"

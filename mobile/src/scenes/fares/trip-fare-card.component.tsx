@@ -51,7 +51,9 @@ const HandFareSheet = ({ trip, routeFare, onClose }: HandFareProps): ReactElemen
 			footer={
 				<SaveBar
 					editor={editor}
-					label={typed === null ? `Use the route's ${formatRupees(routeFare)}` : "Save fare"}
+					label={
+						typed === null && trip.fareSetByHand ? `Use the route's ${formatRupees(routeFare)}` : "Save fare"
+					}
 				/>
 			}
 		>
@@ -59,6 +61,8 @@ const HandFareSheet = ({ trip, routeFare, onClose }: HandFareProps): ReactElemen
 				control={editor.control}
 				name="baseFare"
 				label="Fare for the whole way"
+				autoFocus
+				selectTextOnFocus
 				prefix="₹"
 				placeholder={String(routeFare)}
 				hint="Rules and bulk changes leave a fare set by hand alone. Offers still apply."

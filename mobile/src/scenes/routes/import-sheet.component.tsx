@@ -1,5 +1,5 @@
 import { MAX_TABLE_BYTES, stopEndpoints, type StopTable } from "@bus-console/domain/contract/stops";
-import { type DraftStop, withImportedStops } from "@bus-console/domain/routes/draft";
+import { type DraftStop, kindsLeftOut, withImportedStops } from "@bus-console/domain/routes/draft";
 import { countOf } from "@bus-console/domain/words";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useMemo, useState } from "react";
@@ -33,10 +33,11 @@ export const ImportSheet = ({ current, departure, onImport, onClose }: ImportShe
 	const [read, setRead] = useState<{ text: string; table: StopTable }>();
 	const [problem, setProblem] = useState<string>();
 	const [usesSuggestions, setUsesSuggestions] = useState(true);
+	const [keepsKinds, setKeepsKinds] = useState(true);
 	const table = read?.table;
 	const stops = useMemo(
-		() => withImportedStops(current, table?.stops ?? [], { newId: randomUUID, usesSuggestions }),
-		[current, table, usesSuggestions],
+		() => withImportedStops(current, table?.stops ?? [], { newId: randomUUID, usesSuggestions, keepsKinds }),
+		[current, table, usesSuggestions, keepsKinds],
 	);
 
 	const load = async (source: () => Promise<string | undefined>, route?: string): Promise<void> => {
@@ -106,6 +107,7 @@ export const ImportSheet = ({ current, departure, onImport, onClose }: ImportShe
 			</Sheet>
 		);
 	}
+	const kindCount = kindsLeftOut(current, read.table.stops);
 	const suggested = read.table.stops.filter((row) => row.suggestion).length;
 	return (
 		<Sheet
@@ -132,6 +134,14 @@ export const ImportSheet = ({ current, departure, onImport, onClose }: ImportShe
 					hint="From your other routes, or at the centre of the town"
 					value={usesSuggestions}
 					onChange={setUsesSuggestions}
+				/>
+			)}
+			{kindCount > 0 && (
+				<SwitchRow
+					label={`Keep ${countOf(kindCount, "stop")} as pickup or drop only`}
+					hint="Otherwise they allow both"
+					value={keepsKinds}
+					onChange={setKeepsKinds}
 				/>
 			)}
 			<ImportPreview table={read.table} stops={stops} departure={departure} />

@@ -92,7 +92,7 @@ export const StopPlaceFields = (props: StopPlaceFieldsProps): ReactElement => {
 					onChange={(name) => onChange({ name })}
 					onSubmitEditing={() => (isSearchingName && best ? onNameChosen(best) : onSubmit())}
 				/>
-				{isSearchingName && <PlaceSuggestions places={places} onPlacePress={onNameChosen} />}
+				{isSearchingName && <PlaceSuggestions places={places} stops={others} onPlacePress={onNameChosen} />}
 			</Stack>
 			<Stack gap={4}>
 				<TextBox
@@ -109,7 +109,7 @@ export const StopPlaceFields = (props: StopPlaceFieldsProps): ReactElement => {
 					onChange={onPlaceTyped}
 					onSubmitEditing={() => (isSearchingPlace && best ? onPlaceChosen(best) : onSubmit())}
 				/>
-				{isSearchingPlace && <PlaceSuggestions places={places} onPlacePress={onPlaceChosen} />}
+				{isSearchingPlace && <PlaceSuggestions places={places} stops={others} onPlacePress={onPlaceChosen} />}
 				<Row wrap gap={0}>
 					<Button
 						appearance="ghost"

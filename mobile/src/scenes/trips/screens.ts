@@ -11,7 +11,8 @@ declare module "@/scenes/shared/screens" {
 		Trips: { date?: string; from?: string; state?: string; routeId?: string } | undefined;
 		TripDetail: { id: string };
 		TripEditor:
-			{ id?: string; routeId?: string; date?: string; busId?: string; driverId?: string } | undefined;
+			| { id?: string; routeId?: string; date?: string; time?: string; busId?: string; driverId?: string }
+			| undefined;
 	}
 }
 

@@ -1,4 +1,4 @@
-import { DAY, dayOf, SECOND } from "@bus-console/domain/calendar";
+import { DAY, dayOf, formatClock, SECOND } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
@@ -32,11 +32,12 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 	// Until the bus moves, selling matters more than the map.
 	const hasStarted = trip.startedAt !== null;
 	const nextStep = start || end || reopen;
-	const returnRouteId = useQuery(routeEndpoints.read, { id: trip.routeId }, { isFleeting: true }).data
-		?.returnRouteId;
-	const scheduleOn = (routeId: string, earliest: number) => (): void =>
+	const route = useQuery(routeEndpoints.read, { id: trip.routeId }, { isFleeting: true }).data;
+	const returnRouteId = route?.returnRouteId;
+	const scheduleOn = (routeId: string, earliest: number, time?: string) => (): void =>
 		navigation.navigate("TripEditor", {
 			routeId,
+			time,
 			busId: trip.busId,
 			driverId: trip.driverMemberId ?? undefined,
 			date: dayOf(Math.max(earliest, Date.now())),
@@ -58,12 +59,12 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 						onPress: scheduleOn(returnRouteId, Date.parse(trip.arriveAt)),
 					}
 				: undefined,
-			{
+			!route?.archived && {
 				label: "Schedule it again",
 				detail: "On another day, or as a repeat",
 				icon: "copy-outline",
 				edits: true,
-				onPress: scheduleOn(trip.routeId, Date.parse(trip.departAt) + DAY),
+				onPress: scheduleOn(trip.routeId, Date.parse(trip.departAt) + DAY, formatClock(trip.departAt)),
 			},
 			end !== nextStep && end,
 			undoStart,
