@@ -34,14 +34,17 @@ interface ScreenProps {
 	children?: ReactNode;
 }
 
-const OfflineBanner = ({ message = "showing saved data, read-only" }): ReactElement => (
-	<Row accessibilityRole="alert" style={useStyles(themedStyles).offline}>
-		<Icon name="cloud-offline-outline" tone="warning" size={18} />
-		<Text variant="label" tone="warning" style={{ flexShrink: 1 }}>
-			Offline: {message}
-		</Text>
-	</Row>
-);
+const OfflineBanner = ({ message = "showing saved data, read-only" }): ReactElement => {
+	const styles = useStyles(themedStyles);
+	return (
+		<Row accessibilityRole="alert" style={styles.offline}>
+			<Icon name="cloud-offline-outline" tone="warning" size={18} />
+			<Text variant="label" tone="warning" style={styles.offlineWords}>
+				Offline: {message}
+			</Text>
+		</Row>
+	);
+};
 
 export const Screen = ({
 	title,
@@ -118,6 +121,7 @@ export const contentColumn = {
 const themedStyles = createStyles({
 	fill: { flex: 1 },
 	offline: { justifyContent: "center", padding: 8, backgroundColor: "tint-warning" },
+	offlineWords: { flexShrink: 1 },
 	column: { ...contentColumn, gap: 12 },
 	tableColumn: { maxWidth: 2 * CONTENT_WIDTH },
 	footer: { borderTopWidth: 1, borderColor: "border-basic-color-3" },

@@ -28,7 +28,14 @@ export const TabsNavigator = (): ReactElement => {
 				tabBarHideOnKeyboard: true,
 				tabBarStyle: { height: 60 + bottom },
 				tabBarInactiveTintColor: color("text-hint-color"),
-				tabBarLabelStyle: { ...font("medium"), fontSize: 12, lineHeight: 18 },
+				// Over the tab's padding, so that "Dashboard" fits a small phone.
+				tabBarLabelStyle: {
+					...font("medium"),
+					fontSize: 11,
+					lineHeight: 18,
+					maxWidth: 120,
+					marginHorizontal: -5,
+				},
 				tabBarIcon: ({ focused }) => {
 					const outline = MODULES.find(({ name }) => name === route.name)?.icon ?? "menu-outline";
 					return (

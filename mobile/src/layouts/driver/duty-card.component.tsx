@@ -16,10 +16,8 @@ export const DutyCard = ({ trip, children }: { trip: Trip; children?: ReactNode 
 	return (
 		<Card>
 			<Stack gap={4}>
-				<Row spread>
-					<Stack grow>
-						<Text variant="title">{routeLabel(trip)}</Text>
-					</Stack>
+				<Row spread wrap gap={4}>
+					<Text variant="title">{routeLabel(trip)}</Text>
 					<TripStateTag state={state} />
 				</Row>
 				<Text variant="strong">

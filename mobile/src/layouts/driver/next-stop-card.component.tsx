@@ -33,7 +33,7 @@ export const NextStopCard = ({ trip, index }: { trip: TripDetail; index: number 
 				</Text>
 				{stop.landmark ? <Text tone="hint">{stop.landmark}</Text> : null}
 			</Stack>
-			<Columns minWidth={90} gap={8}>
+			<Columns minWidth={78} gap={8}>
 				<Figure value={stop.seatsBoarding} label="Seats boarding" />
 				<Figure value={stop.seatsLeaving} label="Getting off" />
 				<Figure value={dueAt(trip, stop)} label="Timetable" />

@@ -31,8 +31,7 @@ export const waitingWords = ({ positions, presses }: Circumstances["waiting"]): 
 		.replace(/(.*), /, "$1 and ");
 
 const offlineDetail = (isRunning: boolean, isBrowser: boolean): string => {
-	if (isRunning)
-		return "Positions are saved here, and sent in order when the signal is back. Start and End still work.";
+	if (isRunning) return "Saved here, and sent when the signal is back.";
 	return `Your location is no longer recorded. ${isBrowser ? "Keep this page open" : "You can close the app"}: the rest is sent when the signal is back.`;
 };
 

@@ -62,7 +62,7 @@ const TILES: {
 	},
 ];
 
-const LONG_FIGURE = 9;
+const LONG_FIGURE = 8;
 
 export const DashboardTiles = ({
 	figures,
@@ -99,5 +99,5 @@ export const DashboardTiles = ({
 const styles = StyleSheet.create({
 	tile: { flexGrow: 1 },
 	label: { flexShrink: 1 },
-	longFigure: { fontSize: 19 },
+	longFigure: { fontSize: 21 },
 });

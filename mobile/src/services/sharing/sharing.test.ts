@@ -251,8 +251,12 @@ describe("the queue", () => {
 	});
 
 	test("30,000 fixes are stored in chunks, and cached lists are evicted before any position", async () => {
-		await setOut(11 * DAY);
+		// Start is queued too, since the server would not believe one this long before the departure.
+		bus = newBus(realNow() - 11 * DAY);
+		launch();
+		await open();
 		phone.isOnline = false;
+		await press("start");
 		phone.storage.set("cached-lists", "x".repeat(600_000));
 		phone.storageCapacity = 1_400_000;
 		for (let batch = 0; batch < 30; batch++)
