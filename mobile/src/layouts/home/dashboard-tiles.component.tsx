@@ -70,34 +70,41 @@ export const DashboardTiles = ({
 }: {
 	figures: Dashboard;
 	onTilePress(name: TileName): void;
-}): ReactElement => (
-	<Columns minWidth={useIsWide() ? 200 : 140}>
-		{TILES.map(({ name, label, note, icon, format }) => {
-			const figure = format(figures[name]);
-			return (
-				<Card key={name} onPress={() => onTilePress(name)} style={styles.tile}>
-					<Row gap={6}>
-						<Icon name={icon} tone="primary" size={18} />
-						<Text variant="label" style={styles.label}>
-							{label}
-						</Text>
-					</Row>
-					<Stack gap={0}>
-						<Text variant="figure" tone="primary" style={figure.length > LONG_FIGURE && styles.longFigure}>
-							{figure}
-						</Text>
-						<Text variant="caption" tone="hint">
-							{note}
-						</Text>
-					</Stack>
-				</Card>
-			);
-		})}
-	</Columns>
-);
+}): ReactElement => {
+	const isWide = useIsWide();
+	return (
+		<Columns minWidth={isWide ? 200 : 140}>
+			{TILES.map(({ name, label, note, icon, format }) => {
+				const figure = format(figures[name]);
+				return (
+					<Card key={name} onPress={() => onTilePress(name)} style={styles.tile}>
+						<Row gap={6}>
+							<Icon name={icon} tone="primary" size={18} />
+							<Text variant="label" style={styles.label}>
+								{label}
+							</Text>
+						</Row>
+						<Stack gap={0}>
+							<Text
+								variant="figure"
+								tone="primary"
+								style={!isWide && figure.length > LONG_FIGURE && styles.longFigure}
+							>
+								{figure}
+							</Text>
+							<Text variant="caption" tone="hint">
+								{note}
+							</Text>
+						</Stack>
+					</Card>
+				);
+			})}
+		</Columns>
+	);
+};
 
 const styles = StyleSheet.create({
 	tile: { flexGrow: 1 },
 	label: { flexShrink: 1 },
-	longFigure: { fontSize: 21 },
+	longFigure: { fontSize: 20 },
 });
