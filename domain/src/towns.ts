@@ -20,6 +20,8 @@ export interface TownIndex {
 	search(typed: string, limit: number): Town[];
 	/** The town that a name or alias means. "Name, State" works too; a bare name means the most populous. */
 	find(typed: string, state?: string | null): Town | undefined;
+	/** Every town of that name or alias, the likeliest first. */
+	namesakes(typed: string, state?: string | null): Town[];
 	/** The canonical city, or the typed place as it is. */
 	resolve(typed: string, state?: string | null): City;
 }
@@ -74,13 +76,17 @@ export const indexTowns = (towns: readonly Town[]): TownIndex => {
 		return [foldName(name), foldName(state ?? typedState)];
 	};
 
-	const find: TownIndex["find"] = (typed, state) => {
+	const namesakes: TownIndex["namesakes"] = (typed, state) => {
 		const [name, stateName] = split(typed, state);
-		return byName.get(name)?.find((entry) => stateName === "" || entry.state === stateName)?.town;
+		return (byName.get(name) ?? [])
+			.filter((entry) => stateName === "" || entry.state === stateName)
+			.map((entry) => entry.town);
 	};
+	const find: TownIndex["find"] = (typed, state) => namesakes(typed, state)[0];
 
 	return {
 		find,
+		namesakes,
 		resolve: (typed, state) => {
 			const town = find(typed, state);
 			return town ? { name: town.name, state: town.state } : { name: typed.trim(), state: state ?? null };

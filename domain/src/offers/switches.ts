@@ -41,12 +41,12 @@ export const stepSwitch = (terms: Terms, load: Load, wasOn = beginsOn(terms)): b
 	return wasOn || (terms.startOccPct !== null && load.seatsSold * 100 <= terms.startOccPct * load.seats);
 };
 
+const isInWindow = (terms: Terms, trip: TripFacts, now: Instant): boolean =>
+	placeInWindow(terms, trip.departAt, now) === "inside" && isOpen(trip.state) && covers(terms, trip);
+
 /** Whether only a pause or the switch could keep the offer off this trip now. */
 const isInPlay = (terms: Terms, trip: TripFacts, now: Instant): boolean =>
-	isOpen(trip.state) &&
-	placeInWindow(terms, trip.departAt, now) === "inside" &&
-	covers(terms, trip) &&
-	now < expiresAt(terms);
+	isInWindow(terms, trip, now) && now < expiresAt(terms);
 
 /** Paused offers are stepped too, so that one resumes where occupancy has left it. */
 export const stepSwitches = (offers: readonly NamedTerms[], trip: OfferedTrip, now: Instant): Switches => {
@@ -85,14 +85,20 @@ export interface SwitchCount {
 }
 
 /** A trip paused by hand says nothing about the automatic control, so it is left out. */
-export const countSwitches = (offer: NamedTerms, trips: OfferedTrip[], now: Instant): SwitchCount => {
-	const inWindow = trips.filter(
-		(trip) => isInPlay(offer, trip, now) && !trip.pausedOfferIds.includes(offer.id),
-	);
-	return {
-		tripsInWindow: inWindow.length,
-		tripsOn: inWindow.filter((trip) => stepSwitch(offer, trip, trip.switches[offer.id])).length,
-	};
+export const countSwitches = (
+	offer: NamedTerms,
+	trips: readonly OfferedTrip[],
+	now: Instant,
+	mostOn = Infinity,
+): SwitchCount => {
+	const count = { tripsInWindow: 0, tripsOn: 0 };
+	for (const trip of now < expiresAt(offer) ? trips : []) {
+		if (!isInWindow(offer, trip, now) || trip.pausedOfferIds.includes(offer.id)) continue;
+		count.tripsInWindow++;
+		if (stepSwitch(offer, trip, trip.switches[offer.id])) count.tripsOn++;
+		if (count.tripsOn === mostOn) break;
+	}
+	return count;
 };
 
 const isOffEverywhere = ({ tripsInWindow, tripsOn }: SwitchCount): boolean =>

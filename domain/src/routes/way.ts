@@ -4,12 +4,14 @@ import { foldName } from "../words";
 import { type DraftStop, isPlaced } from "./draft";
 import { MIN_DETOUR_KM } from "./place-warnings";
 
+type Spot = Pick<DraftStop, "lat" | "lng">;
+
 const MIN_WORD = 4;
 const MOST_WORDS = 4;
 
 /** The gap between two placed stops that a point lengthens least. Undefined until two are placed. */
 export const nearestGap = (
-	stops: readonly DraftStop[],
+	stops: readonly Spot[],
 	point: LatLng,
 ): { index: number; extraKm: number; legKm: number } | undefined => {
 	const placed = stops.filter(isPlaced);
@@ -24,7 +26,7 @@ export const nearestGap = (
 		.sort((a, b) => a.extraKm - b.extraKm)[0];
 };
 
-export const isOnTheWay = (stops: readonly DraftStop[], point: LatLng): boolean => {
+export const isOnTheWay = (stops: readonly Spot[], point: LatLng): boolean => {
 	const gap = nearestGap(stops, point);
 	return !gap || gap.extraKm <= Math.max(MIN_DETOUR_KM, gap.legKm / 2);
 };
@@ -51,3 +53,24 @@ export const placesNamedIn = (
 	[...new Map(places.map((place) => [`${place.name} ${place.lat}`, place])).values()].filter(
 		(place) => foldName(typed).includes(foldName(place.name)) && isOnTheWay(stops, place),
 	);
+
+/** A place for each stop that has none: the likeliest of its name, unless only a namesake lies between its neighbours. */
+export const suggestPlaces = (
+	stops: readonly (Spot & { name: string })[],
+	likeliestFirst: (name: string) => Place[],
+): (Place | undefined)[] => {
+	const choices = stops.map((stop) => (isPlaced(stop) ? [] : likeliestFirst(stop.name)));
+	const spots = stops.map((stop, index): Spot => choices[index]?.[0] ?? stop);
+	return choices.map((places, index) => {
+		const neighbours = [spots.slice(0, index).findLast(isPlaced), spots.slice(index + 1).find(isPlaced)];
+		const place =
+			places.find((one) =>
+				isOnTheWay(
+					neighbours.filter((spot) => spot !== undefined),
+					one,
+				),
+			) ?? places[0];
+		if (place) spots[index] = place;
+		return place;
+	});
+};

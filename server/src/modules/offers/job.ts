@@ -14,7 +14,7 @@ import { trips } from "../trips/tables";
 import { loadOfferBook } from "./book";
 import { isOpenFrom, readOfferedTrips } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
-import { readSwitchCounts } from "./queries";
+import { ENOUGH_FOR_A_STATUS, readSwitchCounts } from "./queries";
 import { LONGEST_RUN } from "./save";
 import { storeSwitches, touchTrips } from "./switches";
 import { hasSwitches, mayStillChange, offers, tripOffers } from "./tables";
@@ -57,7 +57,7 @@ const announceStatuses = async ({ database, clock }: Services, tenant: Tenant): 
 		.select()
 		.from(offers)
 		.where(and(ownedBy(offers, tenant), mayStillChange));
-	const counts = await readSwitchCounts(database.db, tenant, rows, now);
+	const counts = await readSwitchCounts(database.db, tenant, rows, now, ENOUGH_FOR_A_STATUS);
 	for (const row of rows) {
 		const status = statusOf(row, counts.get(row.id), now);
 		if (status === row.announcedStatus) continue;

@@ -13,11 +13,14 @@ import { recordView } from "../../platform/database/records";
 import { found } from "../../platform/http/errors";
 import { isAmong } from "../trips/queries";
 import { loadOfferBook, type OfferBook } from "./book";
-import { readOfferedTrips, readRouteNames, type TripWithOffers } from "./offered-trips";
+import { readOfferedTrips, readRouteNames } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { offerResults, type OfferRow, offers } from "./tables";
 
 export type SwitchCounts = Map<string, SwitchCount>;
+
+/** One trip that an offer is on for proves it active. */
+export const ENOUGH_FOR_A_STATUS = 1;
 
 export const readOffer = async (db: Db, id: string): Promise<OfferRow> =>
 	found(await db.select().from(offers).where(eq(offers.id, id)));
@@ -28,12 +31,13 @@ export const readSwitchCounts = async (
 	tenant: Tenant,
 	rows: readonly OfferRow[],
 	now: Instant,
+	mostOn?: number,
 ): Promise<SwitchCounts> => {
 	const automatic = rows.filter(
 		(row) => switchesItself(row) && row.setting === "active" && now < expiresAt(row),
 	);
 	const open = automatic.length > 0 ? await readOpenTrips(db, tenant) : [];
-	return new Map(automatic.map((row) => [row.id, countSwitches(row, open as TripWithOffers[], now)]));
+	return new Map(automatic.map((row) => [row.id, countSwitches(row, open, now, mostOn)]));
 };
 
 const viewsWith = async (
@@ -65,7 +69,8 @@ export const offerViews = async (
 	tenant: Tenant,
 	rows: readonly OfferRow[],
 	now: Instant,
-): Promise<Offer[]> => viewsWith(db, rows, await readSwitchCounts(db, tenant, rows, now), now);
+): Promise<Offer[]> =>
+	viewsWith(db, rows, await readSwitchCounts(db, tenant, rows, now, ENOUGH_FOR_A_STATUS), now);
 
 /** With the figures that only the operator's office sees. */
 export const offerDetailViews = async (
@@ -101,7 +106,7 @@ export const offersWithStatus = async (
 	status: OfferStatus,
 	now: Instant,
 ): Promise<OfferBook> => {
-	const counts = await readSwitchCounts(db, tenant, book, now);
+	const counts = await readSwitchCounts(db, tenant, book, now, ENOUGH_FOR_A_STATUS);
 	return book.filter((row) => statusOf(row, counts.get(row.id), now) === status);
 };
 

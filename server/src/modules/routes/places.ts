@@ -1,5 +1,6 @@
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import type { Place, StopTable } from "@bus-console/domain/contract/stops";
+import { suggestPlaces } from "@bus-console/domain/routes/way";
 import type { Town } from "@bus-console/domain/towns";
 import { foldName } from "@bus-console/domain/words";
 import { type SQL, sql } from "drizzle-orm";
@@ -59,12 +60,10 @@ export const withSuggestions = async (db: Db, actor: MemberActor, table: StopTab
 	const names = table.stops.filter((stop) => stop.lat === null).map((stop) => stop.name.toLowerCase());
 	if (names.length === 0) return table;
 	const used = await usedStops(db, actor, sql`lower(stop.name) = any(${sql.param(names)}::text[])`);
-	const placeNamed = (name: string): Place | undefined => {
-		const town = foldName(name) ? towns().find(name) : undefined;
-		return used.find((stop) => stop.name.toLowerCase() === name.toLowerCase()) ?? (town && townPlace(town));
-	};
-	const stops = table.stops.map((stop) =>
-		stop.lat === null ? { ...stop, suggestion: placeNamed(stop.name) } : stop,
-	);
-	return { ...table, stops };
+	const suggestions = suggestPlaces(table.stops, (name) => {
+		const own = used.find((stop) => stop.name.toLowerCase() === name.toLowerCase());
+		if (own) return [own];
+		return foldName(name) ? towns().namesakes(name).map(townPlace) : [];
+	});
+	return { ...table, stops: table.stops.map((stop, index) => ({ ...stop, suggestion: suggestions[index] })) };
 };

@@ -1,7 +1,7 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
-import { pressTime } from "@bus-console/domain/press-time";
 import { endByHand, type RunChange, startByHand } from "@bus-console/domain/trips/lifecycle";
+import { pressTime } from "@bus-console/domain/trips/press-time";
 
 import { lockOperator } from "../../platform/access/tenancy";
 import { conflict } from "../../platform/http/errors";

@@ -1,4 +1,4 @@
-import { DAY, type Instant } from "./calendar";
+import { DAY, type Instant } from "../calendar";
 
 /** A phone lists only today's trips and those leaving within 12 hours, so no true press is earlier than this. */
 const LONGEST_LEAD = DAY;
