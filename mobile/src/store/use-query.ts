@@ -8,8 +8,6 @@ import type { Loadable } from "@/services/loadable";
 import { api } from "./api";
 import { useIsInView, useKeptCurrent } from "./use-kept-current";
 
-export { usePagedQuery } from "./use-paged-query";
-
 export interface QueryOptions {
 	/** Reads again at this interval while the screen is in view. */
 	pollMs?: number;

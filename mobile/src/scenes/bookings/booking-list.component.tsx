@@ -8,7 +8,7 @@ import { Screen } from "@/components/screen.component";
 import { BookingCard, CHANNEL_LABELS } from "@/layouts/bookings/booking-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 type Filter = Partial<Pick<Booking, "channel" | "status">>;
 

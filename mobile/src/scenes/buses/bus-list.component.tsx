@@ -8,7 +8,7 @@ import { Screen } from "@/components/screen.component";
 import { BusCard } from "@/layouts/buses/bus-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 const STATES = [
 	{ value: true, label: "In service" },

@@ -15,7 +15,8 @@ import { Text } from "@/components/text.component";
 import { CampaignCard } from "@/layouts/campaigns/campaign-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useMutation } from "@/store/use-mutation";
-import { usePagedQuery, useQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
+import { useQuery } from "@/store/use-query";
 
 const SWITCHES = {
 	live: { label: "Pause", icon: "pause", status: "paused", done: "Campaign paused" },

@@ -6,7 +6,7 @@ import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
 import { CampaignCard } from "@/layouts/campaigns/campaign-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 export const CampaignListScene = ({ navigation }: SceneProps<"Campaigns">): ReactElement => {
 	const add = {

@@ -11,7 +11,7 @@ import { Screen } from "@/components/screen.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import { Text } from "@/components/text.component";
 import { useMutation } from "@/store/use-mutation";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 import { NewKeySheet } from "./new-key-sheet.component";
 

@@ -8,7 +8,7 @@ import { Screen } from "@/components/screen.component";
 import { BulkChangeRow } from "@/layouts/fares/modifier-row.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 import { useBulkUndo } from "./use-bulk-undo";
 import { useFareReview } from "./use-fare-review";

@@ -6,7 +6,7 @@ import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
 import { FareEventCard } from "@/layouts/fares/fare-event-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 const SCOPES = [
 	{ value: true, label: "This route" },

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from "react";
 import { PagedList } from "@/components/paged-list.component";
 import { Text } from "@/components/text.component";
 import { BenchmarkCard } from "@/layouts/insights/benchmark-card.component";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 export const BenchmarkTab = ({ tabs }: { tabs: ReactNode }): ReactElement => (
 	<PagedList

@@ -7,7 +7,7 @@ import { FilterChips, optionsOf } from "@/components/form/choice-field.component
 import { PagedList } from "@/components/paged-list.component";
 import { Text } from "@/components/text.component";
 import { BestRouteCard } from "@/layouts/insights/best-route-card.component";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 const RANKINGS = optionsOf<Ranking>({ occupancy: "By occupancy", revenue_per_seat: "By revenue per seat" });
 

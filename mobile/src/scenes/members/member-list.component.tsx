@@ -9,7 +9,7 @@ import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
 import { Stack } from "@/components/stack.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 const MemberCard = ({ member, onPress }: { member: Member; onPress(): void }): ReactElement => {
 	const hasExpired =

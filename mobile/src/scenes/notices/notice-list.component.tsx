@@ -8,7 +8,7 @@ import { Screen } from "@/components/screen.component";
 import { NoticeCard } from "@/layouts/notices/notice-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useMutation } from "@/store/use-mutation";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 import { useOpenNotice } from "./use-open-notice";
 import { useUnreadNoticeCount } from "./use-unread-notice-count";

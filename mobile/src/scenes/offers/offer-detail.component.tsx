@@ -23,7 +23,8 @@ import { OfferTripRow, SwitchCard } from "@/layouts/offers/offer-trip.component"
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
-import { usePagedQuery, useQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
+import { useQuery } from "@/store/use-query";
 
 import { useStandingActions } from "./use-standing-actions";
 

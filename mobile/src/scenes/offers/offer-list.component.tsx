@@ -11,7 +11,7 @@ import { OfferCard } from "@/layouts/offers/offer-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useRouteOptions } from "@/scenes/shared/use-options";
 import { useCan } from "@/store/use-account";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 const anyOf = (label: string): { value: undefined; label: string } => ({ value: undefined, label });
 

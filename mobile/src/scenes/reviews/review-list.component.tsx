@@ -13,7 +13,8 @@ import { RatingSummary } from "@/layouts/reviews/rating-summary.component";
 import { ReviewCard } from "@/layouts/reviews/review-card.component";
 import { useRouteOptions } from "@/scenes/shared/use-options";
 import { useMutation } from "@/store/use-mutation";
-import { usePagedQuery, useQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
+import { useQuery } from "@/store/use-query";
 
 import { ReplySheet } from "./reply-sheet.component";
 import { useNewlyRead } from "./use-newly-read";

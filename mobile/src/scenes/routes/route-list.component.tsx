@@ -9,7 +9,7 @@ import type { EmptyStateProps } from "@/components/states.component";
 import { RouteCard } from "@/layouts/routes/route-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 const SHELVES = [
 	{ value: false, label: "In use" },

@@ -12,7 +12,7 @@ import { TripCard } from "@/layouts/trips/trip-card.component";
 import { type TripChoice, TripFilters } from "@/layouts/trips/trip-filters.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useRouteOptions } from "@/scenes/shared/use-options";
-import { usePagedQuery } from "@/store/use-query";
+import { usePagedQuery } from "@/store/use-paged-query";
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 

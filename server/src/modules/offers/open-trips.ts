@@ -27,19 +27,40 @@ interface Copy extends Pick<Present, "snapshot" | "lineage"> {
 	open: OpenTrips;
 }
 
-/** Counted in trips. About 80 MB. */
+/** Counted in trips. About 40 MB. */
 const copies = boundedCache<Copy>(200_000, ({ open }) => 1 + open.length);
 
 const byDeparture = (a: TripWithOffers, b: TripWithOffers): number =>
 	a.departAt - b.departAt || (a.id < b.id ? -1 : 1);
+
+/** Thousands of trips have a few values between them. Holding each once saves memory, and makes counting quicker. */
+const sharingValues = (): ((trip: TripWithOffers) => TripWithOffers) => {
+	const known = new Map<string, unknown>();
+	const shared = <Value>(value: Value): Value => {
+		const key = JSON.stringify(value);
+		if (!known.has(key)) known.set(key, value);
+		return known.get(key) as Value;
+	};
+	return (trip) => ({
+		...trip,
+		routeId: shared(trip.routeId),
+		travelDate: shared(trip.travelDate),
+		state: shared(trip.state),
+		switches: shared(trip.switches),
+		pausedOfferIds: shared(trip.pausedOfferIds),
+	});
+};
 
 /** The ids come first and in one statement, so a trip that moves meanwhile is neither missed nor read twice. */
 const withFresh = async (db: Db, known: OpenTrips, ids: string[]): Promise<OpenTrips> => {
 	if (ids.length === 0) return known;
 	const changed = new Set(ids);
 	const open = known.filter(({ id }) => !changed.has(id));
+	const compact = sharingValues();
 	await eachSlice(ids, TRIPS_PER_READ, async (slice) => {
-		open.push(...(await readOfferedTrips(db, hasIdAmong(slice))).filter(({ state }) => isOpen(state)));
+		open.push(
+			...(await readOfferedTrips(db, hasIdAmong(slice))).filter(({ state }) => isOpen(state)).map(compact),
+		);
 	});
 	return open.sort(byDeparture);
 };

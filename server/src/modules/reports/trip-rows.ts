@@ -1,7 +1,7 @@
 import { formatClock } from "@bus-console/domain/calendar";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { toRupees } from "@bus-console/domain/money";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { ownedBy } from "../../platform/access/tenancy";
 import { keyset } from "../../platform/database/keyset";
@@ -21,6 +21,13 @@ const byDeparture = keyset<Pick<TripRow, "departAt" | "id">>({
 });
 
 export const tripRows = async (request: ReportRequest): Promise<Rows> => {
+	// The page is chosen before the joins, or the planner may join every trip of the dates and sort them afterwards.
+	const onPage = request.db
+		.select({ id: trips.id })
+		.from(trips)
+		.where(and(ownedBy(trips, request), departsIn(request), byDeparture.where(request)))
+		.orderBy(...byDeparture.order)
+		.limit(request.limit + 1);
 	const rows = await request.db
 		.select({
 			id: trips.id,
@@ -43,9 +50,8 @@ export const tripRows = async (request: ReportRequest): Promise<Rows> => {
 		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
 		.innerJoin(buses, eq(buses.id, trips.busId))
 		.leftJoin(members, eq(members.id, trips.driverMemberId))
-		.where(and(ownedBy(trips, request), departsIn(request), byDeparture.where(request)))
-		.orderBy(...byDeparture.order)
-		.limit(request.limit + 1);
+		.where(sql`${trips.id} = any(array${onPage})`)
+		.orderBy(...byDeparture.order);
 	const page = byDeparture.page(rows, request, (trip) => ({
 		...trip,
 		...figuresView({ ...trip, trips: 1 }),
