@@ -6,7 +6,7 @@ import { z } from "zod";
 import { tableOfPath } from "../platform/access/tenancy";
 import type { Db } from "../platform/database/database";
 import { HYDERABAD_ROUTE } from "./company";
-import { idsIn } from "./tables";
+import { idsIn } from "./table-dump";
 
 const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
 

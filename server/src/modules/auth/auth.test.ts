@@ -6,7 +6,7 @@ import { standInEndpoints } from "@bus-console/domain/contract/stand-in";
 import { expect, test } from "vitest";
 
 import { newEmail } from "../../testing/company";
-import { dumpTables } from "../../testing/tables";
+import { dumpTables } from "../../testing/table-dump";
 import { startTestServer } from "../../testing/test-server";
 
 const server = await startTestServer();

@@ -7,7 +7,7 @@ import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
 import { seedSample } from "../../stand-in/sample/seed";
-import { dumpTables, mentioning } from "../../testing/tables";
+import { dumpTables, mentioning } from "../../testing/table-dump";
 import { START, startTestServer } from "../../testing/test-server";
 
 const server = await startTestServer();

@@ -4,8 +4,10 @@ import { alertMessage, isOver } from "@bus-console/domain/tracking/alerts";
 import { automaticChange } from "@bus-console/domain/tracking/automatic";
 import { and, eq, exists, inArray, not, or, type SQL, sql } from "drizzle-orm";
 
-import type { Database } from "../../platform/database/database";
+import { batched } from "../../platform/batch";
+import { type Database, oncePer } from "../../platform/database/database";
 import type { Job } from "../../platform/jobs";
+import type { Services } from "../../platform/services";
 import { raiseNotices } from "../notices/raise";
 import { trips } from "../trips/tables";
 import { takeFixes } from "./intake";
@@ -49,17 +51,24 @@ const patrolSlice = async (database: Database, which: SQL, now: Instant): Promis
 	await updateAlerts(database, watched, now);
 };
 
+const patrol = async ({ database, clock }: Services): Promise<void> => {
+	const { db } = database;
+	await eachWatchedSlice(db, undefined, clock(), (which) => patrolSlice(database, which, clock()));
+	const stillWatched = db
+		.select({ one: sql`1` })
+		.from(trips)
+		.where(and(eq(trips.id, openAlerts.tripId), isWatched(clock())));
+	await db.delete(openAlerts).where(not(exists(stillWatched)));
+};
+
+/** Other jobs patrol first too, and at start-up they all begin together. */
+const sharedPatrol = oncePer((services: Services) =>
+	batched<void, void>(async () => [await patrol(services)]),
+);
+
 /** Starts and completes the trips that are due, and raises alerts on the rest. */
 export const patrolTrips: Job = {
 	name: "patrol-trips",
 	cron: "* * * * *",
-	run: async ({ database, clock }) => {
-		const { db } = database;
-		await eachWatchedSlice(db, undefined, clock(), (which) => patrolSlice(database, which, clock()));
-		const stillWatched = db
-			.select({ one: sql`1` })
-			.from(trips)
-			.where(and(eq(trips.id, openAlerts.tripId), isWatched(clock())));
-		await db.delete(openAlerts).where(not(exists(stillWatched)));
-	},
+	run: (services) => sharedPatrol(services)(),
 };

@@ -6,7 +6,7 @@ import { routes } from "../../server";
 import { seedSample } from "../../stand-in/sample/seed";
 import { plausibleRequests } from "../../testing/plausible-requests";
 import { channelClientFor } from "../../testing/sample-callers";
-import { dumpTables, mentioning } from "../../testing/tables";
+import { dumpTables, mentioning } from "../../testing/table-dump";
 import { START, startTestServer } from "../../testing/test-server";
 import { guardFor } from "./guard";
 

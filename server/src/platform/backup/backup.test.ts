@@ -8,7 +8,7 @@ import { afterAll, expect, test } from "vitest";
 import { buildServer } from "../../server";
 import { seedSample } from "../../stand-in/sample/seed";
 import { spawnCommand, temporaryFolder } from "../../testing/server-process";
-import { dumpTables } from "../../testing/tables";
+import { dumpTables } from "../../testing/table-dump";
 import { START, startTestServer } from "../../testing/test-server";
 import { readConfig } from "../config";
 import { rowsOf } from "../database/database";

@@ -8,7 +8,7 @@ import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
-import { dumpTables } from "../../testing/tables";
+import { dumpTables } from "../../testing/table-dump";
 import { startTestServer } from "../../testing/test-server";
 import { restoreBackup } from "./restore-backup";
 
