@@ -75,6 +75,16 @@ test("changes made between two pages are in by the last page", async () => {
 	expect([...mirror.records.values()].map((trip) => trip.seatsSold)).toEqual([2, 2, 2]);
 });
 
+test("a first read goes by departure, and a trip moved behind it meanwhile is not lost", async () => {
+	const { admin, addBus, channel, book, ids } = await setUp(3);
+	await book(ids[0]!);
+	const mirror = mirrorOf(channel, "trips", { limit: 1 });
+	expect(idsOf((await mirror.readPage()).items)).toEqual([ids[0]]);
+	const busId = (await addBus()).id;
+	await admin.call(tripEndpoints.update, { id: ids[2]!, body: { busId, departAt: toIso(START + HOUR) } });
+	expect(idsOf([...(await mirror.sync()), ...(await mirror.sync())])).toEqual([ids[1], ids[2]]);
+});
+
 test("a switch shows on its trip and its offer; drafts stay private, and removal and expiry show", async () => {
 	const { admin, channel, book, mirror, ids } = await setUp(1);
 	const offers = mirrorOf(channel, "offers");
@@ -176,6 +186,14 @@ describe("cursors that do not belong", () => {
 				body: { code: "sync_reset" },
 			});
 		}
+	});
+
+	test("one from halfway through a first read in order of change starts that read again", async () => {
+		const { channel, ids } = await setUp(3);
+		const mirror = mirrorOf(channel, "trips", { limit: 2 });
+		await mirror.readPage();
+		mirror.syncCursor = rewritten(mirror.syncCursor!, { after: [5000, ids[1]] });
+		expect(idsOf(await mirror.sync())).toEqual(ids);
 	});
 
 	test("restored rows with another database's change ids are read, and then followed", async () => {

@@ -3,6 +3,7 @@ import { hash } from "node:crypto";
 import type { FeedPage, FeedQuery } from "@bus-console/domain/contract/channel";
 import { id } from "@bus-console/domain/contract/fields";
 import { and, getTableName, gte, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 
 import { ownedBy, type Tenant } from "../../platform/access/tenancy";
@@ -30,12 +31,12 @@ import { type ApiError, conflict } from "../../platform/http/errors";
 const positionShape = z.object({
 	since: snapshotShape.optional(),
 	upTo: snapshotShape.optional(),
-	/** The change id and id of the last row sent in an unfinished round. */
+	/** The place in the order, and the id, of the last row sent in an unfinished round. */
 	after: z.tuple([transactionId, id]).optional(),
 });
 type Position = z.infer<typeof positionShape>;
 type Round = Position & { upTo: Snapshot };
-type Key = [changeId: number, id: string];
+type Key = [place: number, id: string];
 
 export interface Feed<Item> {
 	table: FeedTable;
@@ -43,6 +44,8 @@ export interface Feed<Item> {
 	always?: SQL;
 	/** Filters on what can change. They hold only in the first round, or a record could leave the list unannounced. */
 	atFirst?: SQL;
+	/** An instant that orders the first round, so that an index serves `atFirst`. A row that moves comes in the next. */
+	firstOrder?: PgColumn;
 	/** The ids, oldest first, of other records that `always` depends on. One that drops out resets the cursor. */
 	readScope?(): Promise<string[]>;
 	load(which: SQL): Promise<Item[]>;
@@ -54,9 +57,28 @@ interface Reader {
 	query: FeedQuery;
 }
 
+/** How a round is sorted, and how a row's `place` in it goes into a cursor and comes back. */
+interface Order {
+	column: PgColumn;
+	toNumber: SQL;
+	fromNumber(place: number): SQL;
+}
+
+const byChange = (table: FeedTable): Order => ({
+	column: table.changeId,
+	toNumber: sql`place`,
+	fromNumber: asChangeId,
+});
+
+const byTime = (column: PgColumn): Order => ({
+	column,
+	toNumber: sql`(extract(epoch from place) * 1000000)::bigint`,
+	fromNumber: (place) => sql`timestamptz 'epoch' + ${place}::float8 * interval '1 microsecond'`,
+});
+
 const readKeys = async (
 	{ db, actor, query }: Reader,
-	{ table, always, atFirst }: Feed<unknown>,
+	{ table, always, atFirst, firstOrder }: Feed<unknown>,
 	{ since, upTo, after }: Round,
 	count: number,
 ): Promise<Key[]> => {
@@ -64,17 +86,18 @@ const readKeys = async (
 	const ranges = since
 		? missingFrom(table, since).map((range) => and(range, isVisibleIn(table, upTo)))
 		: [and(atFirst, query.updatedSince ? gte(table.updatedAt, Date.parse(query.updatedSince)) : undefined)];
-	const isAfter = after && sql`(${table.changeId}, ${table.id}) > (${asChangeId(after[0])}, ${after[1]})`;
+	const { column, toNumber, fromNumber } = !since && firstOrder ? byTime(firstOrder) : byChange(table);
+	const isAfter = after && sql`(${column}, ${table.id}) > (${fromNumber(after[0])}, ${after[1]})`;
 	const scans = ranges.map(
-		(range) => sql`(select change_id, id from ${table}
-			where ${and(ownedBy(table, actor), always, range, isAfter)} order by change_id, id limit ${count})`,
+		(range) => sql`(select ${column} as place, id from ${table}
+			where ${and(ownedBy(table, actor), always, range, isAfter)} order by place, id limit ${count})`,
 	);
-	const rows = await rowsOf<{ change: string; id: string }>(
+	const rows = await rowsOf<{ key: string; id: string }>(
 		db,
-		sql`select change_id::text as change, id from (${sql.join(scans, sql` union all `)}) found
-			order by change_id, id limit ${count}`,
+		sql`select ${toNumber}::text as key, id from (${sql.join(scans, sql` union all `)}) found
+			order by place, id limit ${count}`,
 	);
-	return rows.map((row) => [Number(row.change), row.id]);
+	return rows.map((row) => [Number(row.key), row.id]);
 };
 
 /** Of a fixed size, however many ids. Ids grow with time, so records made after `last` do not alter it. */

@@ -102,6 +102,7 @@ export const listTrips = route(channelEndpoints.trips, ({ db, actor, query, now 
 				to ? lt(trips.departAt, startOfDay(addDays(to, 1))) : undefined,
 				query.state && eq(trips.state, query.state),
 			),
+			firstOrder: trips.departAt,
 			load: (which) => loadTrips(db, actor, which, now),
 		},
 	);
