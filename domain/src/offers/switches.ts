@@ -61,6 +61,10 @@ export const stepSwitches = (offers: readonly NamedTerms[], trip: OfferedTrip, n
 export const areSameSwitches = (a: Switches, b: Switches): boolean =>
 	Object.keys(a).length === Object.keys(b).length && Object.keys(a).every((id) => a[id] === b[id]);
 
+/** A missing switch reads as where it begins, so two sets can differ and yet give the same fares, now and later. */
+export const priceAlike = (offers: readonly NamedTerms[], a: Switches, b: Switches): boolean =>
+	offers.every((offer) => (a[offer.id] ?? beginsOn(offer)) === (b[offer.id] ?? beginsOn(offer)));
+
 /** Steps the switch as it reads it, so the answer is right however late the stored one is. */
 export const isInForce = (offer: NamedTerms, trip: OfferedTrip, now: Instant): boolean =>
 	offer.setting === "active" &&

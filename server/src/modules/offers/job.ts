@@ -7,19 +7,17 @@ import { ownedBy, type Tenant } from "../../platform/access/tenancy";
 import { type Db, readIds } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import type { Job } from "../../platform/jobs";
-import { eachInTurn, eachSlice } from "../../platform/slices";
+import { eachInTurn } from "../../platform/slices";
 import type { Services } from "../../platform/services";
-import { lockTrips, hasIdAmong } from "../trips/queries";
+import { lockTrips } from "../trips/queries";
 import { trips } from "../trips/tables";
 import { loadOfferBook } from "./book";
-import { isOpenFrom, readOfferedTrips } from "./offered-trips";
+import { isOpenFrom } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { ENOUGH_FOR_A_STATUS, readSwitchCounts } from "./queries";
 import { LONGEST_RUN } from "./save";
-import { storeSwitches, touchTrips } from "./switches";
+import { stepAndTouchInSlices, touchTrips } from "./switches";
 import { hasSwitches, mayStillChange, offers, tripOffers } from "./tables";
-
-const TRIPS_PER_SLICE = 100;
 
 /** Found without locks, so a run that has nothing to change holds up no sale. */
 const findTripsToStep = async (db: Db, tenant: Tenant, now: Instant): Promise<string[]> => {
@@ -30,24 +28,6 @@ const findTripsToStep = async (db: Db, tenant: Tenant, now: Instant): Promise<st
 		else toStep.add(trip.id);
 	}
 	return [...toStep];
-};
-
-const stepTrips = async ({ database, clock }: Services, tenant: Tenant): Promise<void> => {
-	const waiting = await findTripsToStep(database.db, tenant, clock());
-	await eachSlice(waiting, TRIPS_PER_SLICE, async (ids) => {
-		const slice = hasIdAmong(ids);
-		await database.transaction(async (db) => {
-			await lockTrips(db, slice);
-			const now = clock();
-			const book = await loadOfferBook(db, tenant, now);
-			await storeSwitches(db, tenant, {
-				book,
-				offered: await readOfferedTrips(db, slice),
-				cause: "clock",
-				now,
-			});
-		});
-	});
 };
 
 /** A status can change with no write at all, as at expiry. This makes the write that the channel's feed needs. */
@@ -86,7 +66,8 @@ export const stepOffers: Job = {
 			.from(offers)
 			.where(mayStillChange);
 		await eachInTurn(tenants, async (tenant) => {
-			await stepTrips(services, tenant);
+			const toStep = await findTripsToStep(services.database.db, tenant, services.clock());
+			await stepAndTouchInSlices(services, tenant, toStep);
 			await announceStatuses(services, tenant);
 		});
 	},

@@ -4,11 +4,14 @@ import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { SEGMENTS } from "@bus-console/domain/contract/pricing";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { NaiveOffers, type NaiveTerms } from "../../testing/naive-offers";
 import { offerCalls } from "../../testing/offers";
 import { START, startTestServer } from "../../testing/test-server";
+
+// All but the soonest trip are left for the job, as in a large fleet.
+vi.mock("./announcements", async (original) => ({ ...(await original()), TRIPS_ANNOUNCED_AT_ONCE: 1 }));
 
 const server = await startTestServer();
 const SEEDS = Number(process.env.MODEL_SEEDS ?? 6);
@@ -119,10 +122,10 @@ test.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
 				if (paused) offer.pausedOn.add(trip.id);
 				await admin.call(offerEndpoints.pauseForTrip, { id: offer.id, body: { tripId: trip.id, paused } });
 			},
-			// The model steps at once. The job runs only sometimes, which must make no difference.
+			// The model steps at once. The jobs run only sometimes, which must make no difference.
 			jump: async () => {
 				server.clock.now = model.now += pick([MINUTE, HOUR - MINUTE, HOUR, 2 * HOUR, 5 * HOUR]);
-				if (between(0, 2) === 0) await server.runJob("step-offers");
+				if (between(0, 2) === 0) await server.runJob(pick(["step-offers", "announce-trips"]));
 			},
 		};
 		const weighted = Object.entries({

@@ -7,6 +7,7 @@ import { type Db, only } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { route } from "../../platform/http/route";
 import type { Module } from "../../platform/module";
+import { announceTrips } from "./announcements";
 import { boardRoutes } from "./board";
 import { isUnexpired } from "./book";
 import { stepOffers } from "./job";
@@ -76,5 +77,5 @@ const archive = route(offerEndpoints.archive, async ({ db, actor, params, now })
 
 export const offersModule: Module = {
 	routes: [list, create, read, update, archive, ...trialRoutes, ...boardRoutes],
-	jobs: [stepOffers],
+	jobs: [stepOffers, announceTrips],
 };

@@ -9,8 +9,21 @@ import {
 } from "@bus-console/domain/contract/offers";
 import { MAX_DURATION_MIN } from "@bus-console/domain/contract/routes";
 import { formatCount } from "@bus-console/domain/money";
-import { resetsSwitches, stepSwitches, withoutSwitch } from "@bus-console/domain/offers/switches";
-import { covers, placeInWindow, type Terms, termsOf, termsView } from "@bus-console/domain/offers/terms";
+import {
+	priceAlike,
+	resetsSwitches,
+	stepSwitches,
+	type Switches,
+	withoutSwitch,
+} from "@bus-console/domain/offers/switches";
+import {
+	covers,
+	placeInWindow,
+	switchesItself,
+	type Terms,
+	termsOf,
+	termsView,
+} from "@bus-console/domain/offers/terms";
 import { and, eq } from "drizzle-orm";
 
 import { lockOperator, ownedBy, referencedRows, type Tenant } from "../../platform/access/tenancy";
@@ -18,12 +31,13 @@ import { type Db, only } from "../../platform/database/database";
 import { created, edited, refuseStaleEdit } from "../../platform/database/records";
 import { conflict, invalid, validated } from "../../platform/http/errors";
 import { routes } from "../routes/tables";
-import { holdTrips } from "../trips/queries";
-import { isUnexpired, loadOfferBook, renewOfferBook } from "./book";
+import { holdTrips, idsOf } from "../trips/queries";
+import { announceLater, TRIPS_ANNOUNCED_AT_ONCE } from "./announcements";
+import { isUnexpired, loadOfferBook, type OfferBook, renewOfferBook } from "./book";
 import type { TripWithOffers } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { readOffer } from "./queries";
-import { storeSwitches, touchTrips } from "./switches";
+import { leftAsTheyWere, storeSwitches, touchTrips } from "./switches";
 import { type OfferRow, offers } from "./tables";
 
 /** No trip that left longer ago than this is still selling. */
@@ -63,20 +77,27 @@ const settingOf = (status: OfferStatus | undefined): OfferSetting | undefined =>
 /** Covers any save, so that a Last Minute window cannot open unseen while one runs. */
 const SAVING_TIME = 5 * MINUTE;
 
-/** With these locked, no booking is priced halfway through the save. A window that has yet to open needs nothing. */
+/**
+ * Locks the soonest trips, and all of them for an offer with switches, so that no booking steps one halfway through
+ * the save. A window that has yet to open needs nothing.
+ */
 const lockCoveredTrips = async (
 	db: Db,
 	tenant: Tenant,
 	versions: Terms[],
 	now: Instant,
-): Promise<TripWithOffers[]> => {
+): Promise<{ locked: TripWithOffers[]; laterIds: Set<string> }> => {
 	const isReached = (trip: TripWithOffers): boolean =>
 		versions.some(
 			(terms) => covers(terms, trip) && placeInWindow(terms, trip.departAt, now + SAVING_TIME) !== "early",
 		);
-	const ids = new Set((await readOpenTrips(db, tenant)).filter(isReached).map(({ id }) => id));
+	const reached = idsOf((await readOpenTrips(db, tenant)).filter(isReached));
+	const ids = new Set(versions.some(switchesItself) ? reached : reached.slice(0, TRIPS_ANNOUNCED_AT_ONCE));
 	await holdTrips(db, [...ids]);
-	return (await readOpenTrips(db, tenant)).filter(({ id }) => ids.has(id));
+	return {
+		locked: (await readOpenTrips(db, tenant)).filter(({ id }) => ids.has(id)),
+		laterIds: new Set(reached.slice(TRIPS_ANNOUNCED_AT_ONCE)),
+	};
 };
 
 /** Writes an offer with `write`, and brings the trips that it covered or now covers in line. */
@@ -87,29 +108,33 @@ const saveOffer = async (
 	write: () => Promise<OfferRow[]>,
 ): Promise<OfferRow> => {
 	await requireOwnRoutes(db, tenant, terms, before);
-	const covered = await lockCoveredTrips(db, tenant, before ? [before, terms] : [terms], now);
+	const { locked, laterIds } = await lockCoveredTrips(db, tenant, before ? [before, terms] : [terms], now);
+	// A later trip is written now only if its fares depend on it.
+	const dueNow = (book: OfferBook, trip: TripWithOffers, next: Switches): Switches =>
+		laterIds.has(trip.id) && priceAlike(book, trip.switches, next) ? trip.switches : next;
+
 	// Windows that opened since the job last ran are caught up first, so that history gives their true cause.
-	const offered = await storeSwitches(db, tenant, {
-		book: await loadOfferBook(db, tenant, now),
-		offered: covered,
-		cause: "clock",
-		now,
-	});
+	const oldBook = await loadOfferBook(db, tenant, now);
+	const offered = await storeSwitches(
+		db,
+		tenant,
+		{ book: oldBook, offered: locked, cause: "clock", now },
+		(trip) => dueNow(oldBook, trip, stepSwitches(oldBook, trip, now)),
+	);
 
 	const offer = only(await write());
 	await refuseTooMany(db, tenant, now);
 	await renewOfferBook(db, tenant);
 	const book = await loadOfferBook(db, tenant, now);
 	const isReset = before !== undefined && resetsSwitches(before, terms);
+	// The offer may have left the book, and must not find its old switches if it comes back.
+	const compared = [offer, ...book];
 	const stepped = await storeSwitches(db, tenant, { book, offered, cause: "offer_saved", now }, (trip) =>
-		stepSwitches(book, isReset ? withoutSwitch(trip, offer.id) : trip, now),
+		dueNow(compared, trip, stepSwitches(book, isReset ? withoutSwitch(trip, offer.id) : trip, now)),
 	);
-	// Those whose switches changed have been touched already.
-	await touchTrips(
-		db,
-		offered.filter((trip, index) => trip === stepped[index]),
-		now,
-	);
+	const untouched = leftAsTheyWere(offered, stepped).filter(({ id }) => !laterIds.has(id));
+	await touchTrips(db, untouched, now);
+	await announceLater(db, tenant, [...laterIds]);
 	return offer;
 };
 

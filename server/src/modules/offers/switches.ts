@@ -7,8 +7,9 @@ import { sql } from "drizzle-orm";
 import type { Tenant } from "../../platform/access/tenancy";
 import { type Db, uuidArray } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
+import type { Services } from "../../platform/services";
 import { eachSlice } from "../../platform/slices";
-import { hasIdAmong, isAmong } from "../trips/queries";
+import { hasIdAmong, holdTrips, isAmong } from "../trips/queries";
 import { trips } from "../trips/tables";
 import { loadOfferBook, type OfferBook } from "./book";
 import { announceFlips, type Flip } from "./notices";
@@ -17,6 +18,7 @@ import { offers, offerSwitches, tripOffers } from "./tables";
 
 /** Keeps a statement well under the limit on parameters. */
 const ROWS_PER_INSERT = 1000;
+const TRIPS_PER_SLICE = 100;
 
 /** Shows the trips to the channel as changed. They must be locked. */
 export const touchTrips = async (db: Db, changed: { id: string }[], now: Instant): Promise<void> => {
@@ -93,6 +95,10 @@ export const storeSwitches = async (
 	return stepped;
 };
 
+/** The trips that `storeSwitches` did not write, and so did not touch. */
+export const leftAsTheyWere = (offered: TripWithOffers[], stepped: TripWithOffers[]): TripWithOffers[] =>
+	offered.filter((trip, index) => trip === stepped[index]);
+
 /**
  * Steps the switches of these trips as they now are in the database. They must be locked.
  * Before a change of bus, call it with "clock" too: a window may have opened since the job last ran.
@@ -114,3 +120,20 @@ export const stepOfferSwitches = async (
 			now,
 		});
 };
+
+/** Steps the trips by the clock and shows every one to the channel as changed, a few to a transaction. */
+export const stepAndTouchInSlices = (
+	{ database, clock }: Services,
+	tenant: Tenant,
+	tripIds: readonly string[],
+): Promise<void> =>
+	eachSlice(tripIds, TRIPS_PER_SLICE, (ids) =>
+		database.transaction(async (db) => {
+			await holdTrips(db, ids);
+			const now = clock();
+			const book = await loadOfferBook(db, tenant, now);
+			const offered = await readOfferedTrips(db, hasIdAmong(ids));
+			const stepped = await storeSwitches(db, tenant, { book, offered, cause: "clock", now });
+			await touchTrips(db, leftAsTheyWere(offered, stepped), now);
+		}),
+	);

@@ -93,6 +93,13 @@ export const offerSwitches = pgTable(
 	(table) => [index().on(table.offerId, table.at, table.id), index().on(table.tripId)],
 );
 
+/** Trips that a saved offer has changed, and that the channel has yet to be shown. */
+export const tripAnnouncements = pgTable("trip_announcements", {
+	id: uuid().primaryKey().$defaultFn(newId),
+	operatorId: operatorId(),
+	tripIds: uuid().array().notNull(),
+});
+
 /** Totals of the confirmed bookings that an offer priced. */
 export const offerResults = pgTable("offer_results", {
 	offerId: offerId().primaryKey(),

@@ -1,3 +1,9 @@
+CREATE TABLE "trip_announcements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"trip_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 DROP INDEX "trips_operator_id_depart_at_id_index";--> statement-breakpoint
 DROP INDEX "trips_route_id_depart_at_index";--> statement-breakpoint
 DROP INDEX "trips_bus_id_depart_at_index";--> statement-breakpoint
