@@ -202,3 +202,28 @@ test("a class fare is saved over another admin's edit only when asked, and one d
 	await expect(button(page, calendarDay(friday, "₹1,500, 0% sold"))).toBeVisible();
 	expect(await fareNow()).toBe(1500);
 });
+
+test("removing a rule first shows what gets cheaper, and then reprices its trips", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { admin } = company;
+	const { id, routeId } = await company.addTrip({ departAt: overnightOn(comingFriday()) });
+	const weekend = { name: "Weekend", kind: "weekday", weekdays: [5], adjustment: "add_percent", value: 20 };
+	await admin.call(fareRuleEndpoints.create, { body: { ...weekend, routeIds: [routeId] } });
+	const fareNow = async () => (await admin.call(tripEndpoints.read, { id })).baseFare;
+	await open(admin, `/routes/${routeId}/fares`);
+
+	await button(page, /^Weekend/).click();
+	await button(page, "Remove rule").click();
+	await expect(sheet(page)).toContainText("₹1,200 → ₹1,000");
+	await button(page, "Cancel").click();
+	expect(await fareNow()).toBe(1200);
+
+	await button(page, "Remove rule").click();
+	await button(page, "Remove the rule").click();
+	await expect(button(page, "Add rule")).toBeVisible();
+	await expect(button(page, /^Weekend/)).toBeHidden();
+	expect(await fareNow()).toBe(1000);
+});

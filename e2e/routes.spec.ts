@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import type { Page } from "@playwright/test";
 
 import { button, expect, field, test, words } from "./fixtures";
@@ -276,4 +277,35 @@ test("lowering the standard fare in the route editor first shows what gets cheap
 	expect((await company.admin.call(routeEndpoints.read, { id })).fare).toBe(1000);
 	await button(page, "Lower the fare").click();
 	await expect.poll(async () => (await company.admin.call(routeEndpoints.read, { id })).fare).toBe(800);
+});
+
+test("a route is archived only once its trips are off, and an unused one is deleted", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { admin } = company;
+	const trip = await company.addTrip();
+	const unused = await company.addRoute({ destination: "Pune" });
+	const chooseAction = async (name: RegExp) => {
+		await button(page, "More actions").click();
+		await button(page, name).click();
+	};
+	await open(admin, `/routes/${trip.routeId}`);
+	await chooseAction(/^Archive/);
+	await expect(words(page, "1 scheduled or running trip. Cancel or move it first.")).toBeVisible();
+
+	await admin.call(tripEndpoints.cancel, { id: trip.id, body: {} });
+	await chooseAction(/^Archive/);
+	await expect(words(page, "This route is archived")).toBeVisible();
+	await expect(button(page, "Schedule a trip")).toBeHidden();
+	await button(page, "Restore").click();
+	await expect(button(page, "Schedule a trip")).toBeVisible();
+
+	await open(admin, `/routes/${unused.id}`);
+	await chooseAction(/^Delete route/);
+	await button(page, "Delete").click();
+	await expect(button(page, /Bengaluru – Hyderabad/)).toBeVisible();
+	await expect(button(page, /Bengaluru – Pune/)).toBeHidden();
+	expect((await admin.attempt(routeEndpoints.read, { id: unused.id })).status).toBe(404);
 });

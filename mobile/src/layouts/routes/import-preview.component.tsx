@@ -62,7 +62,7 @@ export const ImportPreview = ({
 			) : (
 				<Notice
 					tone="warning"
-					message={`${found} ${countOf(flawed, "row needs", "rows need")} attention, which can wait until they are in the editor.`}
+					message={`${found} ${countOf(flawed, "row needs", "rows need")} attention, which can wait for the editor.`}
 				/>
 			)}
 			<StopTimeline stops={stops} departure={table.departure ?? departure} notes={notes} />

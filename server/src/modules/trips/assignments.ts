@@ -22,7 +22,7 @@ export const refuseIfTripsAhead = async (db: Db, which: SQL, noun: "bus" | "rout
 	if (count > 0)
 		throw conflict(
 			"has_future_trips",
-			`This ${noun} has ${countOf(count, "scheduled or running trip")}. Cancel or move them first.`,
+			`This ${noun} has ${countOf(count, "scheduled or running trip")}. Cancel or move ${count === 1 ? "it" : "them"} first.`,
 		);
 };
 
