@@ -13,7 +13,7 @@ import type { Module } from "../../platform/module";
 import { readOperator } from "../operators/queries";
 import { operators } from "../operators/tables";
 import { routes } from "../routes/tables";
-import { lockTrips, isAmong } from "../trips/queries";
+import { lockTrips, touchTrips } from "../trips/queries";
 import { isOpenTripOfFleet, trips } from "../trips/tables";
 import { erasePerson } from "./erase-person";
 import { carryOutDeletions } from "./purge";
@@ -58,7 +58,7 @@ const setRequestedAt = async (
 	now: Instant,
 ): Promise<void> => {
 	const open = await lockTrips(db, and(ownedBy(trips, actor), isOpenTripOfFleet));
-	await db.update(trips).set(touched(trips, now)).where(isAmong(open));
+	await touchTrips(db, open, now);
 	await db
 		.update(operators)
 		.set({ deletionRequestedAt, ...touched(operators, now) })

@@ -13,7 +13,7 @@ import { keyset } from "../../platform/database/keyset";
 import { found, invalid } from "../../platform/http/errors";
 import { route } from "../../platform/http/route";
 import { routes } from "../routes/tables";
-import { lockTrip, hasIdAmong } from "../trips/queries";
+import { lockTrip, hasIdAmong, touchTrips } from "../trips/queries";
 import { trips } from "../trips/tables";
 import { loadOfferBook } from "./book";
 import {
@@ -24,7 +24,7 @@ import {
 	type TripWithOffers,
 } from "./offered-trips";
 import { readOffer } from "./queries";
-import { recordFlips, touchTrips } from "./switches";
+import { recordFlips } from "./switches";
 import { offerSwitches, tripOffers } from "./tables";
 
 const TRIPS_PER_READ = 200;

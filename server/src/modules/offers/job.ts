@@ -9,14 +9,14 @@ import { touched } from "../../platform/database/records";
 import type { Job } from "../../platform/jobs";
 import { eachInTurn } from "../../platform/slices";
 import type { Services } from "../../platform/services";
-import { lockTrips } from "../trips/queries";
+import { lockTrips, touchTrips } from "../trips/queries";
 import { trips } from "../trips/tables";
 import { loadOfferBook } from "./book";
 import { isOpenFrom } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { ENOUGH_FOR_A_STATUS, readSwitchCounts } from "./queries";
 import { LONGEST_RUN } from "./save";
-import { stepAndTouchInSlices, touchTrips } from "./switches";
+import { stepAndTouchInSlices } from "./switches";
 import { hasSwitches, mayStillChange, offers, tripOffers } from "./tables";
 
 /** Found without locks, so a run that has nothing to change holds up no sale. */

@@ -31,13 +31,13 @@ import { type Db, only } from "../../platform/database/database";
 import { created, edited, refuseStaleEdit } from "../../platform/database/records";
 import { conflict, invalid, validated } from "../../platform/http/errors";
 import { routes } from "../routes/tables";
-import { holdTrips, idsOf } from "../trips/queries";
+import { holdTrips, idsOf, touchTrips } from "../trips/queries";
 import { announceLater, TRIPS_ANNOUNCED_AT_ONCE } from "./announcements";
 import { isUnexpired, loadOfferBook, type OfferBook, renewOfferBook } from "./book";
 import type { TripWithOffers } from "./offered-trips";
 import { readOpenTrips } from "./open-trips";
 import { readOffer } from "./queries";
-import { leftAsTheyWere, storeSwitches, touchTrips } from "./switches";
+import { leftAsTheyWere, storeSwitches } from "./switches";
 import { type OfferRow, offers } from "./tables";
 
 /** No trip that left longer ago than this is still selling. */

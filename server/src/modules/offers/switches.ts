@@ -9,8 +9,7 @@ import { type Db, uuidArray } from "../../platform/database/database";
 import { touched } from "../../platform/database/records";
 import type { Services } from "../../platform/services";
 import { eachSlice } from "../../platform/slices";
-import { hasIdAmong, holdTrips, isAmong } from "../trips/queries";
-import { trips } from "../trips/tables";
+import { hasIdAmong, holdTrips, touchTrips } from "../trips/queries";
 import { loadOfferBook, type OfferBook } from "./book";
 import { announceFlips, type Flip } from "./notices";
 import { readOfferedTrips, type TripWithOffers } from "./offered-trips";
@@ -19,11 +18,6 @@ import { offers, offerSwitches, tripOffers } from "./tables";
 /** Keeps a statement well under the limit on parameters. */
 const ROWS_PER_INSERT = 1000;
 const TRIPS_PER_SLICE = 100;
-
-/** Shows the trips to the channel as changed. They must be locked. */
-export const touchTrips = async (db: Db, changed: { id: string }[], now: Instant): Promise<void> => {
-	if (changed.length > 0) await db.update(trips).set(touched(trips, now)).where(isAmong(changed));
-};
 
 /** Adds to the history, raises notices, and shows the offers to the channel as changed, since their status may have. */
 export const recordFlips = async (

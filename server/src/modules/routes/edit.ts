@@ -14,13 +14,13 @@ import { and, eq, sql } from "drizzle-orm";
 import type { MemberActor } from "../../platform/access/actors";
 import { lockOperator } from "../../platform/access/tenancy";
 import { type Db, only } from "../../platform/database/database";
-import { edited, refuseStaleEdit, touched } from "../../platform/database/records";
+import { edited, refuseStaleEdit } from "../../platform/database/records";
 import { conflict, validated } from "../../platform/http/errors";
 import { bookings } from "../bookings/tables";
 import { onStandardFareSet, onStopsChanged } from "../fares/route-fares";
 import { applyPlanToTrips, lockScheduledTrips, refuseIfTripsAhead } from "../trips/assignments";
 import { clashesWithDuration } from "../trips/clashes";
-import { isAmong } from "../trips/queries";
+import { isAmong, touchTrips } from "../trips/queries";
 import { type TripRow, trips } from "../trips/tables";
 import { insertPlan, planColumns, type PlanColumns, routeColumns, type RouteColumns } from "./create";
 import { readRoute, routeView, type RouteWithPlan } from "./queries";
@@ -142,7 +142,7 @@ export const editRoute = async (
 	);
 	const clashes = edit.plan ? await applyPlanToTrips(db, plan, now) : [];
 	// Trips show their route's cities, so the booking channel must hear of them again.
-	if (edit.changesCities) await db.update(trips).set(touched(trips, now)).where(isAmong(edit.scheduled));
+	if (edit.changesCities) await touchTrips(db, edit.scheduled, now);
 	await onStandardFareSet(db, actor, { routeId: id, before: before.route.fare, after: route.fare }, now);
 	if (edit.plan) await onStopsChanged(db, actor, id, plan.stops, now);
 	return { route, plan, clashes };

@@ -1,9 +1,11 @@
+import type { Instant } from "@bus-console/domain/calendar";
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import type { SoldPair } from "@bus-console/domain/routes/sold-stops";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import { type Db, only, uuidArray } from "../../platform/database/database";
+import { touched } from "../../platform/database/records";
 import { found } from "../../platform/http/errors";
 import { bookings } from "../bookings/tables";
 import { routePlans } from "../routes/tables";
@@ -25,6 +27,11 @@ export const holdTrips = async (db: Db, tripIds: readonly string[]): Promise<voi
 	await db.execute(
 		sql`select count(*) from (select from trips where ${hasIdAmong(tripIds)} order by id for no key update) held`,
 	);
+};
+
+/** Shows the trips to the channel as changed. They must be locked. */
+export const touchTrips = async (db: Db, changed: { id: string }[], now: Instant): Promise<void> => {
+	if (changed.length > 0) await db.update(trips).set(touched(trips, now)).where(isAmong(changed));
 };
 
 export const lockTrip = async (db: Db, id: string): Promise<TripRow> =>
