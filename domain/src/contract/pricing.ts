@@ -5,7 +5,17 @@ import type { Paise } from "../money";
 export const SEGMENTS = ["all", "senior", "student", "women", "returning"] as const;
 export type Segment = (typeof SEGMENTS)[number];
 
-export const PRICE_STEP_KINDS = ["standard", "class", "rule", "bulk", "hand_set", "pair", "offer"] as const;
+export const PRICE_STEP_KINDS = [
+	"standard",
+	"class",
+	"rule",
+	"bulk",
+	"hand_set",
+	"city",
+	"pair",
+	"demand",
+	"offer",
+] as const;
 
 /** One line of "Why this fare?": what applied, and the fare of one seat after it, in rupees. */
 export const priceStepSchema = z.object({

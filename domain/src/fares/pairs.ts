@@ -74,6 +74,16 @@ export const sharesOfWay = (stops: LatLng[]): number[] => {
 	return marks.map((mark, index) => (km > 0 ? mark / km : index / (stops.length - 1)));
 };
 
+export interface Rounding {
+	standard: Paise;
+	lowest: Paise;
+	roundTo: Paise;
+}
+
+/** A share of the standard fare, to the nearest `roundTo`, and at least `lowest`. */
+export const roundedShare = (share: number, { standard, lowest, roundTo }: Rounding): Paise =>
+	between(Math.max(lowest, Math.round((standard * share) / roundTo) * roundTo), wholeRupeesIn(standard));
+
 /** A fare for every part ride: its share of the standard fare, to the nearest `roundTo`, and at least `lowest`. */
 export const fillByDistance = (
 	stops: (PairStop & LatLng)[],

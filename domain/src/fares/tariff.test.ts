@@ -3,7 +3,10 @@ import { expect, test } from "vitest";
 
 import { addDays, eachDay } from "../calendar";
 import { RULE_ADJUSTMENTS } from "./adjustment";
+import { ruleForDayFare, withDayRule } from "./day-fare";
 import { covers, describeDays } from "./days";
+import { withStep } from "./demand";
+import { isFestivalDay } from "./festival";
 import { classesOf, fareProblem, fareProblemOn, fareShifts } from "./outlook";
 import { baseFareOf, baseFareSteps, type Modifier, type Tariff } from "./tariff";
 
@@ -141,5 +144,52 @@ test("looking at one week of each stretch finds the same first bad fare as looki
 			(any) => void expect(fareProblem(any, WEDNESDAY)).toBe(fareProblemOn(any, EVERY_DAY)),
 		),
 		{ seed: 4, numRuns: 200 },
+	);
+});
+
+test.each([
+	["add_percent", 30, true, true],
+	["add_percent", 20, true, true],
+	["add_percent", 10, true, false],
+	["set", 1000, false, false],
+	["less_rupees", 50, false, false],
+] as const)(
+	"a dated rule of %s %d makes a festival day: %s; on a +20%% Friday: %s",
+	(kind, value, ...expected) => {
+		const rules = [weekend, modifier("Holi", kind, value, { from: WEDNESDAY, to: FRIDAY })];
+		expect([WEDNESDAY, FRIDAY].map((day) => isFestivalDay(tariff({ rules }), day))).toEqual(expected);
+		expect(isFestivalDay(tariff({ rules }), addDays(FRIDAY, 2))).toBe(false);
+	},
+);
+
+test("typing 1800 on a ₹1,550 day adds ₹250, and a plain day's fare is simply set", () => {
+	const diesel = tariff({
+		bulkChanges: [modifier("Diesel", "add_rupees", 50, { from: WEDNESDAY, to: FRIDAY })],
+	});
+	const sale = { day: FRIDAY, bus: SLEEPER, step: undefined };
+	expect(ruleForDayFare(diesel, sale, 1800_00)).toEqual({ adjustment: "add_rupees", hundredths: 250_00 });
+	expect(ruleForDayFare(tariff(), { ...sale, bus: null }, 1800_00)).toEqual({
+		adjustment: "set",
+		hundredths: 1800_00,
+	});
+});
+
+test("a day's typed fare is what the bus sells at, or a rupee less where its step jumps over it", () => {
+	const percent = fc.integer({ min: 1, max: 60 });
+	fc.assert(
+		fc.property(
+			fc.integer({ min: 100, max: 9000 }),
+			percent,
+			fc.option(percent),
+			(rupees, raise, addPercent) => {
+				const bulkChanges = [modifier("Diesel", "add_percent", raise, { from: WEDNESDAY, to: FRIDAY })];
+				const before = tariff({ rules: [weekend], bulkChanges });
+				const step = addPercent ? { fromOccPct: 50, addPercent } : undefined;
+				const rule = ruleForDayFare(before, { day: FRIDAY, bus: SLEEPER, step }, rupees * 100);
+				const fare = withStep(baseFareOf(withDayRule(before, FRIDAY, rule), SLEEPER, FRIDAY), step);
+				expect(step ? [rupees, rupees - 1] : [rupees]).toContain(fare / 100);
+			},
+		),
+		{ seed: 7, numRuns: 200 },
 	);
 });

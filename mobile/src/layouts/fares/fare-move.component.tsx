@@ -13,10 +13,12 @@ export interface Move {
 	label: string;
 	detail?: string;
 	before: number;
-	after: number;
+	/** Null for a fare that is removed with its ride. */
+	after: number | null;
 }
 
-export const isCheaper = ({ before, after }: Pick<Move, "before" | "after">): boolean => after < before;
+export const isCheaper = ({ before, after }: Pick<Move, "before" | "after">): boolean =>
+	after !== null && after < before;
 
 const FareMove = ({ move, previous }: { move: Move; previous: Move | undefined }): ReactElement => {
 	const isInSameGroup = move.group === previous?.group;
@@ -26,7 +28,7 @@ const FareMove = ({ move, previous }: { move: Move; previous: Move | undefined }
 		<Text
 			variant="strong"
 			tone={isCheaper(move) ? "warning" : "basic"}
-		>{`${formatRupees(move.before)} → ${formatRupees(move.after)}`}</Text>
+		>{`${formatRupees(move.before)} → ${move.after === null ? "removed" : formatRupees(move.after)}`}</Text>
 	);
 	return (
 		<Stack gap={0} style={!continues && styles.apart}>
