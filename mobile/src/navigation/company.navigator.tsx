@@ -7,11 +7,11 @@ import { RailContext } from "@/components/rail.context";
 
 import { Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
-import { BackgroundWork } from "@/scenes/shared/background-work.component";
 import { type ModuleName, openModule, TAB_NAMES } from "@/scenes/shared/modules";
 import type { ParamList } from "@/scenes/shared/screens";
 
 import { moduleOf, STACK_SCREENS } from "./all-screens";
+import { BackgroundWork } from "./background-work.component";
 import { linkingFor } from "./linking";
 import { screenLayout } from "./screen-layout.component";
 import { SideRail } from "./side-rail.component";

@@ -1,4 +1,4 @@
-import { addMonths, type Day, formatDay, monthOf, WEEKDAY_NAMES } from "@bus-console/domain/calendar";
+import { addMonths, formatDay, monthOf, WEEKDAY_NAMES } from "@bus-console/domain/calendar";
 import { lazy, type ReactElement, Suspense } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,30 +6,11 @@ import { IconButton } from "../button.component";
 import { Row, Stack } from "../stack.component";
 import { Loading } from "../states.component";
 import { Text } from "../text.component";
-import type { Tone } from "../theme";
+import type { MonthCalendarProps } from "./month-calendar-props";
+
+export type { DayNote } from "./month-calendar-props";
 
 const MonthGrid = lazy(() => import("./month-grid.component"));
-
-/** Up to two short lines under a day's number. */
-export interface DayNote {
-	text: string;
-	detail?: string;
-	tone?: Tone;
-	/** What a screen reader says after the date, where the lines are too terse. */
-	spoken?: string;
-}
-
-export interface MonthCalendarProps {
-	/** YYYY-MM */
-	month: string;
-	onMonthChange(month: string): void;
-	selectedDays?: readonly Day[];
-	onDayPress(day: Day): void;
-	noteFor?(day: Day): DayNote | string | undefined;
-	/** Days outside these cannot be pressed. */
-	minDay?: Day;
-	maxDay?: Day;
-}
 
 const FROM_MONDAY = [...WEEKDAY_NAMES.slice(1), WEEKDAY_NAMES[0]];
 

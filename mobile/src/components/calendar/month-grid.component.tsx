@@ -5,7 +5,7 @@ import { Calendar, type DateData } from "react-native-calendars";
 import { Text } from "../text.component";
 import { createStyles, tintColor, TOUCH_SIZE, useColors, useStyles } from "../theme";
 import { Touchable } from "../touchable.component";
-import type { MonthCalendarProps } from "./month-calendar.component";
+import type { MonthCalendarProps } from "./month-calendar-props";
 
 // The library memoises its days and reads its theme once, so the cells take what changes from a context.
 const GridContext = createContext<MonthCalendarProps | undefined>(undefined);
