@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { stopOrderProblems } from "../routes/stops";
+import { STOP_KINDS, type StopKind, stopOrderProblems } from "../routes/stops";
 import { ADMIN, endpoint, OFFICE } from "./endpoint";
 import {
 	editFields,
@@ -16,11 +16,11 @@ import {
 } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 
-export const STOP_KINDS = ["pickup", "drop", "both"] as const;
-export type StopKind = (typeof STOP_KINDS)[number];
+export { STOP_KINDS, type StopKind };
 export const STOP_KIND_LABELS: Record<StopKind, string> = { pickup: "Pickup", drop: "Drop", both: "Both" };
 export const MAX_STOPS = 200;
 export const MAX_DURATION_MIN = 7 * 24 * 60;
+export const MAX_HALT_MIN = 12 * 60;
 export const MAX_DISTANCE_KM = 10_000;
 export const MAX_ROAD_POINTS = 10_000;
 
@@ -30,13 +30,22 @@ export const stopInput = z.object({
 	lat: latitude,
 	lng: longitude,
 	kind: z.enum(STOP_KINDS),
-	offsetMin: wholeNumber(0, MAX_DURATION_MIN),
+	offsetMin: wholeNumber(0, MAX_DURATION_MIN).describe("Minutes from the departure until the bus arrives"),
 	landmark: optionalText(200).optional(),
+	city: optionalText(100).default("").describe("Filled in from the stop's place unless given"),
+	haltMin: wholeNumber(0, MAX_HALT_MIN).default(0).describe("Minutes that the bus stands there"),
+	approximate: z.boolean().default(false).describe("The place is only its town, or a guess"),
 });
 export type StopInput = z.infer<typeof stopInput>;
 
-export const stopSchema = stopInput.required().extend({ order: z.number() });
-export type Stop = z.infer<typeof stopSchema>;
+export type Stop = Required<StopInput> & { order: number };
+// Plans that were stored before stops had a city lack the last three.
+export const stopSchema = stopInput.required().extend({
+	order: z.number(),
+	city: z.string().optional(),
+	haltMin: z.number().optional(),
+	approximate: z.boolean().optional(),
+}) as z.ZodType<Stop>;
 
 export const stopList = <Item extends z.ZodType>(stop: Item): z.ZodArray<Item> =>
 	z

@@ -1,12 +1,17 @@
-import type { Stop } from "../contract/routes";
+export const STOP_KINDS = ["pickup", "drop", "both"] as const;
+export type StopKind = (typeof STOP_KINDS)[number];
 
-type Kinded = Pick<Stop, "kind">;
+type Kinded = { kind: StopKind };
 
 export const allowsPickup = ({ kind }: Kinded): boolean => kind !== "drop";
 export const allowsDrop = ({ kind }: Kinded): boolean => kind !== "pickup";
 
+/** Minutes from the departure until the bus leaves the stop. */
+export const leavesAt = ({ offsetMin, haltMin = 0 }: { offsetMin: number; haltMin?: number }): number =>
+	offsetMin + haltMin;
+
 /** What a stop is when nobody has said: the ends are one-way, and the rest serve both. */
-export const usualKind = (index: number, stopCount: number): Stop["kind"] => {
+export const usualKind = (index: number, stopCount: number): StopKind => {
 	if (index === 0) return "pickup";
 	return index === stopCount - 1 ? "drop" : "both";
 };
@@ -22,12 +27,12 @@ export interface Problem {
 
 /** A stop with no time yet, as in the editor, is passed over. */
 export const stopOrderProblems = (route: {
-	stops: { id?: string; kind: Stop["kind"]; offsetMin: number | null }[];
+	stops: { id?: string; kind: StopKind; offsetMin: number | null; haltMin?: number }[];
 	durationMin: number;
 }): Problem[] => {
 	const problems: Problem[] = [];
 	const ids = new Set<string>();
-	let previousOffset = 0;
+	let [previousOffset, previousHalt] = [0, 0];
 	route.stops.forEach((stop, index) => {
 		const report = (field: string, message: string): void =>
 			void problems.push({ path: ["stops", index, field], message });
@@ -35,7 +40,9 @@ export const stopOrderProblems = (route: {
 		if (stop.id) ids.add(stop.id);
 		if (stop.offsetMin !== null && stop.offsetMin < previousOffset)
 			report("offsetMin", "A stop cannot be earlier than the one before it");
-		previousOffset = stop.offsetMin ?? previousOffset;
+		else if (stop.offsetMin !== null && stop.offsetMin < previousOffset + previousHalt)
+			report("offsetMin", "The bus cannot arrive before its halt at the stop before is over");
+		if (stop.offsetMin !== null) [previousOffset, previousHalt] = [stop.offsetMin, stop.haltMin ?? 0];
 		if (index === 0 && !allowsPickup(stop)) report("kind", "The first stop must allow pickup");
 		if (index === route.stops.length - 1 && !allowsDrop(stop))
 			report("kind", "The last stop must allow drop");
