@@ -38,14 +38,14 @@ export const stopInput = z.object({
 });
 export type StopInput = z.infer<typeof stopInput>;
 
-export type Stop = Required<StopInput> & { order: number };
-// Plans that were stored before stops had a city lack the last three.
-export const stopSchema = stopInput.required().extend({
-	order: z.number(),
+const wholeStop = stopInput.required().extend({ order: z.number() });
+export type Stop = z.infer<typeof wholeStop>;
+// Plans that were stored before stops had a city lack these three.
+export const stopSchema = wholeStop.extend({
 	city: z.string().optional(),
 	haltMin: z.number().optional(),
 	approximate: z.boolean().optional(),
-}) as z.ZodType<Stop>;
+}) as unknown as typeof wholeStop;
 
 export const stopList = <Item extends z.ZodType>(stop: Item): z.ZodArray<Item> =>
 	z

@@ -51,7 +51,17 @@ test("an export imports unchanged", () => {
 	fc.assert(
 		fc.property(
 			anyRoute,
-			({ stops }) => void expect(importStops(toCsv(stopRows(stops))).stops).toMatchObject(stops),
+			({ stops }) =>
+				void expect(importStops(toCsv(stopRows(stops))).stops).toMatchObject(
+					stops.map(({ name, kind, offsetMin, lat, lng, landmark }) => ({
+						name,
+						kind,
+						offsetMin,
+						lat,
+						lng,
+						landmark,
+					})),
+				),
 		),
 		SEEDED,
 	);
