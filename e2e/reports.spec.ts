@@ -39,6 +39,7 @@ test("report sharing: three completed trips make three rows and a CSV file", asy
 	}
 	await open(company.admin, "/reports");
 	await expect(words(page, "Nothing on these dates")).toBeVisible();
+	await expect(button(page, "Share")).toBeDisabled();
 
 	await field(page, "From").fill(addDays(day, 1));
 	await expect(words(page, "The end cannot be before the start")).toBeVisible();
@@ -56,10 +57,11 @@ test("report sharing: three completed trips make three rows and a CSV file", asy
 		{ Bus: 'The "Night", Rider', "Occupancy (%)": "7.5" },
 	]);
 
-	await choose(page, "Group by", "Day");
 	await page.getByRole("button", { name: "Columns:" }).click();
 	await page.getByRole("checkbox", { name: "Occupancy" }).click();
 	await button(page, "Done").click();
+	await choose(page, "Group by", "Day");
+	await expect(page.getByRole("columnheader", { name: "Trips", exact: true })).toBeVisible();
 	await expect(page.getByRole("columnheader", { name: "Occupancy" })).toHaveCount(0);
 	await expect(page.getByRole("row", { name: /₹6,000/ })).toHaveCount(1);
 	const [grouped] = (await sharedFile(page)).rows;

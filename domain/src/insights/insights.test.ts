@@ -30,10 +30,12 @@ describe("periods", () => {
 		expect(financialYearOf("2027-04-01").from).toBe("2027-04-01");
 	});
 
-	test("a chart ends today, and its arrows neither skip nor repeat a day", () => {
+	test("a chart holds whole periods, ends with today's, and its arrows neither skip nor repeat a day", () => {
 		fc.assert(
 			fc.property(anyDay, anyUnit, fc.integer({ min: -3, max: 3 }), (today, unit, step) => {
-				expect(chartRange(unit, today, 0).to).toBe(today);
+				expect(chartRange(unit, today, 0).to).toBe(periodOf(today, unit).to);
+				for (const period of periodsIn(chartRange(unit, today, step), unit))
+					expect(period).toEqual(periodOf(period.from, unit));
 				expect(chartRange(unit, today, step + 1).from).toBe(addDays(chartRange(unit, today, step).to, 1));
 			}),
 			SEEDED,

@@ -39,12 +39,12 @@ export const financialYearOf = (day: Day): DayRange => {
 
 const CHART_PERIODS: Record<PeriodUnit, number> = { day: 30, week: 12, month: 12 };
 
-/** What a chart shows: step 0 ends today, −1 is the stretch before that, and 1 begins tomorrow. */
+/** What a chart shows, in whole periods: step 0 ends with today's, −1 is the stretch before, and 1 the one after. */
 export const chartRange = (unit: PeriodUnit, today: Day, step: number): DayRange => {
 	const last = step * CHART_PERIODS[unit];
 	return {
-		from: step === 1 ? addDays(today, 1) : periodOf(today, unit, last - CHART_PERIODS[unit] + 1).from,
-		to: step === 0 ? today : periodOf(today, unit, last).to,
+		from: periodOf(today, unit, last - CHART_PERIODS[unit] + 1).from,
+		to: periodOf(today, unit, last).to,
 	};
 };
 

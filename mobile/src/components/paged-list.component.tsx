@@ -14,7 +14,12 @@ interface PagedListProps<Item> {
 	empty: EmptyStateProps;
 	/** Search and filters. They scroll with the list. */
 	header?: ReactNode;
+	/** Told which items are on the screen, as that changes. */
+	onItemsSeen?(items: Item[]): void;
 }
+
+/** A row counts as seen when it is whole on the screen or fills this much of it, and has stayed a moment. */
+const WHEN_SEEN = { viewAreaCoveragePercentThreshold: 30, minimumViewTime: 400 };
 
 /** The top of a list is always held, and keeps its state when a row is added. Further down, a row and its blank share a key. */
 const ROWS_KEYED_BY_ID = 20;
@@ -31,6 +36,7 @@ export const PagedList = <Item extends { id: string }>({
 	renderItem,
 	empty,
 	header,
+	onItemsSeen,
 }: PagedListProps<Item>): ReactElement => {
 	const { data, rows, failure, isFetching, hasMore, onRowShown, refetch } = query;
 	const styles = useStyles(themedStyles);
@@ -41,11 +47,12 @@ export const PagedList = <Item extends { id: string }>({
 	const items = canShow(data, failure) ? rows : undefined;
 
 	// FlatList refuses a viewability callback that changes.
-	const latestOnRowShown = useRef(onRowShown);
-	latestOnRowShown.current = onRowShown;
+	const latest = useRef({ onRowShown, onItemsSeen });
+	latest.current = { onRowShown, onItemsSeen };
 	const onViewChange = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
 		const index = viewableItems.at(-1)?.index;
-		if (index != null) latestOnRowShown.current(index);
+		if (index != null) latest.current.onRowShown(index);
+		latest.current.onItemsSeen?.(viewableItems.flatMap(({ item }) => (item as Item | undefined) ?? []));
 	}, []);
 
 	// A blank is as tall as its row was, so nothing moves when the row has been read again.
@@ -79,6 +86,7 @@ export const PagedList = <Item extends { id: string }>({
 			ListEmptyComponent={items ? <EmptyState {...empty} /> : null}
 			ListFooterComponent={hasMore || !(items || failure) ? <NextPage query={query} /> : null}
 			onViewableItemsChanged={onViewChange}
+			viewabilityConfig={onItemsSeen && WHEN_SEEN}
 			refreshing={isPulled}
 			onRefresh={() => {
 				setIsPulled(true);

@@ -30,7 +30,8 @@ export const TrendsTab = (): ReactElement => {
 				forward={{ label: "Later", onPress: () => setView({ by, step: step + 1 }) }}
 			/>
 			<Text variant="caption" tone="hint">
-				By travel date, not booking date. Cancelled trips and bookings are left out.
+				By travel date, not booking date, with what is sold so far on trips still to come. Cancelled trips and
+				bookings are left out.
 			</Text>
 			<Loaded query={trends}>
 				{(data) =>

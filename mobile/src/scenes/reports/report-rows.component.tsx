@@ -1,4 +1,4 @@
-import { reportEndpoints } from "@bus-console/domain/contract/reports";
+import { reportEndpoints, type ReportPage } from "@bus-console/domain/contract/reports";
 import { formatCount } from "@bus-console/domain/money";
 import { REPORTS } from "@bus-console/domain/reports/catalogue";
 import { COLUMNS, formatCell, isNumeric } from "@bus-console/domain/reports/columns";
@@ -9,18 +9,20 @@ import { EmptyState, Loaded } from "@/components/states.component";
 import { Stepper } from "@/components/stepper.component";
 import { Table } from "@/components/table.component";
 import { Text } from "@/components/text.component";
+import type { Loadable } from "@/services/loadable";
 import { useQuery } from "@/store/use-query";
 
 import type { ChosenReport } from "./use-report-choices";
 
 const PAGE_ROWS = 25;
 
+export const useReportPage = (report: ChosenReport | undefined, cursor?: string): Loadable<ReportPage> =>
+	useQuery(reportEndpoints.read, report ? { query: { ...report, cursor, limit: PAGE_ROWS } } : null);
+
 /** Key it by the report, so that a new one opens at its first page. */
 export const ReportRows = ({ report }: { report: ChosenReport }): ReactElement => {
 	const [cursors, setCursors] = useState<string[]>([]);
-	const page = useQuery(reportEndpoints.read, {
-		query: { ...report, cursor: cursors.at(-1), limit: PAGE_ROWS },
-	});
+	const page = useReportPage(report, cursors.at(-1));
 	const { items, nextCursor } = page.data ?? {};
 	const before = cursors.length * PAGE_ROWS;
 

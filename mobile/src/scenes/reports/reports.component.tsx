@@ -9,7 +9,7 @@ import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { ReportOptions } from "@/layouts/reports/report-options.component";
 
-import { ReportRows } from "./report-rows.component";
+import { ReportRows, useReportPage } from "./report-rows.component";
 import { useReportChoices } from "./use-report-choices";
 import { type SharingProgress, useReportSharing } from "./use-report-sharing";
 
@@ -34,6 +34,7 @@ export const ReportsScene = (): ReactElement => {
 	const { choices, errors, report, change } = useReportChoices();
 	const { progress, share, cancel } = useReportSharing();
 	const isOffline = useContext(OfflineContext);
+	const hasRows = Boolean(useReportPage(report).data?.items.length);
 	return (
 		<Screen
 			title="Reports"
@@ -45,7 +46,7 @@ export const ReportsScene = (): ReactElement => {
 					<Button
 						label="Share"
 						icon="share-outline"
-						disabled={!report || isOffline}
+						disabled={!hasRows || isOffline}
 						onPress={() => report && void share(report)}
 					/>
 				)

@@ -3,6 +3,7 @@ import { type FieldErrors, fieldErrorsOf } from "@bus-console/domain/contract/er
 import { reportDates, type ReportQuery } from "@bus-console/domain/contract/reports";
 import { type DayRange, lastDays, periodOf } from "@bus-console/domain/insights/periods";
 import { choosableColumns, type ReportType } from "@bus-console/domain/reports/catalogue";
+import type { ColumnKey } from "@bus-console/domain/reports/columns";
 import { useState } from "react";
 
 import type { ReportChoices } from "@/layouts/reports/report-options.component";
@@ -22,10 +23,13 @@ interface ReportChooser {
 
 export const useReportChoices = (): ReportChooser => {
 	// Only what the user has set. The rest follows the type of report.
-	const [set, setSet] = useState<Partial<ReportChoices>>({});
+	const [set, setSet] = useState<Partial<Omit<ReportChoices, "columns">>>({});
+	// Kept by what was unticked, since grouping changes which columns there are to tick.
+	const [unticked, setUnticked] = useState<Partial<Record<ReportType, ColumnKey[]>>>({});
 	const { type = "trip_details", groupBy } = set;
 	const choosable = choosableColumns({ type, groupBy });
-	const columns = choosable.filter((key) => set.columns?.includes(key) ?? true);
+	const leftOut = unticked[type] ?? [];
+	const columns = choosable.filter((key) => !leftOut.includes(key));
 	const choices = { ...usualDates(type, dayOf(Date.now())), ...set, type, columns };
 
 	const dates = reportDates.safeParse(choices);
@@ -40,13 +44,12 @@ export const useReportChoices = (): ReportChooser => {
 			dates.data && columns.length > 0
 				? { type, groupBy, ...dates.data, columns: columns.join() }
 				: undefined,
-		change: (change) =>
-			setSet({
-				...set,
-				// Groups and columns belong to one kind of row, so they do not carry over to another.
-				...("type" in change && { groupBy: undefined }),
-				...(("type" in change || "groupBy" in change) && { columns: undefined }),
-				...change,
-			}),
+		change: ({ columns: ticked, ...change }) => {
+			// Each type of report has its own ways to group.
+			setSet({ ...set, ...("type" in change && { groupBy: undefined }), ...change });
+			if (!ticked) return;
+			const offered = new Set([...leftOut, ...choosable]);
+			setUnticked({ ...unticked, [type]: [...offered].filter((key) => !ticked.includes(key)) });
+		},
 	};
 };
