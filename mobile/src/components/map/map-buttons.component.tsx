@@ -3,16 +3,17 @@ import { View } from "react-native";
 
 import { IconButton } from "../button.component";
 import { createStyles, RADIUS, useStyles } from "../theme";
+import type { ViewActions } from "./use-view";
 
-interface MapButtonsProps {
-	onFitPress(): void;
+interface MapButtonsProps extends Omit<ViewActions, "onDrag"> {
 	/** Left out where people pinch. */
 	onZoomPress?(steps: number): void;
 }
 
-export const MapButtons = ({ onFitPress, onZoomPress }: MapButtonsProps): ReactElement => (
+export const MapButtons = ({ onFitPress, onFollowPress, onZoomPress }: MapButtonsProps): ReactElement => (
 	<View style={useStyles(themedStyles).buttons}>
 		<IconButton icon="scan-outline" label="Fit the map" onPress={onFitPress} />
+		{onFollowPress && <IconButton icon="locate-outline" label="Follow the bus" onPress={onFollowPress} />}
 		{onZoomPress && (
 			<>
 				<IconButton icon="add" label="Zoom in" onPress={() => onZoomPress(1)} />

@@ -30,6 +30,8 @@ export interface MapViewProps {
 	fitKey?: string | number;
 	/** What to fit, in place of every marker and line. */
 	fitTo?: readonly LatLng[];
+	/** A bus to keep in the middle, at first with `radiusKm` around it in view. */
+	follow?: LatLng & { radiusKm: number };
 	onMarkerPress?(id: string): void;
 	onMapPress?(point: LatLng): void;
 	/** Called when a pin is dropped. */

@@ -1,12 +1,12 @@
-import type { LatLng } from "@bus-console/domain/geo";
+import { greatCircleKm, type LatLng } from "@bus-console/domain/geo";
 import { type ReactElement, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import NativeMap, { Polyline, PROVIDER_GOOGLE, type Region } from "react-native-maps";
 
 import { MapButtons } from "../map-buttons.component";
 import { HOME_VIEW, LINE_LOOKS, rankOf, useMapPalette } from "../map-look";
-import type { MapViewProps } from "../map-props";
-import { useFit } from "../use-fit";
+import type { MapLine, MapViewProps } from "../map-props";
+import { useView } from "../use-view";
 import { fromCoordinate, GoogleMarker, toCoordinate } from "./google-marker.component";
 
 const MAX_NAMES = 12;
@@ -24,12 +24,28 @@ const regionAround = (points: readonly LatLng[]): Region => {
 	return { latitude, longitude, latitudeDelta, longitudeDelta };
 };
 
+const DASHES_PER_LINE = 150;
+
+/** Android measures dashes on the screen. iOS measures them in metres on the ground, and makes an object of each. */
+const dashesOf = ({ kind, points }: Omit<MapLine, "id">): number[] | undefined => {
+	const { dashes } = LINE_LOOKS[kind];
+	if (!dashes || Platform.OS !== "ios") return dashes;
+	const metres = points
+		.slice(1)
+		.reduce((sum, point, index) => sum + 1000 * greatCircleKm(points[index]!, point), 0);
+	const scale = Math.max(1, metres / DASHES_PER_LINE / dashes.reduce((sum, part) => sum + part));
+	return dashes.map((part) => part * scale);
+};
+
 export const GoogleMap = (props: MapViewProps): ReactElement => {
 	const { markers, lines = [], coveredHeight = 0, onMapPress, onMarkerPress, onMarkerDrag } = props;
 	const map = useRef<NativeMap>(null);
 	const palette = useMapPalette();
 	const [isReady, setIsReady] = useState(false);
-	const onFitPress = useFit(props, isReady, (points) => map.current?.animateToRegion(regionAround(points)));
+	const { onDrag, ...buttons } = useView(props, isReady, {
+		fit: (points) => map.current?.animateToRegion(regionAround(points)),
+		centre: (point) => map.current?.animateCamera({ center: toCoordinate(point) }),
+	});
 	const named = new Set(
 		markers
 			.slice()
@@ -50,6 +66,7 @@ export const GoogleMap = (props: MapViewProps): ReactElement => {
 				pitchEnabled={false}
 				toolbarEnabled={false}
 				moveOnMarkerPress={false}
+				onPanDrag={onDrag}
 				onMapReady={() => setIsReady(true)}
 				onPress={({ nativeEvent: { action, coordinate } }) => {
 					if (action !== "marker-press") onMapPress?.(fromCoordinate(coordinate));
@@ -61,11 +78,12 @@ export const GoogleMap = (props: MapViewProps): ReactElement => {
 					({ id, kind, points }) =>
 						points.length > 1 && (
 							<Polyline
-								key={id}
+								// iOS never takes the dashes off a line, so a line of another kind is a new one.
+								key={`${id} ${kind}`}
 								coordinates={points.map(toCoordinate)}
 								strokeColor={palette[kind]}
 								strokeWidth={LINE_LOOKS[kind].width}
-								lineDashPattern={LINE_LOOKS[kind].dashes}
+								lineDashPattern={dashesOf({ kind, points })}
 								zIndex={kind === "trail" ? 1 : 0}
 							/>
 						),
@@ -80,7 +98,7 @@ export const GoogleMap = (props: MapViewProps): ReactElement => {
 					/>
 				))}
 			</NativeMap>
-			<MapButtons onFitPress={onFitPress} />
+			<MapButtons {...buttons} />
 		</>
 	);
 };

@@ -21,7 +21,7 @@ import { useIsWide } from "@/components/theme";
 import { MapButtons } from "../map-buttons.component";
 import { FIT_PADDING, LINE_LOOKS, type MapPalette, useMapPalette } from "../map-look";
 import type { MapLine, MapViewProps } from "../map-props";
-import { useFit } from "../use-fit";
+import { useView } from "../use-view";
 import { BaseLayer } from "./base-layer";
 import { type MarkerEvents, MarkerLayer } from "./marker-layer";
 
@@ -134,14 +134,19 @@ const LeafletMap = (props: MapViewProps): ReactElement => {
 		};
 	}, [fillsScreen]);
 
-	const onFitPress = useFit(props, hasSize, (points) =>
-		map?.fitBounds(latLngBounds(points.map(({ lat, lng }) => [lat, lng])), {
-			paddingTopLeft: [FIT_PADDING, FIT_PADDING / 2],
-			paddingBottomRight: [FIT_PADDING * 1.5, FIT_PADDING / 2 + coveredHeight],
-			maxZoom: MAX_FIT_ZOOM,
-			animate: false,
-		}),
-	);
+	const { onDrag, ...buttons } = useView(props, hasSize, {
+		fit: (points) =>
+			map?.fitBounds(latLngBounds(points.map(({ lat, lng }) => [lat, lng])), {
+				paddingTopLeft: [FIT_PADDING, FIT_PADDING / 2],
+				paddingBottomRight: [FIT_PADDING * 1.5, FIT_PADDING / 2 + coveredHeight],
+				maxZoom: MAX_FIT_ZOOM,
+				animate: false,
+			}),
+		centre: ({ lat, lng }) =>
+			map?.panTo(map.unproject(map.project([lat, lng]).add([0, coveredHeight / 2])), { animate: false }),
+	});
+	const onDragStart = useEffectEvent(onDrag);
+	useEffect(() => void map?.on("dragstart", () => onDragStart()), [map]);
 
 	useEffect(() => {
 		const base = map && hasSize ? new BaseLayer(palette).addTo(map) : undefined;
@@ -161,7 +166,7 @@ const LeafletMap = (props: MapViewProps): ReactElement => {
 	return (
 		<div className="map-root" style={variablesOf(palette, coveredHeight)}>
 			<div ref={container} role="group" aria-label="Map" />
-			<MapButtons onFitPress={onFitPress} onZoomPress={isWide || canPlace ? onZoomPress : undefined} />
+			<MapButtons {...buttons} onZoomPress={isWide || canPlace ? onZoomPress : undefined} />
 		</div>
 	);
 };
