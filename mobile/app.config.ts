@@ -18,8 +18,12 @@ const config: ExpoConfig = {
 		package: APP_ID,
 		allowBackup: false,
 		adaptiveIcon: { foregroundImage: "./src/assets/mark.png", backgroundColor: NAVY },
-		// expo-task-manager schedules a job that survives restarts, and crashes without this.
-		permissions: ["RECEIVE_BOOT_COMPLETED"],
+		permissions: [
+			// expo-task-manager schedules a job that survives restarts, and crashes without this.
+			"RECEIVE_BOOT_COMPLETED",
+			// Shows the location service in the notification drawer.
+			"POST_NOTIFICATIONS",
+		],
 	},
 	web: { output: "single", favicon: "./src/assets/icon.png" },
 	extra: {
@@ -27,6 +31,8 @@ const config: ExpoConfig = {
 		hasMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
 	},
 	plugins: [
+		// Built with Xcode 27, an app without the scene life cycle stops at launch.
+		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		"expo-font",
 		"expo-secure-store",
 		"@react-native-community/datetimepicker",

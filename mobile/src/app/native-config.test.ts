@@ -47,12 +47,19 @@ test("Android may locate in the background, and gets no camera, microphone or ba
 			"FOREGROUND_SERVICE",
 			"FOREGROUND_SERVICE_LOCATION",
 			"RECEIVE_BOOT_COMPLETED",
+			"POST_NOTIFICATIONS",
 		]),
 	);
 	expect(granted.filter((name) => /CAMERA|RECORD_AUDIO/.test(name))).toEqual([]);
 	expect(application[0].$["android:allowBackup"]).toBe("false");
 	expect(application[0]["meta-data"]).toContainEqual({
 		$: { "android:name": "com.google.android.geo.API_KEY", "android:value": "android-key" },
+	});
+});
+
+test("iOS has the scene life cycle that Xcode 27 requires", () => {
+	expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+		UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
 	});
 });
 

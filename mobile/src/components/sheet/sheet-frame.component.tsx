@@ -4,6 +4,7 @@ import RawSheet from "react-native-raw-bottom-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "../button.component";
+import { useKeyboardHeight } from "../keyboard.component";
 import { RailContext } from "../rail.context";
 import { Row, Stack } from "../stack.component";
 import { Text } from "../text.component";
@@ -22,7 +23,10 @@ export const SheetFrame = ({ title, onClose, footer, children }: SheetProps): Re
 	const styles = useStyles(themedStyles);
 	const { bottom } = useSafeAreaInsets();
 	const marginLeft = useContext(RailContext);
-	const place = useIsWide() ? [styles.dialog, { marginLeft }] : { paddingBottom: bottom };
+	const keyboardHeight = useKeyboardHeight();
+	const place = useIsWide()
+		? [styles.dialog, { marginLeft }]
+		: { paddingBottom: keyboardHeight ? 0 : bottom };
 	return (
 		<RawSheet
 			closeDuration={0}
@@ -32,8 +36,14 @@ export const SheetFrame = ({ title, onClose, footer, children }: SheetProps): Re
 				onRequestClose: onClose,
 				accessibilityLabel: title,
 				statusBarTranslucent: true,
+				// Unless told, an iPhone turns a modal upright.
+				supportedOrientations: ["portrait", "landscape"],
 			}}
-			customStyles={{ wrapper: styles.backdrop, container: [styles.sheet, place] }}
+			customAvoidingViewProps={{ behavior: undefined }}
+			customStyles={{
+				wrapper: [styles.backdrop, { marginBottom: keyboardHeight }],
+				container: [styles.sheet, place],
+			}}
 		>
 			<Row style={styles.header}>
 				<Stack grow style={styles.title}>
