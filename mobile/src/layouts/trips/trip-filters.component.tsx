@@ -8,7 +8,7 @@ import { Chip } from "@/components/chip.component";
 import { FilterChips, type Option, optionsOf } from "@/components/form/choice-field.component";
 import { SelectBox } from "@/components/form/select-field.component";
 import { Sheet } from "@/components/sheet/sheet.component";
-import { Row, Stack } from "@/components/stack.component";
+import { Columns, Row, Stack } from "@/components/stack.component";
 
 export interface TripChoice {
 	date?: Day;
@@ -16,19 +16,27 @@ export interface TripChoice {
 	from?: Day;
 	state?: TripState;
 	routeId?: string;
+	busId?: string;
+	driverMemberId?: string;
 }
+
+const SELECTS = [
+	{ name: "routeId", label: "Route", all: "All routes" },
+	{ name: "busId", label: "Bus", all: "All buses" },
+	{ name: "driverMemberId", label: "Driver", all: "All drivers" },
+] as const;
 
 interface TripFiltersProps {
 	choice: TripChoice;
 	today: Day;
-	routes: Option<string>[] | undefined;
+	options: Record<(typeof SELECTS)[number]["name"], Option<string>[] | undefined>;
 	onChange(change: TripChoice): void;
 }
 
 const STATES = [{ value: undefined, label: "All" }, ...optionsOf(TRIP_STATE_LABELS)];
 
-export const TripFilters = ({ choice, today, routes = [], onChange }: TripFiltersProps): ReactElement => {
-	const { date, from, state, routeId } = choice;
+export const TripFilters = ({ choice, today, options, onChange }: TripFiltersProps): ReactElement => {
+	const { date, from, state } = choice;
 	const [calendarMonth, setCalendarMonth] = useState<string>();
 	const days = [
 		{ value: undefined, label: state ? "Any day" : "Upcoming" },
@@ -68,17 +76,23 @@ export const TripFilters = ({ choice, today, routes = [], onChange }: TripFilter
 				value={state}
 				onChange={(value) => onChange({ state: value })}
 			/>
-			{(routes.length > 1 || routeId) && (
-				<Stack style={styles.route}>
-					<SelectBox<string | undefined>
-						label="Route"
-						hideLabel
-						options={[{ value: undefined, label: "All routes" }, ...routes]}
-						value={routeId}
-						onChange={(value) => onChange({ routeId: value })}
-					/>
-				</Stack>
-			)}
+			<Stack style={styles.selects}>
+				<Columns minWidth={108} gap={6}>
+					{SELECTS.map(
+						({ name, label, all }) =>
+							((options[name]?.length ?? 0) > 1 || choice[name] !== undefined) && (
+								<SelectBox<string | undefined>
+									key={name}
+									label={label}
+									hideLabel
+									options={[{ value: undefined, label: all }, ...(options[name] ?? [])]}
+									value={choice[name]}
+									onChange={(value) => onChange({ [name]: value })}
+								/>
+							),
+					)}
+				</Columns>
+			</Stack>
 			{calendarMonth && (
 				<Sheet title="Show trips leaving on" onClose={() => setCalendarMonth(undefined)}>
 					<MonthCalendar
@@ -93,4 +107,4 @@ export const TripFilters = ({ choice, today, routes = [], onChange }: TripFilter
 	);
 };
 
-const styles = StyleSheet.create({ route: { marginTop: 4 } });
+const styles = StyleSheet.create({ selects: { marginTop: 4 } });

@@ -8,7 +8,16 @@ import { TripListScene } from "./trip-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
-		Trips: { date?: string; from?: string; state?: string; routeId?: string } | undefined;
+		Trips:
+			| {
+					date?: string;
+					from?: string;
+					state?: string;
+					routeId?: string;
+					busId?: string;
+					driverMemberId?: string;
+			  }
+			| undefined;
 		TripDetail: { id: string };
 		TripEditor:
 			| { id?: string; routeId?: string; date?: string; time?: string; busId?: string; driverId?: string }

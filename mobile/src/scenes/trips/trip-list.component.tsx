@@ -8,10 +8,12 @@ import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
 import { Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
+import { TripTags } from "@/layouts/live/trip-status.component";
 import { TripCard } from "@/layouts/trips/trip-card.component";
 import { type TripChoice, TripFilters } from "@/layouts/trips/trip-filters.component";
+import { useLiveTrips } from "@/scenes/live/use-live-trips";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { useRouteOptions } from "@/scenes/shared/use-options";
+import { useBusOptions, useDriverOptions, useRouteOptions } from "@/scenes/shared/use-options";
 import { usePagedQuery } from "@/store/use-paged-query";
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
@@ -35,20 +37,29 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 		from: params?.date ? undefined : day.safeParse(params?.from).data,
 		state: TRIP_STATES.find((state) => state === params?.state),
 		routeId: id.safeParse(params?.routeId).data,
+		busId: id.safeParse(params?.busId).data,
+		driverMemberId: id.safeParse(params?.driverMemberId).data,
 	};
-	const { date, from, state, routeId } = choice;
+	const { date, routeId, busId, driverMemberId: driverId } = choice;
 	const trips = usePagedQuery(tripEndpoints.list, { query: filterFor(choice) }, { pollMs: MINUTE });
-	const routes = useRouteOptions();
+	const options = { routeId: useRouteOptions(), busId: useBusOptions(), driverMemberId: useDriverOptions() };
+	const liveTrips = useLiveTrips(trips.data);
 	const add = {
 		label: "Schedule trip",
 		icon: "add",
 		edits: true,
 		onPress: () =>
-			navigation.navigate("TripEditor", { routeId, date: date && date >= today ? date : undefined }),
+			navigation.navigate("TripEditor", {
+				routeId,
+				busId,
+				driverId,
+				date: date && date >= today ? date : undefined,
+			}),
 	} as const;
 
 	const renderTrip = (trip: Trip, index: number): ReactElement => {
 		const travelDay = travelDayOf(trip);
+		const live = liveTrips.get(trip.id);
 		return (
 			<Stack gap={8}>
 				{travelDay && travelDay !== travelDayOf(trips.data?.[index - 1]) && (
@@ -56,7 +67,9 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 						{dayHeading(travelDay, today)}
 					</Text>
 				)}
-				<TripCard trip={trip} hideDay onPress={() => navigation.navigate("TripDetail", { id: trip.id })} />
+				<TripCard trip={trip} hideDay onPress={() => navigation.navigate("TripDetail", { id: trip.id })}>
+					{live && <TripTags {...live} />}
+				</TripCard>
 			</Stack>
 		);
 	};
@@ -65,22 +78,21 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 		<Screen title="Trips" body="fill" actions={[add]}>
 			<PagedList
 				query={trips}
-				header={<TripFilters choice={choice} today={today} routes={routes} onChange={navigation.setParams} />}
+				header={
+					<TripFilters choice={choice} today={today} options={options} onChange={navigation.setParams} />
+				}
 				renderItem={renderTrip}
 				empty={
-					date || from || state || routeId
+					Object.values(choice).some(Boolean)
 						? {
 								icon: "search-outline",
 								title: "No trips match",
 								action: {
 									label: "Show upcoming trips",
 									onPress: () =>
-										navigation.setParams({
-											date: undefined,
-											from: undefined,
-											state: undefined,
-											routeId: undefined,
-										}),
+										navigation.setParams(
+											Object.fromEntries(Object.keys(choice).map((name) => [name, undefined])),
+										),
 								},
 							}
 						: {
