@@ -14,6 +14,9 @@ const fresh = () => ({
 	answers: { foreground: "granted", background: "granted" },
 	questions: [] as string[],
 	isLocationOn: true,
+	isBatteryLimited: false,
+	/** Tests set the clock back to drive for hours, and the server then seems to agree unless this is set. */
+	seesServerTime: false,
 	startRefusal: null as string | null,
 	/** The options of the running updates. */
 	updates: null as Record<string, unknown> | null,
@@ -57,10 +60,15 @@ const secureStore = {
 	deleteItemAsync: async () => void (phone.token = null),
 };
 
+const isIos = () => require("react-native").Platform.OS === "ios";
+
+const statusOf = (kind: "foreground" | "background") =>
+	isIos() && !phone.isLocationOn ? "denied" : phone[kind];
+
 const permission = (kind: "foreground" | "background") => ({
-	status: phone[kind],
-	granted: phone[kind] === "granted",
-	...(require("react-native").Platform.OS === "ios"
+	status: statusOf(kind),
+	granted: statusOf(kind) === "granted",
+	...(isIos()
 		? { ios: { accuracy: phone.isPrecise ? "full" : "reduced" } }
 		: { android: { accuracy: phone.isPrecise ? "fine" : "coarse" } }),
 });
@@ -100,6 +108,8 @@ const axios = jest.requireActual("axios");
 const connectedAxios = () => {
 	const adapter = async (config) => {
 		if (!phone.isOnline) throw new axios.AxiosError("Network Error", "ERR_NETWORK", config);
+		if (config.url.endsWith("/api/time") && !phone.seesServerTime)
+			return { status: 200, data: { now: new Date(Date.now()).toISOString() } };
 		phone.requests.push({ method: config.method, url: config.url, data: config.data });
 		const send = () => axios.getAdapter("http")(config);
 		return phone.intercept ? phone.intercept(config, send) : send();
@@ -113,5 +123,8 @@ export const mockNativeModules = () => {
 	jest.doMock("expo-secure-store", () => secureStore);
 	jest.doMock("expo-location", () => location);
 	jest.doMock("expo-task-manager", () => taskManager);
+	jest.doMock("expo-battery", () => ({
+		isBatteryOptimizationEnabledAsync: async () => phone.isBatteryLimited,
+	}));
 	jest.doMock("axios", connectedAxios);
 };
