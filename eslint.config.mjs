@@ -3,6 +3,8 @@ import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import tseslint from "typescript-eslint";
 
+import { serverFloors } from "./scripts/server-floors.mjs";
+
 const tests = ["**/*.test.*", "**/testing/**", "e2e/**"];
 
 const forbidImports = (files, group, message, ignores = []) => ({
@@ -55,12 +57,28 @@ export default tseslint.config(
 			],
 		},
 	},
-	forbidImports(
-		["server/src/**"],
-		["**/mobile/**", "**/stand-in/**"],
-		"The server imports neither the app nor the stand-in.",
-		["server/src/stand-in/**"],
-	),
+	{
+		files: ["server/src/**"],
+		ignores: tests,
+		plugins: { server: { rules: { floors: serverFloors } } },
+		rules: { "server/floors": "error" },
+	},
+	{
+		files: ["server/src/**"],
+		ignores: [...tests, "server/src/3-trip-changes/**", "server/src/stand-in/sample/history.ts"],
+		rules: {
+			"no-restricted-syntax": [
+				"error",
+				...[
+					"CallExpression[callee.property.name=/^(insert|update|delete)$/] > Identifier[name=/^(trips|bookings)$/]",
+					"TemplateElement[value.raw=/(update|insert into|delete from) (trips|bookings)\\b/]",
+				].map((selector) => ({
+					selector,
+					message: "Trips and bookings are written only through changeTrips.",
+				})),
+			],
+		},
+	},
 	appLayer("navigation", []),
 	appLayer("scenes", ["navigation"]),
 	appLayer("layouts", ["navigation", "scenes", "store"]),

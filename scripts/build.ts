@@ -37,7 +37,7 @@ const buildServer = async (): Promise<void> => {
 	for (const name of existsSync("dist") ? readdirSync("dist") : [])
 		if (name.endsWith(".js")) rmSync(join("dist", name));
 	await build({
-		entryPoints: { cli: "server/src/cli.ts", demo: "server/src/stand-in/main.ts" },
+		entryPoints: { cli: "server/src/commands/cli.ts", demo: "server/src/stand-in/main.ts" },
 		outdir: "dist",
 		bundle: true,
 		splitting: true,

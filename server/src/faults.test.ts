@@ -11,7 +11,7 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { readConfig } from "./platform/config";
 import { openDatabase } from "./platform/database/open";
-import { runJobIfDue } from "./platform/jobs";
+import { runJobIfDue } from "./platform/runtime/jobs";
 import { HYDERABAD_ROUTE, newEmail } from "./testing/company";
 import { createPostgresDatabase, postgresUrl } from "./testing/databases";
 import { startFaultyLink } from "./testing/faulty-link";

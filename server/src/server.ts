@@ -1,14 +1,15 @@
 import type { FastifyInstance } from "fastify";
 
-import { modules } from "./modules";
 import { type Clock, systemClock } from "./platform/clock";
 import type { Config } from "./platform/config";
 import type { Database } from "./platform/database/database";
 import { createApp, mountApi } from "./platform/http/app";
 import type { Route } from "./platform/http/route";
-import { scheduleJobs } from "./platform/jobs";
 import { createMailer, type SendMail } from "./platform/mail";
-import type { Services } from "./platform/services";
+import { scheduleJobs } from "./platform/runtime/jobs";
+import type { Services } from "./platform/runtime/services";
+import { modules } from "./4-features/all";
+import { accessRulesOf } from "./4-features/auth/access-rules";
 
 export const routes = modules.flatMap((module) => module.routes);
 export const jobs = modules.flatMap((module) => module.jobs ?? []);
@@ -32,7 +33,10 @@ export const buildServer = async (parts: ServerParts): Promise<Server> => {
 	const { config, database, clock = systemClock, sendMail = createMailer(config), isStandIn = false } = parts;
 	const app = createApp(config);
 	const server = { app, services: { config, database, clock, sendMail, isStandIn, log: app.log } };
-	await mountApi(app, server.services, [...routes, ...(parts.extend?.(server) ?? [])]);
+	await mountApi(app, server.services, accessRulesOf(server.services), [
+		...routes,
+		...(parts.extend?.(server) ?? []),
+	]);
 	return server;
 };
 

@@ -5,7 +5,7 @@ import { occupancyPct } from "../occupancy";
 import { isOpen } from "../trips/lifecycle";
 import { countOf } from "../words";
 import { type AppliedOffer, bestOffer, discountedFare } from "./price";
-import { hasReachedStop, type OfferedTrip, seatsAtStop, stepSwitch } from "./switches";
+import { hasReachedStop, isSwitchedOn, type OfferedTrip, seatsAtStop } from "./switches";
 import { expiresAt, type NamedTerms, placeInWindow, windowEdge } from "./terms";
 
 const stateAndReason = (offer: NamedTerms, trip: OfferedTrip, now: Instant): [StandingState, string] => {
@@ -20,7 +20,7 @@ const stateAndReason = (offer: NamedTerms, trip: OfferedTrip, now: Instant): [St
 		return ["not_open", `Window opens in ${formatWait(windowEdge(offer, trip.departAt) - now)}`];
 	if (offer.stopOccPct === null) return ["on", "On"];
 
-	if (stepSwitch(offer, trip, trip.switches[offer.id]))
+	if (isSwitchedOn(offer, trip))
 		return [
 			"on",
 			`On: stops in ${countOf(seatsAtStop(offer.stopOccPct, trip.seats) - trip.seatsSold, "seat")}`,

@@ -12,7 +12,7 @@ import {
 	type TripFacts,
 } from "./terms";
 
-/** One trip's switches by offer id. It holds only the offers whose window the trip is in. */
+/** One trip's switches by `switchKey`. It holds only the offers whose window the trip is in. */
 export type Switches = Record<string, boolean>;
 
 /** All that a trip remembers about offers. */
@@ -41,19 +41,27 @@ export const stepSwitch = (terms: Terms, load: Load, wasOn = beginsOn(terms)): b
 	return wasOn || (terms.startOccPct !== null && load.seatsSold * 100 <= terms.startOccPct * load.seats);
 };
 
-const isInWindow = (terms: Terms, trip: TripFacts, now: Instant): boolean =>
-	placeInWindow(terms, trip.departAt, now) === "inside" && isOpen(trip.state) && covers(terms, trip);
+/** A reset changes the key, so it takes effect on every trip without writing to any. */
+export const switchKey = ({ id, resets }: Pick<NamedTerms, "id" | "resets">): string =>
+	resets ? `${id}:${resets}` : id;
+
+/** The trip's switch at its present occupancy, however late the stored one is. */
+export const isSwitchedOn = (offer: NamedTerms, trip: OfferedTrip): boolean =>
+	stepSwitch(offer, trip, trip.switches[switchKey(offer)]);
 
 /** Whether only a pause or the switch could keep the offer off this trip now. */
 const isInPlay = (terms: Terms, trip: TripFacts, now: Instant): boolean =>
-	isInWindow(terms, trip, now) && now < expiresAt(terms);
+	placeInWindow(terms, trip.departAt, now) === "inside" &&
+	isOpen(trip.state) &&
+	covers(terms, trip) &&
+	now < expiresAt(terms);
 
 /** Paused offers are stepped too, so that one resumes where occupancy has left it. */
 export const stepSwitches = (offers: readonly NamedTerms[], trip: OfferedTrip, now: Instant): Switches => {
 	const switches: Switches = {};
 	for (const offer of offers) {
 		if (switchesItself(offer) && isInPlay(offer, trip, now))
-			switches[offer.id] = stepSwitch(offer, trip, trip.switches[offer.id]);
+			switches[switchKey(offer)] = isSwitchedOn(offer, trip);
 	}
 	return switches;
 };
@@ -61,27 +69,30 @@ export const stepSwitches = (offers: readonly NamedTerms[], trip: OfferedTrip, n
 export const areSameSwitches = (a: Switches, b: Switches): boolean =>
 	Object.keys(a).length === Object.keys(b).length && Object.keys(a).every((id) => a[id] === b[id]);
 
-/** A missing switch reads as where it begins, so two sets can differ and yet give the same fares, now and later. */
-export const priceAlike = (offers: readonly NamedTerms[], a: Switches, b: Switches): boolean =>
-	offers.every((offer) => (a[offer.id] ?? beginsOn(offer)) === (b[offer.id] ?? beginsOn(offer)));
+/** The offers whose switch went on or off between two sets. A missing switch reads as where it begins. */
+export const flipsBetween = <Offer extends NamedTerms>(
+	offers: readonly Offer[],
+	before: Switches,
+	after: Switches,
+): { offer: Offer; isOn: boolean }[] => {
+	const byOffer = new Map(Object.entries(before).map(([key, isOn]) => [key.split(":")[0], isOn]));
+	return offers.flatMap((offer) => {
+		const isOn = after[switchKey(offer)];
+		return isOn === undefined || isOn === (byOffer.get(offer.id) ?? beginsOn(offer)) ? [] : { offer, isOn };
+	});
+};
 
-/** Steps the switch as it reads it, so the answer is right however late the stored one is. */
 export const isInForce = (offer: NamedTerms, trip: OfferedTrip, now: Instant): boolean =>
 	offer.setting === "active" &&
 	isInPlay(offer, trip, now) &&
 	!trip.pausedOfferIds.includes(offer.id) &&
-	stepSwitch(offer, trip, trip.switches[offer.id]);
+	isSwitchedOn(offer, trip);
 
 /** A change of thresholds, window or routes starts every switch afresh. */
 export const resetsSwitches = (before: Terms, after: Terms): boolean =>
 	(["type", "windowHours", "startOccPct", "stopOccPct", "routeIds"] as const).some(
 		(field) => String(before[field]) !== String(after[field]),
 	);
-
-export const withoutSwitch = <Trip extends OfferMemory>(trip: Trip, offerId: string): Trip => {
-	const { [offerId]: dropped, ...switches } = trip.switches;
-	return { ...trip, switches };
-};
 
 export interface SwitchCount {
 	tripsInWindow: number;
@@ -91,16 +102,14 @@ export interface SwitchCount {
 /** A trip paused by hand says nothing about the automatic control, so it is left out. */
 export const countSwitches = (
 	offer: NamedTerms,
-	trips: readonly OfferedTrip[],
+	groups: readonly (OfferedTrip & { tripCount: number })[],
 	now: Instant,
-	mostOn = Infinity,
 ): SwitchCount => {
 	const count = { tripsInWindow: 0, tripsOn: 0 };
-	for (const trip of now < expiresAt(offer) ? trips : []) {
-		if (!isInWindow(offer, trip, now) || trip.pausedOfferIds.includes(offer.id)) continue;
-		count.tripsInWindow++;
-		if (stepSwitch(offer, trip, trip.switches[offer.id])) count.tripsOn++;
-		if (count.tripsOn === mostOn) break;
+	for (const trip of groups) {
+		if (!isInPlay(offer, trip, now) || trip.pausedOfferIds.includes(offer.id)) continue;
+		count.tripsInWindow += trip.tripCount;
+		if (isSwitchedOn(offer, trip)) count.tripsOn += trip.tripCount;
 	}
 	return count;
 };

@@ -27,6 +27,8 @@ export interface NamedTerms extends Terms {
 	id: string;
 	name: string;
 	setting: OfferSetting;
+	/** How often its switches have been started afresh. */
+	resets: number;
 }
 
 /** What the rules need to know of a trip. */
@@ -106,11 +108,16 @@ export const suits = (terms: Terms, segment: Segment): boolean =>
 export const windowEdge = (terms: Terms, departAt: Instant): Instant =>
 	departAt - (terms.windowHours ?? 0) * HOUR;
 
-/** The edge itself belongs to Last Minute. Flat and Percent have no window, and so are always inside. */
+/** The first and last departures that are in the window now. The edge itself belongs to Last Minute. */
+export const departuresInWindow = (terms: Terms, now: Instant): { first: Instant; last: Instant } => {
+	if (!switchesItself(terms)) return { first: -Infinity, last: Infinity };
+	const edge = now + (terms.windowHours ?? 0) * HOUR;
+	return terms.type === "advance_booking" ? { first: edge + 1, last: Infinity } : { first: now, last: edge };
+};
+
+/** Flat and Percent have no window, and so are always inside. */
 export const placeInWindow = (terms: Terms, departAt: Instant, now: Instant): "early" | "inside" | "late" => {
-	if (!switchesItself(terms)) return "inside";
-	const isBeforeEdge = now < windowEdge(terms, departAt);
-	if (terms.type === "advance_booking") return isBeforeEdge ? "inside" : "late";
-	if (isBeforeEdge) return "early";
-	return now <= departAt ? "inside" : "late";
+	const { first, last } = departuresInWindow(terms, now);
+	if (departAt > last) return "early";
+	return departAt >= first ? "inside" : "late";
 };

@@ -2,10 +2,10 @@ import { rmSync } from "node:fs";
 
 import { afterAll, expect, test } from "vitest";
 
-import { issueFinalInvoices } from "../modules/invoices/issue";
-import { invoices } from "../modules/invoices/tables";
 import { readConfig } from "../platform/config";
 import { newId } from "../platform/database/columns";
+import { invoices } from "../1-records/tables/invoices";
+import { issueFinalInvoices } from "../4-features/invoices/issue";
 import { spawnCommand, temporaryFolder } from "../testing/server-process";
 import { withDatabase } from "./command";
 

@@ -1,8 +1,8 @@
 import { formatPaise } from "@bus-console/domain/money";
 
-import { recordPayment } from "../modules/invoices/payment";
 import { systemClock } from "../platform/clock";
 import { StartError } from "../platform/start-error";
+import { recordPayment } from "../4-features/invoices/payment";
 import { type Command, withDatabase } from "./command";
 
 export const markPaid: Command = {

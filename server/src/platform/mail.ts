@@ -1,6 +1,5 @@
-import { createTransport } from "nodemailer";
-
 import { isLoopbackHost } from "@bus-console/domain/server-address";
+import { createTransport } from "nodemailer";
 
 import type { Config } from "./config";
 

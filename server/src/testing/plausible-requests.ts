@@ -3,7 +3,7 @@ import type { Endpoint } from "@bus-console/domain/contract/endpoint";
 import fc from "fast-check";
 import { z } from "zod";
 
-import { tableOfPath } from "../platform/access/tenancy";
+import { tableOfPath } from "../platform/access/reach";
 import type { Db } from "../platform/database/database";
 import { HYDERABAD_ROUTE } from "./company";
 import { idsIn } from "./table-dump";

@@ -1,6 +1,6 @@
 import { created } from "../platform/database/records";
-import { channelKeys } from "../modules/channel/tables";
 import { CHANNEL_KEY_PREFIX, hashSecret, newSecret } from "../platform/secrets";
+import { channelKeys } from "../1-records/tables/channel-keys";
 import type { TestServer } from "./test-server";
 
 export const channelClientFor = async (server: TestServer, operatorId: string) => {

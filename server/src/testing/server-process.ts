@@ -18,7 +18,7 @@ export const BUILT_COMMAND = "../../dist/cli.js";
 export const temporaryFolder = () => mkdtempSync(join(tmpdir(), "bus-console-"));
 
 /** Runs one of the server's entry points from source, with only the given settings. */
-export const spawnCommand = (args: string[], settings: Record<string, string>, entry = "cli.ts") => {
+export const spawnCommand = (args: string[], settings: Record<string, string>, entry = "commands/cli.ts") => {
 	const child = spawn(
 		process.execPath,
 		[...(entry.endsWith(".ts") ? ["--import", "tsx"] : []), join(SOURCE, entry), ...args],
@@ -50,7 +50,7 @@ export const spawnCommand = (args: string[], settings: Record<string, string>, e
 /** A real server process on loopback. Codes are read from its terminal, unless `codeFor` has another source. */
 export const startServerProcess = async (
 	settings: Record<string, string>,
-	{ entry = "cli.ts", codeFor = undefined as ((email: string) => Promise<string>) | undefined } = {},
+	{ entry = "commands/cli.ts", codeFor = undefined as ((email: string) => Promise<string>) | undefined } = {},
 ) => {
 	const running = spawnCommand([], settings, entry);
 	const origin = await running.waitFor((output) => /ready at (\S+)\n/.exec(output)?.[1]);

@@ -7,7 +7,7 @@ import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
 import { reportEndpoints, type ReportQuery } from "@bus-console/domain/contract/reports";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 
-import { photos } from "../modules/photos/tables";
+import { photos } from "../1-records/tables/photos";
 import { everyPage } from "./every-page";
 import type { TestServer } from "./test-server";
 

@@ -2,6 +2,7 @@ import type { Endpoint } from "@bus-console/domain/contract/endpoint";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { accessRulesOf } from "../../4-features/auth/access-rules";
 import { routes } from "../../server";
 import { seedSample } from "../../stand-in/sample/seed";
 import { plausibleRequests } from "../../testing/plausible-requests";
@@ -91,9 +92,9 @@ test("another operator can neither read, change nor refer to our records, throug
 
 test("a route without an access rule stops the server from starting", async () => {
 	const endpoint = { method: "GET", path: "/anything", summary: "" } as Endpoint;
-	expect(() => guardFor({ endpoint, handle: async () => {} }, server.services)).toThrow(
-		"declares no access rule",
-	);
+	expect(() =>
+		guardFor({ endpoint, handle: async () => {} }, server.db, accessRulesOf(server.services)),
+	).toThrow("declares no access rule");
 });
 
 test("the OpenAPI document lists every route", async () => {

@@ -1,12 +1,11 @@
-import type { Access } from "@bus-console/domain/contract/endpoint";
+import type { Access, Endpoint } from "@bus-console/domain/contract/endpoint";
 import { id } from "@bus-console/domain/contract/fields";
+import type { SQL } from "drizzle-orm";
 
-import { forbidden, notFound, unauthorized } from "../http/errors";
-import type { Route } from "../http/route";
-import type { Services } from "../services";
+import type { Db } from "../database/database";
+import { forbidden, notFound, unauthorized } from "../errors";
 import type { Actor } from "./actors";
-import { identifierOf } from "./identify";
-import { requireReachable, tableOfPath } from "./tenancy";
+import { requireReachable, tableOfPath } from "./reach";
 
 const isAllowed = (actor: Actor, access: Exclude<Access, "public">): boolean => {
 	if (access === "channel") return actor.kind === "channel";
@@ -22,6 +21,13 @@ const normaliseIds = (params: Record<string, string>): void => {
 	}
 };
 
+/** What the guard needs to know of the product's people and keys. */
+export interface AccessRules {
+	identify(authorization: string | undefined): Promise<Actor | undefined>;
+	/** Narrows the rows of a table that the actor may reach within their own company. */
+	limitOn(table: string, actor: Actor): SQL | undefined;
+}
+
 type Guard = (
 	authorization: string | undefined,
 	params: Record<string, string>,
@@ -29,14 +35,14 @@ type Guard = (
 
 /** The one place that decides who may make a call, and on whose records. */
 export const guardFor = (
-	{ endpoint: { access, path }, ownTenancyCheck }: Route,
-	services: Services,
+	{ endpoint: { access, path }, ownTenancyCheck }: { endpoint: Endpoint; ownTenancyCheck?: boolean },
+	db: Db,
+	{ identify, limitOn }: AccessRules,
 ): Guard => {
 	const table = tableOfPath(path);
 	if (!access?.length) throw new Error(`${path} declares no access rule`);
 	if (table && (access === "public" || access === "user"))
 		throw new Error(`${path} has an :id but no operator to check it against`);
-	const identify = identifierOf(services);
 
 	return async (authorization, params) => {
 		if (access === "public") return void normaliseIds(params);
@@ -45,7 +51,7 @@ export const guardFor = (
 		if (!isAllowed(actor, access)) throw forbidden();
 		normaliseIds(params);
 		if (table && params.id && actor.kind !== "user" && !ownTenancyCheck) {
-			await requireReachable(services.database.db, table, params.id, actor);
+			await requireReachable(db, { table, id: params.id, limit: limitOn(table, actor) }, actor);
 		}
 		return actor;
 	};

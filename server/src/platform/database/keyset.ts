@@ -3,7 +3,7 @@ import { and, asc, desc, gte, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 
-import { invalid } from "../http/errors";
+import { invalid } from "../errors";
 
 export const encodeCursor = (value: unknown): string =>
 	Buffer.from(JSON.stringify(value)).toString("base64url");

@@ -2,7 +2,7 @@ import { type Instant, toIso } from "@bus-console/domain/calendar";
 import { type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
-import { conflict } from "../http/errors";
+import { conflict } from "../errors";
 
 interface Stamps {
 	createdAt: Instant;

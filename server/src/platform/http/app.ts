@@ -10,14 +10,16 @@ import swagger from "@fastify/swagger";
 import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
+import type { AccessRules } from "../access/guard";
 import type { Config } from "../config";
 import { databaseErrorOf } from "../database/database";
-import type { Services } from "../services";
+import { tooManyRequests } from "../errors";
+import type { Services } from "../runtime/services";
 import { StartError } from "../start-error";
-import { toApiError, tooManyRequests } from "./errors";
 import { mountRoute } from "./mount";
 import type { Route } from "./route";
 import { securityHeaders } from "./security-headers";
+import { toApiError } from "./to-api-error";
 import { serveConsole } from "./web";
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
@@ -67,7 +69,12 @@ const parseBodies = async (app: FastifyInstance): Promise<void> => {
 	await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, parts: 10 } });
 };
 
-export const mountApi = async (app: FastifyInstance, services: Services, routes: Route[]): Promise<void> => {
+export const mountApi = async (
+	app: FastifyInstance,
+	services: Services,
+	rules: AccessRules,
+	routes: Route[],
+): Promise<void> => {
 	app.decorateRequest("actor");
 	// Each call is checked against its contract in mountRoute; Fastify only carries the schemas to OpenAPI.
 	app.setValidatorCompiler(() => () => true);
@@ -103,7 +110,7 @@ export const mountApi = async (app: FastifyInstance, services: Services, routes:
 		},
 	});
 
-	for (const route of routes) mountRoute(app, services, route);
+	for (const route of routes) mountRoute(app, services, rules, route);
 	app.get(OPENAPI_PATH, { schema: { hide: true } }, async () => app.swagger());
 	await serveConsole(app);
 };

@@ -4,11 +4,11 @@ import type { FastifyRequest } from "fastify";
 
 import type { Actor } from "../access/actors";
 import { containing, type Db, only } from "../database/database";
-import type { Job } from "../jobs";
-import { prune } from "../prune";
+import { prune } from "../database/prune";
+import { idempotencyKeys } from "../database/tables";
+import { conflict } from "../errors";
+import type { Job } from "../runtime/jobs";
 import { hashSecret } from "../secrets";
-import { idempotencyKeys } from "../tables";
-import { conflict } from "./errors";
 
 interface Attempt {
 	request: FastifyRequest;

@@ -4,9 +4,9 @@ import { id } from "@bus-console/domain/contract/fields";
 import type { FastifyInstance, FastifySchema } from "fastify";
 import { z } from "zod";
 
-import { guardFor } from "../access/guard";
-import type { Services } from "../services";
-import { unsupportedType, validated } from "./errors";
+import { type AccessRules, guardFor } from "../access/guard";
+import { unsupportedType, validated } from "../errors";
+import type { Services } from "../runtime/services";
 import { oncePerKey } from "./idempotency";
 import type { Call, Route } from "./route";
 
@@ -43,9 +43,14 @@ const documentationOf = (endpoint: Endpoint): FastifySchema => {
 	};
 };
 
-export const mountRoute = (app: FastifyInstance, services: Services, route: Route): void => {
+export const mountRoute = (
+	app: FastifyInstance,
+	services: Services,
+	rules: AccessRules,
+	route: Route,
+): void => {
 	const { endpoint } = route;
-	const guard = guardFor(route, services);
+	const guard = guardFor(route, services.database.db, rules);
 	const isOneTransaction = endpoint.method !== "GET" && !route.ownTransaction;
 
 	app.route({

@@ -4,7 +4,7 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 
 import type { ActorFor } from "../access/actors";
 import type { Db } from "../database/database";
-import type { Services } from "../services";
+import type { Services } from "../runtime/services";
 
 export interface Call<E extends Endpoint> {
 	actor: ActorFor<E["access"]>;

@@ -3,8 +3,8 @@ import { existsSync } from "node:fs";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
+import { notFound } from "../errors";
 import { WEB_DIR } from "../paths";
-import { notFound } from "./errors";
 
 /** Serves the console's build, and its page for every path that the app routes itself. */
 export const serveConsole = async (app: FastifyInstance): Promise<void> => {

@@ -3,8 +3,8 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { and, eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 
-import { offerSwitches } from "../../modules/offers/tables";
-import { ownedBy } from "../../platform/access/tenancy";
+import { ownedBy } from "../../platform/database/tenancy";
+import { offerSwitches } from "../../1-records/tables/offers";
 import { startTestServer } from "../../testing/test-server";
 import { CORRIDORS } from "./catalogue";
 import { createFleet } from "./fleet";

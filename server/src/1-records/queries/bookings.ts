@@ -1,0 +1,55 @@
+import { toIso, toIsoOrNull } from "@bus-console/domain/calendar";
+import type { Booking } from "@bus-console/domain/contract/bookings";
+import type { PriceStep, PriceStepView } from "@bus-console/domain/contract/pricing";
+import { toRupees } from "@bus-console/domain/money";
+import { eq } from "drizzle-orm";
+
+import type { Db } from "../../platform/database/database";
+import { recordView } from "../../platform/database/records";
+import { found } from "../../platform/errors";
+import { bookings } from "../tables/bookings";
+import { routePlans } from "../tables/routes";
+import { trips } from "../tables/trips";
+
+export const selectBookings = (db: Db) =>
+	db
+		.select({
+			booking: bookings,
+			origin: routePlans.origin,
+			destination: routePlans.destination,
+			departAt: trips.departAt,
+		})
+		.from(bookings)
+		.innerJoin(trips, eq(trips.id, bookings.tripId))
+		.innerJoin(routePlans, eq(routePlans.id, trips.planId));
+export type NamedBooking = Awaited<ReturnType<typeof selectBookings>>[number];
+
+export const stepsView = (steps: PriceStep[]): PriceStepView[] =>
+	steps.map((step) => ({ ...step, fare: toRupees(step.fare) }));
+
+export const bookingView = ({ booking, origin, destination, departAt }: NamedBooking): Booking => ({
+	...recordView(booking),
+	tripId: booking.tripId,
+	origin,
+	destination,
+	departAt: toIso(departAt),
+	externalRef: booking.externalRef,
+	seats: booking.seats,
+	segment: booking.segment,
+	channel: booking.channel,
+	status: booking.status,
+	fromStopId: booking.fromStopId,
+	fromStopName: booking.fromStopName,
+	toStopId: booking.toStopId,
+	toStopName: booking.toStopName,
+	farePaid: toRupees(booking.farePaid),
+	quotedTotal: toRupees(booking.quotedTotal),
+	offerId: booking.offerId,
+	discount: toRupees(booking.discount),
+	steps: stepsView(booking.steps),
+	bookedAt: toIso(booking.bookedAt),
+	cancelledAt: toIsoOrNull(booking.cancelledAt),
+});
+
+export const readBooking = async (db: Db, id: string): Promise<Booking> =>
+	bookingView(found(await selectBookings(db).where(eq(bookings.id, id))));

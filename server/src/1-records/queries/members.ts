@@ -1,0 +1,20 @@
+import { toIsoOrNull } from "@bus-console/domain/calendar";
+import type { Member } from "@bus-console/domain/contract/members";
+import { sql } from "drizzle-orm";
+
+import { recordView } from "../../platform/database/records";
+import { type MemberRow, members } from "../tables/members";
+
+/** `memberLabel` in SQL, for joins. */
+export const memberName = sql<string | null>`coalesce(nullif(${members.name}, ''), ${members.email})`;
+
+export const memberView = (row: MemberRow): Member => ({
+	...recordView(row),
+	operatorId: row.operatorId,
+	userId: row.userId,
+	email: row.email,
+	name: row.name,
+	role: row.role,
+	status: row.status,
+	invitationExpiresAt: toIsoOrNull(row.invitationExpiresAt),
+});

@@ -1,0 +1,76 @@
+import { type Instant, startOfDay } from "@bus-console/domain/calendar";
+import type { Page, PageQuery } from "@bus-console/domain/contract/paging";
+import type { OfferedTrip } from "@bus-console/domain/offers/switches";
+import { departuresInWindow, expiresAt, type Terms } from "@bus-console/domain/offers/terms";
+import { and, gte, lt, lte, sql, type SQL } from "drizzle-orm";
+
+import { type Db, only, rowsOf } from "../platform/database/database";
+import { ownedBy, type Tenant } from "../platform/database/tenancy";
+import { inSlices } from "../platform/slices";
+import { byDeparture, isOnRoutes } from "../1-records/queries/trips";
+import { isOpenTrip, trips } from "../1-records/tables/trips";
+
+const TRIPS_PER_READ = 1000;
+
+export type TripWithOffers = OfferedTrip & { id: string };
+
+/** In order of departure. They come as one JSON value, which is several times cheaper than a row each. */
+export const readOfferedTrips = async (
+	db: Db,
+	which: SQL | undefined,
+	limit?: number,
+): Promise<TripWithOffers[]> => {
+	const rows = await rowsOf<{ offered: TripWithOffers[] | null }>(
+		db,
+		sql`select json_agg(offered) as offered from (
+			select id, route_id as "routeId", round(date_part('epoch', depart_at) * 1000) as "departAt", travel_date as "travelDate",
+				state, seats, seats_sold as "seatsSold", base_fare as "baseFare", switches, paused_offer_ids as "pausedOfferIds"
+			from trips where ${which} order by depart_at, id limit ${limit ?? null}) offered`,
+	);
+	return only(rows).offered ?? [];
+};
+
+export const readOfferedPage = async (
+	db: Db,
+	which: SQL | undefined,
+	query: PageQuery,
+): Promise<Page<TripWithOffers>> =>
+	byDeparture.page(
+		await readOfferedTrips(db, and(which, byDeparture.where(query)), query.limit + 1),
+		query,
+		(trip) => trip,
+	);
+
+/** The trips among `which` that pass `isWanted`, read a slice at a time until there are `enough`. */
+export const findOfferedTrips = async (
+	db: Db,
+	which: SQL | undefined,
+	isWanted: (trip: TripWithOffers) => boolean,
+	enough = Infinity,
+): Promise<TripWithOffers[]> => {
+	const wanted: TripWithOffers[] = [];
+	let cursor: string | undefined;
+	await inSlices(async () => {
+		const page = await readOfferedPage(db, which, { cursor, limit: Math.min(TRIPS_PER_READ, 4 * enough) });
+		wanted.push(...page.items.filter(isWanted));
+		cursor = page.nextCursor ?? undefined;
+		return cursor !== undefined && wanted.length < enough;
+	});
+	return wanted;
+};
+
+export const isOpenFrom = (tenant: Tenant, from: Instant): SQL | undefined =>
+	and(ownedBy(trips, tenant), isOpenTrip, gte(trips.departAt, from));
+
+/** Narrows what is read to the offer's season and routes. `covers` has the last word. */
+export const mayBeCovered = (terms: Terms): SQL | undefined =>
+	and(
+		gte(trips.departAt, startOfDay(terms.validFrom)),
+		lt(trips.departAt, expiresAt(terms)),
+		terms.routeIds.length > 0 ? isOnRoutes(terms.routeIds) : undefined,
+	);
+
+export const hasWindowOpened = (terms: Terms, now: Instant): SQL | undefined => {
+	const { last } = departuresInWindow(terms, now);
+	return Number.isFinite(last) ? lte(trips.departAt, last) : undefined;
+};

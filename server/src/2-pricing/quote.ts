@@ -1,0 +1,76 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import type { Quote, TicketRequest } from "@bus-console/domain/contract/bookings";
+import type { PriceStep } from "@bus-console/domain/contract/pricing";
+import type { Stop } from "@bus-console/domain/contract/routes";
+import { type Paise, toRupees } from "@bus-console/domain/money";
+import { describeDiscount } from "@bus-console/domain/offers/describe";
+import { bestOffer } from "@bus-console/domain/offers/price";
+import { allowsDrop, allowsPickup } from "@bus-console/domain/routes/stops";
+
+import type { Db } from "../platform/database/database";
+import { invalid } from "../platform/errors";
+import { stepsView } from "../1-records/queries/bookings";
+import type { TripRow } from "../1-records/tables/trips";
+import { readSaleContext, type SaleContext } from "./sale-context";
+import { ticketFare } from "./ticket-fare";
+
+export interface PricedTicket {
+	from: Stop;
+	to: Stop;
+	fare: Paise;
+	total: Paise;
+	offerId: string | null;
+	offerName: string | null;
+	discount: Paise;
+	steps: PriceStep[];
+}
+
+const ticketStops = (stops: Stop[], { fromStopId, toStopId }: TicketRequest): { from: Stop; to: Stop } => {
+	const from = fromStopId ? stops.find((stop) => stop.id === fromStopId) : stops[0];
+	const to = toStopId ? stops.find((stop) => stop.id === toStopId) : stops.at(-1);
+	if (!from || !allowsPickup(from)) throw invalid({ fromStopId: "Choose a pickup stop of this trip" });
+	if (!to || !allowsDrop(to)) throw invalid({ toStopId: "Choose a drop stop of this trip" });
+	if (to.order <= from.order) throw invalid({ toStopId: "The drop must come after the pickup" });
+	return { from, to };
+};
+
+/** Writes nothing. The counter and the channel both price with this, before the ticket's own seats count. */
+export const priceWith = async (
+	db: Db,
+	{ trip, stops, current }: SaleContext,
+	request: TicketRequest,
+	now: Instant,
+): Promise<PricedTicket> => {
+	const { from, to } = ticketStops(stops, request);
+	const full = await ticketFare(db, trip, { fromStopId: from.id, toStopId: to.id });
+	const { offer, fare = full.fare } =
+		bestOffer(current, trip, { segment: request.segment, fare: full.fare }, now) ?? {};
+	return {
+		from,
+		to,
+		fare,
+		total: fare * request.seats,
+		offerId: offer?.id ?? null,
+		offerName: offer?.name ?? null,
+		discount: (full.fare - fare) * request.seats,
+		steps: offer
+			? [...full.steps, { kind: "offer", label: `${offer.name}: ${describeDiscount(offer.discount)}`, fare }]
+			: full.steps,
+	};
+};
+
+export const priceTicket = async (
+	db: Db,
+	trip: TripRow,
+	request: TicketRequest,
+	now: Instant,
+): Promise<PricedTicket> => priceWith(db, await readSaleContext(db, trip, now), request, now);
+
+export const quoteView = ({ fare, total, offerId, offerName, discount, steps }: PricedTicket): Quote => ({
+	fare: toRupees(fare),
+	total: toRupees(total),
+	offerId,
+	offerName,
+	discount: toRupees(discount),
+	steps: stepsView(steps),
+});

@@ -1,0 +1,90 @@
+import { dayOf, type Instant } from "@bus-console/domain/calendar";
+import type { Paise } from "@bus-console/domain/money";
+import { and, eq, sql } from "drizzle-orm";
+
+import { type Db, uuidArray } from "../platform/database/database";
+import { created, touched } from "../platform/database/records";
+import { type BookingRow, bookings } from "../1-records/tables/bookings";
+import type { LockedTrip } from "./locked-trips";
+
+export type NewBooking = Omit<typeof bookings.$inferInsert, "operatorId" | "tripId" | `${string}At`>;
+
+export interface BookingChange {
+	trip: LockedTrip;
+	sell?: NewBooking;
+	/** A booking's id, or every booking of the trip. One that is already cancelled stays as it is. */
+	cancel?: { id: string } | "all";
+}
+
+/** A booking that now counts, or no longer does. */
+export interface BookingMove {
+	booking: BookingRow;
+	sign: 1 | -1;
+}
+
+export const writeBookings = async (
+	db: Db,
+	changes: BookingChange[],
+	now: Instant,
+): Promise<BookingMove[]> => {
+	const sales = changes.flatMap(({ trip, sell }) =>
+		sell ? { ...sell, ...created(now), operatorId: trip.operatorId, tripId: trip.id, bookedAt: now } : [],
+	);
+	const sold = sales.length > 0 ? await db.insert(bookings).values(sales).returning() : [];
+
+	const emptied = changes.flatMap(({ trip, cancel }) => (cancel === "all" ? trip.id : []));
+	const named = changes.flatMap(({ cancel }) => (typeof cancel === "object" ? cancel.id : []));
+	const isCancelled = sql`(${bookings.tripId} = any(${uuidArray(emptied)}) or ${bookings.id} = any(${uuidArray(named)}))`;
+	const cancelled =
+		emptied.length + named.length > 0
+			? await db
+					.update(bookings)
+					.set({ status: "cancelled", cancelledAt: now, ...touched(bookings, now) })
+					.where(and(isCancelled, eq(bookings.status, "confirmed")))
+					.returning()
+			: [];
+	return [
+		...sold.map((booking) => ({ booking, sign: 1 as const })),
+		...cancelled.map((booking) => ({ booking, sign: -1 as const })),
+	];
+};
+
+export const takingsByTrip = (moves: BookingMove[]): Map<string, { seats: number; revenue: Paise }> => {
+	const takings = new Map<string, { seats: number; revenue: Paise }>();
+	for (const { booking, sign } of moves) {
+		const { seats = 0, revenue = 0 } = takings.get(booking.tripId) ?? {};
+		takings.set(booking.tripId, {
+			seats: seats + sign * booking.seats,
+			revenue: revenue + sign * booking.farePaid,
+		});
+	}
+	return takings;
+};
+
+/** Adds bookings to the totals of their offers and days, or takes them out. */
+export const addToSalesTotals = async (db: Db, moves: BookingMove[]): Promise<void> => {
+	if (moves.length === 0) return;
+	const rows = moves.map(({ booking, sign }) => ({
+		operator_id: booking.operatorId,
+		offer_id: booking.offerId,
+		day: dayOf(booking.bookedAt),
+		seats: sign * booking.seats,
+		revenue: sign * booking.farePaid,
+		discount: sign * booking.discount,
+	}));
+	await db.execute(sql`
+		with moves as (
+			select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
+				as move (operator_id uuid, offer_id uuid, day date, seats int, revenue bigint, discount bigint)
+		), of_offers as (
+			insert into offer_results (offer_id, operator_id, seats, revenue, discount)
+			select offer_id, operator_id, sum(seats), sum(revenue), sum(discount) from moves
+			where offer_id is not null group by 1, 2 order by 1
+			on conflict (offer_id) do update set seats = offer_results.seats + excluded.seats,
+				revenue = offer_results.revenue + excluded.revenue, discount = offer_results.discount + excluded.discount
+		)
+		insert into daily_sales (operator_id, day, seats, revenue)
+		select operator_id, day, sum(seats), sum(revenue) from moves group by 1, 2 order by 2
+		on conflict (operator_id, day) do update
+			set seats = daily_sales.seats + excluded.seats, revenue = daily_sales.revenue + excluded.revenue`);
+};

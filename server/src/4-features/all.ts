@@ -1,0 +1,48 @@
+import type { Module } from "../platform/http/module";
+import { authModule } from "./auth/module";
+import { bookingsModule } from "./bookings/module";
+import { busesModule } from "./buses/module";
+import { campaignsModule } from "./campaigns/module";
+import { channelModule } from "./channel/module";
+import { citiesModule } from "./cities/module";
+import { dashboardModule } from "./dashboard/module";
+import { deletionModule } from "./deletion/module";
+import { faresModule } from "./fares/module";
+import { insightsModule } from "./insights/module";
+import { invoicesModule } from "./invoices/module";
+import { membersModule } from "./members/module";
+import { noticesModule } from "./notices/module";
+import { offersModule } from "./offers/module";
+import { operatorsModule } from "./operators/module";
+import { photosModule } from "./photos/module";
+import { reportsModule } from "./reports/module";
+import { reviewsModule } from "./reviews/module";
+import { routesModule } from "./routes/module";
+import { systemModule } from "./system/module";
+import { trackingModule } from "./tracking/module";
+import { tripsModule } from "./trips/module";
+
+export const modules: Module[] = [
+	authModule,
+	bookingsModule,
+	busesModule,
+	campaignsModule,
+	channelModule,
+	citiesModule,
+	dashboardModule,
+	deletionModule,
+	faresModule,
+	insightsModule,
+	invoicesModule,
+	membersModule,
+	noticesModule,
+	offersModule,
+	operatorsModule,
+	photosModule,
+	reportsModule,
+	reviewsModule,
+	routesModule,
+	systemModule,
+	trackingModule,
+	tripsModule,
+];

@@ -1,0 +1,75 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import type { Sale } from "@bus-console/domain/contract/bookings";
+import { formatPaise, toPaise } from "@bus-console/domain/money";
+import { seatsLeft } from "@bus-console/domain/occupancy";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { countOf } from "@bus-console/domain/words";
+
+import { type Db, only } from "../../platform/database/database";
+import { conflict } from "../../platform/errors";
+import type { NamedBooking } from "../../1-records/queries/bookings";
+import { priceWith, quoteView } from "../../2-pricing/quote";
+import { readSaleContext, type SaleContext } from "../../2-pricing/sale-context";
+import type { NewBooking } from "../../3-trip-changes/bookings";
+import { changeTrip } from "../../3-trip-changes/change-trips";
+
+export type Seller = { channel: "counter" } | { channel: "marketplace"; externalRef: string };
+
+const bookingFor = async (
+	db: Db,
+	context: SaleContext,
+	sale: Sale,
+	seller: Seller,
+	now: Instant,
+): Promise<NewBooking> => {
+	const { trip } = context;
+	if (!isOpen(trip.state))
+		throw conflict("sales_closed", `This trip is ${trip.state}, so its sales are closed.`);
+	if (context.deletionRequestedAt)
+		throw conflict("sales_closed", "Sales are stopped while the company's deletion is pending.");
+	const left = seatsLeft(trip);
+	if (sale.seats > left)
+		throw conflict(
+			"not_enough_seats",
+			left === 0 ? "This trip is full." : `Only ${countOf(left, "seat")} left.`,
+			{ seatsLeft: left },
+		);
+
+	const ticket = await priceWith(db, context, sale, now);
+	if (sale.expectedTotal !== undefined && toPaise(sale.expectedTotal) !== ticket.total) {
+		throw conflict("price_changed", `The price is now ${formatPaise(ticket.total)}. Nothing was sold.`, {
+			quote: quoteView(ticket),
+		});
+	}
+	return {
+		...seller,
+		seats: sale.seats,
+		segment: sale.segment,
+		fromStopId: ticket.from.id,
+		fromStopName: ticket.from.name,
+		toStopId: ticket.to.id,
+		toStopName: ticket.to.name,
+		farePaid: sale.farePaid === undefined ? ticket.total : toPaise(sale.farePaid),
+		quotedTotal: ticket.total,
+		offerId: ticket.offerId,
+		discount: ticket.discount,
+		steps: ticket.steps,
+	};
+};
+
+/** `check` runs under the trip's lock. It may refuse, or answer with the booking that this sale repeats. */
+export const recordSale = async (
+	db: Db,
+	{ tripId, sale, seller, now }: { tripId: string; sale: Sale; seller: Seller; now: Instant },
+	check?: (context: SaleContext) => Promise<NamedBooking | undefined>,
+): Promise<NamedBooking> => {
+	let context!: SaleContext;
+	let repeated: NamedBooking | undefined;
+	const { sold } = await changeTrip(db, tripId, { now, cause: "booking" }, async (trip) => {
+		context = await readSaleContext(db, trip, now);
+		repeated = await check?.(context);
+		return repeated ? undefined : { sell: await bookingFor(db, context, sale, seller, now) };
+	});
+	const { origin, destination, trip } = context;
+	return repeated ?? { booking: only(sold), origin, destination, departAt: trip.departAt };
+};

@@ -1,0 +1,90 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import type { TicketRequest } from "@bus-console/domain/contract/bookings";
+import { channelEndpoints, type ChannelSale } from "@bus-console/domain/contract/channel";
+import { allowsPickup } from "@bus-console/domain/routes/stops";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { and, eq } from "drizzle-orm";
+
+import { type Db, lockNamed } from "../../platform/database/database";
+import { ownedBy } from "../../platform/database/tenancy";
+import { conflict, found, invalid } from "../../platform/errors";
+import { type Route, route } from "../../platform/http/route";
+import { bookingView, type NamedBooking, selectBookings } from "../../1-records/queries/bookings";
+import { hasTrips, readTrip } from "../../1-records/queries/trips";
+import { bookings } from "../../1-records/tables/bookings";
+import { type TripRow, trips } from "../../1-records/tables/trips";
+import { priceTicket, quoteView } from "../../2-pricing/quote";
+import type { SaleContext } from "../../2-pricing/sale-context";
+import { cancelBooking } from "../bookings/cancel";
+import { recordSale } from "../bookings/sell";
+import { isPickupClosed } from "../tracking/pickups";
+import { readFeed } from "./feed";
+import { isSameSale } from "./repeated-sale";
+
+const isFromMarketplace = eq(bookings.channel, "marketplace");
+
+const list = route(channelEndpoints.bookings, ({ db, actor, query }) =>
+	readFeed(
+		{ db, actor, query },
+		{
+			table: bookings,
+			always: and(
+				isFromMarketplace,
+				query.tripId ? eq(bookings.tripId, query.tripId) : undefined,
+				query.externalRef ? eq(bookings.externalRef, query.externalRef) : undefined,
+			),
+			atFirst: query.status && eq(bookings.status, query.status),
+			load: async (which) => (await selectBookings(db).where(which)).map(bookingView),
+		},
+	),
+);
+
+const quote = route(channelEndpoints.quote, async ({ db, params, query, now }) =>
+	quoteView(await priceTicket(db, await readTrip(db, params.id), query, now)),
+);
+
+/** The booking that already has the sale's `externalRef`, if it is the same sale. */
+const findRepeated = async (db: Db, trip: TripRow, sale: ChannelSale): Promise<NamedBooking | undefined> => {
+	// The trip's lock is not enough, since one reference may be racing for two trips.
+	await lockNamed(db, `booking:${trip.operatorId}:${sale.externalRef}`);
+	const [first] = await selectBookings(db).where(
+		and(ownedBy(bookings, trip), eq(bookings.externalRef, sale.externalRef)),
+	);
+	if (!first || (await isSameSale(db, first.booking, sale, trip.routeId))) return first;
+	throw conflict("external_ref_reused", "This externalRef already belongs to a different booking.", {
+		bookingId: first.booking.id,
+	});
+};
+
+const refuseClosedPickup = async (
+	db: Db,
+	{ trip, stops }: SaleContext,
+	{ fromStopId }: TicketRequest,
+	now: Instant,
+): Promise<void> => {
+	// The sale itself refuses a closed trip and a stop that is no pickup, in its own words.
+	const pickup = fromStopId ? stops.find((stop) => stop.id === fromStopId) : stops[0];
+	if (isOpen(trip.state) && pickup && allowsPickup(pickup) && (await isPickupClosed(db, trip, pickup, now)))
+		throw conflict("sales_closed", `Sales from ${pickup.name} have closed: the bus has left, or was due to.`);
+};
+
+const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, now }) => {
+	const { externalRef, tripId } = sale;
+	if (!(await hasTrips(db, and(ownedBy(trips, actor), eq(trips.id, tripId)))))
+		throw invalid({ tripId: "This is not one of this operator's trips" });
+	const seller = { channel: "marketplace", externalRef } as const;
+	return bookingView(
+		await recordSale(db, { tripId, sale, seller, now }, async (context) => {
+			const repeated = await findRepeated(db, context.trip, sale);
+			if (!repeated) await refuseClosedPickup(db, context, sale, now);
+			return repeated;
+		}),
+	);
+});
+
+const cancel = route(channelEndpoints.cancel, async ({ db, params, now }) => {
+	const isBooking = and(eq(bookings.id, params.id), isFromMarketplace);
+	return cancelBooking(db, found(await db.select().from(bookings).where(isBooking)), now);
+});
+
+export const bookingRoutes: Route[] = [list, quote, bookSeats, cancel];

@@ -1,0 +1,125 @@
+import { dayOf, type Instant } from "@bus-console/domain/calendar";
+import { routeLabel } from "@bus-console/domain/contract/routes";
+import { fareProblem, fareProblemOn } from "@bus-console/domain/fares/outlook";
+import type { Tariff } from "@bus-console/domain/fares/tariff";
+import type { Paise } from "@bus-console/domain/money";
+import { and, type SQL } from "drizzle-orm";
+
+import type { Db } from "../../platform/database/database";
+import { ownedBy, type Tenant } from "../../platform/database/tenancy";
+import { conflict, invalid } from "../../platform/errors";
+import { idsOf, isOnRoutes } from "../../1-records/queries/trips";
+import type { RouteRow } from "../../1-records/tables/routes";
+import { isOpenTrip, type TripRow, trips } from "../../1-records/tables/trips";
+import {
+	earliestDay,
+	followsRouteFare,
+	loadTariffs,
+	routeFareOf,
+	tariffOf,
+	type Tariffs,
+} from "../../2-pricing/tariffs";
+import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
+import { type Author, type Happening, recordFareEvents } from "./history";
+import { keepStartedFares, keptSince } from "./kept-fares";
+
+export interface Context {
+	db: Db;
+	actor: Author;
+	now: Instant;
+}
+
+export type NamedRoute = Pick<RouteRow, "id" | "origin" | "destination" | "nickname">;
+
+/** One change to whole-way fares. Its preview and its saving both start from this, so they cannot disagree. */
+export interface TariffChange<Saved> {
+	routes: NamedRoute[];
+	/** The tariff that a route would have. It may refuse by throwing. */
+	revise(tariff: Tariff, route: NamedRoute): Tariff;
+	/** For a change that its caller has already written: the tariff that a route had. */
+	restore?(tariff: Tariff): Tariff;
+	/** The field to blame for a fare out of range. A removal has none, and answers 409. */
+	field?: string;
+	happenings: Happening[];
+	write(): Promise<Saved>;
+}
+
+export interface Repricing {
+	trip: TripRow;
+	fare: Paise;
+}
+
+export interface Effect {
+	before: Tariffs;
+	after: Tariffs;
+	scheduled: TripRow[];
+	repricings: Repricing[];
+}
+
+const refuseOutOfRange = (
+	change: TariffChange<unknown>,
+	{ after, scheduled }: Effect,
+	now: Instant,
+): void => {
+	const today = dayOf(now);
+	// A trip that is late to start still takes fare changes, though its day has passed.
+	const overdue = scheduled.filter((trip) => trip.travelDate < today && !trip.fareSetByHand);
+	for (const route of change.routes) {
+		const tariff = tariffOf(after, route.id);
+		const pastDays = overdue.filter((trip) => trip.routeId === route.id).map((trip) => trip.travelDate);
+		const problem = fareProblem(tariff, today) ?? fareProblemOn(tariff, pastDays);
+		if (!problem) continue;
+		const message = change.routes.length > 1 ? `${routeLabel(route)}: ${problem}` : problem;
+		throw change.field ? invalid({ [change.field]: message }) : conflict("fare_out_of_range", message);
+	}
+};
+
+export const isScheduled = (trip: TripRow): boolean => trip.state === "scheduled";
+
+export const isOpenOn = (tenant: Tenant, routes: { id: string }[]): SQL | undefined =>
+	and(ownedBy(trips, tenant), isOnRoutes(idsOf(routes)), isOpenTrip);
+
+/** Writes nothing, and refuses a change that would take any fare out of range. */
+export const effectOf = async (
+	{ db, actor, now }: Context,
+	change: TariffChange<unknown>,
+	open: TripRow[],
+): Promise<Effect> => {
+	const scheduled = open.filter(isScheduled);
+	const stored = await loadTariffs(db, actor, idsOf(change.routes), earliestDay(scheduled, keptSince(now)));
+	const before: Tariffs = new Map(
+		[...stored].map(([id, tariff]) => [id, change.restore?.(tariff) ?? tariff]),
+	);
+	const after: Tariffs = new Map(
+		change.routes.map((route) => [route.id, change.revise(tariffOf(before, route.id), route)]),
+	);
+	const repricings = scheduled
+		.filter(followsRouteFare)
+		.map((trip) => ({ trip, fare: routeFareOf(after, trip) }))
+		.filter(({ trip, fare }) => fare !== trip.baseFare);
+	const effect = { before, after, scheduled, repricings };
+	refuseOutOfRange(change, effect, now);
+	return effect;
+};
+
+/** The operator must be locked. */
+export const applyChange = async <Saved>(context: Context, change: TariffChange<Saved>): Promise<Saved> => {
+	const { db, actor, now } = context;
+	let saved!: Saved;
+	// Running trips are locked too, so that a sale sees either the old fares or the kept ones.
+	const { changed } = await changeTrips(db, isOpenOn(actor, change.routes), { now }, async (open) => {
+		const { before, repricings } = await effectOf(context, change, open);
+		await keepStartedFares(db, [...before.keys()], now, before);
+		saved = await change.write();
+		const repriced = new Set(repricings.map(({ trip }) => trip.id));
+		return toEach({ reprice: true })(open.filter(({ id }) => repriced.has(id)));
+	});
+
+	const tripCounts = new Map<string, number>();
+	for (const { trip } of changed) tripCounts.set(trip.routeId, (tripCounts.get(trip.routeId) ?? 0) + 1);
+	const events = change.routes.flatMap(({ id }) =>
+		change.happenings.map((happening) => ({ ...happening, routeId: id, tripCount: tripCounts.get(id) ?? 0 })),
+	);
+	await recordFareEvents(db, actor, events, now);
+	return saved;
+};

@@ -1,0 +1,57 @@
+import { DAY, type Instant } from "@bus-console/domain/calendar";
+import { INVITATION_DAYS, type memberInput } from "@bus-console/domain/contract/members";
+import { and, eq, gt } from "drizzle-orm";
+import type { z } from "zod";
+
+import type { MemberActor } from "../../platform/access/actors";
+import { type Db, only } from "../../platform/database/database";
+import { created, edited } from "../../platform/database/records";
+import { lockOperator, ownedBy } from "../../platform/database/tenancy";
+import { invalid, tooManyRequests } from "../../platform/errors";
+import { type MemberRow, members } from "../../1-records/tables/members";
+import { unassignDriver } from "./membership";
+
+const INVITATIONS_PER_DAY = 2000;
+
+/** Never looks at other companies or at accounts, so the reply tells nothing about the address. */
+export const invite = async (
+	db: Db,
+	actor: MemberActor,
+	input: z.infer<typeof memberInput>,
+	now: Instant,
+): Promise<MemberRow> => {
+	await lockOperator(db, actor);
+	const [known] = await db
+		.select()
+		.from(members)
+		.where(and(ownedBy(members, actor), eq(members.email, input.email)))
+		// Accepting an invitation takes no lock on the operator.
+		.for("no key update");
+	if (known?.status === "active") throw invalid({ email: "This person is already a member" });
+	if (
+		(await db.$count(members, and(ownedBy(members, actor), gt(members.createdAt, now - DAY)))) >=
+		INVITATIONS_PER_DAY
+	) {
+		throw tooManyRequests(`A company can invite ${INVITATIONS_PER_DAY} people a day.`);
+	}
+	const invitation = {
+		...input,
+		status: "invited" as const,
+		invitationExpiresAt: now + INVITATION_DAYS * DAY,
+	};
+	if (!known)
+		return only(
+			await db
+				.insert(members)
+				.values({ ...invitation, operatorId: actor.operatorId, ...created(now) })
+				.returning(),
+		);
+	if (input.role !== "driver") await unassignDriver(db, known, now, actor.memberId);
+	return only(
+		await db
+			.update(members)
+			.set({ ...invitation, ...edited(members, now) })
+			.where(eq(members.id, known.id))
+			.returning(),
+	);
+};

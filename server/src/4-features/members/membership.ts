@@ -1,0 +1,99 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import type { Account } from "@bus-console/domain/contract/auth";
+import { and, eq, gt, ne, type SQL } from "drizzle-orm";
+
+import { type Db, lockNamed } from "../../platform/database/database";
+import { edited, touched } from "../../platform/database/records";
+import { ownedBy } from "../../platform/database/tenancy";
+import { conflict, invalid } from "../../platform/errors";
+import { isScheduledTrip } from "../../1-records/queries/trips";
+import { type MemberRow, members } from "../../1-records/tables/members";
+import { operators } from "../../1-records/tables/operators";
+import { trips } from "../../1-records/tables/trips";
+import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
+
+export const lockUser = (db: Db, userId: string): Promise<void> => lockNamed(db, `user:${userId}`);
+
+export const activeMembership = async (db: Db, userId: string): Promise<MemberRow | undefined> =>
+	(
+		await db
+			.select()
+			.from(members)
+			.where(and(eq(members.userId, userId), eq(members.status, "active")))
+	)[0];
+
+export const requireNoCompany = async (db: Db, userId: string): Promise<void> => {
+	await lockUser(db, userId);
+	if (await activeMembership(db, userId))
+		throw conflict("already_in_company", "You are already in a company. Leave it first.");
+};
+
+const isOpenInvitation = (email: string, now: Instant): SQL | undefined =>
+	and(eq(members.email, email), eq(members.status, "invited"), gt(members.invitationExpiresAt, now));
+
+export const openInvitations = (db: Db, email: string, now: Instant): Promise<Account["invitations"]> =>
+	db
+		.select({ id: members.id, companyName: operators.name, role: members.role })
+		.from(members)
+		.innerJoin(operators, eq(operators.id, members.operatorId))
+		.where(isOpenInvitation(email, now))
+		.orderBy(members.id)
+		.limit(50);
+
+export const joinByInvitation = async (
+	db: Db,
+	{ userId, email }: { userId: string; email: string },
+	invitationId: string,
+	now: Instant,
+): Promise<MemberRow> => {
+	await requireNoCompany(db, userId);
+	const [member] = await db
+		.update(members)
+		.set({ userId, status: "active", invitationExpiresAt: null, justJoined: true, ...touched(members, now) })
+		.where(and(eq(members.id, invitationId), isOpenInvitation(email, now)))
+		.returning();
+	if (!member) throw invalid({ invitationId: "This invitation has expired or was withdrawn" });
+	return member;
+};
+
+/** The operator must be locked. */
+export const refuseLosingLastAdmin = async (db: Db, member: MemberRow): Promise<void> => {
+	if (member.role !== "admin" || member.status !== "active") return;
+	const others = await db.$count(
+		members,
+		and(
+			ownedBy(members, member),
+			eq(members.role, "admin"),
+			eq(members.status, "active"),
+			ne(members.id, member.id),
+		),
+	);
+	if (others === 0)
+		throw conflict("last_admin", "A company needs an admin. Make someone else an admin first.");
+};
+
+/** Takes a member off the trips that have not started. */
+export const unassignDriver = async (
+	db: Db,
+	member: { id: string },
+	now: Instant,
+	by?: string,
+): Promise<void> => {
+	const isTheirs = and(eq(trips.driverMemberId, member.id), isScheduledTrip);
+	await changeTrips(db, isTheirs, { now, by }, toEach({ set: { driverMemberId: null } }));
+};
+
+/** The operator must be locked. The row stays, since past trips name their driver. */
+export const endMembership = async (
+	db: Db,
+	member: MemberRow,
+	now: Instant,
+	by = member.id,
+): Promise<void> => {
+	await refuseLosingLastAdmin(db, member);
+	await unassignDriver(db, member, now, by);
+	await db
+		.update(members)
+		.set({ status: "removed", userId: null, invitationExpiresAt: null, ...edited(members, now) })
+		.where(eq(members.id, member.id));
+};

@@ -1,0 +1,69 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import { countSwitches, type SwitchCount } from "@bus-console/domain/offers/switches";
+import { departuresInWindow, expiresAt, switchesItself } from "@bus-console/domain/offers/terms";
+import { and, sql, type SQL } from "drizzle-orm";
+
+import { type Db, only, rowsOf } from "../../platform/database/database";
+import type { Tenant } from "../../platform/database/tenancy";
+import { eachSlice } from "../../platform/slices";
+import type { OfferRow } from "../../1-records/tables/offers";
+import { hasWindowOpened, isOpenFrom, mayBeCovered } from "../../2-pricing/offered-trips";
+
+export type SwitchCounts = Map<string, SwitchCount>;
+type TripGroup = Parameters<typeof countSwitches>[1][number];
+
+const OFFERS_PER_READ = 10;
+const TRIPS_TRIED_FIRST = 10;
+
+/** The open trips in an offer's window, in groups that its rules cannot tell apart. One trip stands for each group. */
+const groupsOf = (tenant: Tenant, offer: OfferRow, now: Instant, limit: number | undefined): SQL => {
+	const which = and(
+		isOpenFrom(tenant, departuresInWindow(offer, now).first),
+		hasWindowOpened(offer, now),
+		mayBeCovered(offer),
+	);
+	const skipsDays = offer.weekdays.length + offer.blackoutDates.length > 0;
+	return sql`(select coalesce(json_agg(groups), '[]') from (
+		select count(*) as "tripCount", ${offer.routeIds[0] ?? ""}::text as "routeId", min(travel_date) as "travelDate",
+			round(date_part('epoch', min(depart_at)) * 1000) as "departAt", 'scheduled' as state, seats, seats_sold as "seatsSold",
+			switches, paused_offer_ids as "pausedOfferIds"
+		from (select * from trips where ${which} ${limit ? sql`order by depart_at limit ${limit}` : sql``}) trips
+		group by seats, seats_sold, switches, paused_offer_ids ${skipsDays ? sql`, travel_date` : sql``}) groups)`;
+};
+
+/** For the running, self-switching offers among `rows`. With `limit`, only each one's soonest trips count. */
+export const readSwitchCounts = async (
+	db: Db,
+	tenant: Tenant,
+	rows: readonly OfferRow[],
+	now: Instant,
+	limit?: number,
+): Promise<SwitchCounts> => {
+	const automatic = rows.filter(
+		(row) => switchesItself(row) && row.setting === "active" && now < expiresAt(row),
+	);
+	const counts: SwitchCounts = new Map();
+	await eachSlice(automatic, OFFERS_PER_READ, async (slice) => {
+		const each = sql.join(
+			slice.map((offer) => groupsOf(tenant, offer, now, limit)),
+			sql`, `,
+		);
+		const { groups } = only(
+			await rowsOf<{ groups: TripGroup[][] }>(db, sql`select json_build_array(${each}) as groups`),
+		);
+		slice.forEach((offer, index) => counts.set(offer.id, countSwitches(offer, groups[index] ?? [], now)));
+	});
+	return counts;
+};
+
+/** Counts that are right only for a status. One trip that an offer is on for proves it active, so most need few. */
+export const readStatusCounts = async (
+	db: Db,
+	tenant: Tenant,
+	rows: readonly OfferRow[],
+	now: Instant,
+): Promise<SwitchCounts> => {
+	const soonest = await readSwitchCounts(db, tenant, rows, now, TRIPS_TRIED_FIRST);
+	const unproven = rows.filter(({ id }) => soonest.get(id)?.tripsOn === 0);
+	return new Map([...soonest, ...(await readSwitchCounts(db, tenant, unproven, now))]);
+};

@@ -1,0 +1,104 @@
+import type { Instant } from "@bus-console/domain/calendar";
+import type { RouteInput, Stop, StopInput } from "@bus-console/domain/contract/routes";
+import { toPaise } from "@bus-console/domain/money";
+import { recogniseStops } from "@bus-console/domain/routes/identity";
+import { returnOf } from "@bus-console/domain/routes/mirror";
+import { cityPairOf } from "@bus-console/domain/towns";
+
+import type { MemberActor } from "../../platform/access/actors";
+import { newId } from "../../platform/database/columns";
+import { type Db, only } from "../../platform/database/database";
+import { created } from "../../platform/database/records";
+import { lockOperator } from "../../platform/database/tenancy";
+import { readRoute, routeView, type RouteWithPlan } from "../../1-records/queries/routes";
+import { towns } from "../../1-records/queries/towns";
+import { type PlanRow, routePlans, type RouteRow, routes } from "../../1-records/tables/routes";
+import { copyRouteFares, onStandardFareSet } from "../fares/route-fares";
+
+export type RouteColumns = Omit<RouteRow, "id" | "operatorId" | "planId" | "archived" | `${string}At`>;
+export type PlanColumns = Omit<PlanRow, "id" | "operatorId" | "routeId">;
+
+export const routeColumns = (input: RouteInput): RouteColumns => {
+	const origin = towns().resolve(input.origin, input.originState);
+	const destination = towns().resolve(input.destination, input.destinationState);
+	return {
+		...cityPairOf(origin, destination),
+		nickname: input.nickname ?? "",
+		usualDeparture: input.usualDeparture ?? null,
+		fare: toPaise(input.fare),
+	};
+};
+
+/** Only the route's own stops lend their ids, so an id from anywhere else is never stored. */
+const identified = (given: StopInput[], known: Stop[]): Stop[] => {
+	const matches = recogniseStops(known, given);
+	return given.map((stop, order) => ({
+		...stop,
+		id: matches[order]?.id ?? newId(),
+		landmark: stop.landmark ?? matches[order]?.landmark ?? "",
+		order,
+	}));
+};
+
+export const planColumns = (
+	input: RouteInput,
+	route: RouteColumns,
+	knownStops: Stop[] = [],
+): PlanColumns => ({
+	origin: route.origin,
+	destination: route.destination,
+	nickname: route.nickname,
+	routeKey: route.routeKey,
+	distanceKm: input.distanceKm,
+	durationMin: input.durationMin,
+	stops: identified(input.stops, knownStops),
+	roadLine: input.roadLine ?? null,
+});
+
+export const insertPlan = async (
+	db: Db,
+	{ id, operatorId }: Pick<RouteRow, "id" | "operatorId">,
+	columns: PlanColumns,
+): Promise<PlanRow> =>
+	only(
+		await db
+			.insert(routePlans)
+			.values({ ...columns, operatorId, routeId: id })
+			.returning(),
+	);
+
+export const createRoute = async (
+	db: Db,
+	actor: MemberActor,
+	input: RouteInput,
+	now: Instant,
+): Promise<RouteWithPlan> => {
+	await lockOperator(db, actor);
+	const ids = { id: newId(), operatorId: actor.operatorId };
+	const columns = routeColumns(input);
+	const plan = await insertPlan(db, ids, planColumns(input, columns));
+	const values = { ...ids, ...columns, planId: plan.id, ...created(now) };
+	const route = only(await db.insert(routes).values(values).returning());
+	await onStandardFareSet(db, actor, { routeId: route.id, before: null, after: route.fare }, now);
+	return { route, plan };
+};
+
+/** A duplicate of a route, or its return. Either is independent of the original from then on. */
+export const copyRoute = async (
+	db: Db,
+	actor: MemberActor,
+	{ id, isReturn }: { id: string; isReturn: boolean },
+	now: Instant,
+): Promise<RouteWithPlan> => {
+	await lockOperator(db, actor);
+	const stored = await readRoute(db, id);
+	const original = { ...routeView(stored), roadLine: stored.plan.roadLine };
+	const input = isReturn
+		? returnOf(original)
+		: { ...original, nickname: `${original.nickname.slice(0, 50)} copy`.trim() };
+	const copy = await createRoute(db, actor, input, now);
+	const copiedStops = isReturn ? copy.plan.stops.toReversed() : copy.plan.stops;
+	const stopIds = new Map(original.stops.map((stop, index) => [stop.id, copiedStops[index]!.id]));
+	await copyRouteFares(db, actor, id, copy.route.id, { stopIds, isReturn }, now);
+	return copy;
+};

@@ -1,0 +1,166 @@
+import { isDeepStrictEqual } from "node:util";
+
+import type { Instant } from "@bus-console/domain/calendar";
+import {
+	type RouteChanges,
+	type RouteImpact,
+	routeInput,
+	routeLabel,
+} from "@bus-console/domain/contract/routes";
+import type { Clash } from "@bus-console/domain/contract/trips";
+import {
+	seatsWithChangedPickup,
+	type SoldPair,
+	soldStopRefusals,
+} from "@bus-console/domain/routes/sold-stops";
+import { wayOf } from "@bus-console/domain/routes/stops";
+import { countOf } from "@bus-console/domain/words";
+import { and, eq, sql } from "drizzle-orm";
+
+import type { MemberActor } from "../../platform/access/actors";
+import { type Db, only } from "../../platform/database/database";
+import { edited, refuseStaleEdit } from "../../platform/database/records";
+import { lockOperator } from "../../platform/database/tenancy";
+import { conflict, validated } from "../../platform/errors";
+import { readRoute, routeView, type RouteWithPlan } from "../../1-records/queries/routes";
+import { isAmong, planOnTrip, refuseIfTripsAhead } from "../../1-records/queries/trips";
+import { bookings } from "../../1-records/tables/bookings";
+import { type RouteRow, routes } from "../../1-records/tables/routes";
+import { isOpenTrip, type TripRow, trips } from "../../1-records/tables/trips";
+import { changeTrips } from "../../3-trip-changes/change-trips";
+import { type LockedTrip, lockTrips } from "../../3-trip-changes/locked-trips";
+import { isScheduled } from "../fares/change";
+import { onStandardFareSet, onStopsChanged } from "../fares/route-fares";
+import { clashesWithDuration } from "../trips/clashes";
+import { insertPlan, planColumns, type PlanColumns, routeColumns, type RouteColumns } from "./create";
+
+const REFUSALS_SHOWN = 3;
+
+/** A change that has passed every check and is not yet written. */
+interface CheckedEdit {
+	before: RouteWithPlan;
+	route: RouteColumns;
+	/** Undefined while the names, stops, distance, duration and road line stay as they are. */
+	plan: PlanColumns | undefined;
+	changesFare: boolean;
+	scheduled: LockedTrip[];
+	sold: SoldPair[];
+}
+
+const readSoldPairs = (db: Db, scheduled: TripRow[]): Promise<SoldPair[]> =>
+	db
+		.select({
+			fromStopId: bookings.fromStopId,
+			toStopId: bookings.toStopId,
+			seats: sql<number>`sum(${bookings.seats})::int`,
+		})
+		.from(bookings)
+		.innerJoin(trips, eq(trips.id, bookings.tripId))
+		.where(and(isAmong(scheduled), eq(bookings.status, "confirmed")))
+		.groupBy(bookings.fromStopId, bookings.toStopId)
+		.orderBy(bookings.fromStopId, bookings.toStopId);
+
+const withChanges = (before: RouteWithPlan, changes: RouteChanges): Pick<CheckedEdit, "route" | "plan"> => {
+	const { route, plan } = before;
+	const isSameWay = wayOf(changes.stops ?? plan.stops) === wayOf(plan.stops);
+	const input = validated(routeInput, {
+		...routeView(before),
+		// A state belongs to its city, and a road line to the places of the stops.
+		originState: (changes.origin ?? route.origin) === route.origin ? route.originState : null,
+		destinationState:
+			(changes.destination ?? route.destination) === route.destination ? route.destinationState : null,
+		roadLine: isSameWay ? plan.roadLine : null,
+		...changes,
+	});
+	const columns = routeColumns(input);
+	const next = planColumns(input, columns, plan.stops);
+	return {
+		route: columns,
+		plan: isDeepStrictEqual({ ...plan, ...next }, plan) ? undefined : next,
+	};
+};
+
+const refuseIfSold = (scheduled: LockedTrip[], route: RouteRow): void => {
+	const sold = scheduled.filter((trip) => trip.seatsSold > 0);
+	if (sold.length === 0) return;
+	const seats = sold.reduce((sum, trip) => sum + trip.seatsSold, 0);
+	throw conflict(
+		"cities_in_use",
+		`${routeLabel(route)} has ${countOf(seats, "seat")} sold on ${countOf(sold.length, "scheduled trip")}, so its cities cannot change. Make a new route, or cancel those bookings first.`,
+	);
+};
+
+const checkEdit = async (
+	db: Db,
+	actor: MemberActor,
+	id: string,
+	changes: RouteChanges,
+): Promise<CheckedEdit> => {
+	await lockOperator(db, actor);
+	const before = await readRoute(db, id);
+	refuseStaleEdit(before.route, changes.updatedAt);
+	if (changes.archived) await refuseIfTripsAhead(db, eq(trips.routeId, id), "route");
+	const { route, plan } = withChanges(before, changes);
+	// A sale locks its trip, so none can slip in between this check and the write.
+	// Running trips are locked in the same pass, since a new fare goes on to lock them.
+	const scheduled = (await lockTrips(db, and(eq(trips.routeId, id), isOpenTrip))).filter(isScheduled);
+	if (route.routeKey !== before.route.routeKey) refuseIfSold(scheduled, before.route);
+	const sold = plan ? await readSoldPairs(db, scheduled) : [];
+	const refusals = plan ? soldStopRefusals(before.plan.stops, plan.stops, sold) : [];
+	if (refusals.length > 0) {
+		const reasons = refusals.slice(0, REFUSALS_SHOWN).join(" ");
+		throw conflict("stop_in_use", `${reasons} Undo that change, or cancel those bookings first.`);
+	}
+	return {
+		before,
+		route,
+		plan,
+		changesFare: route.fare !== before.route.fare,
+		scheduled,
+		sold,
+	};
+};
+
+export const previewEdit = async (
+	db: Db,
+	actor: MemberActor,
+	{ id, changes }: { id: string; changes: RouteChanges },
+): Promise<RouteImpact> => {
+	const { before, plan, changesFare, scheduled, sold } = await checkEdit(db, actor, id, changes);
+	const { nickname } = before.plan;
+	const isMoreThanRenamed = plan && !isDeepStrictEqual({ ...before.plan, ...plan, nickname }, before.plan);
+	const reached = scheduled.filter((trip) => isMoreThanRenamed || (changesFare && !trip.fareSetByHand));
+	return {
+		trips: reached.length,
+		seatsSold: reached.reduce((sum, trip) => sum + trip.seatsSold, 0),
+		seatsWithChangedPickup: plan ? seatsWithChangedPickup(before.plan.stops, plan.stops, sold) : 0,
+		changesFare,
+		clashes: plan ? await clashesWithDuration(db, id, plan.durationMin) : [],
+	};
+};
+
+export const editRoute = async (
+	db: Db,
+	actor: MemberActor,
+	{ id, changes }: { id: string; changes: RouteChanges },
+	now: Instant,
+): Promise<RouteWithPlan & { clashes: Clash[] }> => {
+	const edit = await checkEdit(db, actor, id, changes);
+	const { before } = edit;
+	const plan = edit.plan ? await insertPlan(db, before.route, edit.plan) : before.plan;
+	const route = only(
+		await db
+			.update(routes)
+			.set({ ...edit.route, planId: plan.id, archived: changes.archived, ...edited(routes, now) })
+			.where(eq(routes.id, id))
+			.returning(),
+	);
+	const clashes = edit.plan ? await clashesWithDuration(db, id, plan.durationMin) : [];
+	if (edit.plan)
+		await changeTrips(db, isAmong(edit.scheduled), { now }, (scheduled) =>
+			scheduled.map((trip) => ({ trip, set: planOnTrip(plan, trip.departAt) })),
+		);
+	await onStandardFareSet(db, actor, { routeId: id, before: before.route.fare, after: route.fare }, now);
+	if (edit.plan) await onStopsChanged(db, actor, id, plan.stops, now);
+	return { route, plan, clashes };
+};

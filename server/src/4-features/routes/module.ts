@@ -1,0 +1,105 @@
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
+import { stopEndpoints } from "@bus-console/domain/contract/stops";
+import { importStops } from "@bus-console/domain/routes/table/import";
+import { and, eq, ilike, or, type SQL, sql } from "drizzle-orm";
+
+import { containing } from "../../platform/database/database";
+import { keyset } from "../../platform/database/keyset";
+import { ownedBy } from "../../platform/database/tenancy";
+import type { Module } from "../../platform/http/module";
+import { route } from "../../platform/http/route";
+import {
+	type ListedRoute,
+	readRoute,
+	routeDetail,
+	routeView,
+	selectListedRoutes,
+} from "../../1-records/queries/routes";
+import { towns } from "../../1-records/queries/towns";
+import { routePlans, routes } from "../../1-records/tables/routes";
+import { copyRoute, createRoute } from "./create";
+import { editRoute, previewEdit } from "./edit";
+import { searchPlaces, withSuggestions } from "./places";
+import { removeRoute } from "./remove";
+import { estimateRoute } from "./routing";
+
+const byCities = keyset<ListedRoute>({
+	by: [routes.origin, routes.destination, routes.id],
+	keyOf: ({ route: row }) => [row.origin, row.destination, row.id],
+	updatedAt: routes.updatedAt,
+});
+
+/** "Bangalore" also finds Bengaluru. */
+const mentions = (word: string): SQL | undefined => {
+	const [pattern, town] = [containing(word), towns().find(word)];
+	return or(
+		...[routes.origin, routes.destination, routes.nickname].map((column) => ilike(column, pattern)),
+		town && or(eq(routes.origin, town.name), eq(routes.destination, town.name)),
+		sql`exists (select from jsonb_array_elements(${routePlans.stops}) stop where stop->>'name' ilike ${pattern})`,
+	);
+};
+
+const list = route(routeEndpoints.list, async ({ db, actor, query }) => {
+	const words = (query.q ?? "").split(/[\s,()–-]+/).filter((word) => word && word.toLowerCase() !== "to");
+	const rows = await selectListedRoutes(db)
+		.where(
+			and(
+				ownedBy(routes, actor),
+				eq(routes.archived, query.archived),
+				...words.map(mentions),
+				byCities.where(query),
+			),
+		)
+		.orderBy(...byCities.order)
+		.limit(query.limit + 1);
+	return byCities.page(rows, query, routeView);
+});
+
+const create = route(routeEndpoints.create, async ({ db, actor, body, now }) =>
+	routeDetail(db, await createRoute(db, actor, body, now)),
+);
+
+const read = route(routeEndpoints.read, async ({ db, params }) =>
+	routeDetail(db, await readRoute(db, params.id)),
+);
+
+const update = route(routeEndpoints.update, async ({ db, actor, params: { id }, body, now }) => {
+	const { clashes, ...stored } = await editRoute(db, actor, { id, changes: body }, now);
+	return { ...(await routeDetail(db, stored)), clashes };
+});
+
+const preview = route(routeEndpoints.preview, ({ db, actor, params: { id }, body }) =>
+	previewEdit(db, actor, { id, changes: body }),
+);
+
+const duplicate = route(routeEndpoints.duplicate, async ({ db, actor, params: { id }, now }) =>
+	routeDetail(db, await copyRoute(db, actor, { id, isReturn: false }, now)),
+);
+
+const makeReturn = route(routeEndpoints.makeReturn, async ({ db, actor, params: { id }, now }) =>
+	routeDetail(db, await copyRoute(db, actor, { id, isReturn: true }, now)),
+);
+
+const remove = route(routeEndpoints.remove, ({ db, actor, params, now }) =>
+	removeRoute(db, actor, params.id, now),
+);
+
+const estimate = route(
+	stopEndpoints.estimate,
+	({ services, body }) => estimateRoute(services.config.ROUTING_URL, body.stops),
+	{ ownTransaction: true },
+);
+
+const parse = route(
+	stopEndpoints.parse,
+	({ db, actor, query, body }) => withSuggestions(db, actor, importStops(body, query.route)),
+	{ ownTransaction: true },
+);
+
+const places = route(stopEndpoints.places, async ({ db, actor, query }) => ({
+	items: await searchPlaces(db, actor, query.q),
+}));
+
+export const routesModule: Module = {
+	routes: [list, create, read, update, preview, duplicate, makeReturn, remove, estimate, parse, places],
+};

@@ -1,0 +1,24 @@
+import { systemEndpoints } from "@bus-console/domain/contract/system";
+import { sql } from "drizzle-orm";
+
+import { forgetOldKeys } from "../../platform/http/idempotency";
+import type { Module } from "../../platform/http/module";
+import { route } from "../../platform/http/route";
+import { tidyEmbeddedDatabase } from "../../platform/runtime/tidy";
+
+export const systemModule: Module = {
+	routes: [
+		route(systemEndpoints.health, async ({ db }) => {
+			await db.execute(sql`select 1`);
+			return { status: "ok" as const };
+		}),
+		route(systemEndpoints.settings, async ({ services: { config, isStandIn } }) => ({
+			isStandIn,
+			codesGoToTerminal: !config.SMTP_URL,
+			mapTileUrl: config.MAP_TILE_URL ?? null,
+			mapTileCredit: config.MAP_TILE_CREDIT,
+			costPerClick: config.COST_PER_CLICK,
+		})),
+	],
+	jobs: [tidyEmbeddedDatabase, forgetOldKeys],
+};
