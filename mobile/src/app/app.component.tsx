@@ -8,14 +8,17 @@ import { Provider } from "react-redux";
 
 import { FlashHost } from "@/components/flash.component";
 import { InputRoot } from "@/components/keyboard.component";
-import { OfflineContext } from "@/components/offline.context";
+import { OfflineContext, UnsettledContext } from "@/components/offline.context";
 import { RailContext } from "@/components/rail.context";
 import { PromptHost } from "@/components/sheet/prompts.component";
 import { FONTS } from "@/components/theme";
 import { AppNavigator } from "@/navigation/app.navigator";
+import { FaultBoundary } from "@/navigation/fault-boundary.component";
+import { useClearOnSignOut } from "@/navigation/use-clear-on-sign-out";
 import { useRailWidth } from "@/navigation/use-rail-width";
 import { startSession } from "@/store/session";
 import { store, useAppSelector, useIsOffline } from "@/store/store";
+import { checkWritesNow } from "@/store/writes";
 
 import { keepAppForOffline } from "./offline-shell";
 import { ThemeProvider } from "./theme-provider.component";
@@ -32,10 +35,12 @@ const FONT_FILES = {
 const Content = (): ReactElement | null => {
 	const [hasFonts, fontError] = useFonts(FONT_FILES);
 	const isOffline = useIsOffline();
+	const isUnsettled = useAppSelector((state) => state.session.unsettledWrites > 0);
 	const railWidth = useRailWidth();
 	const isReady =
 		useAppSelector((state) => state.session.status !== "loading") && (hasFonts || fontError !== null);
 	useEffect(startSession, []);
+	useClearOnSignOut();
 	useEffect(() => {
 		if (!isReady) return;
 		SplashScreen.hide();
@@ -44,12 +49,16 @@ const Content = (): ReactElement | null => {
 
 	return isReady ? (
 		<OfflineContext value={isOffline}>
-			<RailContext value={railWidth}>
-				<StatusBar style="auto" />
-				<AppNavigator />
-				<PromptHost />
-				<FlashHost />
-			</RailContext>
+			<UnsettledContext value={isUnsettled ? checkWritesNow : undefined}>
+				<RailContext value={railWidth}>
+					<StatusBar style="auto" />
+					<FaultBoundary>
+						<AppNavigator />
+						<PromptHost />
+					</FaultBoundary>
+					<FlashHost />
+				</RailContext>
+			</UnsettledContext>
 		</OfflineContext>
 	) : null;
 };

@@ -9,7 +9,7 @@ import type { Loadable } from "@/services/loadable";
 import type { Action } from "./button.component";
 import { Icon, type IconName } from "./icon.component";
 import { AboveKeyboard, FormScrollView } from "./keyboard.component";
-import { OfflineContext } from "./offline.context";
+import { OfflineContext, UnsettledContext } from "./offline.context";
 import { ModuleContext, RailContext } from "./rail.context";
 import { Row } from "./stack.component";
 import { canShow, Loaded } from "./states.component";
@@ -34,13 +34,18 @@ interface ScreenProps {
 	children?: ReactNode;
 }
 
-const OfflineBanner = ({ message = "showing saved data, read-only" }): ReactElement => {
+const ConnectionBanner = ({ offlineMessage = "showing saved data, read-only" }): ReactElement | null => {
 	const styles = useStyles(themedStyles);
+	const sentences = [
+		useContext(OfflineContext) && `Offline: ${offlineMessage}`,
+		useContext(UnsettledContext) && "Checking whether your last change was saved",
+	].filter(Boolean);
+	if (sentences.length === 0) return null;
 	return (
 		<Row accessibilityRole="alert" style={styles.offline}>
 			<Icon name="cloud-offline-outline" tone="warning" size={18} />
 			<Text variant="label" tone="warning" style={styles.offlineWords}>
-				Offline: {message}
+				{sentences.join(". ")}
 			</Text>
 		</Row>
 	);
@@ -68,7 +73,7 @@ export const Screen = ({
 	return (
 		<Layout level="2" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
 			<TopBar title={title} actions={actions.filter((action) => !!action)} onBackPress={goBack} />
-			{useContext(OfflineContext) && <OfflineBanner message={offlineMessage} />}
+			<ConnectionBanner offlineMessage={offlineMessage} />
 			{body === "fill" ? (
 				<View style={styles.fill}>{children}</View>
 			) : (

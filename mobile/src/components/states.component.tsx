@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { type ApiFailure, isTemporary, UNREACHABLE } from "@/services/api-failure";
+import { type ApiFailure, isTemporary, isUnanswered } from "@/services/api-failure";
 import type { Loadable } from "@/services/loadable";
 
 import { type Action, Button } from "./button.component";
 import { Icon, type IconName } from "./icon.component";
 import { Notice } from "./notice.component";
+import { OfflineContext } from "./offline.context";
 import { Stack } from "./stack.component";
 import { Text } from "./text.component";
 import { useColors } from "./theme";
@@ -48,10 +49,11 @@ export const ReadFailure = ({
 }: {
 	query: Loadable<unknown>;
 }): ReactElement | null => {
+	const isOffline = useContext(OfflineContext);
 	if (!failure) return null;
 	const retry = { label: "Retry", onPress: refetch };
 	if (canShow(data, failure))
-		return failure.code === UNREACHABLE.code ? null : (
+		return isOffline && isUnanswered(failure) ? null : (
 			<Notice tone="danger" message={failure.message} action={retry} />
 		);
 	if (failure.status === 403)

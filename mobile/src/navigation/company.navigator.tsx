@@ -9,6 +9,7 @@ import { Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
 import { type ModuleName, openModule, TAB_NAMES } from "@/scenes/shared/modules";
 import type { ParamList } from "@/scenes/shared/screens";
+import { useAppSelector } from "@/store/store";
 
 import { moduleOf, STACK_SCREENS } from "./all-screens";
 import { BackgroundWork } from "./background-work.component";
@@ -33,7 +34,12 @@ const NotAllowed = (): ReactElement => (
 export const CompanyNavigator = ({ role }: { role: Role }): ReactElement => {
 	const navigation = useNavigationContainerRef<ParamList>();
 	const [currentModule, setCurrentModule] = useState<string>();
-	const linking = useMemo(() => linkingFor(role), [role]);
+	const isFirstSignIn = useAppSelector((state) => state.session.endedSignIns === 0);
+	// The link that opened the app was meant for whoever was signed in first.
+	const linking = useMemo(
+		() => ({ ...linkingFor(role), ...(!isFirstSignIn && { getInitialURL: () => null }) }),
+		[role, isFirstSignIn],
+	);
 	const isOffice = role !== "driver";
 	const hasRail = useContext(RailContext) > 0;
 	const onStateChange = (): void => setCurrentModule(moduleOf(navigation.getCurrentRoute()?.name));

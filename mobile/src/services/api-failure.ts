@@ -26,3 +26,7 @@ export const asFailure = (error: unknown): ApiFailure =>
 /** Whether the same call might work if it is made again. */
 export const isTemporary = ({ status }: ApiFailure): boolean =>
 	status === 0 || status === 429 || status >= 500;
+
+/** The server, or the database behind it, gave no answer. A write may still have taken effect. */
+export const isUnanswered = ({ code }: ApiFailure): boolean =>
+	code === UNREACHABLE.code || code === TIMED_OUT.code || code === "database_unavailable";

@@ -3,6 +3,7 @@ import { type BaseQueryFn, createApi } from "@reduxjs/toolkit/query/react";
 
 import { type ApiRequest, send } from "@/services/api-client.service";
 import { type ApiFailure, asFailure } from "@/services/api-failure";
+import { connectionChecked, readOptions } from "@/services/connection.service";
 
 export interface Read extends ApiRequest {
 	/** Not worth keeping for offline use. */
@@ -22,9 +23,13 @@ const pageRequest = (list: ApiRequest, cursor: string | null): ApiRequest => ({
 });
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (request) =>
-	send(request).then(
+	send(request, readOptions()).then(
 		(data) => ({ data }),
-		(error: unknown) => ({ error: asFailure(error) }),
+		async (error: unknown) => {
+			// A screen then shows either the offline banner or this failure, and not one after the other.
+			await connectionChecked();
+			return { error: asFailure(error) };
+		},
 	);
 
 /** The cache of everything read. The hooks beside this file give it the contract's types. */

@@ -1,19 +1,24 @@
 import { authEndpoints } from "@bus-console/domain/contract/auth";
-import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { AppState } from "react-native";
 
-import { callApi, requestFor, watchCalls } from "@/services/api-client.service";
-import { type ApiFailure, UNREACHABLE } from "@/services/api-failure";
+import { requestFor, watchCalls } from "@/services/api-client.service";
+import type { ApiFailure } from "@/services/api-failure";
+import { checkConnection, watchConnection } from "@/services/connection.service";
 import { clearCache } from "@/services/list-cache.service";
+import { queueRevocation, sendRevocations } from "@/services/revocation.service";
 import { loadServerAddress } from "@/services/server-address.service";
 import { tokenStorage } from "@/services/token-storage.service";
 
 import { api } from "./api";
 import { keepCacheSaved, restoreCache } from "./cache-persistence";
-import { cameOnline, dataChanged, statusChanged, wentOffline } from "./session.slice";
+import { cameForward, connectionChanged, statusChanged, wentToBackground } from "./session.slice";
 import { store } from "./store";
 
-const RECONNECT_EVERY_MS = 3000;
+/** The token of the sign-in that is on screen. Another tab can change the stored one at any time. */
+let shownToken: string | null = null;
+
+const ignore = (): void => {};
+const revokeEndedSignIns = (): void => void sendRevocations().catch(ignore);
 
 /** Drops everything read so far, as when the person leaves their company. */
 export const forgetCachedData = async (): Promise<void> => {
@@ -21,7 +26,14 @@ export const forgetCachedData = async (): Promise<void> => {
 	await clearCache();
 };
 
+const showSignIn = (): void => {
+	shownToken = null;
+	store.dispatch(statusChanged("signedOut"));
+	store.dispatch(api.util.resetApiState());
+};
+
 export const signIn = async (token: string): Promise<void> => {
+	shownToken = token;
 	await tokenStorage.write(token);
 	await forgetCachedData();
 	store.dispatch(statusChanged("signedIn"));
@@ -29,18 +41,18 @@ export const signIn = async (token: string): Promise<void> => {
 
 export const signOut = async (): Promise<void> => {
 	const token = await tokenStorage.read();
+	// The device forgets the token even if it has no room to queue it.
+	if (token) await queueRevocation(token).catch(ignore);
 	await tokenStorage.clear();
-	store.dispatch(statusChanged("signedOut"));
-	await forgetCachedData();
-	// The device forgets the token even if the server cannot be told.
-	if (token) void callApi(authEndpoints.signOut, {}, { token }).catch(() => {});
+	showSignIn();
+	await clearCache();
+	revokeEndedSignIns();
 };
 
-const onCallEnded = (failure: ApiFailure | null): void => {
-	const { status, isOffline } = store.getState().session;
-	if (failure === UNREACHABLE && !isOffline) store.dispatch(wentOffline());
-	if (failure?.status !== 0 && isOffline) store.dispatch(cameOnline());
-	if (failure?.status === 401 && status === "signedIn") void signOut();
+const onCallEnded = async (failure: ApiFailure | null, token: string | null): Promise<void> => {
+	if (store.getState().session.status !== "signedIn") return;
+	// A late 401 for an earlier sign-in must not end the present one.
+	if (failure?.status === 401 && token === (await tokenStorage.read())) await signOut();
 	// The person's role may have changed.
 	if (failure?.status === 403)
 		void store.dispatch(
@@ -51,30 +63,39 @@ const onCallEnded = (failure: ApiFailure | null): void => {
 		);
 };
 
-const restoreSession = async (): Promise<void> => {
+/** Shows the sign-in that the stored token belongs to, at launch and whenever another tab has changed it. */
+const followStoredToken = async (): Promise<void> => {
 	await loadServerAddress();
 	const token = await tokenStorage.read();
-	if (token) await restoreCache();
-	store.dispatch(statusChanged(token ? "signedIn" : "signedOut"));
+	const { status } = store.getState().session;
+	if (status !== "loading" && token === shownToken) return;
+	if (status !== "loading" || !token) showSignIn();
+	if (!token) return;
+	shownToken = token;
+	await restoreCache(token);
+	if (shownToken === token) store.dispatch(statusChanged("signedIn"));
 };
 
-/** Restores the sign-in and keeps the store in step with the connection. Returns how to stop. */
+/** Restores the sign-in and keeps the store in step with the connection and the other tabs. Returns how to stop. */
 export const startSession = (): (() => void) => {
-	// The token cannot be read while a restarted phone is still locked, so this is tried again on coming forward.
-	const restore = (): void => void restoreSession().catch(() => {});
-	restore();
-	const reconnecting = setInterval(() => {
-		if (store.getState().session.isOffline) callApi(systemEndpoints.health).catch(() => {});
-	}, RECONNECT_EVERY_MS);
+	// The token cannot be read while a restarted phone is still locked, so this is done again on coming forward.
+	const follow = (): void => void followStoredToken().then(revokeEndedSignIns, ignore);
+	follow();
 	const foreground = AppState.addEventListener("change", (state) => {
+		if (state === "background") store.dispatch(wentToBackground());
 		if (state !== "active") return;
-		if (store.getState().session.status === "loading") restore();
-		else store.dispatch(dataChanged());
+		follow();
+		store.dispatch(cameForward());
+		if (store.getState().session.isOffline) void checkConnection();
 	});
 	const stops = [
-		watchCalls(onCallEnded),
-		keepCacheSaved(),
-		() => clearInterval(reconnecting),
+		tokenStorage.watch(follow),
+		watchCalls(() => (failure, token) => void onCallEnded(failure, token).catch(ignore)),
+		watchConnection((isOffline) => {
+			store.dispatch(connectionChanged(isOffline));
+			if (!isOffline) revokeEndedSignIns();
+		}),
+		keepCacheSaved(() => shownToken),
 		() => foreground?.remove(),
 	];
 	return () => stops.forEach((stop) => stop());

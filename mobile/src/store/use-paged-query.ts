@@ -8,7 +8,7 @@ import type { Loadable, Paged } from "@/services/loadable";
 
 import { api, type LaterPage } from "./api";
 import { markOf, type PageMark, pagesAround, rowsOf, upToLastPage } from "./page-window";
-import { useIsInView, useKeptCurrent } from "./use-kept-current";
+import { USUAL_POLL_MS, useIsInView, useIsWatched, useKeptCurrent } from "./use-kept-current";
 
 type ItemOf<E extends Endpoint> = ReplyOf<E> extends Page<infer Item> ? Item : never;
 
@@ -52,11 +52,11 @@ const useLaterPage = (
 export const usePagedQuery = <E extends Endpoint>(
 	endpoint: E,
 	request: RequestOf<E> | null,
-	{ pollMs = 0 } = {},
+	{ pollMs = USUAL_POLL_MS } = {},
 ): Paged<ItemOf<E>> => {
 	const list = request && requestFor(endpoint, request);
 	const isInView = useIsInView();
-	const watch = { isInView, pollingInterval: isInView ? pollMs : 0 };
+	const watch = { isInView, pollingInterval: useIsWatched(isInView) ? pollMs : 0 };
 	const result = api.useReadPagesInfiniteQuery(list ?? skipToken, { pollingInterval: watch.pollingInterval });
 	const first = { ...useKeptCurrent(isInView, result), data: result.currentData?.pages[0] };
 

@@ -6,12 +6,16 @@ import { requestFor } from "@/services/api-client.service";
 import type { Loadable } from "@/services/loadable";
 
 import { api } from "./api";
-import { useIsInView, useKeptCurrent } from "./use-kept-current";
+import { useIsOffline } from "./store";
+import { USUAL_POLL_MS, useIsInView, useIsWatched, useKeptCurrent } from "./use-kept-current";
+
+/** How long an editor waits for the server before it opens the cached copy. */
+const FRESH_WAIT_MS = 700;
 
 export interface QueryOptions {
-	/** Reads again at this interval while the screen is in view. */
+	/** Reads again at this interval while the screen is in view. 0 is never, as `fresh` and `isFleeting` reads are unless told. */
 	pollMs?: number;
-	/** For editors: holds back the cached copy until the server has answered or failed to. */
+	/** For editors: holds back the cached copy for a moment, so that the form usually opens with the latest values. */
 	fresh?: boolean;
 	/** For quotes and previews: not kept for offline use. */
 	isFleeting?: boolean;
@@ -25,11 +29,11 @@ export const useQuery = <E extends Endpoint>(
 	request: RequestOf<E> | null,
 	options: QueryOptions = {},
 ): Loadable<ReplyOf<E>> => {
-	const { pollMs = 0, fresh, isFleeting, keepPrevious } = options;
+	const { fresh, isFleeting, keepPrevious, pollMs = fresh || isFleeting ? 0 : USUAL_POLL_MS } = options;
 	const [mountedAt] = useState(Date.now);
 	const isInView = useIsInView();
 	const result = api.useReadQuery(request ? { ...requestFor(endpoint, request), isFleeting } : skipToken, {
-		pollingInterval: isInView ? pollMs : 0,
+		pollingInterval: useIsWatched(isInView) ? pollMs : 0,
 	});
 	const { refetch, isFetching, isUninitialized } = result;
 	const state = useKeptCurrent(isInView, result);
@@ -41,6 +45,12 @@ export const useQuery = <E extends Endpoint>(
 	useEffect(() => {
 		if (needsOwnRead) void refetch();
 	}, [needsOwnRead, refetch]);
+	const [hasWaited, setHasWaited] = useState(false);
+	useEffect(() => {
+		const timer = fresh ? setTimeout(() => setHasWaited(true), FRESH_WAIT_MS) : undefined;
+		return () => clearTimeout(timer);
+	}, [fresh]);
+	const isHeldBack = !useIsOffline() && fresh && !hasAnswered.current && !hasWaited;
 	const data = keepPrevious && request ? result.data : result.currentData;
-	return { ...state, data: (fresh && !hasAnswered.current ? undefined : data) as ReplyOf<E> | undefined };
+	return { ...state, data: (isHeldBack ? undefined : data) as ReplyOf<E> | undefined };
 };

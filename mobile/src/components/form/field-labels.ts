@@ -1,10 +1,17 @@
-/** The labels of each form's fields, by its `control`, so that a message away from its field can name it. */
-const labels = new WeakMap<object, Map<string, string>>();
+/** How a field shows itself and its value. */
+export interface FieldWords {
+	label: string;
+	prefix?: string;
+	suffix?: string;
+	options?: readonly { value: unknown; label: string }[];
+	format?(value: never): string;
+}
 
-export const noteLabel = (control: object, name: string, label: string): void =>
-	void labels.set(control, (labels.get(control) ?? new Map<string, string>()).set(name, label));
+/** The fields of each form, by its `control`, so that a message away from a field can name it. */
+const forms = new WeakMap<object, Map<string, FieldWords>>();
 
-/** In the order in which the fields were first drawn. */
-export const labelsOf = (control: object): [name: string, label: string][] => [
-	...(labels.get(control) ?? []),
-];
+export const noteField = (control: object, name: string, words: FieldWords): void =>
+	void forms.set(control, (forms.get(control) ?? new Map<string, FieldWords>()).set(name, words));
+
+/** By name, in the order in which the fields were first drawn. */
+export const fieldsOf = (control: object): ReadonlyMap<string, FieldWords> => forms.get(control) ?? new Map();

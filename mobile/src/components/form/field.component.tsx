@@ -4,7 +4,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 import { Stack } from "../stack.component";
 import { Text } from "../text.component";
 import { createStyles, RADIUS } from "../theme";
-import { noteLabel } from "./field-labels";
+import { noteField } from "./field-labels";
 
 export interface FieldFrameProps {
 	label: string;
@@ -61,7 +61,7 @@ export const asField =
 		...props
 	}: Binding<Values, Output> & Omit<Props, "value" | "onChange" | "error">): ReactElement => {
 		const { field, fieldState } = useController({ control, name });
-		noteLabel(control, name, props.label);
+		noteField(control, name, props);
 		return (
 			<Input
 				// A text box takes the focus when it is the first that is wrong.

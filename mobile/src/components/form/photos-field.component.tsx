@@ -1,17 +1,17 @@
 import { Image } from "expo-image";
-import type { ImagePickerAsset } from "expo-image-picker";
 import { type ReactElement, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { photoUrl } from "@/services/api-client.service";
 import { asFailure } from "@/services/api-failure";
-import { choosePhotos, uploadPhoto } from "@/services/photo.service";
+import { choosePhotos } from "@/services/choose-photos.service";
 
 import { Button, IconButton } from "../button.component";
 import { Row } from "../stack.component";
 import { createStyles, RADIUS, useStyles } from "../theme";
 import { asField, FieldFrame, type InputProps } from "./field.component";
-import { holdSaveFor } from "./uploads";
+import { UploadRow } from "./upload-row.component";
+import { useUploads } from "./use-uploads";
 
 /** The value is a list of photo ids. Each picture is uploaded as it is chosen. */
 export const PhotosBox = ({
@@ -28,18 +28,14 @@ export const PhotosBox = ({
 	latest.current = photoIds;
 	const change = (ids: string[]): void => onChange((latest.current = ids));
 
-	const uploadEach = async (photos: ImagePickerAsset[]): Promise<void> => {
-		for (const photo of photos) {
-			const photoId = await uploadPhoto(photo);
-			change([...latest.current, photoId]);
-		}
-	};
+	const { uploads, start, drop } = useUploads((photoId) => change([...latest.current, photoId]));
+	const room = most - photoIds.length - uploads.length;
+
 	const onAddPress = async (): Promise<void> => {
-		const room = most - photoIds.length;
 		try {
 			const photos = await choosePhotos(room);
 			setProblem(photos.length > room ? `There is room for ${most}, so the rest were left out.` : undefined);
-			await holdSaveFor(uploadEach(photos.slice(0, room)));
+			photos.slice(0, room).forEach(start);
 		} catch (error) {
 			setProblem(asFailure(error).message);
 		}
@@ -66,7 +62,15 @@ export const PhotosBox = ({
 					</View>
 				))}
 			</Row>
-			{photoIds.length < most && (
+			{uploads.map((upload) => (
+				<UploadRow
+					key={upload.photo.uri}
+					upload={upload}
+					onRetryPress={() => start(upload.photo)}
+					onRemovePress={() => drop(upload.photo)}
+				/>
+			))}
+			{room > 0 && (
 				<Button
 					appearance="outline"
 					icon="image-outline"

@@ -1,13 +1,14 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 
 import { Button } from "../button.component";
 import { Notice } from "../notice.component";
+import { UnsettledContext } from "../offline.context";
 
 export interface Saving {
 	submit(): Promise<void>;
 	isSaving: boolean;
 	/** Why the last try did not save. */
-	problem: { message: string; canRetry: boolean } | undefined;
+	problem: { message: string; canRetry: boolean; tone?: "warning" } | undefined;
 }
 
 /** A form's main button, with the reason above it when saving fails. */
@@ -19,15 +20,25 @@ export const SaveBar = ({
 	editor: Saving;
 	label: string;
 	edits?: boolean;
-}): ReactElement => (
-	<>
-		{problem && (
-			<Notice
-				tone="danger"
-				message={problem.message}
-				action={problem.canRetry ? { label: "Retry", onPress: submit } : undefined}
-			/>
-		)}
-		<Button label={label} edits={edits} isBusy={isSaving} onPress={submit} />
-	</>
-);
+}): ReactElement => {
+	const checkNow = useContext(UnsettledContext);
+	return (
+		<>
+			{isSaving && checkNow && (
+				<Notice
+					tone="warning"
+					message="No answer came, so this may or may not be saved. The app keeps asking, and will not save it twice."
+					action={{ label: "Retry", onPress: checkNow }}
+				/>
+			)}
+			{problem && (
+				<Notice
+					tone={problem.tone ?? "danger"}
+					message={problem.message}
+					action={problem.canRetry ? { label: "Retry", onPress: submit } : undefined}
+				/>
+			)}
+			<Button label={label} edits={edits} isBusy={isSaving} onPress={submit} />
+		</>
+	);
+};

@@ -1,13 +1,11 @@
-const running = new Set<Promise<void>>();
+/** Each picture field's uploads. They resolve to whether every picture is in the form. */
+const fields = new Set<() => Promise<boolean>>();
 
-/** Holds back Save until `upload` has put its pictures in the form. */
-export const holdSaveFor = (upload: Promise<void>): Promise<void> => {
-	running.add(upload);
-	return upload.finally(() => running.delete(upload));
+/** Holds back Save until the field's pictures are uploaded or removed. Returns how to stop. */
+export const holdSaveFor = (areAllUploaded: () => Promise<boolean>): (() => void) => {
+	fields.add(areAllUploaded);
+	return () => void fields.delete(areAllUploaded);
 };
 
-export const haveUploadsWorked = (): Promise<boolean> =>
-	Promise.all(running).then(
-		() => true,
-		() => false,
-	);
+export const haveUploadsWorked = async (): Promise<boolean> =>
+	(await Promise.all([...fields].map((areAllUploaded) => areAllUploaded()))).every(Boolean);

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { type Action, Button } from "../button.component";
 import { ListRow } from "../list-row.component";
@@ -8,6 +8,7 @@ import { SheetFrame, type SheetProps } from "./sheet-frame.component";
 
 // iOS shows a second modal only from inside the first, so the newest open sheet hosts the prompt.
 const hosts: ((prompt: SheetProps | null) => void)[] = [];
+const openPrompts = new Set<SheetProps>();
 
 export const PromptHost = (): ReactElement | null => {
 	const [prompt, setPrompt] = useState<SheetProps | null>(null);
@@ -15,8 +16,54 @@ export const PromptHost = (): ReactElement | null => {
 		hosts.push(setPrompt);
 		return () => void hosts.splice(hosts.indexOf(setPrompt), 1);
 	}, []);
+	useEffect(() => {
+		if (!prompt) return undefined;
+		openPrompts.add(prompt);
+		return () => void openPrompts.delete(prompt);
+	}, [prompt]);
 	return prompt && <SheetFrame {...prompt} />;
 };
+
+/** Besides the app's own host, each `Sheet` has one. */
+export const isAnySheetOpen = (): boolean => hosts.length > 1 || openPrompts.size > 0;
+
+/** Closes every question and menu, as a no. */
+export const closePrompts = (): void => openPrompts.forEach((prompt) => prompt.onClose());
+
+interface Choice<Value> {
+	title: string;
+	content: ReactNode;
+	answers: ({ value: Value } & Pick<ComponentProps<typeof Button>, "label" | "tone" | "appearance">)[];
+	cancelLabel?: string;
+}
+
+/** Asks in a sheet. Closing it gives undefined. */
+export const ask = <const Value,>({
+	title,
+	content,
+	answers,
+	cancelLabel,
+}: Choice<Value>): Promise<Value | undefined> =>
+	new Promise((resolve) => {
+		const show = hosts.at(-1);
+		const answer = (value?: Value): void => {
+			show?.(null);
+			resolve(value);
+		};
+		show?.({
+			title,
+			onClose: () => answer(),
+			children: content,
+			footer: (
+				<Stack gap={answers.length > 1 ? 8 : 4}>
+					{answers.map(({ value, ...button }) => (
+						<Button key={button.label} {...button} onPress={() => answer(value)} />
+					))}
+					{cancelLabel && <Button label={cancelLabel} appearance="ghost" onPress={() => answer()} />}
+				</Stack>
+			),
+		});
+	});
 
 interface Question {
 	title: string;
@@ -26,32 +73,23 @@ interface Question {
 	tone?: Action["tone"];
 }
 
-/** Asks in a sheet. Closing it is a no. */
-export const confirm = ({
+/** Asks yes or no in a sheet. Closing it is a no. */
+export const confirm = async ({
 	title,
 	message,
 	confirmLabel,
 	cancelLabel = "Cancel",
 	tone,
-}: Question): Promise<boolean> =>
-	new Promise((resolve) => {
-		const show = hosts.at(-1);
-		const answer = (isYes: boolean): void => {
-			show?.(null);
-			resolve(isYes);
-		};
-		show?.({
-			title,
-			onClose: () => answer(false),
-			children: message ? <Text>{message}</Text> : null,
-			footer: (
-				<Stack gap={4}>
-					<Button label={confirmLabel} tone={tone} onPress={() => answer(true)} />
-					<Button label={cancelLabel} appearance="ghost" onPress={() => answer(false)} />
-				</Stack>
-			),
-		});
-	});
+}: Question): Promise<boolean> => {
+	const answers = [{ label: confirmLabel, tone, value: true }];
+	return (
+		(await ask({ title, content: message ? <Text>{message}</Text> : null, answers, cancelLabel })) ?? false
+	);
+};
+
+/** For what must be read before going on. */
+export const tell = (title: string, message: string): Promise<unknown> =>
+	ask({ title, content: <Text>{message}</Text>, answers: [{ label: "OK", value: true }] });
 
 /** Offers actions in a sheet, and runs the one that is chosen. */
 export const showActions = (

@@ -2,6 +2,7 @@ import { authEndpoints, CODE_MINUTES, codeAnswer, codeRequest } from "@bus-conso
 import { type Role, ROLES } from "@bus-console/domain/contract/endpoint";
 import { standInEndpoints } from "@bus-console/domain/contract/stand-in";
 import { systemEndpoints } from "@bus-console/domain/contract/system";
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
@@ -87,13 +88,15 @@ const CodeStep = ({
 	codesGoToTerminal: boolean;
 	onBackPress(): void;
 }): ReactElement => {
+	// With it, the same code can be sent again after its answer was lost.
+	const [writeKey] = useState(randomUUID);
 	const [refusals, setRefusals] = useState(0);
 	const editor = useEditor({
 		schema: codeAnswer,
 		defaultValues: { email, code: "" },
 		asksBeforeLeaving: false,
 		save: (body) =>
-			callApi(authEndpoints.verify, { body }).then(
+			callApi(authEndpoints.verify, { body }, { writeKey }).then(
 				({ token }) => signIn(token),
 				(error: unknown) => {
 					if (asFailure(error).fields) setRefusals(refusals + 1);

@@ -5,13 +5,12 @@ import {
 	type saleInput,
 } from "@bus-console/domain/contract/bookings";
 import { formatRupees } from "@bus-console/domain/money";
-import { useRef } from "react";
 import type { z } from "zod";
 
 import { confirm } from "@/components/sheet/prompts.component";
 import { NOT_SAVED } from "@/scenes/shared/use-editor";
 import { callApi } from "@/services/api-client.service";
-import { asFailure, isTemporary } from "@/services/api-failure";
+import { asFailure } from "@/services/api-failure";
 import type { Loadable } from "@/services/loadable";
 import { useMutation } from "@/store/use-mutation";
 
@@ -32,22 +31,15 @@ const confirmNewPrice = (
 /** Sells at the price of `quote`, and asks first if that has moved. */
 export const useSale = (id: string): ((sale: Sale, quote: Loadable<Quote>) => Promise<Booking>) => {
 	const sell = useMutation(bookingEndpoints.sell);
-	// A sale that got no answer may have gone through. Its retry must be the same request, whatever the quote says by then.
-	const unanswered = useRef<{ values: string; expectedTotal: number }>(undefined);
-
 	return async (sale, quote) => {
 		const { farePaid, ...ticket } = sale;
-		const values = JSON.stringify(sale);
-		let expectedTotal: number =
-			unanswered.current?.values === values
-				? unanswered.current.expectedTotal
-				: (quote.data ?? (await callApi(bookingEndpoints.quote, { id, query: ticket }))).total;
+		let expectedTotal: number = (quote.data ?? (await callApi(bookingEndpoints.quote, { id, query: ticket })))
+			.total;
 		for (;;) {
 			try {
 				return await sell({ id, body: { ...sale, expectedTotal } });
 			} catch (error) {
 				const refusal = asFailure(error);
-				unanswered.current = isTemporary(refusal) ? { values, expectedTotal } : undefined;
 				if (refusal.code !== "price_changed") throw error;
 				const moved = refusal.quote as Quote;
 				quote.refetch();

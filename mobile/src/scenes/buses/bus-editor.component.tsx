@@ -36,12 +36,13 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 		defaultValues: bus ?? NEW_BUS,
 		updatedAt: bus?.updatedAt,
 		savedMessage: "Bus saved",
-		save: (body, version) =>
+		save: (body, version, changes) =>
 			bus
 				? askingAbout(
 						"fewer_seats_than_sold",
 						{ title: "Fewer seats than are sold", confirmLabel: "Save anyway" },
-						(confirmFewerSeats) => update({ id: bus.id, body: { ...body, ...version, confirmFewerSeats } }),
+						(confirmFewerSeats) =>
+							update({ id: bus.id, body: { ...changes, ...version, confirmFewerSeats } }),
 					)
 				: create({ body }),
 	});

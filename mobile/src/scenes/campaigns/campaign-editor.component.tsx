@@ -50,13 +50,13 @@ const CampaignEditor = ({ campaign }: { campaign?: Campaign }): ReactElement => 
 		defaultValues: valuesOf(campaign),
 		updatedAt: campaign?.updatedAt,
 		savedMessage: "Campaign saved",
-		save: (body, version) => {
+		save: (body, version, changes) => {
 			if (!campaign) return create({ body });
 			// A later last day reopens an ended campaign, but nothing is spent until it is resumed.
 			const runsAgain = campaign.status === "ended" && body.to > campaign.to;
 			return update({
 				id: campaign.id,
-				body: { ...body, ...version, ...(runsAgain && { status: "paused" }) },
+				body: { ...changes, ...version, ...(runsAgain && { status: "paused" }) },
 			});
 		},
 	});

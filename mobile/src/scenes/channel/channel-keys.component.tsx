@@ -1,5 +1,9 @@
 import { formatInstant } from "@bus-console/domain/calendar";
-import { type ChannelKey, channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import {
+	type ChannelKey,
+	channelKeyEndpoints,
+	channelKeyInput,
+} from "@bus-console/domain/contract/channel-keys";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
@@ -10,10 +14,9 @@ import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import { Text } from "@/components/text.component";
+import { NewKeySheet } from "@/scenes/shared/new-key-sheet.component";
 import { useMutation } from "@/store/use-mutation";
 import { usePagedQuery } from "@/store/use-paged-query";
-
-import { NewKeySheet } from "./new-key-sheet.component";
 
 const PURPOSE =
 	"A key lets one marketplace read your trips and offers, sell your seats and send you reviews.";
@@ -21,6 +24,7 @@ const PURPOSE =
 export const ChannelKeysScene = (): ReactElement => {
 	const [isAdding, setIsAdding] = useState(false);
 	const keys = usePagedQuery(channelKeyEndpoints.list, {});
+	const create = useMutation(channelKeyEndpoints.create);
 	const revoke = useMutation(channelKeyEndpoints.revoke);
 	const add = { label: "New key", icon: "add", edits: true, onPress: () => setIsAdding(true) } as const;
 
@@ -66,7 +70,17 @@ export const ChannelKeysScene = (): ReactElement => {
 					action: { ...add, label: "Make your first key" },
 				}}
 			/>
-			{isAdding && <NewKeySheet onClose={() => setIsAdding(false)} />}
+			{isAdding && (
+				<NewKeySheet
+					schema={channelKeyInput}
+					label="Marketplace"
+					hint="A name that tells you who holds this key."
+					power="sell your seats"
+					create={create}
+					revoke={revoke}
+					onClose={() => setIsAdding(false)}
+				/>
+			)}
 		</Screen>
 	);
 };

@@ -9,8 +9,16 @@ import { Text } from "@/components/text.component";
 import { Stars } from "@/layouts/reviews/stars.component";
 import { useEditor } from "@/scenes/shared/use-editor";
 import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
 
-export const ReplySheet = ({ review, onClose }: { review: Review; onClose(): void }): ReactElement => {
+export const ReplySheet = ({
+	review: listed,
+	onClose,
+}: {
+	review: Review;
+	onClose(): void;
+}): ReactElement => {
+	const review = useQuery(reviewEndpoints.read, { id: listed.id }, { fresh: true }).data ?? listed;
 	const update = useMutation(reviewEndpoints.update);
 	const editor = useEditor({
 		schema: replyInput,

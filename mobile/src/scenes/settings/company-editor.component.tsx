@@ -22,7 +22,7 @@ const CompanyEditor = ({
 		defaultValues: { name, baseCity, taxId: taxId ?? "" },
 		updatedAt,
 		savedMessage: "Company saved",
-		save: (body, version) => update({ body: { ...body, ...version } }),
+		save: (_, version, changes) => update({ body: { ...changes, ...version } }),
 	});
 	return (
 		<Screen title={TITLE} footer={<SaveBar editor={editor} label="Save company" />}>

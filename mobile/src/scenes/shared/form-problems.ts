@@ -1,6 +1,6 @@
 import type { FieldErrors } from "react-hook-form";
 
-import { labelsOf } from "@/components/form/field-labels";
+import { fieldsOf } from "@/components/form/field-labels";
 
 const problemsIn = (
 	errors: FieldErrors | undefined,
@@ -15,7 +15,7 @@ const problemsIn = (
 /** Of the topmost field that is wrong, by its label. */
 export const firstProblem = (errors: FieldErrors, control: object): string | undefined => {
 	const problems = problemsIn(errors);
-	for (const [name, label] of labelsOf(control)) {
+	for (const [name, { label }] of fieldsOf(control)) {
 		const problem = problems.find((other) => other.name === name);
 		if (problem) return `${label}: ${problem.message}`;
 	}

@@ -13,12 +13,20 @@ export const confirmDiscard = (): Promise<boolean> =>
 		tone: "danger",
 	});
 
+export const confirmLeavingUnanswered = (): Promise<boolean> =>
+	confirm({
+		title: "Leave before the answer?",
+		message: "It is not known yet whether this was saved. The app will tell you when it finds out.",
+		confirmLabel: "Leave",
+		cancelLabel: "Wait",
+	});
+
 /** Asks before the screen, or the browser tab, is left with unsaved changes. */
-export const useLeaveGuard = (hasChanges: boolean): void => {
+export const useLeaveGuard = (hasChanges: boolean, confirmLeaving = confirmDiscard): void => {
 	const navigation = useNavigation();
 	usePreventRemove(
 		hasChanges,
-		({ data }) => void confirmDiscard().then((isSure) => isSure && navigation.dispatch(data.action)),
+		({ data }) => void confirmLeaving().then((isSure) => isSure && navigation.dispatch(data.action)),
 	);
 
 	useEffect(() => {

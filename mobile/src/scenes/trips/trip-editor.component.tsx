@@ -5,7 +5,7 @@ import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
 import { type NavigationAction, StackActions, useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { type Control, useWatch } from "react-hook-form";
 
 import { SaveBar } from "@/components/form/save-bar.component";
@@ -76,17 +76,16 @@ const NewTrip = ({ given = {} }: { given: SceneProps<"TripEditor">["route"]["par
 };
 
 const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
-	const [opened] = useState(trip);
 	const update = useMutation(tripEndpoints.update);
 	const { askReach, reachSheet } = useReach();
 	const editor = useEditor({
 		schema: tripForm,
-		defaultValues: valuesOfTrip(opened),
-		updatedAt: opened.updatedAt,
+		defaultValues: valuesOfTrip(trip),
+		updatedAt: trip.updatedAt,
 		savedMessage: (count: number) =>
 			count === 0 ? "Nothing was changed" : `${count === 1 ? "Trip" : countOf(count, "trip")} saved`,
 		save: async (values, version) => {
-			const changes = tripChanges(opened, values);
+			const changes = tripChanges(trip, values);
 			if (Object.keys(changes).length === 0) return 0;
 			const reach = await askReach(trip, {
 				title: "Change which trips?",
