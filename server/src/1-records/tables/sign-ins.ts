@@ -20,12 +20,20 @@ export const sessions = pgTable(
 	(table) => [index().on(table.userId)],
 );
 
-export const signInCodes = pgTable("sign_in_codes", {
-	email: text().primaryKey(),
-	codeHash: text().notNull(),
-	expiresAt: instant().notNull(),
-	triesLeft: integer().notNull(),
-	/** The codes asked for since `countedFrom`, for the hourly limit. */
-	requests: integer().notNull(),
-	countedFrom: instant().notNull(),
-});
+/** One row for each code that was sent, kept for an hour after its end to count against the limits. */
+export const signInCodes = pgTable(
+	"sign_in_codes",
+	{
+		id: uuid().primaryKey().$defaultFn(newId),
+		email: text().notNull(),
+		/** A hash of the network address that asked for it. */
+		asker: text().notNull(),
+		codeHash: text().notNull(),
+		askedAt: instant().notNull(),
+		/** Brought forward when the code is used or replaced. */
+		expiresAt: instant().notNull(),
+		wrongByAsker: integer().notNull().default(0),
+		wrongByOthers: integer().notNull().default(0),
+	},
+	(table) => [index().on(table.email)],
+);

@@ -1,8 +1,9 @@
 import { HOUR, toIsoOrNull } from "@bus-console/domain/calendar";
 import { authEndpoints, CODE_MINUTES } from "@bus-console/domain/contract/auth";
-import { eq, lt } from "drizzle-orm";
+import { eq, lt, notBetween } from "drizzle-orm";
 
 import { invalid, unavailable } from "../../platform/errors";
+import { clientAddressOf } from "../../platform/http/client-address";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import type { Job } from "../../platform/runtime/jobs";
@@ -15,8 +16,9 @@ import { extendSession, signIn } from "./sessions";
 
 const requestCode = route(
 	authEndpoints.requestCode,
-	async ({ db, body: { email }, now, services }) => {
-		const code = await services.database.transaction((tx) => issueCode(tx, email, now));
+	async ({ db, body: { email }, now, services, request }) => {
+		const call = { email, client: clientAddressOf(request), now };
+		const code = await services.database.transaction((tx) => issueCode(tx, call));
 		try {
 			await services.sendMail({
 				to: email,
@@ -38,8 +40,9 @@ const requestCode = route(
 
 const verify = route(
 	authEndpoints.verify,
-	async ({ db, body, now, transact }) => {
-		if (!(await spendCode(db, body.email, body.code, now))) {
+	async ({ body, now, services, request, transact }) => {
+		const call = { email: body.email, client: clientAddressOf(request), now };
+		if (!(await services.database.transaction((tx) => spendCode(tx, call, body.code)))) {
 			throw invalid({ code: "That code is wrong or no longer valid. Check it, or ask for a new one." });
 		}
 		return transact((tx) => signIn(tx, body.email, now));
@@ -76,7 +79,7 @@ const forgetExpiredSignIns: Job = {
 	cron: "23 * * * *",
 	run: async ({ database: { db }, clock }) => {
 		await db.delete(sessions).where(lt(sessions.expiresAt, clock()));
-		await db.delete(signInCodes).where(lt(signInCodes.expiresAt, clock() - HOUR));
+		await db.delete(signInCodes).where(notBetween(signInCodes.expiresAt, clock() - HOUR, clock() + HOUR));
 	},
 };
 
