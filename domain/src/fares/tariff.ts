@@ -4,6 +4,7 @@ import type { PriceStep } from "../contract/pricing";
 import { ONE_RUPEE, type Paise } from "../money";
 import { adjust, type Adjustment, describeAdjustment } from "./adjustment";
 import { covers, type Days } from "./days";
+import type { DemandStep } from "./demand";
 
 export interface ClassFare extends BusClass {
 	fare: Paise;
@@ -21,6 +22,8 @@ export interface Tariff {
 	classFares: ClassFare[];
 	rules: Modifier[];
 	bulkChanges: Modifier[];
+	/** Lowest first. They come after `baseFare`, and each trip carries its own copy. */
+	demandSteps: DemandStep[];
 }
 
 export const isSameClass = (one: BusClass, other: BusClass): boolean =>

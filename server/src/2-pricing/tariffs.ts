@@ -1,5 +1,8 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type { Day } from "@bus-console/domain/calendar";
 import type { BusClass } from "@bus-console/domain/contract/buses";
+import { isFestivalDay } from "@bus-console/domain/fares/festival";
 import { baseFareOf, type Tariff } from "@bus-console/domain/fares/tariff";
 import type { Paise } from "@bus-console/domain/money";
 import { and, sql, type SQL } from "drizzle-orm";
@@ -22,6 +25,7 @@ export const tariffColumn = (from: Day, to?: Day): SQL<Tariff> => {
 	return sql`json_build_object(
 		'standard', routes.fare,
 		'classFares', coalesce((select class_fares from route_fares where route_id = routes.id), '[]'),
+		'demandSteps', coalesce((select demand_steps from route_fares where route_id = routes.id), '[]'),
 		'rules', (select ${MODIFIERS} from fare_rules where route_id = routes.id and (last_day is null or ${isInRange})),
 		'bulkChanges', (select ${MODIFIERS} from bulk_fare_changes
 			where operator_id = routes.operator_id and ${isInRange} and routes.id = any(route_ids)))`;
@@ -60,8 +64,22 @@ export const busClassOf = ({ busType, ac }: Pick<TripRow, "busType" | "ac">): Bu
 export const routeFareOf = (tariffs: Tariffs, trip: FaredTrip): Paise =>
 	baseFareOf(tariffOf(tariffs, trip.routeId), busClassOf(trip), trip.travelDate);
 
-export const followsRouteFare = (trip: Pick<TripRow, "state" | "fareSetByHand">): boolean =>
-	trip.state === "scheduled" && !trip.fareSetByHand;
+export type Pricing = Pick<TripRow, "baseFare" | "demandSteps" | "isFestival">;
+
+/** All that a scheduled trip takes from its route's fares. What has not changed stays the very same value. */
+export const pricingOf = (
+	tariffs: Tariffs,
+	trip: FaredTrip & Pricing & Pick<TripRow, "fareSetByHand">,
+): Pricing => {
+	const tariff = tariffOf(tariffs, trip.routeId);
+	return {
+		baseFare: trip.fareSetByHand ? trip.baseFare : routeFareOf(tariffs, trip),
+		demandSteps: isDeepStrictEqual(trip.demandSteps, tariff.demandSteps)
+			? trip.demandSteps
+			: tariff.demandSteps,
+		isFestival: isFestivalDay(tariff, trip.travelDate),
+	};
+};
 
 export const earliestDay = (some: readonly Pick<TripRow, "travelDate">[], latest: Day): Day =>
 	some.reduce((earliest, { travelDate }) => (travelDate < earliest ? travelDate : earliest), latest);

@@ -11,7 +11,7 @@ import { keptFares } from "../1-records/tables/fares";
 import { tripLog } from "../1-records/tables/trip-log";
 import { type TripRow, trips } from "../1-records/tables/trips";
 import { loadCurrentOffers } from "../2-pricing/current-offers";
-import { earliestDay, followsRouteFare, loadTariffs, routeFareOf } from "../2-pricing/tariffs";
+import { earliestDay, loadTariffs, pricingOf } from "../2-pricing/tariffs";
 import { addToSalesTotals, type BookingChange, takingsByTrip, writeBookings } from "./bookings";
 import { type LockedTrip, lockTrips } from "./locked-trips";
 import { recordFlips, stepOffersOn } from "./switches";
@@ -53,11 +53,11 @@ const reprice = async (db: Db, rewrites: (Rewrite & TripChange)[]): Promise<void
 	const due = rewrites
 		.filter(({ trip, after, reprice }) => reprice || PRICED_BY.some((field) => trip[field] !== after[field]))
 		.map(({ after }) => after)
-		.filter(followsRouteFare);
+		.filter(({ state }) => state === "scheduled");
 	if (!due[0]) return;
 	const routeIds = [...new Set(due.map(({ routeId }) => routeId))];
 	const tariffs = await loadTariffs(db, due[0], routeIds, earliestDay(due, due[0].travelDate));
-	for (const trip of due) trip.baseFare = routeFareOf(tariffs, trip);
+	for (const trip of due) Object.assign(trip, pricingOf(tariffs, trip));
 };
 
 /** A trip that is scheduled again follows its route's fares, and no longer has handovers. */

@@ -1,5 +1,7 @@
 import { FARE_EVENT_KINDS } from "@bus-console/domain/contract/fare-schemas";
 import { RULE_ADJUSTMENTS } from "@bus-console/domain/fares/adjustment";
+import type { DemandStep } from "@bus-console/domain/fares/demand";
+import type { RideMove } from "@bus-console/domain/fares/rides";
 import type { ClassFare, Tariff } from "@bus-console/domain/fares/tariff";
 import type { Paise } from "@bus-console/domain/money";
 import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
@@ -20,6 +22,8 @@ export const routeFares = pgTable("route_fares", {
 	routeId: routeId().primaryKey(),
 	operatorId: operatorId(),
 	classFares: jsonb().$type<ClassFare[]>().notNull().default([]),
+	demandSteps: jsonb().$type<DemandStep[]>().notNull().default([]),
+	/** The present version of its pair fares and city fares. */
 	pairSetId: uuid(),
 	pairCount: integer().notNull().default(0),
 	updatedAt: instant().notNull(),
@@ -39,6 +43,23 @@ export const pairFares = pgTable(
 		drops: jsonb().$type<Record<string, Paise>>().notNull(),
 	},
 	(table) => [primaryKey({ columns: [table.setId, table.fromStopId] }), index().on(table.routeId)],
+);
+
+/** One fare between cities, in the same versions as the pairs. */
+export const cityFares = pgTable(
+	"city_fares",
+	{
+		setId: uuid().notNull(),
+		/** `cityRideKey` of the two cities. */
+		rideKey: text().notNull(),
+		operatorId: operatorId(),
+		routeId: routeId(),
+		from: text("from_city").notNull(),
+		to: text("to_city").notNull(),
+		statedAgainst: paise().notNull(),
+		fare: paise().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.setId, table.rideKey] }), index().on(table.routeId)],
 );
 
 const modifierColumns = () => ({
@@ -92,6 +113,8 @@ export const fareEvents = pgTable(
 		memberId: uuid().references(() => members.id, { onDelete: "set null" }),
 		kind: text({ enum: FARE_EVENT_KINDS }).notNull(),
 		summary: text().notNull(),
+		/** Empty when the summary names them all. */
+		moves: jsonb().$type<RideMove[]>().notNull().default([]),
 		tripCount: integer().notNull(),
 	},
 	(table) => [index().on(table.operatorId, table.id), index().on(table.routeId, table.id)],

@@ -1,4 +1,5 @@
 import { BUS_TYPES } from "@bus-console/domain/contract/buses";
+import type { DemandStep } from "@bus-console/domain/fares/demand";
 import type { Switches } from "@bus-console/domain/offers/switches";
 import { TRIP_STATES } from "@bus-console/domain/contract/trips";
 import { sql } from "drizzle-orm";
@@ -51,6 +52,9 @@ export const trips = pgTable(
 		travelDate: date().notNull(),
 		baseFare: paise().notNull(),
 		fareSetByHand: boolean().notNull().default(false),
+		/** These two follow the route's fares until the trip starts, also with a fare set by hand. */
+		demandSteps: jsonb().$type<DemandStep[]>().notNull().default([]),
+		isFestival: boolean().notNull().default(false),
 		seats: integer().notNull(),
 		/** Totals of the confirmed bookings. */
 		seatsSold: integer().notNull().default(0),

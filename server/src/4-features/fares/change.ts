@@ -1,8 +1,8 @@
 import { dayOf, type Instant } from "@bus-console/domain/calendar";
 import { routeLabel } from "@bus-console/domain/contract/routes";
+import { fareOnSale } from "@bus-console/domain/fares/demand";
 import { fareProblem, fareProblemOn } from "@bus-console/domain/fares/outlook";
 import type { Tariff } from "@bus-console/domain/fares/tariff";
-import type { Paise } from "@bus-console/domain/money";
 import { and, type SQL } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
@@ -13,9 +13,9 @@ import type { RouteRow } from "../../1-records/tables/routes";
 import { isOpenTrip, type TripRow, trips } from "../../1-records/tables/trips";
 import {
 	earliestDay,
-	followsRouteFare,
 	loadTariffs,
-	routeFareOf,
+	type Pricing,
+	pricingOf,
 	tariffOf,
 	type Tariffs,
 } from "../../2-pricing/tariffs";
@@ -46,7 +46,7 @@ export interface TariffChange<Saved> {
 
 export interface Repricing {
 	trip: TripRow;
-	fare: Paise;
+	next: Pricing;
 }
 
 export interface Effect {
@@ -94,9 +94,10 @@ export const effectOf = async (
 		change.routes.map((route) => [route.id, change.revise(tariffOf(before, route.id), route)]),
 	);
 	const repricings = scheduled
-		.filter(followsRouteFare)
-		.map((trip) => ({ trip, fare: routeFareOf(after, trip) }))
-		.filter(({ trip, fare }) => fare !== trip.baseFare);
+		.map((trip) => ({ trip, next: pricingOf(after, trip) }))
+		.filter(({ trip, next }) =>
+			(Object.keys(next) as (keyof Pricing)[]).some((field) => next[field] !== trip[field]),
+		);
 	const effect = { before, after, scheduled, repricings };
 	refuseOutOfRange(change, effect, now);
 	return effect;
@@ -116,7 +117,8 @@ export const applyChange = async <Saved>(context: Context, change: TariffChange<
 	});
 
 	const tripCounts = new Map<string, number>();
-	for (const { trip } of changed) tripCounts.set(trip.routeId, (tripCounts.get(trip.routeId) ?? 0) + 1);
+	for (const { trip } of changed.filter(({ trip, after }) => fareOnSale(trip) !== fareOnSale(after)))
+		tripCounts.set(trip.routeId, (tripCounts.get(trip.routeId) ?? 0) + 1);
 	const events = change.routes.flatMap(({ id }) =>
 		change.happenings.map((happening) => ({ ...happening, routeId: id, tripCount: tripCounts.get(id) ?? 0 })),
 	);

@@ -2,6 +2,7 @@ import { dayOf, toIso } from "@bus-console/domain/calendar";
 import { busClassLabel } from "@bus-console/domain/contract/buses";
 import type { FarePreview } from "@bus-console/domain/contract/fare-schemas";
 import { routeLabel } from "@bus-console/domain/contract/routes";
+import { fareOnSale } from "@bus-console/domain/fares/demand";
 import { classesOf, fareShifts } from "@bus-console/domain/fares/outlook";
 import { toRupees } from "@bus-console/domain/money";
 
@@ -33,6 +34,9 @@ export const previewChange = async (
 ): Promise<FarePreview> => {
 	const open = await context.db.select().from(trips).where(isOpenOn(context.actor, change.routes));
 	const { before, after, scheduled, repricings } = await effectOf(context, change, open);
+	const moved = repricings
+		.map(({ trip, next }) => ({ trip, fare: fareOnSale({ ...trip, ...next }) }))
+		.filter(({ trip, fare }) => fare !== fareOnSale(trip));
 	const names = new Map(change.routes.map((route) => [route.id, routeLabel(route)]));
 
 	const days = [...names]
@@ -52,18 +56,18 @@ export const previewChange = async (
 
 	return {
 		...NO_EFFECT,
-		...reachOf(repricings.map(({ trip }) => trip)),
+		...reachOf(moved.map(({ trip }) => trip)),
 		handSetTripCount: scheduled.filter(
 			(trip) => trip.fareSetByHand && routeFareOf(before, trip) !== routeFareOf(after, trip),
 		).length,
-		trips: repricings
+		trips: moved
 			.toSorted((one, other) => one.trip.departAt - other.trip.departAt)
 			.slice(0, MOST_LISTED)
 			.map(({ trip, fare }) => ({
 				id: trip.id,
 				route: names.get(trip.routeId) as string,
 				departAt: toIso(trip.departAt),
-				before: toRupees(trip.baseFare),
+				before: toRupees(fareOnSale(trip)),
 				after: toRupees(fare),
 			})),
 		days,
