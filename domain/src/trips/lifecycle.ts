@@ -1,4 +1,4 @@
-import { HOUR, type Instant, MINUTE } from "../calendar";
+import { DAY, HOUR, type Instant, MINUTE } from "../calendar";
 import type { Trip, TripState } from "../contract/trips";
 
 export const AUTO_START_AFTER = 15 * MINUTE;
@@ -50,8 +50,34 @@ export const endByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunC
 
 export const UNDO_START: RunChange = { state: "scheduled", startedAt: null, startedAutomatically: false };
 
+export const CANCELLED: RunChange = {
+	state: "cancelled",
+	endedAt: null,
+	endedAutomatically: false,
+	untracked: false,
+};
+
 export const canReopen = (trip: TripTimes & { state: TripState }, now: Instant): boolean =>
 	trip.state === "completed" && now < automaticDeadline(trip);
+
+export const DAYS_TO_MEND_A_MISSED_TRIP = 14;
+
+/** The clock closed it, and nothing says that it ran. For some days it can still be moved or cancelled. */
+export const isMissed = (
+	trip: Pick<TripRun, "state" | "startedAt" | "endedAt" | "endedAutomatically">,
+	now: Instant,
+): boolean =>
+	trip.state === "completed" &&
+	trip.endedAutomatically &&
+	trip.startedAt === null &&
+	now < (trip.endedAt ?? 0) + DAYS_TO_MEND_A_MISSED_TRIP * DAY;
+
+/** The same of a trip as the API sends it. */
+export const isMissedTrip = (trip: Trip, now: Instant): boolean =>
+	isMissed(
+		{ ...trip, ...timesOf(trip), endedAt: trip.endedAt === null ? null : Date.parse(trip.endedAt) },
+		now,
+	);
 
 /** Takes back an End. A trip that was ended without a Start is scheduled again. */
 export const reopened = ({ startedAt }: TripTimes): RunChange => ({

@@ -5,7 +5,9 @@ import {
 	dayOf,
 	daysBetween,
 	eachDay,
+	formatClock,
 	formatDay,
+	formatInstant,
 	type Instant,
 	startOfDay,
 	weekdayOf,
@@ -55,9 +57,21 @@ export const repeatProblem = (
 	return undefined;
 };
 
-/** A time earlier today is allowed, so that a bus that has already left can be entered. */
+/** A new trip may be earlier today, so that a bus that has already left can be entered. */
 export const departureProblem = (departAt: Instant, now: Instant): string | undefined =>
 	dayOf(departAt) < dayOf(now) ? "The departure must be today or later" : undefined;
+
+/** The next time that the clock shows `departAt`'s time of day. */
+export const nextTimeAfter = (now: Instant, departAt: Instant): Instant => {
+	const today = sameTimeOn(dayOf(now), departAt);
+	return today >= now ? today : today + DAY;
+};
+
+/** A trip that is moved never goes into the past, where it would close with its sales on it. */
+export const moveProblem = (departAt: Instant, now: Instant): string | undefined =>
+	departAt < now
+		? `${formatInstant(departAt)} has passed. The next ${formatClock(departAt)} is on ${formatDay(dayOf(nextTimeAfter(now, departAt)))}`
+		: undefined;
 
 /** When one trip of a series moves, a later one takes the new time of day and moves by as many days. */
 export const movedWith = (departAt: Instant, move: { from: Instant; to: Instant }): Instant =>

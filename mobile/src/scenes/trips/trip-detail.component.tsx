@@ -3,14 +3,15 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { seatsLeft } from "@bus-console/domain/occupancy";
-import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { isMissedTrip, isOpen } from "@bus-console/domain/trips/lifecycle";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
+import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { showActions } from "@/components/sheet/prompts.component";
-import { Columns } from "@/components/stack.component";
+import { Columns, Row } from "@/components/stack.component";
 import { BoardingCard } from "@/layouts/trips/boarding-card.component";
 import { OccupancyCard, TripSummary } from "@/layouts/trips/trip-summary.component";
 import { TripFareCard } from "@/scenes/fares/trip-fare-card.component";
@@ -21,6 +22,7 @@ import { useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
 import { TripBookings } from "./trip-bookings.component";
+import { TripChangesCard } from "./trip-changes-card.component";
 import { useTripActions } from "./use-trip-actions";
 
 const POLL_MS = 15 * SECOND;
@@ -99,6 +101,22 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 				)
 			}
 		>
+			{isMissedTrip(trip, Date.now()) && (
+				<Notice
+					tone="warning"
+					message="Nobody started this trip, and it closed by itself. If the bus did not run, move or cancel it."
+				>
+					<Row wrap>
+						<Button
+							label="Reschedule"
+							appearance="outline"
+							edits
+							onPress={() => navigation.navigate("TripEditor", { id: trip.id })}
+						/>
+						{cancel && <Button {...cancel} icon={undefined} appearance="outline" />}
+					</Row>
+				</Notice>
+			)}
 			<TripSummary trip={trip} />
 			<OccupancyCard trip={trip} />
 			{hasStarted && <TripTrackingCard trip={trip} />}
@@ -107,6 +125,7 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 			<BoardingCard trip={trip} />
 			<TripBookings tripId={trip.id} pollMs={POLL_MS} />
 			{!hasStarted && trip.state !== "cancelled" && <TripTrackingCard trip={trip} />}
+			<TripChangesCard tripId={trip.id} />
 			{reachSheet}
 		</Screen>
 	);

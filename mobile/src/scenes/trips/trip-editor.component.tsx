@@ -1,8 +1,9 @@
-import { dayOf } from "@bus-console/domain/calendar";
+import { dayOf, toIso } from "@bus-console/domain/calendar";
 import { day } from "@bus-console/domain/contract/fields";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
-import { isOpen } from "@bus-console/domain/trips/lifecycle";
+import { isMissedTrip, isOpen } from "@bus-console/domain/trips/lifecycle";
+import { repeatDays } from "@bus-console/domain/trips/schedule";
 import { countOf } from "@bus-console/domain/words";
 import { type NavigationAction, StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -23,12 +24,13 @@ import {
 } from "@/layouts/trips/trip-form-values";
 import { openModule } from "@/scenes/shared/modules";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { askingAbout, NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { askingAbout, type Editor, NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
 import { useBusOptions, useDriverOptions, useRouteOptions } from "@/scenes/shared/use-options";
 import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
+import { confirmAlreadyLeft, offerNextTime } from "./departure-questions";
 import { useReach } from "./use-reach";
 import { useTripDefaults } from "./use-trip-defaults";
 
@@ -63,7 +65,13 @@ const NewTrip = ({ given = {} }: { given: SceneProps<"TripEditor">["route"]["par
 	const editor = useEditor<TripFormValues, TripFormValues, { items: Trip[] }>({
 		schema: tripForm,
 		defaultValues: newTripValues(day.safeParse(given.date).data ?? dayOf(Date.now()), given),
-		save: (values) => create({ body: tripBody(values) }),
+		save: async (values) => {
+			const body = tripBody(values);
+			const [departAt, now] = [Date.parse(body.departAt), Date.now()];
+			const hasLeft = departAt < now && repeatDays(values.departAt, values)[0] === dayOf(now);
+			if (hasLeft && !(await confirmAlreadyLeft(departAt, now))) throw NOT_SAVED;
+			return create({ body });
+		},
 		savedMessage: ({ items }) => `${items.length === 1 ? "Trip" : countOf(items.length, "trip")} scheduled`,
 		onSaved: ({ items }) => navigation.dispatch(showScheduled(items)),
 	});
@@ -78,7 +86,8 @@ const NewTrip = ({ given = {} }: { given: SceneProps<"TripEditor">["route"]["par
 const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 	const update = useMutation(tripEndpoints.update);
 	const { askReach, reachSheet } = useReach();
-	const editor = useEditor({
+	const isMissed = !isOpen(trip.state);
+	const editor: Editor<TripFormValues, TripFormValues> = useEditor({
 		schema: tripForm,
 		defaultValues: valuesOfTrip(trip),
 		updatedAt: trip.updatedAt,
@@ -87,10 +96,18 @@ const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 		save: async (values, version) => {
 			const changes = tripChanges(trip, values);
 			if (Object.keys(changes).length === 0) return 0;
-			const reach = await askReach(trip, {
-				title: "Change which trips?",
-				message: "Sold tickets keep their seats and their price.",
-			});
+			if (changes.departAt && Date.parse(changes.departAt) < Date.now()) {
+				const next = await offerNextTime(Date.parse(changes.departAt), Date.now());
+				if (!next) throw NOT_SAVED;
+				changes.departAt = toIso(next);
+				editor.form.setValue("departAt", dayOf(next), { shouldDirty: true });
+			}
+			const reach = isMissed
+				? { applyTo: "this" as const, trips: 1 }
+				: await askReach(trip, {
+						title: "Change which trips?",
+						message: "Sold tickets keep their seats and their price.",
+					});
 			if (!reach) throw NOT_SAVED;
 			await askingAbout(
 				"fewer_seats_than_sold",
@@ -106,7 +123,10 @@ const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 	});
 	return (
 		<Screen title="Edit trip" footer={<SaveBar editor={editor} label="Save trip" />}>
-			{trip.seatsSold > 0 && trip.state === "scheduled" && (
+			{isMissed && (
+				<Notice message="This trip closed without a Start. A new departure puts it back on sale." />
+			)}
+			{trip.seatsSold > 0 && trip.state !== "in_progress" && (
 				<Notice
 					message={`This trip has ${countOf(trip.seatsSold, "sold seat")}. If the time changes, tell the passengers.`}
 				/>
@@ -124,7 +144,7 @@ export const TripEditorScene = ({ route: { params } }: SceneProps<"TripEditor">)
 	return (
 		<LoadedScreen title="Edit trip" query={query}>
 			{(trip) =>
-				isOpen(trip.state) ? (
+				isOpen(trip.state) || isMissedTrip(trip, Date.now()) ? (
 					<EditTrip key={trip.id} trip={trip} />
 				) : (
 					<Screen title="Edit trip">

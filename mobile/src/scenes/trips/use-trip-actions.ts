@@ -1,6 +1,6 @@
 import { formatInstant } from "@bus-console/domain/calendar";
 import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
-import { canReopen, isOpen, timesOf } from "@bus-console/domain/trips/lifecycle";
+import { canReopen, isMissedTrip, isOpen, timesOf } from "@bus-console/domain/trips/lifecycle";
 import { startQuestions } from "@bus-console/domain/trips/start-questions";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactNode } from "react";
@@ -92,7 +92,7 @@ export const useTripActions = (trip: Trip): Record<Name, Action | false> & { rea
 			edits,
 			onPress: () => attempt(() => reopen({ id }), "Trip reopened"),
 		},
-		cancel: isOpen(state) && {
+		cancel: (isOpen(state) || isMissedTrip(trip, Date.now())) && {
 			label: "Cancel trip",
 			icon: "close-circle-outline",
 			tone: "danger",

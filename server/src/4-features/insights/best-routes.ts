@@ -1,4 +1,4 @@
-import type { Day } from "@bus-console/domain/calendar";
+import { type Day, WEEKDAY_NAMES } from "@bus-console/domain/calendar";
 import type { BestRoute, ComputedPageQuery, Ranking } from "@bus-console/domain/contract/insights";
 import type { Page } from "@bus-console/domain/contract/paging";
 import { BEST_ROUTE_DAYS, MIN_BEST_ROUTE_TRIPS, pricingHint } from "@bus-console/domain/insights/best-routes";
@@ -6,11 +6,13 @@ import { lastDays } from "@bus-console/domain/insights/periods";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import { z } from "zod";
 
-import type { Db } from "../../platform/database/database";
+import { type Db, readIds } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { eachSlice } from "../../platform/slices";
+import { readRouteVersions, type RouteVersion } from "../../1-records/queries/route-versions";
 import {
+	addTakings,
 	figuresView,
 	isCompleted,
 	sumTrips,
@@ -18,7 +20,7 @@ import {
 	type TripSums,
 	type TripTakings,
 } from "../../1-records/queries/trip-sums";
-import { routes } from "../../1-records/tables/routes";
+import { routePlans, routes } from "../../1-records/tables/routes";
 import { trips } from "../../1-records/tables/trips";
 
 const ROUTES_PER_SLICE = 25;
@@ -33,6 +35,19 @@ const ORDERS: Record<Ranking, Order> = {
 	revenue_per_seat: (a, b) => richerFirst(a, b) || fullerFirst(a, b),
 };
 
+const weekdaysOf = (
+	{ key, planIds, routeId, origin, destination }: RouteVersion,
+	byPlanAndWeekday: TripSums<keyof TripTakings>[],
+): BestRoute[] => {
+	const own = byPlanAndWeekday.filter(({ keys: [planId = ""] }) => planIds.includes(planId));
+	return WEEKDAY_NAMES.flatMap((_, weekday) => {
+		const takings = addTakings(own.filter(({ keys }) => Number(keys[1]) === weekday));
+		if (takings.trips < MIN_BEST_ROUTE_TRIPS) return [];
+		const hint = pricingHint(takings, weekday);
+		return { id: `${key}:${weekday}`, routeId, origin, destination, weekday, ...figuresView(takings), hint };
+	});
+};
+
 export const listBestRoutes = async (
 	db: Db,
 	tenant: Tenant,
@@ -40,39 +55,23 @@ export const listBestRoutes = async (
 	today: Day,
 ): Promise<Page<BestRoute>> => {
 	const start = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
-	const inUse = await db
-		.select({ routeId: routes.id, origin: routes.origin, destination: routes.destination })
-		.from(routes)
-		.where(and(ownedBy(routes, tenant), eq(routes.archived, false)));
-	const names = new Map(inUse.map((route) => [route.routeId, route]));
+	const inUse = await readIds(db, routes.id, and(ownedBy(routes, tenant), eq(routes.archived, false)));
+	const ranked: BestRoute[] = [];
 	// A few routes at a time. Slices by date alone would each return nearly every pair of a large fleet.
-	const pairs: TripSums<keyof TripTakings>[] = [];
-	await eachSlice([...names.keys()], ROUTES_PER_SLICE, async (routeIds) => {
+	await eachSlice(inUse, ROUTES_PER_SLICE, async (routeIds) => {
 		const sums = await sumTrips(db, {
 			scope: inArray(trips.routeId, routeIds),
 			dates: { from: lastDays(BEST_ROUTE_DAYS, today).from },
 			counted: isCompleted,
-			by: [trips.routeId, sql`date_part('dow', ${trips.travelDate})`],
+			by: [trips.planId, sql`date_part('dow', ${trips.travelDate})`],
 			measures: TAKINGS,
 		});
-		pairs.push(...sums);
+		const versions = await readRouteVersions(db, inArray(routePlans.routeId, routeIds), {
+			byNickname: false,
+		});
+		ranked.push(...versions.flatMap((version) => weekdaysOf(version, sums)));
 	});
-
-	const ranked = pairs
-		.flatMap(({ keys, ...takings }): BestRoute[] => {
-			const [route, weekday] = [names.get(keys[0] ?? ""), Number(keys[1])];
-			if (!route || takings.trips < MIN_BEST_ROUTE_TRIPS) return [];
-			return [
-				{
-					id: keys.join(":"),
-					...route,
-					weekday,
-					...figuresView(takings),
-					hint: pricingHint(takings, weekday),
-				},
-			];
-		})
-		.sort((a, b) => ORDERS[by](a, b) || a.id.localeCompare(b.id));
+	ranked.sort((a, b) => ORDERS[by](a, b) || a.id.localeCompare(b.id));
 	const end = start + limit;
 	return { items: ranked.slice(start, end), nextCursor: end < ranked.length ? encodeCursor(end) : null };
 };

@@ -31,7 +31,7 @@ const computeDays = async (
 		scope: ownedBy(trips, tenant),
 		dates,
 		counted: isCompleted,
-		by: [trips.routeId, trips.travelDate],
+		by: [trips.planId, trips.travelDate],
 		measures: TAKINGS,
 	});
 	await giveWay();
@@ -49,7 +49,7 @@ const computeDays = async (
 			insert into market_days (operator_id, route_key, day, seats, seats_sold, revenue, computed_at)
 			select operator_id, route_key, (keys ->> 1)::date, sum(seats), sum("seatsSold"), sum(revenue), ${toIso(clock())}::timestamptz
 			from json_to_recordset(${JSON.stringify(sums)}::text::json) as sums (keys json, seats int, "seatsSold" int, revenue bigint)
-			join routes on routes.id = (keys ->> 0)::uuid
+			join route_plans on route_plans.id = (keys ->> 0)::uuid
 			group by 1, 2, 3`);
 	});
 };

@@ -3,10 +3,11 @@ import { type GroupingOf, reportColumns, type ReportType } from "@bus-console/do
 
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
+import { vehicleGroups } from "./bus-groups";
 import { campaignGroups, campaignRows } from "./campaign-rows";
 import { invoiceGroups } from "./invoice-groups";
 import { pageOfGroups, type ReportRequest, type Rows } from "./rows";
-import { TRIP_GROUPS, vehicleGroups } from "./trip-groups";
+import { TRIP_GROUPS } from "./trip-groups";
 import { tripRows } from "./trip-rows";
 
 const READERS: {

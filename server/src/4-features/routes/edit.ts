@@ -18,14 +18,14 @@ import { countOf } from "@bus-console/domain/words";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
-import { type Db, only } from "../../platform/database/database";
+import { type Db, only, readIds } from "../../platform/database/database";
 import { edited, refuseStaleEdit } from "../../platform/database/records";
 import { lockOperator } from "../../platform/database/tenancy";
 import { conflict, validated } from "../../platform/errors";
 import { readRoute, routeView, type RouteWithPlan } from "../../1-records/queries/routes";
 import { isAmong, planOnTrip, refuseIfTripsAhead } from "../../1-records/queries/trips";
 import { bookings } from "../../1-records/tables/bookings";
-import { type RouteRow, routes } from "../../1-records/tables/routes";
+import { routePlans, type RouteRow, routes } from "../../1-records/tables/routes";
 import { isOpenTrip, type TripRow, trips } from "../../1-records/tables/trips";
 import { changeTrips } from "../../3-trip-changes/change-trips";
 import { type LockedTrip, lockTrips } from "../../3-trip-changes/locked-trips";
@@ -103,7 +103,16 @@ const checkEdit = async (
 	const { route, plan } = withChanges(before, changes);
 	// A sale locks its trip, so none can slip in between this check and the write.
 	// Running trips are locked in the same pass, since a new fare goes on to lock them.
-	const scheduled = (await lockTrips(db, and(eq(trips.routeId, id), isOpenTrip))).filter(isScheduled);
+	const open = await lockTrips(db, and(eq(trips.routeId, id), isOpenTrip));
+	// A sold trip whose Start was undone may have kept other cities, and stays out of the route's edits.
+	const samePlans = await readIds(
+		db,
+		routePlans.id,
+		and(eq(routePlans.routeId, id), eq(routePlans.routeKey, before.plan.routeKey)),
+	);
+	const scheduled = open.filter(
+		(trip) => isScheduled(trip) && (trip.seatsSold === 0 || samePlans.includes(trip.planId)),
+	);
 	if (route.routeKey !== before.route.routeKey) refuseIfSold(scheduled, before.route);
 	const sold = plan ? await readSoldPairs(db, scheduled) : [];
 	const refusals = plan ? soldStopRefusals(before.plan.stops, plan.stops, sold) : [];

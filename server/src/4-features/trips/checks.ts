@@ -1,6 +1,5 @@
 import { dayOf, formatDay, type Instant } from "@bus-console/domain/calendar";
 import { purgeTime } from "@bus-console/domain/deletion";
-import { departureProblem } from "@bus-console/domain/trips/schedule";
 import { and, eq, ne } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
@@ -52,14 +51,13 @@ export const requireOwnDriver = async (
 
 export const fareIsTheAdmins = (): ApiError => forbidden("Not allowed: only an admin can set a trip's fare.");
 
-/** `departures` are in order. A later one that falls after a pending deletion is reported at `laterField`. */
+/** `departures` are in order, and `problem` is what is wrong with the first. A later one that falls after a pending deletion is reported at `laterField`. */
 export const requireSchedulable = async (
 	db: Db,
 	actor: MemberActor,
 	departures: Instant[],
-	{ now, laterField }: { now: Instant; laterField: string },
+	{ problem, laterField }: { problem: string | undefined; laterField: string },
 ): Promise<void> => {
-	const problem = departureProblem(only(departures), now);
 	if (problem) throw invalid({ departAt: problem });
 
 	const { deletionRequestedAt } = await readOperator(db, actor);

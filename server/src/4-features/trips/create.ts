@@ -3,7 +3,7 @@ import type { BodyOf } from "@bus-console/domain/contract/endpoint";
 import type { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { baseFareOf } from "@bus-console/domain/fares/tariff";
 import { type Paise, toPaise } from "@bus-console/domain/money";
-import { repeatDays, sameTimeOn } from "@bus-console/domain/trips/schedule";
+import { departureProblem, repeatDays, sameTimeOn } from "@bus-console/domain/trips/schedule";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { newId } from "../../platform/database/columns";
@@ -47,7 +47,10 @@ export const scheduleTrips = async (
 	const tariff = await loadTariff(db, actor, route.id, dayOf(asked));
 	const routeFareAt = (departAt: Instant): Paise => baseFareOf(tariff, bus, dayOf(departAt));
 	const handFare = handSetFare(actor, input.baseFare, [route.fare, routeFareAt(only(departures))]);
-	await requireSchedulable(db, actor, departures, { now, laterField: "repeatUntil" });
+	await requireSchedulable(db, actor, departures, {
+		problem: departureProblem(only(departures), now),
+		laterField: "repeatUntil",
+	});
 
 	const plan = await readPlan(db, route.planId);
 	const seriesId = departures.length > 1 ? newId() : null;

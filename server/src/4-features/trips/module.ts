@@ -12,6 +12,7 @@ import type { TripRow } from "../../1-records/tables/trips";
 import { changeTrip } from "../../3-trip-changes/change-trips";
 import { scheduleTrips } from "./create";
 import { listTrips } from "./list";
+import { listTripLog } from "./log";
 import { cancelTrips, reopen, undoStart } from "./run";
 import { countFollowing, isReachedFrom } from "./series";
 import { editTrips } from "./update";
@@ -68,6 +69,7 @@ export const tripsModule: Module = {
 		create,
 		read,
 		following,
+		listTripLog,
 		update,
 		press(tripEndpoints.start, startByHand, "startedAt"),
 		press(tripEndpoints.end, endByHand, "endedAt"),

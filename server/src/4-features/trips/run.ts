@@ -1,13 +1,19 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { soldStopRefusals } from "@bus-console/domain/routes/sold-stops";
-import { canReopen, isOpen, reopened, UNDO_START } from "@bus-console/domain/trips/lifecycle";
+import {
+	CANCELLED,
+	canReopen,
+	isMissed,
+	isOpen,
+	reopened,
+	UNDO_START,
+} from "@bus-console/domain/trips/lifecycle";
 import { and, eq, type SQL } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { type Db, only } from "../../platform/database/database";
 import { lockOperator } from "../../platform/database/tenancy";
-import type { ApiError } from "../../platform/errors";
-import { conflict } from "../../platform/errors";
+import { type ApiError, conflict } from "../../platform/errors";
 import { readPlan, readRoute } from "../../1-records/queries/routes";
 import { busOnTrip, planOnTrip, readTickets } from "../../1-records/queries/trips";
 import { buses, type BusRow } from "../../1-records/tables/buses";
@@ -25,7 +31,7 @@ const busOf = async (db: Db, trip: TripRow): Promise<BusRow> =>
  * A trip that is scheduled again takes the edits that its route, bus and driver had while it was not.
  * It keeps its old cities and stops if the new ones would strand a passenger.
  */
-export const latestEdits = async (db: Db, trip: LockedTrip): Promise<TripFields> => {
+const latestEdits = async (db: Db, trip: LockedTrip): Promise<TripFields> => {
 	const [own, { plan: latest }] = [await readPlan(db, trip.planId), await readRoute(db, trip.routeId)];
 	const sold = await readTickets(db, trip.id);
 	const strands =
@@ -54,9 +60,11 @@ export const undoStart = async (db: Db, actor: MemberActor, id: string, now: Ins
 const restoreFirst = (noun: "bus" | "route"): ApiError =>
 	conflict("cannot_reopen", `This trip's ${noun} is archived. Restore it first.`);
 
-const refuseIfArchived = async (db: Db, trip: TripRow): Promise<void> => {
+/** The fields that take back a trip's End. */
+export const reopening = async (db: Db, trip: LockedTrip): Promise<TripFields> => {
 	if (!(await busOf(db, trip)).active) throw restoreFirst("bus");
 	if ((await readRoute(db, trip.routeId)).route.archived) throw restoreFirst("route");
+	return { ...reopened(trip), ...(trip.startedAt === null && (await latestEdits(db, trip))) };
 };
 
 export const reopen = async (db: Db, actor: MemberActor, id: string, now: Instant): Promise<void> => {
@@ -68,22 +76,21 @@ export const reopen = async (db: Db, actor: MemberActor, id: string, now: Instan
 				"cannot_reopen",
 				trip.state === "cancelled"
 					? "A cancelled trip cannot be reopened. Schedule another."
-					: "This trip is past the time when it would have ended by itself, so it cannot be reopened.",
+					: "This trip is past the time when it would have ended by itself, so it cannot be reopened." +
+							(isMissed(trip, now) ? " Give it a new departure, or cancel it." : ""),
 			);
 		}
-		await refuseIfArchived(db, trip);
+		const set = await reopening(db, trip);
 		await refuseOverlaps(db, [trip]);
-		return { set: { ...reopened(trip), ...(trip.startedAt === null && (await latestEdits(db, trip))) } };
+		return { set };
 	});
 };
 
 /** Cancels one operator's trips, with their bookings. */
 export const cancelTrips = async (db: Db, which: SQL | undefined, now: Instant): Promise<void> => {
 	await changeTrips(db, which, { now, cause: "cancellation", isEdit: true }, (locked) => {
-		if (locked.some((trip) => trip.state === "completed"))
+		if (locked.some((trip) => trip.state === "completed" && !isMissed(trip, now)))
 			throw conflict("trip_closed", "A completed trip cannot be cancelled.");
-		return toEach({ set: { state: "cancelled" }, cancel: "all" })(
-			locked.filter((trip) => trip.state !== "cancelled"),
-		);
+		return toEach({ set: CANCELLED, cancel: "all" })(locked.filter((trip) => trip.state !== "cancelled"));
 	});
 };

@@ -1,11 +1,11 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import type { TripChange as TripEdit } from "@bus-console/domain/contract/trips";
 import { type Paise, toPaise } from "@bus-console/domain/money";
-import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import { movedWith } from "@bus-console/domain/trips/schedule";
+import { isMissed, isOpen } from "@bus-console/domain/trips/lifecycle";
+import { movedWith, moveProblem } from "@bus-console/domain/trips/schedule";
 
 import type { MemberActor } from "../../platform/access/actors";
-import type { Db } from "../../platform/database/database";
+import { type Db, only } from "../../platform/database/database";
 import { refuseStaleEdit } from "../../platform/database/records";
 import { lockOperator } from "../../platform/database/tenancy";
 import { conflict, found, invalid } from "../../platform/errors";
@@ -13,10 +13,13 @@ import { busOnTrip, readTrip } from "../../1-records/queries/trips";
 import type { BusRow } from "../../1-records/tables/buses";
 import type { TripRow } from "../../1-records/tables/trips";
 import { changeTrips } from "../../3-trip-changes/change-trips";
+import type { LockedTrip } from "../../3-trip-changes/locked-trips";
 import { recordTripFare } from "../fares/history";
+import { kmBehind } from "../tracking/km-behind";
 import { fareIsTheAdmins, requireOwnDriver, requireSchedulable, usableBus } from "./checks";
 import { refuseOverlaps } from "./clashes";
 import { refuseFewerSeats } from "./fewer-seats";
+import { reopening } from "./run";
 import { isReachedFrom } from "./series";
 
 /** A change with its references checked. What is undefined stays as it is. */
@@ -71,10 +74,13 @@ const checkedEdit = async (
 	actor: MemberActor,
 	{ trip, reached }: { trip: TripRow; reached: TripRow[] },
 	change: TripEdit,
+	now: Instant,
 ): Promise<Edit> => {
 	const handFare = handFareOf(actor, trip, reached, change.baseFare);
-	if (!isOpen(trip.state))
-		throw conflict("trip_closed", `This trip is ${trip.state}, so it cannot be changed.`);
+	if (!isOpen(trip.state)) {
+		const unless = isMissed(trip, now) ? " without a new departure" : "";
+		throw conflict("trip_closed", `This trip is ${trip.state}, so it cannot be changed${unless}.`);
+	}
 	refuseStaleEdit(trip, change.updatedAt);
 	if (change.routeId && change.routeId !== trip.routeId)
 		throw invalid({ routeId: "A trip keeps its route. Cancel it and schedule another." });
@@ -117,14 +123,12 @@ export const editTrips = async (
 		await isReachedFrom(db, id, change.applyTo),
 		context,
 		async (locked) => {
-			const reached = locked.toSorted((a, b) => a.departAt - b.departAt);
-			const edit = await checkedEdit(
-				db,
-				actor,
-				{ trip: found(locked.filter((row) => row.id === id)), reached },
-				change,
-			);
-			const changes = reached.map((trip) => ({ trip, set: withEdit(trip, edit) }));
+			const first = found(locked.filter((row) => row.id === id));
+			const revived = isMoved && isMissed(first, now) ? { ...first, ...(await reopening(db, first)) } : first;
+			const asItWillBe = (trip: LockedTrip): TripRow => (trip === first ? revived : trip);
+			locked.sort((a, b) => a.departAt - b.departAt);
+			const edit = await checkedEdit(db, actor, { trip: revived, reached: locked }, change);
+			const changes = locked.map((trip) => ({ trip, set: withEdit(asItWillBe(trip), edit) }));
 			const changedIn = (...fields: (keyof TripRow)[]): typeof changes =>
 				changes.filter(({ trip, set }) => fields.some((field) => trip[field] !== set[field]));
 			const rowsChangedIn = (...fields: (keyof TripRow)[]): TripRow[] =>
@@ -132,12 +136,16 @@ export const editTrips = async (
 
 			const departures = rowsChangedIn("departAt").map((row) => row.departAt);
 			if (departures.length > 0)
-				await requireSchedulable(db, actor, departures, { now, laterField: "departAt" });
+				await requireSchedulable(db, actor, departures, {
+					problem: moveProblem(only(departures), now),
+					laterField: "departAt",
+				});
 			// Only what moves is checked, so a clash that a route edit caused can be mended one resource at a time.
 			await refuseOverlaps(db, rowsChangedIn("busId", "departAt"), ["bus"]);
 			await refuseOverlaps(db, rowsChangedIn("driverMemberId", "departAt"), ["driver"]);
 			if (edit.bus && !change.confirmFewerSeats) refuseFewerSeats(rowsChangedIn("seats"), edit.bus);
-			return changedIn(...FIELDS);
+			const doneKm = edit.bus && first.state === "in_progress" ? await kmBehind(db, first, now) : 0;
+			return changedIn(...FIELDS).map((tripChange) => ({ ...tripChange, doneKm }));
 		},
 	);
 
