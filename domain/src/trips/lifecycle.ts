@@ -75,7 +75,12 @@ export const isMissed = (
 /** The same of a trip as the API sends it. */
 export const isMissedTrip = (trip: Trip, now: Instant): boolean =>
 	isMissed(
-		{ ...trip, ...timesOf(trip), endedAt: trip.endedAt === null ? null : Date.parse(trip.endedAt) },
+		{
+			endedAutomatically: trip.untracked,
+			...trip,
+			...timesOf(trip),
+			endedAt: trip.endedAt === null ? null : Date.parse(trip.endedAt),
+		},
 		now,
 	);
 
