@@ -16,7 +16,7 @@ const newestFirst = keyset<{ entry: TripLogRow }>({
 });
 
 /** Names are looked up on reading, so an erased person is erased here too. */
-const nameOf = (memberId: SQLWrapper): SQL<string | null> =>
+const nameOf = (memberId: SQL): SQL<string | null> =>
 	sql`(select ${memberName} from ${members} where ${members.id} = (${memberId})::uuid)`;
 
 const inWords = (kind: TripLogRow["kind"], fields: LoggedFields, driver: string | null): string => {

@@ -127,7 +127,7 @@ export const editTrips = async (
 			const revived = isMoved && isMissed(first, now) ? { ...first, ...(await reopening(db, first)) } : first;
 			const asItWillBe = (trip: LockedTrip): TripRow => (trip === first ? revived : trip);
 			locked.sort((a, b) => a.departAt - b.departAt);
-			const edit = await checkedEdit(db, actor, { trip: revived, reached: locked }, change);
+			const edit = await checkedEdit(db, actor, { trip: revived, reached: locked }, change, now);
 			const changes = locked.map((trip) => ({ trip, set: withEdit(asItWillBe(trip), edit) }));
 			const changedIn = (...fields: (keyof TripRow)[]): typeof changes =>
 				changes.filter(({ trip, set }) => fields.some((field) => trip[field] !== set[field]));
