@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
+import { instant } from "./fields";
 
 export const systemEndpoints = {
 	health: endpoint({
@@ -9,6 +10,13 @@ export const systemEndpoints = {
 		summary: "Answer 200 once the server and its database are ready",
 		access: "public",
 		reply: z.object({ status: z.literal("ok") }),
+	}),
+	time: endpoint({
+		method: "GET",
+		path: "/time",
+		summary: "Read the server's clock, to correct a device's",
+		access: "public",
+		reply: z.object({ now: instant }),
 	}),
 	settings: endpoint({
 		method: "GET",

@@ -2,7 +2,7 @@ import { type Instant, MINUTE, SECOND } from "../calendar";
 import { greatCircleKm, type LatLng } from "../geo";
 import type { Fix } from "../tracking/fix";
 
-/** What a device reports. Speed is in metres a second; it and the accuracy are negative or null when unknown. */
+/** What a device reports. Speed is in metres a second. Unknown is negative or null, and on Android 0. */
 export interface Reading extends LatLng {
 	at: Instant;
 	speed: number | null;
@@ -30,6 +30,10 @@ export const fixOf = ({ lat, lng, at, speed }: Reading): Fix => ({
 	at: Math.round(at),
 	speedKmh: speed !== null && speed >= 0 ? rounded(speed * 3.6, 1) : null,
 });
+
+/** Android reports an unknown speed as 0, so a 0 is believed only of a bus that has hardly moved. */
+export const withCredibleSpeed = (last: Fix | undefined, fix: Fix): Fix =>
+	fix.speedKmh === 0 && last && greatCircleKm(last, fix) >= MOVED_KM ? { ...fix, speedKmh: null } : fix;
 
 /** A standing bus still reports, so that a meal stop never reads as a lost signal. */
 export const isDue = (last: Fix | undefined, fix: Fix): boolean => {

@@ -1,123 +1,135 @@
-import { type Instant, SECOND, toIso } from "../calendar";
+import { type Instant, toIso } from "../calendar";
 import type { TripDetail } from "../contract/trips";
-import { buildCourse } from "../tracking/course";
 import type { Fix } from "../tracking/fix";
-import { follow, NEW_TRACK, type Track } from "../tracking/track";
+import type { Track } from "../tracking/track";
 import { automaticDeadline, isOpen, timesOf } from "../trips/lifecycle";
-import { fixOf, isAccurate, isDue, type Reading } from "./readings";
+import { type ClockCheck, UNCHECKED_CLOCK } from "./clock";
 
-/** A press of Start or End, with its own time. */
-export interface Press {
+/** A driver's Start or End, with its own time. */
+export interface StartOrEnd {
 	kind: "start" | "end";
 	tripId: string;
 	at: Instant;
 }
 
-/** What a driver's phone knows, with or without a connection. */
+/** Why a trip is no longer shared. `changed` is all that is known until the next list. */
+export type WithdrawalReason = "ended" | "cancelled" | "start_undone" | "moved" | "reassigned" | "changed";
+
+/** What a driver's phone knows, with or without a connection. Its times are by the server's clock. */
 export interface Shift {
 	memberId: string;
-	/** The server's last list, with the presses that it has not had yet. Null until the first list. */
+	clock: ClockCheck;
+	/** The server's last list, with the Starts and Ends that it has not had yet. Null until the first list. */
 	trips: TripDetail[] | null;
+	/** The trip that is shared because its time has come, though nobody has pressed Start. */
+	dueTripId: string | null;
+	/** A trip whose Start the office has undone. Only another Start shares it again. */
+	undoneTripId: string | null;
 	/** A trip that the server has said not to share, until the next list. */
 	stoppedTripId: string | null;
 	/** The trip that the office last took off this phone, until the driver has seen it. */
-	withdrawn: TripDetail | null;
-	run: { key: string; last: Fix; track: Track } | null;
+	withdrawal: { trip: TripDetail; reason: WithdrawalReason } | null;
+	/** How many positions the server has refused since it last took one. */
+	refusedCount: number;
+	/** How far the bus has come, by this phone's own positions. */
+	followed: { key: string; last: Fix; track: Track } | null;
 }
-
-// A receiver's first answer can be the place that it remembers from hours ago.
-const OLDEST_FIRST_READING = 10 * SECOND;
 
 export const newShift = (memberId: string): Shift => ({
 	memberId,
+	clock: UNCHECKED_CLOCK,
 	trips: null,
+	dueTripId: null,
+	undoneTripId: null,
 	stoppedTripId: null,
-	withdrawn: null,
-	run: null,
+	withdrawal: null,
+	refusedCount: 0,
+	followed: null,
 });
 
-/** The latest to have started comes first. */
-export const runningTrips = ({ trips }: Shift): TripDetail[] =>
+export const serverTime = ({ clock }: Shift, deviceNow: Instant): Instant => deviceNow + clock.offset;
+
+/** The trips that the bus is on, as far as the phone knows. The latest to have started comes first. */
+export const tripsUnderWay = ({ trips, dueTripId }: Shift): TripDetail[] =>
 	(trips ?? [])
-		.filter(({ state }) => state === "in_progress")
+		.filter(({ id, state }) => state === "in_progress" || (state === "scheduled" && id === dueTripId))
 		.sort((a, b) => (timesOf(b).startedAt ?? 0) - (timesOf(a).startedAt ?? 0));
 
 /** The one trip whose position is shared at this time, if any. */
 export const sharedTrip = (shift: Shift, at: Instant): TripDetail | undefined =>
-	runningTrips(shift).find(
+	tripsUnderWay(shift).find(
 		(trip) => trip.id !== shift.stoppedTripId && at <= automaticDeadline(timesOf(trip)),
 	);
 
-const pressed = (trip: TripDetail, { kind, tripId, at }: Press): TripDetail => {
+/** For an open Driver screen: shares a trip that should be on the road, since its driver may have forgotten Start. */
+export const withDueTrip = (shift: Shift, now: Instant): Shift => {
+	if (sharedTrip(shift, now)) return shift;
+	const due = shift.trips?.findLast((trip) => {
+		const { departAt, arriveAt } = timesOf(trip);
+		return trip.state === "scheduled" && departAt <= now && now < arriveAt;
+	});
+	if (!due || due.id === shift.undoneTripId || due.id === shift.stoppedTripId) return shift;
+	return { ...shift, dueTripId: due.id, refusedCount: 0, followed: null };
+};
+
+const startedOrEnded = (trip: TripDetail, { kind, tripId, at }: StartOrEnd): TripDetail => {
 	if (trip.id !== tripId || !isOpen(trip.state)) return trip;
 	return kind === "start"
 		? { ...trip, state: "in_progress", startedAt: trip.startedAt ?? toIso(at) }
 		: { ...trip, state: "completed", endedAt: toIso(at) };
 };
 
-export const afterPress = (shift: Shift, press: Press): Shift => ({
+export const afterStartOrEnd = (shift: Shift, action: StartOrEnd): Shift => ({
 	...shift,
-	trips: shift.trips?.map((trip) => pressed(trip, press)) ?? null,
-	withdrawn: null,
-	run: press.kind === "start" ? null : shift.run,
+	trips: shift.trips?.map((trip) => startedOrEnded(trip, action)) ?? null,
+	dueTripId: null,
+	withdrawal: null,
+	...(action.kind === "start" && action.tripId !== shift.dueTripId && { refusedCount: 0, followed: null }),
 });
+
+/** A batch of which the server took nothing leaves the office as blind as one that was never sent. */
+export const afterReceipt = (shift: Shift, { taken, refused }: { taken: number; refused: number }): Shift => {
+	const refusedCount = taken > 0 ? 0 : shift.refusedCount + refused;
+	return refusedCount === shift.refusedCount ? shift : { ...shift, refusedCount };
+};
 
 export const afterStopOrder = (shift: Shift, tripId: string, now: Instant): Shift => {
 	const trip = sharedTrip(shift, now);
-	return trip?.id === tripId ? { ...shift, stoppedTripId: tripId, withdrawn: trip } : shift;
+	if (trip?.id !== tripId) return shift;
+	return { ...shift, stoppedTripId: tripId, withdrawal: { trip, reason: "changed" } };
 };
 
-/** The server's list replaces the phone's, except for the presses still on their way. */
-export const afterList = (shift: Shift, listed: TripDetail[], unsent: Press[], now: Instant): Shift => {
-	const next = { ...shift, stoppedTripId: null, trips: listed.map((trip) => unsent.reduce(pressed, trip)) };
-	const before = sharedTrip(shift, now);
-	if (before && !runningTrips(next).some(({ id }) => id === before.id)) return { ...next, withdrawn: before };
-	return !before && sharedTrip(next, now) ? { ...next, withdrawn: null } : next;
+/** Undefined if the trip, as the server now lists it, is still to be shared. */
+const withdrawalReason = (
+	before: TripDetail,
+	listed: TripDetail | undefined,
+	{ wasStopped, now }: { wasStopped: boolean; now: Instant },
+): WithdrawalReason | undefined => {
+	if (!listed) return "reassigned";
+	if (listed.state === "in_progress") return undefined;
+	if (listed.state !== "scheduled") return listed.state === "completed" ? "ended" : "cancelled";
+	if (before.state === "in_progress" || wasStopped) return "start_undone";
+	return listed.departAt !== before.departAt && timesOf(listed).departAt > now ? "moved" : undefined;
 };
 
-/** Progress belongs to one trip and one list of stops. */
-const runKeyOf = ({ id, stops }: TripDetail): string => [id, ...stops.map((stop) => stop.id)].join();
+/** The server's list replaces the phone's, except for the Starts and Ends still on their way. */
+export const afterList = (shift: Shift, listed: TripDetail[], unsent: StartOrEnd[], now: Instant): Shift => {
+	const trips = listed.map((trip) => unsent.reduce(startedOrEnded, trip));
+	const next = { ...shift, stoppedTripId: null, trips };
+	const before = sharedTrip({ ...shift, stoppedTripId: null }, now);
+	if (!before) return sharedTrip(next, now) ? { ...next, withdrawal: null } : next;
 
-const runOf = ({ run }: Shift, trip: TripDetail): Shift["run"] => (run?.key === runKeyOf(trip) ? run : null);
-
-/**
- * Picks the readings that are to be sent, and follows the bus along its stops as the server will, so the next
- * stop stays right in a dead zone. `evenIfEarly` is for the last reading before End.
- */
-export const afterReadings = (
-	shift: Shift,
-	readings: Reading[],
-	now: Instant,
-	{ evenIfEarly = false } = {},
-): { shift: Shift; tripId: string; fixes: Fix[] } | undefined => {
-	const candidates = readings
-		.filter(isAccurate)
-		.map(fixOf)
-		.sort((a, b) => a.at - b.at);
-	const trip = sharedTrip(shift, candidates[0]?.at ?? now);
-	if (!trip) return undefined;
-
-	const times = timesOf(trip);
-	const from = Math.min(times.startedAt ?? now, now - OLDEST_FIRST_READING);
-	const run = runOf(shift, trip);
-	const fixes: Fix[] = [];
-	for (const fix of candidates.filter(({ at }) => at >= from && at <= automaticDeadline(times))) {
-		const last = fixes.at(-1) ?? run?.last;
-		if (isDue(last, fix) || (evenIfEarly && fix.at > (last?.at ?? 0))) fixes.push(fix);
-	}
-	const last = fixes.at(-1);
-	if (!last) return undefined;
-
-	const before = run && run.track.lastFixAt < fixes[0]!.at ? run.track : NEW_TRACK;
-	const course = buildCourse({ stops: trip.stops, roadLine: null, distanceKm: 0 });
-	const { track } = follow({ course, departAt: times.departAt }, before, fixes);
-	return { shift: { ...shift, run: { key: runKeyOf(trip), last, track } }, tripId: trip.id, fixes };
+	const wasStopped = before.id === shift.stoppedTripId;
+	const reason = withdrawalReason(
+		before,
+		trips.find(({ id }) => id === before.id),
+		{ wasStopped, now },
+	);
+	if (!reason) return wasStopped ? { ...next, withdrawal: null } : next;
+	return {
+		...next,
+		dueTripId: null,
+		withdrawal: { trip: before, reason },
+		...(reason === "start_undone" && { undoneTripId: before.id, followed: null }),
+	};
 };
-
-/** The index of the stop that the bus is at or heading for. */
-export const nextStopIndex = (shift: Shift, trip: TripDetail): number =>
-	runOf(shift, trip)?.track.progress.visits.length ?? 0;
-
-/** When the phone last took a position for this trip. */
-export const lastFixAt = (shift: Shift, trip: TripDetail): Instant | null =>
-	runOf(shift, trip)?.last.at ?? null;

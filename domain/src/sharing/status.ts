@@ -1,9 +1,13 @@
 import { type Instant, MINUTE } from "../calendar";
+import { lastFixAt } from "./following";
 import { STANDING_INTERVAL } from "./readings";
-import { lastFixAt, type Press, runningTrips, sharedTrip, type Shift } from "./shift";
+import { sharedTrip, type Shift, type StartOrEnd, tripsUnderWay } from "./shift";
 
-/** `while_open` is a phone that refused "all the time": it shares until the system closes the app. */
-export type LocationAccess = "granted" | "while_open" | "unasked" | "denied" | "approximate";
+/**
+ * `while_open` is a phone that refused "all the time": it shares until the system closes the app.
+ * `switched_off` is an iPhone with Location Services off, which then hides what the driver has allowed.
+ */
+export type LocationAccess = "granted" | "while_open" | "unasked" | "denied" | "approximate" | "switched_off";
 
 export const isUsable = (access: LocationAccess | undefined): boolean =>
 	access === "granted" || access === "while_open";
@@ -16,34 +20,38 @@ export interface Circumstances {
 	locationProblem: string | null;
 	/** How the last exchange with the server failed: with no answer, or with one that asks to come back later. */
 	sendProblem: "offline" | "server" | null;
-	waiting: { positions: number; presses: Press["kind"][] };
+	waiting: { positions: number; startsAndEnds: StartOrEnd["kind"][] };
 }
 
 export type SharingStatus =
 	| { kind: "idle" | "sharing" | "offline" | "server" }
+	| { kind: "refused"; count: number }
 	| { kind: "no_fix"; since: Instant | null }
 	| { kind: "not_sharing"; reason: string; canRetry: boolean };
 
 const SILENT_AFTER = STANDING_INTERVAL + MINUTE;
 
+export const SWITCHED_OFF = "Location is switched off on this phone. Switch it on.";
+
 const ACCESS_REASONS: Partial<Record<LocationAccess, string>> = {
 	unasked: "Location has not been allowed yet.",
 	denied: "Location is not allowed.",
 	approximate: "Only an approximate location is allowed.",
+	switched_off: SWITCHED_OFF,
 };
 
-/** Says "sharing" only when positions are being both taken and delivered. */
+/** Says "sharing" only when positions are being both taken and accepted. */
 export const sharingStatus = (shift: Shift, circumstances: Circumstances, now: Instant): SharingStatus => {
 	const { access, locationProblem, sendProblem, waiting } = circumstances;
-	const backlog = waiting.positions + waiting.presses.length > 0 ? sendProblem : null;
-	const [running] = runningTrips(shift);
+	const backlog = waiting.positions + waiting.startsAndEnds.length > 0 ? sendProblem : null;
+	const [running] = tripsUnderWay(shift);
 	if (!running) return { kind: backlog ?? "idle" };
 
 	const trip = sharedTrip(shift, now);
 	if (!trip) {
 		const reason =
 			running.id === shift.stoppedTripId
-				? "The office has ended this trip or given it to another driver."
+				? "The office has changed this trip."
 				: "This trip is more than 6 hours overdue, so it has ended by itself.";
 		return { kind: "not_sharing", reason, canRetry: false };
 	}
@@ -53,5 +61,7 @@ export const sharingStatus = (shift: Shift, circumstances: Circumstances, now: I
 
 	const since = lastFixAt(shift, trip);
 	if (since === null || now - since > SILENT_AFTER) return { kind: "no_fix", since };
-	return { kind: sendProblem === "offline" ? "offline" : (backlog ?? "sharing") };
+	const trouble = sendProblem === "offline" ? "offline" : backlog;
+	if (trouble) return { kind: trouble };
+	return shift.refusedCount > 0 ? { kind: "refused", count: shift.refusedCount } : { kind: "sharing" };
 };

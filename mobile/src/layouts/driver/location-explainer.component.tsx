@@ -8,7 +8,7 @@ import { Notice } from "@/components/notice.component";
 import { Text } from "@/components/text.component";
 
 interface LocationExplainerProps {
-	access: Exclude<LocationAccess, "granted">;
+	access: Exclude<LocationAccess, "granted" | "switched_off">;
 	isBrowser: boolean;
 	onAskPress(): unknown;
 	onSettingsPress?(): unknown;
@@ -20,8 +20,8 @@ const ALWAYS = Platform.OS === "ios" ? '"Always"' : '"Allow all the time"';
 export const whyLocation = (isBrowser: boolean): { title: string; message: string } => ({
 	title: "Share the bus's location",
 	message: isBrowser
-		? "From Start to End, this page sends your location to your office so that they can follow the bus. Your browser will ask next: choose Allow."
-		: `From Start to End, Bus Console sends your location to your office so that they can follow the bus, also when the app is closed or not in use. Your phone will ask twice: allow precise location, then choose ${ALWAYS}.`,
+		? "During a trip, this page sends your location to your office so that they can follow the bus. Your browser will ask next: choose Allow."
+		: `During a trip, Bus Console sends your location to your office so that they can follow the bus, also when the app is closed or not in use. When your phone asks, allow precise location, then choose ${ALWAYS}.`,
 });
 
 const remedyFor = ({ access, isBrowser }: LocationExplainerProps): string => {
@@ -31,13 +31,23 @@ const remedyFor = ({ access, isBrowser }: LocationExplainerProps): string => {
 		: `In Settings, open Location and choose ${ALWAYS}.`;
 };
 
+export const BatteryAdvice = ({ onSettingsPress }: { onSettingsPress?(): unknown }): ReactElement => (
+	<Notice
+		tone="warning"
+		message={
+			'This phone may stop sharing while it is locked, to save its battery. In Settings, open Battery and choose "Unrestricted".'
+		}
+		action={onSettingsPress && { label: "Settings", onPress: onSettingsPress }}
+	/>
+);
+
 export const LocationExplainer = (props: LocationExplainerProps): ReactElement => {
 	const { access, isBrowser, onAskPress, onSettingsPress } = props;
 	if (access === "while_open") {
 		return (
 			<Notice
 				tone="warning"
-				message={`Sharing stops if the phone closes this app. To prevent that, set Location to ${ALWAYS}.`}
+				message={`Positions are lost if the phone closes this app. To prevent that, set Location to ${ALWAYS}.`}
 				action={onSettingsPress && { label: "Settings", onPress: onSettingsPress }}
 			/>
 		);

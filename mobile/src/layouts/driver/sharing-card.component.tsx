@@ -20,11 +20,11 @@ interface SharingCardProps {
 }
 
 /** "Start, 3 positions and End", or "" when nothing is waiting. */
-export const waitingWords = ({ positions, presses }: Circumstances["waiting"]): string =>
+export const waitingWords = ({ positions, startsAndEnds }: Circumstances["waiting"]): string =>
 	[
-		presses.includes("start") && "Start",
+		startsAndEnds.includes("start") && "Start",
 		positions > 0 && countOf(positions, "position"),
-		presses.includes("end") && "End",
+		startsAndEnds.includes("end") && "End",
 	]
 		.filter(Boolean)
 		.join(", ")
@@ -47,7 +47,7 @@ const wordsFor = ({
 				tone: "basic",
 				icon: "location-outline",
 				title: "Not sharing",
-				detail: "Your location is shared only between Start and End.",
+				detail: "Your location is shared only during a trip.",
 			};
 		case "sharing":
 			return {
@@ -69,6 +69,13 @@ const wordsFor = ({
 				icon: "cloud-offline-outline",
 				title: `Server trouble: ${waitingWords(waiting)} waiting`,
 				detail: "Saved here, and sent in order when the server takes them.",
+			};
+		case "refused":
+			return {
+				tone: "danger",
+				icon: "alert-circle-outline",
+				title: `The server refused the last ${status.count === 1 ? "position" : countOf(status.count, "position")}`,
+				detail: "The office is not seeing the bus move. If this goes on, call the office.",
 			};
 		case "no_fix":
 			return {

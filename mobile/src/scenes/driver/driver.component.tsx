@@ -1,5 +1,7 @@
-import { type TripDetail, tripLabel } from "@bus-console/domain/contract/trips";
-import { nextStopIndex, runningTrips, type Shift } from "@bus-console/domain/sharing/shift";
+import { formatClock } from "@bus-console/domain/calendar";
+import type { TripDetail } from "@bus-console/domain/contract/trips";
+import { nextStopIndex } from "@bus-console/domain/sharing/following";
+import { type Shift, tripsUnderWay } from "@bus-console/domain/sharing/shift";
 import { isUsable, sharingStatus } from "@bus-console/domain/sharing/status";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { useKeepAwake } from "expo-keep-awake";
@@ -11,16 +13,17 @@ import { Notice } from "@/components/notice.component";
 import { Screen } from "@/components/screen.component";
 import { EmptyState, Loading, ReadFailure } from "@/components/states.component";
 import { DutyCard } from "@/layouts/driver/duty-card.component";
-import { LocationExplainer } from "@/layouts/driver/location-explainer.component";
+import { BatteryAdvice, LocationExplainer } from "@/layouts/driver/location-explainer.component";
 import { NextStopCard } from "@/layouts/driver/next-stop-card.component";
 import { SharingCard } from "@/layouts/driver/sharing-card.component";
 import { StopList } from "@/layouts/driver/stop-list.component";
+import { WithdrawalNotice } from "@/layouts/driver/withdrawal-notice.component";
 import { CompanyNotices } from "@/scenes/shared/company-notices.component";
 import { locationSource } from "@/services/sharing/location-source.service";
 import { askForLocation, dismissWithdrawal, refreshShift } from "@/services/sharing/sharing.service";
 import { useAccount } from "@/store/use-account";
 
-import { endTrip, startTrip } from "./trip-presses";
+import { endTrip, startTrip } from "./start-and-end";
 import { useDriverMenu } from "./use-driver-menu";
 import { useShift } from "./use-shift";
 
@@ -47,7 +50,7 @@ export const DriverScene = (): ReactElement => {
 	const { access, listFailure, now } = state;
 	const shift = state.shift?.memberId === memberId ? state.shift : undefined;
 	const trips = shift?.trips ?? undefined;
-	const [running] = shift ? runningTrips(shift) : [];
+	const [running] = shift ? tripsUnderWay(shift) : [];
 	const others = (trips ?? [])
 		.filter((trip) => trip !== running)
 		.sort((a, b) => Number(isOpen(b.state)) - Number(isOpen(a.state)));
@@ -59,7 +62,7 @@ export const DriverScene = (): ReactElement => {
 		if (trip.state === "in_progress")
 			return <Button {...look} label="End trip" icon="stop" tone="danger" onPress={() => endTrip(trip)} />;
 		if (trip.state !== "scheduled") return undefined;
-		const onPress = (): Promise<boolean> => startTrip(trip, trips ?? [], access);
+		const onPress = (): Promise<boolean> => startTrip(trip, trips ?? [], state);
 		return (
 			<Button
 				{...look}
@@ -80,11 +83,12 @@ export const DriverScene = (): ReactElement => {
 			footer={running && buttonFor(running, true)}
 		>
 			<CompanyNotices />
-			{shift?.withdrawn && (
+			{shift?.withdrawal && <WithdrawalNotice withdrawal={shift.withdrawal} onDismiss={dismissWithdrawal} />}
+			{running?.state === "scheduled" && (
 				<Notice
 					tone="warning"
-					message={`The office has ended or reassigned ${tripLabel(shift.withdrawn)}. It is no longer shared.`}
-					action={{ label: "OK", onPress: dismissWithdrawal }}
+					icon="play-circle-outline"
+					message={`It is past ${formatClock(running.departAt)}, so your location is shared for this trip. Press Start trip when you set out.`}
 				/>
 			)}
 			{shift && trips && (
@@ -97,13 +101,19 @@ export const DriverScene = (): ReactElement => {
 					onRetryPress={retry}
 				/>
 			)}
-			{access && access !== "granted" && (isBlocked || running || isUsable(access)) && (
-				<LocationExplainer
-					access={access}
-					isBrowser={locationSource.isBrowser}
-					onAskPress={() => attempt(askForLocation)}
-					onSettingsPress={locationSource.openSettings}
-				/>
+			{access &&
+				access !== "granted" &&
+				access !== "switched_off" &&
+				(isBlocked || running || isUsable(access)) && (
+					<LocationExplainer
+						access={access}
+						isBrowser={locationSource.isBrowser}
+						onAskPress={() => attempt(askForLocation)}
+						onSettingsPress={locationSource.openSettings}
+					/>
+				)}
+			{isUsable(access) && state.isBatteryLimited && (
+				<BatteryAdvice onSettingsPress={locationSource.openSettings} />
 			)}
 			<ReadFailure query={{ data: trips, failure: listFailure, isFetching: false, refetch: retry }} />
 			{!trips && !listFailure && <Loading />}

@@ -2,7 +2,7 @@ import { HOUR, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { AppState, Linking } from "react-native";
+import { AppState, Linking, PermissionsAndroid, Platform } from "react-native";
 
 import { startServer } from "@/testing/driver-world";
 import { mockNativeModules, phone, resetPhone } from "@/testing/fake-phone";
@@ -64,6 +64,8 @@ afterEach(async () => {
 
 test("Start explains before the system asks, the screen stays awake, and End asks first", async () => {
 	Object.assign(phone, { foreground: "undetermined", background: "undetermined" });
+	jest.spyOn(Platform, "Version", "get").mockReturnValue(33);
+	const askToNotify = jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("denied");
 	await duty.sell(duty.trip, 7);
 	render(<App />);
 	await tap("Start trip");
@@ -74,6 +76,9 @@ test("Start explains before the system asks, the screen stays awake, and End ask
 	await find("Finding the bus's position");
 	await isLocating();
 	expect(phone.questions).toEqual(["foreground", "background"]);
+	expect(askToNotify.mock.calls).toEqual(
+		Platform.OS === "android" ? [["android.permission.POST_NOTIFICATIONS"]] : [],
+	);
 	expect(screen.getByRole("header", { name: "Majestic" })).toBeOnTheScreen();
 	expect(screen.getByLabelText("Seats boarding: 7")).toBeOnTheScreen();
 	await handFix();
@@ -86,7 +91,7 @@ test("Start explains before the system asks, the screen stays awake, and End ask
 	expect(phone.updates).not.toBeNull();
 	await tap("End trip");
 	await tap("Yes, end trip");
-	await find("Your location is shared only between Start and End.");
+	await find("Your location is shared only during a trip.");
 	await eventually(async () => expect((await duty.readTrip()).state).toBe("completed"));
 	await eventually(() => expect([phone.updates, mockAwake.holders]).toEqual([null, 0]));
 });
@@ -102,6 +107,15 @@ test("Start asks first when it is over an hour early", async () => {
 	expect(phone.updates).toBeNull();
 	await tap("Start now");
 	await find("Running");
+});
+
+test("a phone that limits the app to save its battery is guided to the setting", async () => {
+	phone.isBatteryLimited = true;
+	render(<App />);
+	await find(/choose "Unrestricted"/);
+	phone.isBatteryLimited = false;
+	await comeForward();
+	await eventually(() => expect(screen.queryByText(/Unrestricted/)).toBeNull());
 });
 
 test("with location denied, the explainer links to Settings and blocks Start, and End still works", async () => {
@@ -128,7 +142,7 @@ test("an approximate location blocks sharing, and one allowed only while in use 
 
 	phone.isPrecise = true;
 	await comeForward();
-	await find(/Sharing stops if the phone closes this app/);
+	await find(/Positions are lost if the phone closes this app/);
 	await isLocating();
 });
 

@@ -5,6 +5,7 @@ import { confirm, showActions } from "@/components/sheet/prompts.component";
 import { waitingWords } from "@/layouts/driver/sharing-card.component";
 import { useLeaveCompany } from "@/scenes/shared/use-leave-company";
 import { sharingState } from "@/services/sharing/sharing-state.service";
+import { nowOf } from "@/services/sharing/shift.service";
 import { signOut } from "@/store/session";
 import { useAccount } from "@/store/use-account";
 
@@ -13,7 +14,7 @@ const onSignOutPress = async (): Promise<void> => {
 	const unsent = waitingWords(waiting);
 	const message = [
 		shift &&
-			sharedTrip(shift, Date.now()) &&
+			sharedTrip(shift, nowOf(shift)) &&
 			"Your trip is running, and the office will stop seeing the bus.",
 		unsent && `${unsent} will stay on this device until you sign in here again.`,
 	]

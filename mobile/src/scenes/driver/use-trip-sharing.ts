@@ -2,7 +2,7 @@ import { SECOND } from "@bus-console/domain/calendar";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { deliver, refreshShift } from "@/services/sharing/sharing.service";
+import { deliver, refreshShift, setAppMounted } from "@/services/sharing/sharing.service";
 import { useAppSelector } from "@/store/store";
 import { useAccount } from "@/store/use-account";
 
@@ -20,11 +20,13 @@ export const useTripSharing = (): void => {
 
 	useEffect(() => {
 		if (!driverId) return undefined;
+		setAppMounted(true);
 		const timer = setInterval(() => void refreshShift(driverId), REFRESH_EVERY);
 		const foreground = AppState.addEventListener("change", (state) => {
 			if (state === "active") void refreshShift(driverId, { isRestart: true });
 		});
 		return () => {
+			setAppMounted(false);
 			clearInterval(timer);
 			foreground?.remove();
 			// Android also unmounts an app that is swiped away, and that must go on sharing. Delivery tells it from a sign-out.

@@ -1,17 +1,19 @@
 import { toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { type Trip, type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
-import { afterList, afterStopOrder, type Shift } from "@bus-console/domain/sharing/shift";
+import { afterClockCheck, isCheckDue } from "@bus-console/domain/sharing/clock";
+import { afterList, afterReceipt, afterStopOrder, type Shift } from "@bus-console/domain/sharing/shift";
 import { toPosition } from "@bus-console/domain/tracking/fix";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 
 import { callApi } from "../api-client.service";
 import { asFailure, isTemporary, UNREACHABLE } from "../api-failure";
 import { tokenStorage } from "../token-storage.service";
-import { fixesOf, outboxOf, type Parcel } from "./outbox.service";
+import { fixesOf, outboxOf, type OutboxItem } from "./outbox.service";
 import { publish, sharingState } from "./sharing-state.service";
-import { changeShift, closeShift, readShift } from "./shift.service";
+import { changeShift, closeShift, nowOf, readShift } from "./shift.service";
 
 interface Sender {
 	memberId: string;
@@ -38,21 +40,44 @@ const senderFor = async (memberId: string): Promise<Sender | undefined> => {
 	return confirmed?.memberId === memberId ? confirmed : undefined;
 };
 
-/** False when the phone should no longer share the parcel's trip. Rejects when the parcel should be tried again. */
-const post = async (parcel: Parcel, { token }: Sender): Promise<boolean> => {
-	const id = parcel.tripId;
+const checkClock = async (): Promise<void> => {
+	const askedAt = Date.now();
+	const serverAt = Date.parse(genuine(await callApi(systemEndpoints.time)).now);
+	const times = { askedAt, serverAt, answeredAt: Date.now() };
+	await changeShift(async (shift) => ({ ...shift, clock: afterClockCheck(shift.clock, times) }));
+};
+
+interface Receipt {
+	shouldShare: boolean;
+	/** Both count positions. */
+	taken: number;
+	refused: number;
+}
+
+/** Rejects when the item should be tried again. */
+const post = async (item: OutboxItem, { token }: Sender): Promise<Receipt> => {
+	const id = item.tripId;
 	try {
-		if (parcel.kind === "positions") {
-			const body = { positions: fixesOf(parcel.rows).map(toPosition) };
-			return genuine(await callApi(trackingEndpoints.report, { id, body }, { token })).shouldShare;
+		if (item.kind === "positions") {
+			const body = { positions: fixesOf(item.rows).map(toPosition) };
+			const reply = genuine(await callApi(trackingEndpoints.report, { id, body }, { token }));
+			return {
+				shouldShare: reply.shouldShare,
+				taken: reply.accepted + reply.repeated,
+				refused: reply.rejected,
+			};
 		}
-		genuine(await callApi(tripEndpoints[parcel.kind], { id, body: { at: toIso(parcel.at) } }, { token }));
-		return true;
+		genuine(await callApi(tripEndpoints[item.kind], { id, body: { at: toIso(item.at) } }, { token }));
+		return { shouldShare: true, taken: 0, refused: 0 };
 	} catch (error) {
 		const failure = asFailure(error);
 		if (isTemporary(failure) || failure.status === 401 || failure.status === 403) throw failure;
-		// The server will never take this parcel, and it must not hold up those behind it.
-		return failure.status !== 404;
+		// The server will never take this item, and it must not hold up those behind it.
+		return {
+			shouldShare: failure.status !== 404,
+			taken: 0,
+			refused: item.kind === "positions" ? item.rows.length : 0,
+		};
 	}
 };
 
@@ -60,10 +85,12 @@ const sendOutbox = async (sender: Sender, onStopOrder: () => Promise<void>): Pro
 	const outbox = outboxOf(sender.memberId);
 	for (let next = await outbox.first(); next; next = await outbox.first()) {
 		const sent = next;
-		const shouldShare = await post(sent.parcel, sender);
+		const { shouldShare, ...counts } = await post(sent.item, sender);
 		const isStillHere = await changeShift(async (shift) => {
-			await outbox.strike(sent);
-			return shouldShare ? shift : afterStopOrder(shift, sent.parcel.tripId, Date.now());
+			await outbox.removeSent(sent);
+			return shouldShare
+				? afterReceipt(shift, counts)
+				: afterStopOrder(shift, sent.item.tripId, nowOf(shift));
 		});
 		if (!isStillHere) return;
 		publish({ sendProblem: null });
@@ -85,14 +112,14 @@ const fetchTrips = async (before: Shift, sender: Sender): Promise<void> => {
 	const listed = await Promise.all(items.map((trip) => withStops(trip, before, sender)));
 	await changeShift(async (shift, outbox) => {
 		if (shift.memberId !== sender.memberId) return undefined;
-		return afterList(shift, listed, await outbox.presses(), Date.now());
+		return afterList(shift, listed, await outbox.startsAndEnds(), nowOf(shift));
 	});
 	publish({ listFailure: undefined, ...(sharingState().sendProblem === "offline" && { sendProblem: null }) });
 };
 
 /**
  * Sends the outbox in order, then reads the driver's trips if asked to. Only one may run at a time: the list
- * then always has every press that has left the outbox.
+ * then always has every Start and End that has left the outbox.
  */
 export const exchangeWithServer = async (
 	wantsTrips: boolean,
@@ -103,8 +130,13 @@ export const exchangeWithServer = async (
 	try {
 		const sender = await senderFor(shift.memberId);
 		if (!sender) return await closeShift(shift.memberId);
+		if (isCheckDue(shift.clock, Date.now()) || shift.refusedCount > 0)
+			await checkClock().catch((error: unknown) => {
+				// Only a dead connection is a reason not to try the outbox.
+				if (asFailure(error).status === 0) throw error;
+			});
 		await sendOutbox(sender, onStopOrder).catch((error: unknown) => {
-			// A server that fails on a parcel may still be able to list the trips.
+			// A server that fails on an item may still be able to list the trips.
 			if (asFailure(error).status < 500) throw error;
 			publish({ sendProblem: "server" });
 		});

@@ -1,22 +1,20 @@
 import { locationUse, type LocationUse } from "@bus-console/domain/sharing/location-use";
-import { isUsable } from "@bus-console/domain/sharing/status";
+import { isUsable, SWITCHED_OFF } from "@bus-console/domain/sharing/status";
+import { Mutex } from "async-mutex";
 
 import { asFailure } from "../api-failure";
 import { locationSource } from "./location-source.service";
 import { outboxOf } from "./outbox.service";
 import { publish } from "./sharing-state.service";
-import { readShift } from "./shift.service";
-import { takingTurns } from "./turns";
+import { nowOf, readShift } from "./shift.service";
 
-const SWITCHED_OFF = "Location is switched off on this phone. Switch it on.";
-
-const inTurn = takingTurns();
+const lock = new Mutex();
 /** What this process has started the source for. The system may have kept it running from an earlier one. */
 let startedFor: LocationUse | undefined;
 
 const wantedUse = async (): Promise<LocationUse | undefined> => {
 	const shift = await readShift();
-	const use = shift && locationUse(shift, await outboxOf(shift.memberId).presses(), Date.now());
+	const use = shift && locationUse(shift, await outboxOf(shift.memberId).startsAndEnds(), nowOf(shift));
 	// A closed page cannot be woken, and an open one has timers.
 	return use === "wake" && locationSource.isBrowser ? undefined : use;
 };
@@ -32,7 +30,10 @@ const steer = async (isRestart: boolean): Promise<void> => {
 	const use = await wantedUse();
 	if (!isUsable(access) || !use) {
 		publish({ locationProblem: null });
-		return stop();
+		// A task that stays registered goes on by itself when Location Services are switched back on.
+		if (access !== "switched_off" || !use) return stop();
+		startedFor = undefined;
+		return;
 	}
 	const isOn = await locationSource.isSwitchedOn();
 	if (isOn && (isRestart || startedFor !== use)) await locationSource.start(use);
@@ -49,8 +50,15 @@ const reportRefusal = (error: unknown): void => {
 
 /** Safe from the background, where Android refuses to start the service. */
 export const stopLocationIfIdle = (): Promise<void> =>
-	inTurn(async () => {
+	lock.runExclusive(async () => {
 		if (!(await wantedUse())) await stop();
+	});
+
+/** For a source that the system has brought back by itself, with options other than ours. */
+export const retuneLocation = (): Promise<void> =>
+	lock.runExclusive(async () => {
+		const use = await wantedUse();
+		if (use && !startedFor) await locationSource.retune?.(use);
 	});
 
 /**
@@ -58,4 +66,4 @@ export const stopLocationIfIdle = (): Promise<void> =>
  * A refusal becomes the status, so that the trips still load and End still works.
  */
 export const steerLocation = ({ isRestart = false } = {}): Promise<void> =>
-	inTurn(() => steer(isRestart).catch(reportRefusal));
+	lock.runExclusive(() => steer(isRestart).catch(reportRefusal));

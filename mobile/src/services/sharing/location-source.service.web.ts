@@ -48,6 +48,7 @@ export const locationSource: LocationSource = {
 	readAccess,
 	askForAccess: () => locate().then(readAccess),
 	isSwitchedOn: async () => true,
+	isBatteryLimited: async () => false,
 	start: async () => {
 		timer ??= setInterval(poll, ASK_EVERY);
 		void poll();

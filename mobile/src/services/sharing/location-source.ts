@@ -6,6 +6,8 @@ export interface LocationListener {
 	onReadings(readings: Reading[]): Promise<void>;
 	/** The device has stopped giving readings, perhaps because access was taken away. */
 	onInterrupted(): Promise<void>;
+	/** Readings come far more often than was asked. */
+	onFlooded(): Promise<void>;
 }
 
 /** Where readings come from: the phone's background task, or the browser while its page is open. */
@@ -18,7 +20,11 @@ export interface LocationSource {
 	isSwitchedOn(): Promise<boolean>;
 	/** Starts afresh, even if it is running. */
 	start(use: LocationUse): Promise<void>;
+	/** Gives a running source our intervals again. It works from the background. */
+	retune?(use: LocationUse): Promise<void>;
 	stop(): Promise<void>;
+	/** Whether the system may cut the app off in the background to save the battery. */
+	isBatteryLimited(): Promise<boolean>;
 	/** A page cannot open its browser's settings. */
 	openSettings?(): Promise<void>;
 }

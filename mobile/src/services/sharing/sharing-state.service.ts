@@ -17,7 +17,7 @@ export const NOBODY_SHARING: SharingState = {
 	access: undefined,
 	locationProblem: null,
 	sendProblem: null,
-	waiting: { positions: 0, presses: [] },
+	waiting: { positions: 0, startsAndEnds: [] },
 };
 
 let state = NOBODY_SHARING;

@@ -1,28 +1,58 @@
+import { SECOND } from "@bus-console/domain/calendar";
+import { onServerClock } from "@bus-console/domain/sharing/clock";
+import { afterReadings } from "@bus-console/domain/sharing/following";
 import { MOVING_INTERVAL, type Reading } from "@bus-console/domain/sharing/readings";
-import { afterPress, afterReadings, type Press, sharedTrip } from "@bus-console/domain/sharing/shift";
+import { afterStartOrEnd, sharedTrip, type StartOrEnd, withDueTrip } from "@bus-console/domain/sharing/shift";
 import type { LocationAccess } from "@bus-console/domain/sharing/status";
+import { Mutex } from "async-mutex";
 
 import { exchangeWithServer } from "./delivery.service";
-import { steerLocation, stopLocationIfIdle } from "./location-control.service";
+import { retuneLocation, steerLocation, stopLocationIfIdle } from "./location-control.service";
 import { locationSource } from "./location-source.service";
-import { changeShift, openShift, readShift } from "./shift.service";
-import { oneAtATime } from "./turns";
+import { changeShift, nowOf, openShift, readShift } from "./shift.service";
 
 let wantsTrips = false;
 /** Even if it was not due. End sends it, so the trail stops where the bus did. */
 let latestReading: Reading | undefined;
 
-/** Sends what is waiting, and stops sharing if the answers or a sign-out call for it. */
-export const deliver = oneAtATime(async () => {
-	const wanted = wantsTrips;
-	wantsTrips = false;
-	await exchangeWithServer(wanted, stopLocationIfIdle);
-	await stopLocationIfIdle();
-});
+const deliveryLock = new Mutex();
+let nextDelivery: Promise<void> | undefined;
+
+/**
+ * Sends what is waiting, and stops sharing if the answers or a sign-out call for it. The calls that come during
+ * one delivery share the next.
+ */
+export const deliver = (): Promise<void> =>
+	(nextDelivery ??= deliveryLock.runExclusive(async () => {
+		const wanted = wantsTrips;
+		[nextDelivery, wantsTrips] = [undefined, false];
+		await exchangeWithServer(wanted, stopLocationIfIdle);
+		await stopLocationIfIdle();
+	}));
+
+let isAppMounted = false;
+
+export const setAppMounted = (isMounted: boolean): void => void (isAppMounted = isMounted);
+
+const BRIEF_WAIT = SECOND;
+
+/**
+ * Android counts the time that the location task takes against a quota, so it waits only briefly, and the send
+ * goes on after it. With no app mounted it waits to the end, since the system then ends the program with the task.
+ */
+const deliverFromTask = (): Promise<unknown> =>
+	isAppMounted
+		? Promise.race([deliver(), new Promise((resolve) => setTimeout(resolve, BRIEF_WAIT))])
+		: deliver();
 
 const record = (readings: Reading[], options?: { evenIfEarly: boolean }): Promise<boolean> =>
 	changeShift(async (shift, outbox) => {
-		const taken = afterReadings(shift, readings, Date.now(), options);
+		const taken = afterReadings(
+			shift,
+			onServerClock(readings, shift.clock, Date.now()),
+			nowOf(shift),
+			options,
+		);
 		if (taken) await outbox.addFixes(taken.tripId, taken.fixes);
 		return taken?.shift;
 	});
@@ -33,22 +63,22 @@ let wokenAt = 0;
 const onWoken = async (): Promise<void> => {
 	if (Math.abs(Date.now() - wokenAt) < MOVING_INTERVAL) return;
 	wokenAt = Date.now();
-	await deliver();
+	await deliverFromTask();
 };
 
 const onReadings = async (readings: Reading[]): Promise<void> => {
 	const hasNews = await record(readings);
 	const shift = await readShift();
-	const isShared = shift && sharedTrip(shift, Date.now());
+	const isShared = shift && sharedTrip(shift, nowOf(shift));
 	latestReading = isShared && readings.at(-1);
 	await stopLocationIfIdle();
-	if (hasNews) await deliver();
+	if (hasNews) await deliverFromTask();
 	else if (!isShared) await onWoken();
 };
 
 /** The entry file calls this, since the system may start the app only to hand it readings. */
 export const listenForLocation = (): void =>
-	locationSource.listen({ onReadings, onInterrupted: steerLocation });
+	locationSource.listen({ onReadings, onInterrupted: steerLocation, onFlooded: retuneLocation });
 
 /** Brings the phone in step with the server. Sharing resumes first, without waiting for an answer. */
 export const refreshShift = async (memberId: string, options?: { isRestart: boolean }): Promise<void> => {
@@ -60,17 +90,26 @@ export const refreshShift = async (memberId: string, options?: { isRestart: bool
 };
 
 /** Takes effect on the phone at once. The server hears of it when it can, in order with the positions. */
-export const press = async (kind: Press["kind"], tripId: string): Promise<void> => {
+export const startOrEnd = async (kind: StartOrEnd["kind"], tripId: string): Promise<void> => {
 	if (kind === "end" && latestReading) await record([latestReading], { evenIfEarly: true });
 	latestReading = undefined;
 	await changeShift(async (shift, outbox) => {
-		const pressed = { kind, tripId, at: Date.now() };
-		await outbox.addPress(pressed);
-		return afterPress(shift, pressed);
+		const action = { kind, tripId, at: nowOf(shift) };
+		await outbox.addStartOrEnd(action);
+		return afterStartOrEnd(shift, action);
 	});
 	wantsTrips = true;
 	void deliver();
 	await steerLocation({ isRestart: true });
+};
+
+/** For the Driver screen, while it is in view and may use the location. */
+export const shareDueTrip = async (): Promise<void> => {
+	const hasBegun = await changeShift(async (shift) => {
+		const next = withDueTrip(shift, nowOf(shift));
+		return next === shift ? undefined : next;
+	});
+	if (hasBegun) await steerLocation({ isRestart: true });
 };
 
 export const askForLocation = async (): Promise<LocationAccess> => {
@@ -80,4 +119,4 @@ export const askForLocation = async (): Promise<LocationAccess> => {
 };
 
 export const dismissWithdrawal = (): Promise<boolean> =>
-	changeShift(async (shift) => ({ ...shift, withdrawn: null }));
+	changeShift(async (shift) => ({ ...shift, withdrawal: null }));

@@ -1,8 +1,9 @@
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
-import { nextStopIndex } from "@bus-console/domain/sharing/shift";
+import { nextStopIndex } from "@bus-console/domain/sharing/following";
 import { sharingStatus } from "@bus-console/domain/sharing/status";
+import { Platform } from "react-native";
 
 import { newBus, realNow, startServer } from "@/testing/driver-world";
 import { mockNativeModules, phone, resetPhone } from "@/testing/fake-phone";
@@ -22,12 +23,13 @@ const launch = () => {
 };
 const open = (member = duty.driver.member) => app.refreshShift(member.id);
 const press = async (kind) => {
-	await app.press(kind, duty.trip.id);
+	await app.startOrEnd(kind, duty.trip.id);
 	await app.deliver();
 };
-const status = () => sharingStatus(app.sharingState().shift, app.sharingState(), Date.now());
+const status = () => sharingStatus(app.sharingState().shift, app.sharingState(), serverNow());
+const serverNow = () => Date.now() + app.sharingState().shift.clock.offset;
 const waiting = () => app.sharingState().waiting.positions;
-const parcels = () => [...phone.storage].filter(([key]) => key.startsWith("outbox:"));
+const outboxItems = () => [...phone.storage].filter(([key]) => key.startsWith("outbox:"));
 const posts = () => phone.requests.filter(({ method }) => method === "post");
 const sentTimes = () =>
 	posts().flatMap(({ data }) => JSON.parse(data).positions?.map((point) => point.recordedAt) ?? []);
@@ -134,7 +136,7 @@ describe("the queue", () => {
 		await bus.drive(6);
 		expect(status().kind).toBe("offline");
 		await press("end");
-		expect(app.sharingState().waiting).toEqual({ positions: 6, presses: ["start", "end"] });
+		expect(app.sharingState().waiting).toEqual({ positions: 6, startsAndEnds: ["start", "end"] });
 
 		const endedAt = toIso(Date.now());
 		bus.setClock(Date.now() + 20 * MINUTE);
@@ -143,7 +145,7 @@ describe("the queue", () => {
 		expect(posts().map(({ url }) => url.split("/").at(-1))).toEqual(["start", "positions", "end"]);
 		expect(await duty.readTrip()).toMatchObject({ state: "completed", startedAt, endedAt });
 		expect(await trailTimes()).toEqual(sentTimes());
-		expect([parcels(), status().kind]).toEqual([[], "idle"]);
+		expect([outboxItems(), status().kind]).toEqual([[], "idle"]);
 	});
 
 	test("after an End with no signal, a closed app is woken to send, and records nothing", async () => {
@@ -161,7 +163,7 @@ describe("the queue", () => {
 		phone.isOnline = true;
 		await bus.drive(1);
 		expect([(await duty.readTrip()).state, sentTimes().length]).toEqual(["completed", 3]);
-		expect([parcels(), phone.updates]).toEqual([[], null]);
+		expect([outboxItems(), phone.updates]).toEqual([[], null]);
 	});
 
 	test("waking gives up 6 hours after End, and the queue waits for the app to be opened", async () => {
@@ -171,7 +173,7 @@ describe("the queue", () => {
 		await bus.drive(1, { seconds: 6 * 60 * 60 - 30 });
 		expect(phone.updates).not.toBeNull();
 		await bus.drive(1);
-		expect([phone.updates, parcels().length]).toEqual([null, 1]);
+		expect([phone.updates, outboxItems().length]).toEqual([null, 1]);
 	});
 
 	test("killed during a trip and opened again offline, the app resumes sharing with its queue whole", async () => {
@@ -238,7 +240,7 @@ describe("the queue", () => {
 		// An admin may post any trip's positions, so only the phone can hold these back.
 		phone.token = duty.admin.token;
 		await bus.drive(1);
-		expect([await duty.trail(), phone.updates, parcels().length]).toEqual([[], null, 1]);
+		expect([await duty.trail(), phone.updates, outboxItems().length]).toEqual([[], null, 1]);
 	});
 
 	test("the queue of a driver who has not come back for a month is dropped", async () => {
@@ -247,7 +249,7 @@ describe("the queue", () => {
 		await bus.drive(2);
 		bus.setClock(realNow());
 		await open((await duty.addMember("driver")).member);
-		expect(parcels()).toEqual([]);
+		expect(outboxItems()).toEqual([]);
 	});
 
 	test("30,000 fixes are stored in chunks, and cached lists are evicted before any position", async () => {
@@ -263,7 +265,7 @@ describe("the queue", () => {
 			await bus.hand(Array.from({ length: 1000 }, () => bus.next({ metresPerSecond: 2 })));
 
 		expect(phone.storage.has("cached-lists")).toBe(false);
-		expect(Math.max(...parcels().map(([, text]) => text.length))).toBeLessThan(20_000);
+		expect(Math.max(...outboxItems().map(([, text]) => text.length))).toBeLessThan(20_000);
 		launch();
 		await open();
 		expect(app.sharingState()).toMatchObject({ waiting: { positions: 30_000 }, isStorageFull: false });
@@ -275,7 +277,7 @@ describe("the queue", () => {
 		const times = sentTimes();
 		expect(new Set(times).size).toBe(30_000);
 		expect(times).toEqual([...times].sort());
-		expect(parcels()).toEqual([]);
+		expect(outboxItems()).toEqual([]);
 	});
 
 	test("with no room at all, positions are held in memory, the driver is told, and they still arrive", async () => {
@@ -326,9 +328,10 @@ describe("the queue", () => {
 	test("the queue moves on past a point that the server refuses", async () => {
 		await setOut();
 		await bus.drive(1);
-		await bus.drive(1, { latitude: 0, longitude: 0 });
+		await bus.drive(2, { latitude: 0, longitude: 0 });
+		expect(status()).toEqual({ kind: "refused", count: 2 });
 		await bus.drive(1);
-		expect([(await duty.trail()).length, parcels()]).toEqual([2, []]);
+		expect([(await duty.trail()).length, outboxItems(), status().kind]).toEqual([2, [], "sharing"]);
 	});
 
 	test("the queue moves on past a trip that is gone, to the next trip's Start", async () => {
@@ -340,37 +343,133 @@ describe("the queue", () => {
 		phone.isOnline = false;
 		await bus.drive(2);
 		await press("end");
-		await app.press("start", next.id);
+		await app.startOrEnd("start", next.id);
 		await bus.drive(1);
 
 		phone.isOnline = true;
 		phone.intercept = (request, send) =>
 			request.url.includes(duty.trip.id) && request.method === "post" ? Promise.reject(refusal(404)) : send();
 		await bus.drive(1);
-		expect(parcels()).toEqual([]);
+		expect(outboxItems()).toEqual([]);
 		expect((await duty.admin.call(tripEndpoints.read, { id: next.id })).state).toBe("in_progress");
+	});
+});
+
+test("what release 0.2.0 stored is sent whole, and its running trip is still shared", async () => {
+	const { id: tripId } = duty.trip;
+	const memberId = duty.driver.member.id;
+	const at = realNow() - HOUR;
+	const trip = { ...(await duty.readTrip()), state: "in_progress", startedAt: toIso(at) };
+	const stops = trip.stops.map(({ city, haltMin, approximate, ...stop }) => stop);
+	const stored = {
+		"driver-shift": {
+			memberId,
+			trips: [{ ...trip, stops }],
+			stoppedTripId: null,
+			withdrawn: null,
+			run: null,
+		},
+		[`outbox:${memberId}:000000001`]: { kind: "start", tripId, at },
+		[`outbox:${memberId}:000000002`]: { kind: "positions", tripId, rows: [[at, 12.9767, 77.5713, null]] },
+	};
+	for (const [key, value] of Object.entries(stored)) phone.storage.set(key, JSON.stringify(value));
+	phone.updates = {};
+	bus = newBus(at);
+	launch();
+	await bus.drive(1);
+	expect([(await duty.readTrip()).startedAt, await trailTimes()]).toEqual([
+		toIso(at),
+		[toIso(at), toIso(Date.now())],
+	]);
+});
+
+test.each([
+	["3 minutes fast", 3 * MINUTE],
+	["6 minutes slow", -6 * MINUTE],
+])(
+	"with the clock %s, Start and positions get the server's time, also after a restart",
+	async (_how, error) => {
+		phone.seesServerTime = true;
+		await setOut(-error);
+		launch();
+		await bus.drive(1, { seconds: 1 });
+		const times = [(await duty.readTrip()).startedAt, ...(await trailTimes())];
+		expect(times.map((at) => Math.abs(Date.parse(at) - realNow()) < MINUTE)).toEqual([true, true]);
+		expect(status().kind).toBe("sharing");
+	},
+);
+
+describe("the systems' limits", () => {
+	test("the task waits only briefly for a slow send, unless the app was started just for it", async () => {
+		await setOut();
+		expect(phone.updates.timeInterval).toBe(30 * SECOND);
+		let answer;
+		const isAnswered = new Promise((resolve) => (answer = resolve));
+		phone.intercept = (_request, send) => isAnswered.then(send);
+		app.setAppMounted(true);
+		await bus.drive(1);
+		expect(waiting()).toBe(1);
+
+		app.setAppMounted(false);
+		setTimeout(answer, 1500);
+		await bus.drive(1);
+		expect(await duty.trail()).toHaveLength(2);
+	});
+
+	test("a task that Android has restored without its interval is given it again, with no new service", async () => {
+		await setOut();
+		await bus.drive(3, { seconds: 2 });
+		expect(phone.updates.foregroundService).toBeDefined();
+
+		launch();
+		const restored = (phone.updates = {});
+		await bus.drive(3, { seconds: 2 });
+		const retuned = expect.objectContaining({ timeInterval: 30 * SECOND, foregroundService: undefined });
+		expect(phone.updates).toEqual(Platform.OS === "android" ? retuned : restored);
+	});
+
+	test("switching location off keeps the task, so sharing goes on when it is back", async () => {
+		await setOut();
+		phone.isLocationOn = false;
+		await phone.tasks.get("share-trip-location")({
+			data: null,
+			error: { code: 1, message: "kCLErrorDomain" },
+		});
+		expect(status().reason).toContain("switched off");
+		phone.isLocationOn = true;
+		await bus.drive(1);
+		expect(await duty.trail()).toHaveLength(1);
 	});
 });
 
 describe("stopping by itself", () => {
 	test.each([
-		["ends the trip", () => duty.admin.call(tripEndpoints.end, { id: duty.trip.id, body: {} })],
-		["cancels the trip", () => duty.admin.call(tripEndpoints.cancel, { id: duty.trip.id, body: {} })],
-		["undoes the Start", () => duty.admin.call(tripEndpoints.undoStart, { id: duty.trip.id })],
+		["ends the trip", "ended", () => duty.admin.call(tripEndpoints.end, { id: duty.trip.id, body: {} })],
+		[
+			"cancels the trip",
+			"cancelled",
+			() => duty.admin.call(tripEndpoints.cancel, { id: duty.trip.id, body: {} }),
+		],
+		[
+			"undoes the Start",
+			"start_undone",
+			() => duty.admin.call(tripEndpoints.undoStart, { id: duty.trip.id }),
+		],
 		[
 			"gives the trip to another driver",
+			"reassigned",
 			async () => {
 				const body = { driverMemberId: (await duty.addMember("driver")).member.id };
 				await duty.admin.call(tripEndpoints.update, { id: duty.trip.id, body });
 			},
 		],
-	])("when the office %s, with the app in the background", async (_change, change) => {
+	])("when the office %s, with the app in the background", async (_change, reason, change) => {
 		await setOut();
 		await bus.drive(1);
 		await change();
 		await bus.drive(1);
 		expect(phone.updates).toBeNull();
-		expect(app.sharingState().shift.withdrawn.id).toBe(duty.trip.id);
+		expect(app.sharingState().shift.withdrawal).toMatchObject({ trip: { id: duty.trip.id }, reason });
 		await open();
 		expect(phone.updates).toBeNull();
 	});

@@ -1,3 +1,4 @@
+import type { Instant } from "@bus-console/domain/calendar";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import { isUsable, type LocationAccess } from "@bus-console/domain/sharing/status";
@@ -7,7 +8,7 @@ import { attempt } from "@/components/flash.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import { whyLocation } from "@/layouts/driver/location-explainer.component";
 import { locationSource } from "@/services/sharing/location-source.service";
-import { askForLocation, press } from "@/services/sharing/sharing.service";
+import { askForLocation, startOrEnd } from "@/services/sharing/sharing.service";
 
 /** The system's own question comes only after ours, since a refusal there is hard to take back. */
 const explainAndAsk = async (): Promise<boolean> =>
@@ -20,11 +21,12 @@ const explainAndAsk = async (): Promise<boolean> =>
 export const startTrip = (
 	trip: TripDetail,
 	trips: TripDetail[],
-	access: LocationAccess | undefined,
+	{ access, now }: { access: LocationAccess | undefined; now: Instant },
 ): Promise<boolean> =>
 	attempt(async () => {
-		for (const question of startQuestions(trip, trips, Date.now())) if (!(await confirm(question))) return;
-		if (isUsable(access) || (await explainAndAsk())) await press("start", trip.id);
+		for (const question of startQuestions(trip, trips, now)) if (!(await confirm(question))) return;
+		if (isUsable(access) || access === "switched_off" || (await explainAndAsk()))
+			await startOrEnd("start", trip.id);
 	});
 
 export const endTrip = async (trip: TripDetail): Promise<void> => {
@@ -35,5 +37,5 @@ export const endTrip = async (trip: TripDetail): Promise<void> => {
 		cancelLabel: "Keep driving",
 		tone: "danger",
 	});
-	if (isSure) await attempt(() => press("end", trip.id));
+	if (isSure) await attempt(() => startOrEnd("end", trip.id));
 };
