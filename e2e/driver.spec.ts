@@ -19,12 +19,12 @@ const STOPS = [
 ];
 const latitudes = (count: number) => Array.from({ length: count }, (_, step) => place(step).latitude);
 
-const newDuty = async (company: Company) => {
+const newDuty = async (company: Company, leavesIn = 5 * MINUTE) => {
 	const driver = await company.addMember("driver");
 	const trip = await company.addTrip({
 		routeId: (await company.addRoute({ stops: STOPS })).id,
 		driverMemberId: driver.member.id,
-		departAt: toIso(Date.now() + 5 * MINUTE),
+		departAt: toIso(Date.now() + leavesIn),
 	});
 	const { id } = trip;
 	const trail = async () => (await company.admin.call(trackingEndpoints.positions, { id })).items;
@@ -33,13 +33,16 @@ const newDuty = async (company: Company) => {
 
 /**
  * The page's date stands still half an hour ago and moves only with the bus, so minutes pass in a moment and
- * are never in the server's future. Timers run as usual.
+ * are never in the server's future. The server seems to agree with it, and timers run as usual.
  */
 const newBus = async (page: Page) => {
 	const startAt = Date.now() - 30 * MINUTE;
+	let now = startAt;
+	await page.context().route("**/api/time", (route) => route.fulfill({ json: { now: toIso(now) } }));
 	const moveTo = async (step: number) => {
+		now = startAt + step * 30 * SECOND;
 		await page.context().setGeolocation(place(step));
-		await page.clock.setFixedTime(startAt + step * 30 * SECOND);
+		await page.clock.setFixedTime(now);
 		// Saves waiting for the page's next look at its position.
 		await page.clock.runFor(5 * SECOND);
 	};
@@ -148,4 +151,48 @@ test("a driver who refuses location gets the explainer, and can still end the tr
 	await button(page, "End trip").click();
 	await button(page, "Yes, end trip").click();
 	await expect.poll(readTrip).toMatchObject({ state: "completed" });
+});
+
+const standAtFirstStop = async (page: Page) => {
+	await page.context().grantPermissions(["geolocation"]);
+	await page.context().setGeolocation(place(0));
+};
+
+for (const minutes of [3, -6]) {
+	test(`with the device's clock ${minutes} minutes out, the office sees the bus where it is now`, async ({
+		page,
+		company,
+		open,
+	}) => {
+		const { driver, trip, trail } = await newDuty(company);
+		await standAtFirstStop(page);
+		await page.clock.setSystemTime(Date.now() + minutes * MINUTE);
+		await open(driver);
+		await button(page, "Start trip").click();
+		await expect.poll(trail).toHaveLength(1);
+		await expect(words(page, "Sharing location")).toBeVisible();
+		const { position, signalLost } = await company.admin.call(trackingEndpoints.progress, { id: trip.id });
+		expect([signalLost, Math.abs(Date.parse(position.recordedAt) - Date.now()) < MINUTE]).toEqual([
+			false,
+			true,
+		]);
+	});
+}
+
+test("an open screen shares from the departure time without Start, says so, and asks for Start", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { driver, trail, readTrip } = await newDuty(company, 2 * SECOND);
+	await standAtFirstStop(page);
+	await open(driver);
+	await expect(words(page, /so your location is shared for this trip. Press Start trip/)).toBeVisible({
+		timeout: 40_000,
+	});
+	await expect.poll(trail).toHaveLength(1);
+	expect((await readTrip()).state).toBe("scheduled");
+	await button(page, "Start trip").click();
+	await expect.poll(readTrip).toMatchObject({ state: "in_progress" });
+	await expect(words(page, /Press Start trip/)).toHaveCount(0);
 });

@@ -119,13 +119,13 @@ const tripFilter = pageQuery.extend({
 		.enum(["upcoming", "driver"])
 		.optional()
 		.describe(
-			"`upcoming`: today's trips and later ones, with earlier ones that are unfinished. `driver`: the caller's own trips that are today's, running, overdue or leaving within 12 hours",
+			"`upcoming`: today's trips and later ones, with earlier ones that are unfinished. `driver`: the caller's own trips that are today's, running, overdue or leaving within 12 hours, and those ended or cancelled in that time or the last 12 hours",
 		),
 	order: z.enum(["earliest", "latest"]).default("earliest"),
 });
 export type TripFilter = z.infer<typeof tripFilter>;
 
-const press = z.object({
+const startOrEnd = z.object({
 	at: instant
 		.optional()
 		.describe(
@@ -192,7 +192,7 @@ export const tripEndpoints = {
 		path: "/trips/:id/start",
 		summary: "Start a trip",
 		access: EVERY_ROLE,
-		body: press,
+		body: startOrEnd,
 		reply: tripDetailSchema,
 	}),
 	end: endpoint({
@@ -200,7 +200,7 @@ export const tripEndpoints = {
 		path: "/trips/:id/end",
 		summary: "End a trip",
 		access: EVERY_ROLE,
-		body: press,
+		body: startOrEnd,
 		reply: tripDetailSchema,
 	}),
 	cancel: endpoint({

@@ -1,3 +1,4 @@
+import { toIso } from "@bus-console/domain/calendar";
 import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { sql } from "drizzle-orm";
 
@@ -12,6 +13,7 @@ export const systemModule: Module = {
 			await db.execute(sql`select 1`);
 			return { status: "ok" as const };
 		}),
+		route(systemEndpoints.time, async ({ now }) => ({ now: toIso(now) })),
 		route(systemEndpoints.settings, async ({ services: { config, isStandIn } }) => ({
 			isStandIn,
 			codesGoToTerminal: !config.SMTP_URL,

@@ -97,3 +97,23 @@ test("nothing unfinished vanishes at midnight, for the driver or the office", as
 		"13 09:00",
 	]);
 });
+
+test("a driver still sees a cancelled 00:30 trip the evening before, and an overnight trip that has ended", async () => {
+	server.clock.now = START;
+	const { admin, addTrip, addMember } = await server.newCompany();
+	const driver = await addMember("driver");
+	const add = (departAt: string) => addTrip({ departAt, driverMemberId: driver.member.id });
+	const statesAt = async (time: string) => {
+		server.clock.now = Date.parse(time);
+		return (await driver.call(tripEndpoints.list, { query: { scope: "driver" } })).items.map(
+			({ state }) => state,
+		);
+	};
+	await admin.call(tripEndpoints.cancel, { id: (await add(at(11, "00:30"))).id, body: {} });
+	const { id } = await add(at(12, "21:00"));
+	expect([await statesAt(at(10, "12:00")), await statesAt(at(10, "19:00"))]).toEqual([[], ["cancelled"]]);
+
+	server.clock.now = Date.parse(at(13, "07:00"));
+	await driver.call(tripEndpoints.end, { id, body: {} });
+	expect([await statesAt(at(13, "18:00")), await statesAt(at(13, "20:00"))]).toEqual([["completed"], []]);
+});

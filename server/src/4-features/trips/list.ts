@@ -1,6 +1,16 @@
-import { addDays, DAY, dayOf, HOUR, type Instant, startOfDay, toIso } from "@bus-console/domain/calendar";
+import {
+	addDays,
+	DAY,
+	dayOf,
+	HOUR,
+	type Instant,
+	MINUTE,
+	startOfDay,
+	toIso,
+} from "@bus-console/domain/calendar";
 import { id } from "@bus-console/domain/contract/fields";
 import { type Page, pageQuery } from "@bus-console/domain/contract/paging";
+import { MAX_DURATION_MIN } from "@bus-console/domain/contract/routes";
 import type { Trip, TripFilter, TripState } from "@bus-console/domain/contract/trips";
 import { and, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
@@ -13,6 +23,9 @@ import { isOpenTrip, trips } from "../../1-records/tables/trips";
 
 const USUAL_SIZE = pageQuery.parse({}).limit;
 const DRIVER_LOOKS_AHEAD = 12 * HOUR;
+/** A trip that was ended or cancelled stays this long, so that its driver learns of it. */
+const DRIVER_LOOKS_BACK = 12 * HOUR;
+const LONGEST_TRIP = MAX_DURATION_MIN * MINUTE + DAY;
 
 /** What decides a list's SQL. Every other part of a request is a parameter, so each shape is prepared once. */
 interface Shape {
@@ -48,10 +61,12 @@ const ourFirst = (state: TripState): SQL =>
 const SCOPES = {
 	upcoming: sql`${trips.departAt} >= least(${param("today")}, ${ourFirst("scheduled")}, ${ourFirst("in_progress")})
 		and (${trips.departAt} >= ${param("today")} or ${isOpenTrip})`,
-	driver: sql`${trips.departAt} >= least(${param("today")}, ${firstDeparture(sql`${FILTERS.driverId} and ${isOpenTrip}`)})
+	driver: sql`${trips.departAt} >= least(${param("longAgo")}, ${firstDeparture(sql`${FILTERS.driverId} and ${isOpenTrip}`)})
 		and (${trips.departAt} >= ${param("today")} and ${trips.departAt} < ${param("tomorrow")}
 			or ${hasState("in_progress")}
-			or ${hasState("scheduled")} and ${trips.departAt} <= ${param("soon")})`,
+			or ${hasState("scheduled")} and ${trips.departAt} <= ${param("soon")}
+			or ${hasState("cancelled")} and ${trips.departAt} <= ${param("soon")} and ${trips.arriveAt} >= ${param("lately")}
+			or ${hasState("completed")} and ${trips.endedAt} >= ${param("lately")})`,
 };
 
 const prepare = (db: Db, { scope, state, isLatestFirst, isUsualSize, filters }: Shape, name: string) =>
@@ -83,7 +98,13 @@ const cursorShape = z.tuple([z.iso.datetime(), id]);
 
 const scopeValues = (now: Instant): object => {
 	const today = startOfDay(dayOf(now));
-	return { today: toIso(today), tomorrow: toIso(today + DAY), soon: toIso(now + DRIVER_LOOKS_AHEAD) };
+	return {
+		today: toIso(today),
+		tomorrow: toIso(today + DAY),
+		soon: toIso(now + DRIVER_LOOKS_AHEAD),
+		lately: toIso(now - DRIVER_LOOKS_BACK),
+		longAgo: toIso(now - DRIVER_LOOKS_BACK - LONGEST_TRIP),
+	};
 };
 
 export const listTrips = async (
