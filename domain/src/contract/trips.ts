@@ -91,6 +91,7 @@ export const tripSchema = z.object({
 	state: z.enum(TRIP_STATES),
 	startedAt: instant.nullable(),
 	endedAt: instant.nullable(),
+	endedAutomatically: z.boolean().describe("Nobody pressed End"),
 	untracked: z.boolean(),
 	seats: z.number(),
 	seatsSold: z.number(),

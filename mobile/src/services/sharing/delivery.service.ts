@@ -9,7 +9,7 @@ import { toPosition } from "@bus-console/domain/tracking/fix";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 
 import { callApi } from "../api-client.service";
-import { asFailure, isTemporary, UNREACHABLE } from "../api-failure";
+import { asFailure, isTemporary } from "../api-failure";
 import { tokenStorage } from "../token-storage.service";
 import { fixesOf, outboxOf, type OutboxItem } from "./outbox.service";
 import { publish, sharingState } from "./sharing-state.service";
@@ -23,18 +23,12 @@ interface Sender {
 /** The last token whose driver the server has confirmed. */
 let confirmed: Sender | undefined;
 
-/** A Wi-Fi sign-in page answers 200 to anything, which must not pass for the server's receipt. */
-const genuine = <Reply>(reply: Reply): Reply => {
-	if (typeof reply !== "object") throw UNREACHABLE;
-	return reply;
-};
-
 /** The stored token, if it is this driver's. It changes before the app knows who has signed in, so the server is asked. */
 const senderFor = async (memberId: string): Promise<Sender | undefined> => {
 	const token = await tokenStorage.read();
 	if (!token) return undefined;
 	if (confirmed?.token !== token) {
-		const { member } = genuine(await callApi(authEndpoints.account, {}, { token }));
+		const { member } = await callApi(authEndpoints.account, {}, { token });
 		confirmed = member?.role === "driver" ? { memberId: member.id, token } : undefined;
 	}
 	return confirmed?.memberId === memberId ? confirmed : undefined;
@@ -42,7 +36,7 @@ const senderFor = async (memberId: string): Promise<Sender | undefined> => {
 
 const checkClock = async (): Promise<void> => {
 	const askedAt = Date.now();
-	const serverAt = Date.parse(genuine(await callApi(systemEndpoints.time)).now);
+	const serverAt = Date.parse((await callApi(systemEndpoints.time)).now);
 	const times = { askedAt, serverAt, answeredAt: Date.now() };
 	await changeShift(async (shift) => ({ ...shift, clock: afterClockCheck(shift.clock, times) }));
 };
@@ -60,14 +54,14 @@ const post = async (item: OutboxItem, { token }: Sender): Promise<Receipt> => {
 	try {
 		if (item.kind === "positions") {
 			const body = { positions: fixesOf(item.rows).map(toPosition) };
-			const reply = genuine(await callApi(trackingEndpoints.report, { id, body }, { token }));
+			const reply = await callApi(trackingEndpoints.report, { id, body }, { token });
 			return {
 				shouldShare: reply.shouldShare,
 				taken: reply.accepted + reply.repeated,
 				refused: reply.rejected,
 			};
 		}
-		genuine(await callApi(tripEndpoints[item.kind], { id, body: { at: toIso(item.at) } }, { token }));
+		await callApi(tripEndpoints[item.kind], { id, body: { at: toIso(item.at) } }, { token });
 		return { shouldShare: true, taken: 0, refused: 0 };
 	} catch (error) {
 		const failure = asFailure(error);
@@ -103,12 +97,12 @@ const withStops = async (trip: Trip, { trips }: Shift, { token }: Sender): Promi
 	const known = trips?.find(({ id }) => id === trip.id);
 	if (!isOpen(trip.state)) return { ...trip, stops: [] };
 	if (known?.updatedAt === trip.updatedAt) return { ...trip, stops: known.stops };
-	return genuine(await callApi(tripEndpoints.read, { id: trip.id }, { token }));
+	return await callApi(tripEndpoints.read, { id: trip.id }, { token });
 };
 
 const fetchTrips = async (before: Shift, sender: Sender): Promise<void> => {
 	const query = { scope: "driver", limit: 500 } as const;
-	const { items } = genuine(await callApi(tripEndpoints.list, { query }, sender));
+	const { items } = await callApi(tripEndpoints.list, { query }, sender);
 	const listed = await Promise.all(items.map((trip) => withStops(trip, before, sender)));
 	await changeShift(async (shift, outbox) => {
 		if (shift.memberId !== sender.memberId) return undefined;

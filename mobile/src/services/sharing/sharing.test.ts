@@ -272,7 +272,9 @@ describe("the queue", () => {
 
 		phone.isOnline = true;
 		phone.intercept = async (request, send) =>
-			request.url.endsWith("/positions") ? { data: { shouldShare: true } } : send();
+			request.url.endsWith("/positions")
+				? { data: { accepted: 250, rejected: 0, repeated: 0, shouldShare: true } }
+				: send();
 		await open();
 		const times = sentTimes();
 		expect(new Set(times).size).toBe(30_000);

@@ -37,6 +37,7 @@ const FIELDS: Record<keyof StoredTrip, SQLWrapper> = {
 	state: trips.state,
 	startedAt: iso(trips.startedAt),
 	endedAt: iso(trips.endedAt),
+	endedAutomatically: trips.endedAutomatically,
 	untracked: trips.untracked,
 	seats: trips.seats,
 	seatsSold: trips.seatsSold,

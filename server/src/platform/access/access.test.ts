@@ -22,7 +22,7 @@ await rival.addTrip();
 const rivalChannel = await channelClientFor(server, rival.operator.id);
 
 // The rules restated, so that a wrong `access` in the contract fails here.
-const OPEN = /^(GET \/(health|settings|photos\/:photoId)|POST \/auth\/(code|verify))$/;
+const OPEN = /^(GET \/(health|time|settings|photos\/:photoId)|POST \/auth\/(code|verify))$/;
 const PERSONAL = /^(\w+ \/me\b.*|POST \/auth\/sign-out|POST \/operator|GET \/cities)$/;
 const FOR_DRIVERS =
 	/^(GET \/trips(\/:id(\/(progress|positions|trail))?)?|POST \/trips\/:id\/(start|end|positions))$/;
