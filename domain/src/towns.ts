@@ -1,3 +1,5 @@
+import { type CityOf, indexReaches } from "./places/city-of";
+import { listedName, todaysName } from "./places/renamed-towns";
 import { foldName } from "./words";
 
 export interface Town {
@@ -16,6 +18,9 @@ export interface City {
 }
 
 export interface TownIndex {
+	/** The most populous first, under today's names. */
+	all: Town[];
+	cityOf: CityOf<Town>;
 	/** Best match first. */
 	search(typed: string, limit: number): Town[];
 	/** The town that a name or alias means. "Name, State" works too; a bare name means the most populous. */
@@ -26,9 +31,11 @@ export interface TownIndex {
 	resolve(typed: string, state?: string | null): City;
 }
 
+export const cityKey = (city: City): string => `${foldName(listedName(city))}|${foldName(city.state ?? "")}`;
+
 /** Equal for two spellings of one direction between the same cities. */
 export const cityPairKey = (origin: City, destination: City): string =>
-	[origin, destination].map(({ name, state }) => `${foldName(name)}|${foldName(state ?? "")}`).join(">");
+	`${cityKey(origin)}>${cityKey(destination)}`;
 
 /** Two cities as a route or a campaign stores them. */
 export interface CityPair {
@@ -50,12 +57,19 @@ export const cityPairOf = (origin: City, destination: City): CityPair => ({
 export const indexTowns = (towns: readonly Town[]): TownIndex => {
 	const entries = [...towns]
 		.sort((a, b) => b.population - a.population)
-		.map((town) => ({
-			town,
-			name: foldName(town.name),
-			state: foldName(town.state),
-			aliases: town.aliases.map(foldName),
-		}));
+		.map((listed) => {
+			const name = todaysName(listed);
+			const town =
+				name === listed.name ? listed : { ...listed, name, aliases: [listed.name, ...listed.aliases] };
+			return {
+				town,
+				// The listed name decides among namesakes, so that a stored name keeps its meaning.
+				name: foldName(listed.name),
+				shownName: foldName(name),
+				state: foldName(town.state),
+				aliases: [name, ...listed.aliases].map(foldName),
+			};
+		});
 	type Entry = (typeof entries)[number];
 
 	// A town's own name outranks another town's alias, unless that other town is far larger.
@@ -84,7 +98,10 @@ export const indexTowns = (towns: readonly Town[]): TownIndex => {
 	};
 	const find: TownIndex["find"] = (typed, state) => namesakes(typed, state)[0];
 
+	const all = entries.map((entry) => entry.town);
 	return {
+		all,
+		cityOf: indexReaches(all),
 		find,
 		namesakes,
 		resolve: (typed, state) => {
@@ -94,7 +111,7 @@ export const indexTowns = (towns: readonly Town[]): TownIndex => {
 		search: (typed, limit) => {
 			const [name, state] = split(typed);
 			const score = (entry: Entry): number => {
-				if (entry.name.startsWith(name)) return entry.town.population + 1;
+				if (entry.shownName.startsWith(name) || entry.name.startsWith(name)) return entry.town.population + 1;
 				return entry.aliases.some((alias) => alias.startsWith(name))
 					? entry.town.population * ALIAS_WEIGHT
 					: 0;

@@ -32,20 +32,14 @@ export const stopInput = z.object({
 	kind: z.enum(STOP_KINDS),
 	offsetMin: wholeNumber(0, MAX_DURATION_MIN).describe("Minutes from the departure until the bus arrives"),
 	landmark: optionalText(200).optional(),
-	city: optionalText(100).default("").describe("Filled in from the stop's place unless given"),
-	haltMin: wholeNumber(0, MAX_HALT_MIN).default(0).describe("Minutes that the bus stands there"),
-	approximate: z.boolean().default(false).describe("The place is only its town, or a guess"),
+	city: optionalText(100).optional().describe("Filled in from the stop's place unless given"),
+	haltMin: wholeNumber(0, MAX_HALT_MIN).optional().describe("Minutes that the bus stands there"),
+	approximate: z.boolean().optional().describe("The place is only its town, or a guess"),
 });
 export type StopInput = z.infer<typeof stopInput>;
 
-const wholeStop = stopInput.required().extend({ order: z.number() });
-export type Stop = z.infer<typeof wholeStop>;
-// Plans that were stored before stops had a city lack these three.
-export const stopSchema = wholeStop.extend({
-	city: z.string().optional(),
-	haltMin: z.number().optional(),
-	approximate: z.boolean().optional(),
-}) as unknown as typeof wholeStop;
+export const stopSchema = stopInput.required().extend({ order: z.number() });
+export type Stop = z.infer<typeof stopSchema>;
 
 export const stopList = <Item extends z.ZodType>(stop: Item): z.ZodArray<Item> =>
 	z

@@ -5,6 +5,7 @@ interface Recognisable {
 	name: string;
 	lat: number | null;
 	lng: number | null;
+	approximate?: boolean;
 }
 
 type Likeness = (known: Recognisable, given: Recognisable) => boolean;
@@ -12,7 +13,11 @@ type Likeness = (known: Recognisable, given: Recognisable) => boolean;
 const sameId: Likeness = (known, given) => given.id !== undefined && known.id === given.id;
 const sameName: Likeness = (known, given) => known.name === given.name;
 const samePlace: Likeness = (known, given) =>
-	given.lat !== null && known.lat === given.lat && known.lng === given.lng;
+	// Several approximate stops may share their city's centre.
+	given.lat !== null &&
+	!(given.approximate && known.approximate) &&
+	known.lat === given.lat &&
+	known.lng === given.lng;
 
 /** Strongest first, so that a weak likeness never takes a stop that a strong one would claim. */
 const LIKENESSES: Likeness[] = [

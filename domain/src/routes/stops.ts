@@ -1,6 +1,9 @@
 export const STOP_KINDS = ["pickup", "drop", "both"] as const;
 export type StopKind = (typeof STOP_KINDS)[number];
 
+/** A stop that moves farther than this may be in another city. */
+export const CITY_MOVE_KM = 5;
+
 type Kinded = { kind: StopKind };
 
 export const allowsPickup = ({ kind }: Kinded): boolean => kind !== "drop";
@@ -14,6 +17,15 @@ export const leavesAt = ({ offsetMin, haltMin = 0 }: { offsetMin: number; haltMi
 export const usualKind = (index: number, stopCount: number): StopKind => {
 	if (index === 0) return "pickup";
 	return index === stopCount - 1 ? "drop" : "both";
+};
+
+/** A new stop picks up in the route's first city and drops in its last. */
+export const kindInCity = (cities: readonly string[], index: number): StopKind => {
+	const [city, first, last] = [cities[index], cities[0], cities.at(-1)];
+	const usual = usualKind(index, cities.length);
+	if (usual !== "both" || !city || first === last) return usual;
+	if (city === first) return "pickup";
+	return city === last ? "drop" : "both";
 };
 
 /** Equal for two lists of stops that one road line fits. */

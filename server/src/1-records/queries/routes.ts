@@ -62,8 +62,7 @@ const findReturn = async (db: Db, route: RouteRow): Promise<string | null> => {
 		.where(
 			and(
 				ownedBy(routes, route),
-				eq(routes.origin, route.destination),
-				eq(routes.destination, route.origin),
+				eq(routes.routeKey, route.routeKey.split(">").reverse().join(">")),
 				eq(routes.nickname, route.nickname),
 				eq(routes.archived, false),
 				ne(routes.id, route.id),

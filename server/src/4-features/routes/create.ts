@@ -1,7 +1,7 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import type { RouteInput, Stop, StopInput } from "@bus-console/domain/contract/routes";
+import type { RouteInput, Stop } from "@bus-console/domain/contract/routes";
 import { toPaise } from "@bus-console/domain/money";
-import { recogniseStops } from "@bus-console/domain/routes/identity";
+import { storedStops } from "@bus-console/domain/places/stored-stops";
 import { returnOf } from "@bus-console/domain/routes/mirror";
 import { cityPairOf } from "@bus-console/domain/towns";
 
@@ -29,15 +29,17 @@ export const routeColumns = (input: RouteInput): RouteColumns => {
 	};
 };
 
-/** Only the route's own stops lend their ids, so an id from anywhere else is never stored. */
-const identified = (given: StopInput[], known: Stop[]): Stop[] => {
-	const matches = recogniseStops(known, given);
-	return given.map((stop, order) => ({
-		...stop,
-		id: matches[order]?.id ?? newId(),
-		landmark: stop.landmark ?? matches[order]?.landmark ?? "",
-		order,
-	}));
+const stopsOf = (input: RouteInput, known: Stop[]): Stop[] => {
+	const ends = [
+		towns().find(input.origin, input.originState),
+		towns().find(input.destination, input.destinationState),
+	];
+	return storedStops(input.stops, {
+		known,
+		newId,
+		towns: towns(),
+		ends: ends.filter((town) => town !== undefined),
+	});
 };
 
 export const planColumns = (
@@ -51,7 +53,7 @@ export const planColumns = (
 	routeKey: route.routeKey,
 	distanceKm: input.distanceKm,
 	durationMin: input.durationMin,
-	stops: identified(input.stops, knownStops),
+	stops: stopsOf(input, knownStops),
 	roadLine: input.roadLine ?? null,
 });
 

@@ -15,6 +15,11 @@ export const OUR_TABLES = migrations
 	.flatMap((migration) => migration.sql)
 	.flatMap((statement) => /^\s*CREATE TABLE "(\w+)"/.exec(statement)?.[1] ?? []);
 
+/** What SQL alone cannot work out. A migration names one in a comment, and an empty database needs none. */
+const CODE_STEPS: Record<string, (db: Db) => Promise<void>> = {
+	stop_cities: async (db) => (await import("./stop-cities-step")).stopCitiesStep(db),
+};
+
 export const refuseNewerFormat = (version: number): void => {
 	if (version <= FORMAT_VERSION) return;
 	throw new StartError(
@@ -43,7 +48,11 @@ export const migrateTo = async (db: Db, target: number): Promise<void> => {
 	refuseNewerFormat(version);
 	if (version === 0) await db.execute(sql`create table format_versions (version integer primary key)`);
 	for (const [index, migration] of migrations.slice(version, target).entries()) {
-		for (const statement of migration.sql) await db.execute(sql.raw(statement));
+		for (const statement of migration.sql) {
+			const step = /-- code step: (\w+)/.exec(statement)?.[1];
+			if (step && version > 0) await CODE_STEPS[step]!(db);
+			await db.execute(sql.raw(statement));
+		}
 		await db.execute(sql`insert into format_versions values (${version + index + 1})`);
 	}
 };

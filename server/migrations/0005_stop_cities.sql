@@ -1,0 +1,1 @@
+-- code step: stop_cities
