@@ -35,6 +35,7 @@ const FOLDERS = [
 		"dashboard",
 		"deletion",
 		"system",
+		"writes",
 	].map((feature) => `4-features/${feature}`),
 	"4-features",
 	"",

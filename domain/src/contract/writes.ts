@@ -8,7 +8,7 @@ export const WRITE_KEY_HEADER = "Write-Key";
 export const writeEndpoints = {
 	settle: endpoint({
 		method: "POST",
-		path: "/writes/settle",
+		path: "/me/writes/settle",
 		summary:
 			"Learn whether the write sent with this Idempotency-Key or Write-Key took effect. If it has not, it never will",
 		access: "user",

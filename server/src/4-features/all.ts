@@ -21,6 +21,7 @@ import { routesModule } from "./routes/module";
 import { systemModule } from "./system/module";
 import { trackingModule } from "./tracking/module";
 import { tripsModule } from "./trips/module";
+import { writesModule } from "./writes/module";
 
 export const modules: Module[] = [
 	authModule,
@@ -45,4 +46,5 @@ export const modules: Module[] = [
 	systemModule,
 	trackingModule,
 	tripsModule,
+	writesModule,
 ];

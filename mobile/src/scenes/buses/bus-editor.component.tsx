@@ -1,15 +1,16 @@
 import { type Bus, busEndpoints, busInput } from "@bus-console/domain/contract/buses";
+import { removalEndpoints } from "@bus-console/domain/contract/removals";
 import type { ReactElement } from "react";
 
 import { attempt } from "@/components/flash.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
-import { confirm } from "@/components/sheet/prompts.component";
 import { BusFacts } from "@/layouts/buses/bus-facts.component";
 import { BusForm } from "@/layouts/buses/bus-form.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { askingAbout, useEditor } from "@/scenes/shared/use-editor";
+import { useRemoval } from "@/scenes/shared/use-removal";
 import { useCan } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
@@ -26,11 +27,7 @@ const NEW_BUS = {
 };
 
 const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
-	const [create, update, remove] = [
-		useMutation(busEndpoints.create),
-		useMutation(busEndpoints.update),
-		useMutation(busEndpoints.remove),
-	];
+	const [create, update] = [useMutation(busEndpoints.create), useMutation(busEndpoints.update)];
 	const editor = useEditor({
 		schema: busInput.omit({ active: true }),
 		defaultValues: bus ?? NEW_BUS,
@@ -47,18 +44,18 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 				: create({ body }),
 	});
 
-	const leaveAfter = async (work: () => Promise<unknown>, doneMessage: string): Promise<void> => {
-		if (await attempt(work, doneMessage)) editor.leave();
+	const onRestorePress = async ({ id }: Bus): Promise<void> => {
+		if (await attempt(() => update({ id, body: { active: true } }), "Bus restored")) editor.leave();
 	};
-	const onDeletePress = async ({ id, name }: Bus): Promise<void> => {
-		const question = {
-			title: `Delete ${name}?`,
-			message: "A bus that has run trips is archived, so your reports keep it.",
-			confirmLabel: "Delete",
-			tone: "danger",
-		} as const;
-		if (await confirm(question)) await leaveAfter(() => remove({ id }), "Bus deleted");
-	};
+	const remove = useRemoval({
+		noun: "Bus",
+		preview: removalEndpoints.bus,
+		remove: busEndpoints.remove,
+		ifDeleted: "It has no trips, so it goes for good.",
+		ifKept:
+			"It has trips behind it, so it is archived and your reports keep it. You can restore it from Archived.",
+		onRemoved: editor.leave,
+	});
 
 	return (
 		<Screen
@@ -69,7 +66,7 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 					icon: "trash-outline",
 					tone: "danger",
 					edits: true,
-					onPress: () => onDeletePress(bus),
+					onPress: () => remove(bus.id, bus.name),
 				},
 			]}
 			footer={<SaveBar editor={editor} label="Save bus" />}
@@ -80,7 +77,7 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 					action={{
 						label: "Restore",
 						edits: true,
-						onPress: () => leaveAfter(() => update({ id: bus.id, body: { active: true } }), "Bus restored"),
+						onPress: () => onRestorePress(bus),
 					}}
 				/>
 			)}

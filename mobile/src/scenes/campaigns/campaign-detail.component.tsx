@@ -1,5 +1,6 @@
 import { dayOf, formatDay } from "@bus-console/domain/calendar";
 import { type Campaign, campaignEndpoints } from "@bus-console/domain/contract/campaigns";
+import { removalEndpoints } from "@bus-console/domain/contract/removals";
 import { formatRupees } from "@bus-console/domain/money";
 import { countOf } from "@bus-console/domain/words";
 import { useNavigation } from "@react-navigation/native";
@@ -10,10 +11,10 @@ import { Card } from "@/components/card.component";
 import { attempt } from "@/components/flash.component";
 import { PagedList } from "@/components/paged-list.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
-import { confirm } from "@/components/sheet/prompts.component";
 import { Text } from "@/components/text.component";
 import { CampaignCard } from "@/layouts/campaigns/campaign-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
+import { useRemoval } from "@/scenes/shared/use-removal";
 import { useMutation } from "@/store/use-mutation";
 import { usePagedQuery } from "@/store/use-paged-query";
 import { useQuery } from "@/store/use-query";
@@ -28,21 +29,21 @@ const SWITCHES = {
 const CampaignDetail = ({ campaign }: { campaign: Campaign }): ReactElement => {
 	const { id } = campaign;
 	const navigation = useNavigation();
-	const [update, remove] = [useMutation(campaignEndpoints.update), useMutation(campaignEndpoints.remove)];
+	const update = useMutation(campaignEndpoints.update);
 	const days = usePagedQuery(campaignEndpoints.transactions, { id });
 	const toggle = SWITCHES[campaign.status];
 	const hasRun = campaign.impressions + campaign.clicks > 0;
 	const verb = hasRun ? "End" : "Delete";
 
-	const onRemovePress = async (): Promise<void> => {
-		const message = hasRun
-			? "The banner stops now. Its transactions stay in your reports."
-			: "It has never been shown.";
-		if (!(await confirm({ title: `${verb} this campaign?`, message, confirmLabel: verb, tone: "danger" })))
-			return;
-		if (await attempt(() => remove({ id }), hasRun ? "Campaign ended" : "Campaign deleted"))
-			navigation.goBack();
-	};
+	const remove = useRemoval({
+		noun: "Campaign",
+		preview: removalEndpoints.campaign,
+		remove: campaignEndpoints.remove,
+		ifDeleted: "It has never been shown, so it goes for good.",
+		ifKept:
+			"It has been shown, so it is ended: the banner stops now, and its transactions stay in your reports.",
+		onRemoved: navigation.goBack,
+	});
 
 	return (
 		<Screen
@@ -54,7 +55,7 @@ const CampaignDetail = ({ campaign }: { campaign: Campaign }): ReactElement => {
 					icon: hasRun ? "stop-circle-outline" : "trash-outline",
 					tone: "danger",
 					edits: true,
-					onPress: onRemovePress,
+					onPress: () => remove(id, `“${campaign.headline}”`),
 				},
 				{
 					label: "Edit",

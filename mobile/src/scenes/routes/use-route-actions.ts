@@ -1,9 +1,10 @@
+import { removalEndpoints } from "@bus-console/domain/contract/removals";
 import { type Route, routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
 import { stopRows } from "@bus-console/domain/routes/table/export";
 
 import { attempt } from "@/components/flash.component";
-import { confirm } from "@/components/sheet/prompts.component";
 import type { SceneProps } from "@/scenes/shared/screens";
+import { useRemoval } from "@/scenes/shared/use-removal";
 import { shareFile } from "@/services/share-file.service";
 import { useMutation } from "@/store/use-mutation";
 
@@ -18,7 +19,15 @@ export const useRouteActions = (
 	const makeReturn = useMutation(routeEndpoints.makeReturn);
 	const duplicate = useMutation(routeEndpoints.duplicate);
 	const update = useMutation(routeEndpoints.update);
-	const remove = useMutation(routeEndpoints.remove);
+	const remove = useRemoval({
+		noun: "Route",
+		preview: removalEndpoints.route,
+		remove: routeEndpoints.remove,
+		ifDeleted: "No trip or offer refers to it, so it goes for good, with its stops and fares.",
+		ifKept:
+			"Trips or offers refer to it, so it is archived and your reports keep it. You can restore it from Archived.",
+		onRemoved: () => navigation.popTo("Routes"),
+	});
 	return {
 		makeReturn: () =>
 			attempt(
@@ -42,15 +51,6 @@ export const useRouteActions = (
 			}),
 		archive: () => attempt(() => update({ id, body: { archived: true } }), "Route archived"),
 		restore: () => attempt(() => update({ id, body: { archived: false } }), "Route restored"),
-		remove: async () => {
-			const isSure = await confirm({
-				title: `Delete ${routeLabel(route)}?`,
-				message:
-					"Its stops and fares go with it. A route that trips or offers refer to is archived instead, so your reports keep it.",
-				confirmLabel: "Delete",
-				tone: "danger",
-			});
-			if (isSure && (await attempt(() => remove({ id }), "Route deleted"))) navigation.popTo("Routes");
-		},
+		remove: () => remove(id, routeLabel(route)),
 	};
 };

@@ -12,6 +12,7 @@ import { readOperator } from "../../1-records/queries/operators";
 import { sessions, signInCodes } from "../../1-records/tables/sign-ins";
 import { activeMembership, openInvitations } from "../members/membership";
 import { issueCode, spendCode, withdrawCode } from "./codes";
+import { isRepeatedSignIn, noteSignIn, signInKeyOf } from "./repeated-sign-in";
 import { extendSession, signIn } from "./sessions";
 
 const requestCode = route(
@@ -42,7 +43,14 @@ const verify = route(
 	authEndpoints.verify,
 	async ({ body, now, services, request, transact }) => {
 		const call = { email: body.email, client: clientAddressOf(request), now };
-		if (!(await services.database.transaction((tx) => spendCode(tx, call, body.code)))) {
+		const key = signInKeyOf(request, body);
+		const isAccepted = await services.database.transaction(async (tx) => {
+			if (await isRepeatedSignIn(tx, key, now)) return true;
+			const isRight = await spendCode(tx, call, body.code);
+			if (isRight) await noteSignIn(tx, key, now);
+			return isRight;
+		});
+		if (!isAccepted) {
 			throw invalid({ code: "That code is wrong or no longer valid. Check it, or ask for a new one." });
 		}
 		return transact((tx) => signIn(tx, body.email, now));

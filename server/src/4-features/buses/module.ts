@@ -1,4 +1,5 @@
 import { type Bus, busEndpoints } from "@bus-console/domain/contract/buses";
+import { type Removal, removalEndpoints } from "@bus-console/domain/contract/removals";
 import { compactCode } from "@bus-console/domain/identifiers";
 import { and, eq, ilike, or } from "drizzle-orm";
 
@@ -102,12 +103,18 @@ const update = route(busEndpoints.update, async ({ db, actor, params, body, now 
 	return busView(bus);
 });
 
+const removalOf = async (db: Db, id: string): Promise<Removal> => {
+	const usesBus = eq(trips.busId, id);
+	await refuseIfTripsAhead(db, usesBus, "bus");
+	return { outcome: (await hasTrips(db, usesBus)) ? "archived" : "deleted" };
+};
+
+const removal = route(removalEndpoints.bus, ({ db, params }) => removalOf(db, params.id));
+
 const remove = route(busEndpoints.remove, async ({ db, actor, params, now }) => {
-	const usesBus = eq(trips.busId, params.id);
 	const isBus = eq(buses.id, params.id);
 	await lockOperator(db, actor);
-	await refuseIfTripsAhead(db, usesBus, "bus");
-	if (await hasTrips(db, usesBus))
+	if ((await removalOf(db, params.id)).outcome === "archived")
 		await db
 			.update(buses)
 			.set({ active: false, ...edited(buses, now) })
@@ -115,4 +122,4 @@ const remove = route(busEndpoints.remove, async ({ db, actor, params, now }) => 
 	else await db.delete(buses).where(isBus);
 });
 
-export const busesModule: Module = { routes: [list, create, read, update, remove] };
+export const busesModule: Module = { routes: [list, create, read, update, removal, remove] };

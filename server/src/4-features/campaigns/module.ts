@@ -4,6 +4,7 @@ import {
 	campaignFields,
 	checkCampaignTarget,
 } from "@bus-console/domain/contract/campaigns";
+import { type Removal, removalEndpoints } from "@bus-console/domain/contract/removals";
 import { toPaise } from "@bus-console/domain/money";
 import { type City, type CityPair, cityPairOf } from "@bus-console/domain/towns";
 import { and, eq } from "drizzle-orm";
@@ -122,9 +123,17 @@ const update = route(campaignEndpoints.update, async ({ db, actor, params, body,
 	return campaignView(await readCampaign(db, before.id, today), today);
 });
 
+const removalOf = ({ impressions, clicks }: { impressions: number; clicks: number }): Removal => ({
+	outcome: impressions + clicks > 0 ? "ended" : "deleted",
+});
+
+const removal = route(removalEndpoints.campaign, async ({ db, params, now }) =>
+	removalOf((await readCampaign(db, params.id, dayOf(now))).campaign),
+);
+
 const remove = route(campaignEndpoints.remove, async ({ db, params, now }) => {
-	const { id, impressions, clicks } = await lockCampaign(db, params.id);
-	if (impressions + clicks === 0) await db.delete(campaigns).where(eq(campaigns.id, id));
+	const { id, ...campaign } = await lockCampaign(db, params.id);
+	if (removalOf(campaign).outcome === "deleted") await db.delete(campaigns).where(eq(campaigns.id, id));
 	else
 		await db
 			.update(campaigns)
@@ -143,6 +152,6 @@ const transactions = route(campaignEndpoints.transactions, async ({ db, params, 
 });
 
 export const campaignsModule: Module = {
-	routes: [list, create, read, update, remove, transactions, listBanners, countBannerEvent],
+	routes: [list, create, read, update, removal, remove, transactions, listBanners, countBannerEvent],
 	jobs: [forgetBannerEvents],
 };

@@ -1,3 +1,4 @@
+import { removalEndpoints } from "@bus-console/domain/contract/removals";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { stopEndpoints } from "@bus-console/domain/contract/stops";
 import { importStops } from "@bus-console/domain/routes/table/import";
@@ -20,7 +21,7 @@ import { routePlans, routes } from "../../1-records/tables/routes";
 import { copyRoute, createRoute } from "./create";
 import { editRoute, previewEdit } from "./edit";
 import { searchPlaces, withSuggestions } from "./places";
-import { removeRoute } from "./remove";
+import { removalOfRoute, removeRoute } from "./remove";
 import { estimateRoute } from "./routing";
 
 const byCities = keyset<ListedRoute>({
@@ -80,6 +81,10 @@ const makeReturn = route(routeEndpoints.makeReturn, async ({ db, actor, params: 
 	routeDetail(db, await copyRoute(db, actor, { id, isReturn: true }, now)),
 );
 
+const removal = route(removalEndpoints.route, ({ db, actor, params }) =>
+	removalOfRoute(db, actor, params.id),
+);
+
 const remove = route(routeEndpoints.remove, ({ db, actor, params, now }) =>
 	removeRoute(db, actor, params.id, now),
 );
@@ -101,5 +106,18 @@ const places = route(stopEndpoints.places, async ({ db, actor, query }) => ({
 }));
 
 export const routesModule: Module = {
-	routes: [list, create, read, update, preview, duplicate, makeReturn, remove, estimate, parse, places],
+	routes: [
+		list,
+		create,
+		read,
+		update,
+		preview,
+		duplicate,
+		makeReturn,
+		removal,
+		remove,
+		estimate,
+		parse,
+		places,
+	],
 };

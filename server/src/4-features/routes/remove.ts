@@ -1,4 +1,5 @@
 import type { Instant } from "@bus-console/domain/calendar";
+import type { Removal } from "@bus-console/domain/contract/removals";
 import { and, arrayContains, eq } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
@@ -11,16 +12,20 @@ import { routePlans, routes } from "../../1-records/tables/routes";
 import { trips } from "../../1-records/tables/trips";
 import { deleteRouteFares } from "../fares/route-fares";
 
-/** Erases a route that nothing refers to, and archives any other. */
-export const removeRoute = async (db: Db, actor: MemberActor, id: string, now: Instant): Promise<void> => {
+/** A route that nothing refers to is erased, and any other is archived. */
+export const removalOfRoute = async (db: Db, actor: MemberActor, id: string): Promise<Removal> => {
 	const runsOnRoute = eq(trips.routeId, id);
-	await lockOperator(db, actor);
 	await refuseIfTripsAhead(db, runsOnRoute, "route");
 	const offerCount = await db.$count(
 		offers,
 		and(ownedBy(offers, actor), arrayContains(offers.routeIds, [id])),
 	);
-	if (offerCount > 0 || (await hasTrips(db, runsOnRoute))) {
+	return { outcome: offerCount > 0 || (await hasTrips(db, runsOnRoute)) ? "archived" : "deleted" };
+};
+
+export const removeRoute = async (db: Db, actor: MemberActor, id: string, now: Instant): Promise<void> => {
+	await lockOperator(db, actor);
+	if ((await removalOfRoute(db, actor, id)).outcome === "archived") {
 		await db
 			.update(routes)
 			.set({ archived: true, ...edited(routes, now) })

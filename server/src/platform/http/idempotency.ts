@@ -1,4 +1,6 @@
 import { DAY, type Instant } from "@bus-console/domain/calendar";
+import type { ReplyOf } from "@bus-console/domain/contract/endpoint";
+import { WRITE_KEY_HEADER, type writeEndpoints } from "@bus-console/domain/contract/writes";
 import { eq, like, lt, or } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 
@@ -17,40 +19,83 @@ interface Attempt {
 	secretReply: boolean;
 }
 
+/** A key's first reply. Of a secret one only the record's id is kept, so that a lost key can be revoked. */
+type KeptReply = { result: unknown } | { withheld: { id?: string } };
+type KeyRow = typeof idempotencyKeys.$inferSelect;
+
+/** In place of the request's hash, for a key that was given up before its write arrived. */
+const GIVEN_UP = "";
+
+export const writeKeyOf = ({ headers }: FastifyRequest): string | undefined =>
+	headers[WRITE_KEY_HEADER.toLowerCase()]?.toString();
+
+const keyOf = (actor: Actor, sentKey: string): string =>
+	hashSecret(`${actor.kind === "channel" ? actor.keyId : actor.userId} ${sentKey}`);
+
+/** Takes the key, or gives the row of whoever has it. It waits for a transaction that is still using the key. */
+const claim = async (
+	db: Db,
+	actor: Actor,
+	row: Omit<KeyRow, "operatorId" | "reply">,
+): Promise<KeyRow | undefined> => {
+	const claimed = await db
+		.insert(idempotencyKeys)
+		.values({ ...row, operatorId: actor.kind === "user" ? null : actor.operatorId })
+		.onConflictDoNothing()
+		.returning({ key: idempotencyKeys.key });
+	if (claimed.length > 0) return undefined;
+	return only(await db.select().from(idempotencyKeys).where(eq(idempotencyKeys.key, row.key)));
+};
+
+const keptReplyOf = ({ reply }: KeyRow): KeptReply => (reply === null ? { withheld: {} } : JSON.parse(reply));
+
 /** The key commits with the work, so a repeat either finds the first reply or finds that nothing happened. */
 export const oncePerKey = async <T>(
 	db: Db,
 	{ request, actor, now, secretReply }: Attempt,
 	work: () => Promise<T>,
 ): Promise<T> => {
-	const sentKey = request.headers["idempotency-key"];
-	if (!sentKey || !actor || request.method !== "POST") return work();
+	const sentKey =
+		request.method === "POST" ? request.headers["idempotency-key"]?.toString() : writeKeyOf(request);
+	if (!sentKey || !actor) return work();
 
-	const key = hashSecret(`${actor.kind === "channel" ? actor.keyId : actor.userId} ${sentKey}`);
+	const key = keyOf(actor, sentKey);
 	const requestHash = hashSecret(`${request.url} ${JSON.stringify(request.body)}`);
-	const operatorId = actor.kind === "user" ? null : actor.operatorId;
-	const isKey = eq(idempotencyKeys.key, key);
-	const claimed = await db
-		.insert(idempotencyKeys)
-		.values({ key, operatorId, requestHash, createdAt: now })
-		.onConflictDoNothing()
-		.returning({ key: idempotencyKeys.key });
-
-	if (claimed.length > 0) {
+	const first = await claim(db, actor, { key, requestHash, createdAt: now });
+	if (!first) {
 		const result = await work();
-		if (!secretReply)
-			await db
-				.update(idempotencyKeys)
-				.set({ reply: JSON.stringify({ result }) })
-				.where(isKey);
+		const kept: KeptReply = secretReply ? { withheld: { id: (result as { id?: string }).id } } : { result };
+		await db
+			.update(idempotencyKeys)
+			.set({ reply: JSON.stringify(kept) })
+			.where(eq(idempotencyKeys.key, key));
 		return result;
 	}
-	const first = only(await db.select().from(idempotencyKeys).where(isKey));
+	if (first.requestHash === GIVEN_UP)
+		throw conflict("given_up", "This arrived after its sender had given it up, so nothing was saved.");
 	if (first.requestHash !== requestHash)
 		throw conflict("idempotency_key_reused", "This Idempotency-Key was used for a different request.");
-	if (first.reply === null)
-		throw conflict("already_done", "This was already done, and its reply cannot be shown again.");
-	return (JSON.parse(first.reply) as { result: T }).result;
+	const kept = keptReplyOf(first);
+	if ("withheld" in kept)
+		throw conflict(
+			"already_done",
+			"This was already done, and its reply cannot be shown again.",
+			kept.withheld,
+		);
+	return kept.result as T;
+};
+
+/** Says whether a key's write took effect. If not, the key is closed, so that a write still on its way never will. */
+export const settleKey = async (
+	db: Db,
+	actor: Actor,
+	sentKey: string,
+	now: Instant,
+): Promise<ReplyOf<typeof writeEndpoints.settle>> => {
+	const first = await claim(db, actor, { key: keyOf(actor, sentKey), requestHash: GIVEN_UP, createdAt: now });
+	if (!first || first.requestHash === GIVEN_UP) return { isDone: false };
+	const kept = keptReplyOf(first);
+	return "withheld" in kept ? { isDone: true, ...kept } : { isDone: true, reply: kept.result };
 };
 
 /** The keys stay, so a repeat still takes effect only once. */
