@@ -98,6 +98,10 @@ export const tripSchema = z.object({
 	occupancyPct: z.number(),
 	// Drivers are sent none of these three.
 	baseFare: z.number().optional(),
+	fareOnSale: z
+		.number()
+		.optional()
+		.describe("The whole way now: `baseFare` with its demand step, before offers"),
 	fareSetByHand: z.boolean().optional(),
 	revenue: z.number().optional(),
 });

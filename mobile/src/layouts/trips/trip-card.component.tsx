@@ -45,7 +45,7 @@ export const TripCard = ({ trip, hideDay, onPress, children }: TripCardProps): R
 						{tripHours(trip)}
 					</Text>
 				</Stack>
-				{trip.baseFare !== undefined && <Text>{formatRupees(trip.baseFare)}</Text>}
+				{trip.fareOnSale !== undefined && <Text>{formatRupees(trip.fareOnSale)}</Text>}
 			</Row>
 			<Text variant="caption" tone="hint">
 				{`${trip.busName} · ${trip.regNo} · `}

@@ -1,7 +1,9 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import type { Trip } from "@bus-console/domain/contract/trips";
+import { fareOnSale, type SteppedTrip } from "@bus-console/domain/fares/demand";
 import { type Paise, toRupees } from "@bus-console/domain/money";
 import { occupancyPct } from "@bus-console/domain/occupancy";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
@@ -11,7 +13,7 @@ import { trips } from "../tables/trips";
 import { memberName } from "./members";
 
 /** A trip as the database sends it: ready for the wire, but for its money and occupancy. */
-type StoredTrip = Omit<Trip, "occupancyPct"> & { baseFare: Paise; revenue: Paise };
+type StoredTrip = Omit<Trip, "occupancyPct" | "fareOnSale"> & SteppedTrip & { revenue: Paise };
 
 const iso = (column: SQLWrapper): SQL =>
 	sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -43,6 +45,7 @@ const FIELDS: Record<keyof StoredTrip, SQLWrapper> = {
 	seatsSold: trips.seatsSold,
 	baseFare: trips.baseFare,
 	fareSetByHand: trips.fareSetByHand,
+	demandSteps: trips.demandSteps,
 	revenue: trips.revenue,
 };
 const COLUMNS = sql.join(
@@ -74,6 +77,8 @@ export const tripView = ({ trip }: { trip: StoredTrip }, role: Role): Trip => {
 	return Object.assign(trip, {
 		occupancyPct: occupancyPct(trip),
 		baseFare: isDriver ? undefined : toRupees(trip.baseFare),
+		fareOnSale: isDriver ? undefined : toRupees(isOpen(trip.state) ? fareOnSale(trip) : trip.baseFare),
+		demandSteps: undefined,
 		fareSetByHand: isDriver ? undefined : trip.fareSetByHand,
 		revenue: isDriver ? undefined : toRupees(trip.revenue),
 	});
