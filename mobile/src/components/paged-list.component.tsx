@@ -3,14 +3,17 @@ import { FlatList, View, type ViewToken } from "react-native";
 
 import type { Paged } from "@/services/loadable";
 
-import { contentColumn } from "./screen.component";
+import { type DeskRows, DeskHeader, DeskRow } from "./desk-rows.component";
+import { contentColumn, wideColumn } from "./screen.component";
 import { Stack } from "./stack.component";
 import { canShow, EmptyState, type EmptyStateProps, Loading, ReadFailure } from "./states.component";
-import { createStyles, RADIUS, useStyles } from "./theme";
+import { createStyles, RADIUS, useIsWide, useStyles } from "./theme";
 
 interface PagedListProps<Item> {
 	query: Paged<Item>;
 	renderItem(item: Item, index: number): ReactElement;
+	/** Takes the place of `renderItem` in a wide window. */
+	desk?: DeskRows<Item>;
 	empty: EmptyStateProps;
 	/** Search and filters. They scroll with the list. */
 	header?: ReactNode;
@@ -34,12 +37,15 @@ const NextPage = ({ query }: { query: Paged<unknown> }): ReactElement | null => 
 export const PagedList = <Item extends { id: string }>({
 	query,
 	renderItem,
+	desk: deskRows,
 	empty,
 	header,
 	onItemsSeen,
 }: PagedListProps<Item>): ReactElement => {
 	const { data, rows, failure, isFetching, hasMore, onRowShown, refetch } = query;
 	const styles = useStyles(themedStyles);
+	const desk = useIsWide() ? deskRows : undefined;
+	const gap = !desk && styles.item;
 	const [isPulled, setIsPulled] = useState(false);
 	useEffect(() => {
 		if (!isFetching) setIsPulled(false);
@@ -61,15 +67,15 @@ export const PagedList = <Item extends { id: string }>({
 		item ? (
 			<View
 				key={item.id}
-				style={styles.item}
+				style={gap}
 				onLayout={({ nativeEvent }) =>
 					void (heights[index] = nativeEvent.layout.height || (heights[index] ?? 0))
 				}
 			>
-				{renderItem(item, index)}
+				{desk ? <DeskRow {...desk} item={item} /> : renderItem(item, index)}
 			</View>
 		) : (
-			<View style={[styles.item, styles.blank, { height: heights[index] ?? heights[0] }]} />
+			<View style={[gap, styles.blank, { height: heights[index] ?? heights[0] }]} />
 		);
 
 	return (
@@ -78,10 +84,13 @@ export const PagedList = <Item extends { id: string }>({
 			keyExtractor={(item, index) => (item && index < ROWS_KEYED_BY_ID ? item.id : String(index))}
 			renderItem={({ item, index }) => renderRow(item, index)}
 			ListHeaderComponent={
-				<Stack gap={8} style={Boolean(header || failure) && styles.item}>
-					{header}
-					<ReadFailure query={query} />
-				</Stack>
+				<>
+					<Stack gap={8} style={Boolean(header || failure) && styles.item}>
+						{header}
+						<ReadFailure query={query} />
+					</Stack>
+					{desk && Boolean(items?.length) && <DeskHeader columns={desk.columns} />}
+				</>
 			}
 			ListEmptyComponent={items ? <EmptyState {...empty} /> : null}
 			ListFooterComponent={hasMore || !(items || failure) ? <NextPage query={query} /> : null}
@@ -95,7 +104,8 @@ export const PagedList = <Item extends { id: string }>({
 			windowSize={9}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={contentColumn}
+			contentContainerStyle={desk ? wideColumn : contentColumn}
+			initialNumToRender={desk ? 20 : 10}
 		/>
 	);
 };

@@ -123,12 +123,14 @@ export const contentColumn = {
 	padding: GUTTER,
 } as const;
 
+export const wideColumn = { ...contentColumn, maxWidth: 2 * CONTENT_WIDTH } as const;
+
 const themedStyles = createStyles({
 	fill: { flex: 1 },
 	offline: { justifyContent: "center", padding: 8, backgroundColor: "tint-warning" },
 	offlineWords: { flexShrink: 1 },
 	column: { ...contentColumn, gap: 12 },
-	tableColumn: { maxWidth: 2 * CONTENT_WIDTH },
+	tableColumn: wideColumn,
 	footer: { borderTopWidth: 1, borderColor: "border-basic-color-3" },
 	footerColumn: { gap: 8, paddingVertical: 10 },
 });

@@ -1,6 +1,8 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Children } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { useIsWide } from "./theme";
 
 interface StackProps extends ViewProps {
 	gap?: number;
@@ -36,7 +38,19 @@ export const Columns = ({
 	</View>
 );
 
+/** Its two children side by side in a wide window, and one above the other on a phone. */
+export const SideBySide = ({ children }: { children: [ReactNode, ReactNode] }): ReactElement => {
+	const isWide = useIsWide();
+	return (
+		<Stack style={isWide && styles.sideBySide}>
+			<Stack grow={isWide}>{children[0]}</Stack>
+			<Stack grow={isWide}>{children[1]}</Stack>
+		</Stack>
+	);
+};
+
 const styles = StyleSheet.create({
+	sideBySide: { flexDirection: "row", alignItems: "flex-start" },
 	grow: { flex: 1, minWidth: 0 },
 	row: { flexDirection: "row", alignItems: "center" },
 	wrap: { flexWrap: "wrap" },

@@ -7,6 +7,7 @@ import { MonthCalendar } from "@/components/calendar/month-calendar.component";
 import { Chip } from "@/components/chip.component";
 import { FilterChips, type Option, optionsOf } from "@/components/form/choice-field.component";
 import { SelectBox } from "@/components/form/select-field.component";
+import { ListFilters } from "@/components/list-filters.component";
 import { Sheet } from "@/components/sheet/sheet.component";
 import { Columns, Row, Stack } from "@/components/stack.component";
 
@@ -53,29 +54,31 @@ export const TripFilters = ({ choice, today, options, onChange }: TripFiltersPro
 
 	return (
 		<Stack gap={0}>
-			<Row gap={6}>
-				<Stack grow>
-					<FilterChips<Day | undefined>
-						label="Day"
-						options={days}
-						value={from ? null : date}
-						onChange={(value) => onChange({ date: value, from: undefined })}
+			<ListFilters gap={0}>
+				<Row gap={6}>
+					<Stack grow>
+						<FilterChips<Day | undefined>
+							label="Day"
+							options={days}
+							value={from ? null : date}
+							onChange={(value) => onChange({ date: value, from: undefined })}
+						/>
+					</Stack>
+					<Chip
+						icon="calendar-outline"
+						label={otherDay ? named(otherDay, "d MMM") : "Date"}
+						accessibilityLabel={otherDay ? `Choose a date: ${named(otherDay)}` : "Choose a date"}
+						isSelected={otherDay !== undefined}
+						onPress={() => setCalendarMonth(monthOf(date ?? from ?? today))}
 					/>
-				</Stack>
-				<Chip
-					icon="calendar-outline"
-					label={otherDay ? named(otherDay, "d MMM") : "Date"}
-					accessibilityLabel={otherDay ? `Choose a date: ${named(otherDay)}` : "Choose a date"}
-					isSelected={otherDay !== undefined}
-					onPress={() => setCalendarMonth(monthOf(date ?? from ?? today))}
+				</Row>
+				<FilterChips<TripState | undefined>
+					label="State"
+					options={STATES}
+					value={state}
+					onChange={(value) => onChange({ state: value })}
 				/>
-			</Row>
-			<FilterChips<TripState | undefined>
-				label="State"
-				options={STATES}
-				value={state}
-				onChange={(value) => onChange({ state: value })}
-			/>
+			</ListFilters>
 			<Stack style={styles.selects}>
 				<Columns minWidth={108} gap={6}>
 					{SELECTS.map(

@@ -1,12 +1,14 @@
-import { routeEndpoints } from "@bus-console/domain/contract/routes";
+import { type Route, routeEndpoints } from "@bus-console/domain/contract/routes";
 import { type ReactElement, useState } from "react";
 
 import { FilterChips } from "@/components/form/choice-field.component";
 import { SearchBox, useSettled } from "@/components/form/search-box.component";
+import { ListFilters } from "@/components/list-filters.component";
 import { PagedList } from "@/components/paged-list.component";
 import { type BarAction, Screen } from "@/components/screen.component";
 import type { EmptyStateProps } from "@/components/states.component";
 import { RouteCard } from "@/layouts/routes/route-card.component";
+import { ROUTE_COLUMNS } from "@/layouts/routes/route-columns";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { usePagedQuery } from "@/store/use-paged-query";
@@ -35,20 +37,20 @@ export const RouteListScene = ({ navigation }: SceneProps<"Routes">): ReactEleme
 				message: "A route is two cities, the stops between them and a fare.",
 				action: add && { ...add, label: "Add your first route" },
 			};
+	const open = ({ id }: Route): void => navigation.navigate("RouteDetail", { id });
 
 	return (
 		<Screen title="Routes" body="fill" actions={[add]}>
 			<PagedList
 				query={routes}
 				header={
-					<>
+					<ListFilters>
 						<SearchBox label="Search by city or stop" value={search} onChange={setSearch} />
 						<FilterChips label="Show" options={SHELVES} value={archived} onChange={setArchived} />
-					</>
+					</ListFilters>
 				}
-				renderItem={(route) => (
-					<RouteCard route={route} onPress={() => navigation.navigate("RouteDetail", { id: route.id })} />
-				)}
+				desk={{ columns: ROUTE_COLUMNS, onPress: open }}
+				renderItem={(route) => <RouteCard route={route} onPress={() => open(route)} />}
 				empty={
 					q
 						? {

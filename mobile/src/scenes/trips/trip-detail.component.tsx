@@ -11,7 +11,7 @@ import { Button } from "@/components/button.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { showActions } from "@/components/sheet/prompts.component";
-import { Columns, Row } from "@/components/stack.component";
+import { Columns, Row, SideBySide } from "@/components/stack.component";
 import { BoardingCard } from "@/layouts/trips/boarding-card.component";
 import { OccupancyCard, TripSummary } from "@/layouts/trips/trip-summary.component";
 import { TripFareCard } from "@/scenes/fares/trip-fare-card.component";
@@ -76,6 +76,7 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 	return (
 		<Screen
 			title="Trip"
+			body="table"
 			actions={[
 				isOpen(trip.state) && {
 					label: "Edit trip",
@@ -117,15 +118,21 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 					</Row>
 				</Notice>
 			)}
-			<TripSummary trip={trip} />
-			<OccupancyCard trip={trip} />
-			{hasStarted && <TripTrackingCard trip={trip} />}
-			<TripOffersCard trip={trip} />
-			<TripFareCard trip={trip} />
-			<BoardingCard trip={trip} />
-			<TripBookings tripId={trip.id} pollMs={POLL_MS} />
-			{!hasStarted && trip.state !== "cancelled" && <TripTrackingCard trip={trip} />}
-			<TripChangesCard tripId={trip.id} />
+			<SideBySide>
+				<>
+					<TripSummary trip={trip} />
+					<OccupancyCard trip={trip} />
+					{hasStarted && <TripTrackingCard trip={trip} />}
+					<TripOffersCard trip={trip} />
+					<TripFareCard trip={trip} />
+				</>
+				<>
+					<BoardingCard trip={trip} />
+					<TripBookings tripId={trip.id} pollMs={POLL_MS} />
+					{!hasStarted && trip.state !== "cancelled" && <TripTrackingCard trip={trip} />}
+					<TripChangesCard tripId={trip.id} />
+				</>
+			</SideBySide>
 			{reachSheet}
 		</Screen>
 	);

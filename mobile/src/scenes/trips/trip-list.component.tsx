@@ -2,7 +2,7 @@ import { type Day, dayOf, daysBetween, formatDay, MINUTE } from "@bus-console/do
 import { day, id } from "@bus-console/domain/contract/fields";
 import { type Trip, TRIP_STATES, tripEndpoints, type TripFilter } from "@bus-console/domain/contract/trips";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
@@ -10,6 +10,7 @@ import { Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { TripTags } from "@/layouts/live/trip-status.component";
 import { TripCard } from "@/layouts/trips/trip-card.component";
+import { tripColumns } from "@/layouts/trips/trip-columns";
 import { type TripChoice, TripFilters } from "@/layouts/trips/trip-filters.component";
 import { useLiveTrips } from "@/scenes/live/use-live-trips";
 import type { SceneProps } from "@/scenes/shared/screens";
@@ -57,9 +58,14 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 			}),
 	} as const;
 
+	const open = (trip: Trip): void => navigation.navigate("TripDetail", { id: trip.id });
+	const newsOf = (trip: Trip): ReactNode => {
+		const live = liveTrips.get(trip.id);
+		return live && <TripTags {...live} />;
+	};
+
 	const renderTrip = (trip: Trip, index: number): ReactElement => {
 		const travelDay = travelDayOf(trip);
-		const live = liveTrips.get(trip.id);
 		return (
 			<Stack gap={8}>
 				{travelDay && travelDay !== travelDayOf(trips.data?.[index - 1]) && (
@@ -67,8 +73,8 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 						{dayHeading(travelDay, today)}
 					</Text>
 				)}
-				<TripCard trip={trip} hideDay onPress={() => navigation.navigate("TripDetail", { id: trip.id })}>
-					{live && <TripTags {...live} />}
+				<TripCard trip={trip} hideDay onPress={() => open(trip)}>
+					{newsOf(trip)}
 				</TripCard>
 			</Stack>
 		);
@@ -81,6 +87,7 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 				header={
 					<TripFilters choice={choice} today={today} options={options} onChange={navigation.setParams} />
 				}
+				desk={{ columns: tripColumns(newsOf), onPress: open }}
 				renderItem={renderTrip}
 				empty={
 					Object.values(choice).some(Boolean)

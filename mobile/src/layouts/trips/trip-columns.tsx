@@ -1,0 +1,49 @@
+import { formatInstant } from "@bus-console/domain/calendar";
+import { routeLabel } from "@bus-console/domain/contract/routes";
+import type { Trip } from "@bus-console/domain/contract/trips";
+import { formatRupees } from "@bus-console/domain/money";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { DeskColumn } from "@/components/desk-rows.component";
+import { Meter } from "@/components/meter.component";
+import { Stack } from "@/components/stack.component";
+import { Text } from "@/components/text.component";
+
+import { tripHours, TripStateTag } from "./trip-card.component";
+
+const driverOf = (trip: Trip): ReactNode =>
+	!trip.driverName && trip.state === "scheduled" ? (
+		<Text variant="caption" tone="warning">
+			No driver
+		</Text>
+	) : (
+		(trip.driverName ?? "None")
+	);
+
+const loadOf = (trip: Trip): ReactNode =>
+	trip.state !== "cancelled" && (
+		<Stack gap={2} style={styles.whole}>
+			<Text variant="caption" numberOfLines={1}>{`${trip.seatsSold} of ${trip.seats} sold`}</Text>
+			<Meter percent={trip.occupancyPct} />
+		</Stack>
+	);
+
+/** `newsOf` says how a running bus is doing, in place of its state. */
+export const tripColumns = (newsOf: (trip: Trip) => ReactNode): DeskColumn<Trip>[] => [
+	{ label: "Day", share: 1.35, cell: (trip) => formatInstant(trip.departAt, "EEE d MMM") },
+	{ label: "Time", share: 1.75, cell: tripHours },
+	{ label: "Route", share: 3, cell: routeLabel },
+	{ label: "Bus", share: 1.55, cell: (trip) => trip.regNo },
+	{ label: "Driver", share: 1.9, cell: driverOf },
+	{ label: "Seats", share: 1.5, cell: loadOf },
+	{
+		label: "Fare",
+		share: 0.95,
+		isNumeric: true,
+		cell: ({ baseFare }) => (baseFare === undefined ? "" : formatRupees(baseFare)),
+	},
+	{ label: "State", share: 2.9, cell: (trip) => newsOf(trip) || <TripStateTag state={trip.state} /> },
+];
+
+const styles = StyleSheet.create({ whole: { alignSelf: "stretch" } });
