@@ -47,6 +47,11 @@ export const bookingSchema = z.object({
 	seats: z.number(),
 	segment: z.enum(SEGMENTS),
 	channel: z.enum(BOOKING_CHANNELS),
+	soldBy: z
+		.string()
+		.nullable()
+		.describe("A member's or marketplace's name. Null if sold before sellers were recorded"),
+	soldByMemberId: id.nullable(),
 	status: z.enum(BOOKING_STATUSES),
 	fromStopId: id,
 	fromStopName: z.string(),

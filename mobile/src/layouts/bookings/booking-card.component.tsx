@@ -20,7 +20,7 @@ export const BookingTags = ({ booking }: { booking: Booking }): ReactElement => 
 	<Row wrap gap={6}>
 		{booking.status === "cancelled" && <Tag label="Cancelled" tone="danger" />}
 		<Tag label={countOf(booking.seats, "seat")} tone="primary" />
-		<Tag label={CHANNEL_LABELS[booking.channel]} />
+		<Tag label={(booking.channel === "marketplace" && booking.soldBy) || CHANNEL_LABELS[booking.channel]} />
 		{booking.segment !== "all" && <Tag label={SEGMENT_LABELS[booking.segment]} />}
 		{booking.discount > 0 && (
 			<Tag label={`${formatRupees(booking.discount)} off`} tone="success" icon="pricetag-outline" />

@@ -45,6 +45,7 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 							<Fact label="Boarding" value={booking.fromStopName} />
 							<Fact label="Drop" value={booking.toStopName} />
 							<Fact label="Booked" value={formatInstant(booking.bookedAt)} />
+							{booking.soldBy && <Fact label="Sold by" value={booking.soldBy} />}
 							{booking.cancelledAt && <Fact label="Cancelled" value={formatInstant(booking.cancelledAt)} />}
 							{booking.externalRef && <Fact label="Reference" value={booking.externalRef} />}
 						</Card>

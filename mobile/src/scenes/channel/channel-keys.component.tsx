@@ -10,6 +10,7 @@ import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
 import { attempt } from "@/components/flash.component";
 import { ListRow } from "@/components/list-row.component";
+import { Notice } from "@/components/notice.component";
 import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
 import { confirm } from "@/components/sheet/prompts.component";
@@ -19,7 +20,14 @@ import { useMutation } from "@/store/use-mutation";
 import { usePagedQuery } from "@/store/use-paged-query";
 
 const PURPOSE =
-	"A key lets one marketplace read your trips and offers, sell your seats and send you reviews.";
+	"A key lets one marketplace read your trips and offers, sell your seats and send you reviews. To replace a key, make one with the same name: it takes over that marketplace's bookings.";
+
+const describeKey = ({ endsWith, createdAt, madeBy, lastUsedAt }: ChannelKey): string => {
+	const made = `Made ${formatInstant(createdAt, "d MMM yyyy")}${madeBy ? ` by ${madeBy}` : ""}`;
+	// A key with no maker is older than the record of uses too.
+	const unused = madeBy ? "Never used" : "No use recorded";
+	return `Ends in ${endsWith}\n${made}\n${lastUsedAt ? `Last used ${formatInstant(lastUsedAt, "d MMM yyyy, HH:mm")}` : unused}`;
+};
 
 export const ChannelKeysScene = (): ReactElement => {
 	const [isAdding, setIsAdding] = useState(false);
@@ -48,7 +56,7 @@ export const ChannelKeysScene = (): ReactElement => {
 						<ListRow
 							icon="key-outline"
 							label={key.name}
-							detail={`Ends in ${key.endsWith} · made ${formatInstant(key.createdAt, "d MMM yyyy")}`}
+							detail={describeKey(key)}
 							accessory={
 								<Button
 									label="Revoke"
@@ -61,6 +69,12 @@ export const ChannelKeysScene = (): ReactElement => {
 								/>
 							}
 						/>
+						{key.makerHasLeft && (
+							<Notice
+								tone="warning"
+								message="Its maker has left the company, and it still sells your seats."
+							/>
+						)}
 					</Card>
 				)}
 				empty={{

@@ -8,8 +8,10 @@ import type { Db } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
 import { found } from "../../platform/errors";
 import { bookings } from "../tables/bookings";
+import { members } from "../tables/members";
 import { routePlans } from "../tables/routes";
 import { trips } from "../tables/trips";
+import { memberName } from "./members";
 
 export const selectBookings = (db: Db) =>
 	db
@@ -18,16 +20,24 @@ export const selectBookings = (db: Db) =>
 			origin: routePlans.origin,
 			destination: routePlans.destination,
 			departAt: trips.departAt,
+			memberName,
 		})
 		.from(bookings)
 		.innerJoin(trips, eq(trips.id, bookings.tripId))
-		.innerJoin(routePlans, eq(routePlans.id, trips.planId));
+		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
+		.leftJoin(members, eq(members.id, bookings.soldByMemberId));
 export type NamedBooking = Awaited<ReturnType<typeof selectBookings>>[number];
 
 export const stepsView = (steps: PriceStep[]): PriceStepView[] =>
 	steps.map((step) => ({ ...step, fare: toRupees(step.fare) }));
 
-export const bookingView = ({ booking, origin, destination, departAt }: NamedBooking): Booking => ({
+export const bookingView = ({
+	booking,
+	origin,
+	destination,
+	departAt,
+	memberName,
+}: NamedBooking): Booking => ({
 	...recordView(booking),
 	tripId: booking.tripId,
 	origin,
@@ -37,6 +47,8 @@ export const bookingView = ({ booking, origin, destination, departAt }: NamedBoo
 	seats: booking.seats,
 	segment: booking.segment,
 	channel: booking.channel,
+	soldBy: booking.marketplaceName ?? memberName,
+	soldByMemberId: booking.soldByMemberId,
 	status: booking.status,
 	fromStopId: booking.fromStopId,
 	fromStopName: booking.fromStopName,

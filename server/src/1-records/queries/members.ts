@@ -1,12 +1,16 @@
 import { toIsoOrNull } from "@bus-console/domain/calendar";
 import type { Member } from "@bus-console/domain/contract/members";
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
+import { type Db, only } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
 import { type MemberRow, members } from "../tables/members";
 
 /** `memberLabel` in SQL, for joins. */
 export const memberName = sql<string | null>`coalesce(nullif(${members.name}, ''), ${members.email})`;
+
+export const readMemberName = async (db: Db, id: string): Promise<string | null> =>
+	only(await db.select({ name: memberName }).from(members).where(eq(members.id, id))).name;
 
 export const memberView = (row: MemberRow): Member => ({
 	...recordView(row),

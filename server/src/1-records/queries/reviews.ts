@@ -23,7 +23,7 @@ export const selectReviews = (db: Db) =>
 export type NamedReview = Awaited<ReturnType<typeof selectReviews>>[number];
 
 export const reviewView = ({
-	review: { editedAt, changeId, ...row },
+	review: { editedAt, changeId, marketplace, ...row },
 	departAt,
 	...names
 }: NamedReview): Review => ({

@@ -15,6 +15,7 @@ import {
 
 import { changeColumn } from "../../platform/database/change-column";
 import { instant, paise } from "../../platform/database/columns";
+import { marketplaceColumn } from "./channel-keys";
 import { operatorId, tenantColumns } from "./operators";
 import { trips } from "./trips";
 
@@ -29,6 +30,11 @@ export const bookings = pgTable(
 		seats: integer().notNull(),
 		segment: text({ enum: SEGMENTS }).notNull(),
 		channel: text({ enum: BOOKING_CHANNELS }).notNull(),
+		marketplace: marketplaceColumn(),
+		/** As the key that sold it spelt it. */
+		marketplaceName: text(),
+		/** Their name is looked up on reading, so that erasing a person erases it here too. */
+		soldByMemberId: uuid(),
 		status: text({ enum: BOOKING_STATUSES }).notNull().default("confirmed"),
 		fromStopId: uuid().notNull(),
 		fromStopName: text().notNull(),
@@ -56,7 +62,7 @@ export const bookings = pgTable(
 			.on(table.operatorId, table.bookedAt, table.id)
 			.where(sql`status = 'cancelled'`),
 		uniqueIndex()
-			.on(table.operatorId, table.externalRef)
+			.on(table.operatorId, table.externalRef, table.marketplace)
 			.where(sql`external_ref is not null`),
 	],
 );

@@ -12,6 +12,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { instant, paise } from "../../platform/database/columns";
+import { marketplaceColumn } from "./channel-keys";
 import { operatorId, tenantColumns } from "./operators";
 
 export const campaigns = pgTable(
@@ -52,6 +53,10 @@ export const campaignTxns = pgTable(
 			.notNull()
 			.references(() => campaigns.id),
 		date: date().notNull(),
+		/** The campaign as it was at the day's first event. */
+		headline: text().notNull(),
+		origin: text().notNull(),
+		destination: text().notNull(),
 		impressions: integer().notNull(),
 		clicks: integer().notNull(),
 		amount: paise().notNull(),
@@ -66,6 +71,14 @@ export type CampaignTxnRow = typeof campaignTxns.$inferSelect;
 /** The events already counted. */
 export const bannerEvents = pgTable(
 	"banner_events",
-	{ operatorId: operatorId(), eventId: text().notNull(), createdAt: instant().notNull() },
-	(table) => [primaryKey({ columns: [table.operatorId, table.eventId] }), index().on(table.createdAt)],
+	{
+		operatorId: operatorId(),
+		marketplace: marketplaceColumn(),
+		eventId: text().notNull(),
+		createdAt: instant().notNull(),
+	},
+	(table) => [
+		primaryKey({ name: "banner_events_once", columns: [table.operatorId, table.eventId, table.marketplace] }),
+		index().on(table.createdAt),
+	],
 );

@@ -23,3 +23,10 @@ export const marketDays = pgTable(
 		index().on(table.operatorId, table.day),
 	],
 );
+
+/** The operators that have completed trips between two cities on enough days to count there. */
+export const marketOperators = pgTable(
+	"market_operators",
+	{ operatorId: operatorId(), routeKey: text().notNull(), since: instant().notNull() },
+	(table) => [primaryKey({ columns: [table.operatorId, table.routeKey] })],
+);

@@ -8,6 +8,8 @@ export const operators = pgTable("operators", {
 	baseCity: text().notNull(),
 	taxId: text(),
 	deletionRequestedAt: instant(),
+	/** When its people and keys were shut out, ahead of the purge. */
+	closedAt: instant(),
 });
 export type OperatorRow = typeof operators.$inferSelect;
 

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { changeColumn } from "../../platform/database/change-column";
+import { marketplaceColumn } from "./channel-keys";
 import { operatorId, tenantColumns } from "./operators";
 import { trips } from "./trips";
 
@@ -14,6 +15,7 @@ export const reviews = pgTable(
 	{
 		...tenantColumns(),
 		changeId: changeColumn(),
+		marketplace: marketplaceColumn(),
 		externalRef: text().notNull(),
 		tripId: uuid()
 			.notNull()
@@ -26,7 +28,7 @@ export const reviews = pgTable(
 		read: boolean().notNull().default(false),
 	},
 	(table) => [
-		uniqueIndex().on(table.operatorId, table.externalRef),
+		uniqueIndex().on(table.operatorId, table.externalRef, table.marketplace),
 		index().on(table.operatorId, table.changeId, table.id),
 		index().on(table.operatorId, table.createdAt, table.id),
 		index().on(table.operatorId, table.rating, table.createdAt, table.id),

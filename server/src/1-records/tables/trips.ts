@@ -62,6 +62,8 @@ export const trips = pgTable(
 		state: text({ enum: TRIP_STATES }).notNull().default("scheduled"),
 		startedAt: instant(),
 		endedAt: instant(),
+		/** When the server heard of an End by hand. `endedAt` is the caller's word. */
+		endReceivedAt: instant(),
 		startedAutomatically: boolean().notNull().default(false),
 		endedAutomatically: boolean().notNull().default(false),
 		untracked: boolean().notNull().default(false),

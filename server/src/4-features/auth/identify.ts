@@ -1,17 +1,21 @@
 import { toIso } from "@bus-console/domain/calendar";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { PersonActor } from "../../platform/access/actors";
 import type { AccessRules } from "../../platform/access/guard";
 import { batched } from "../../platform/batch";
 import type { Services } from "../../platform/runtime/services";
 import { CHANNEL_KEY_PREFIX, hashSecret } from "../../platform/secrets";
-import { channelKeys } from "../../1-records/tables/channel-keys";
 import { members } from "../../1-records/tables/members";
 import { sessions, users } from "../../1-records/tables/sign-ins";
+import { keyIdentifierOf } from "./identify-key";
 
 /** Asks the database on every call, so a removal or a revoked key takes effect at once in every process. */
-export const identifierOf = ({ database: { db }, clock }: Services): AccessRules["identify"] => {
+export const identifierOf = (services: Services): AccessRules["identify"] => {
+	const {
+		database: { db },
+		clock,
+	} = services;
 	const peopleByToken = db
 		.select({
 			tokenHash: sessions.tokenHash,
@@ -38,17 +42,11 @@ export const identifierOf = ({ database: { db }, clock }: Services): AccessRules
 		return hashes.map((hash) => people.get(hash));
 	});
 
-	const keyByHash = db
-		.select({ keyId: channelKeys.id, operatorId: channelKeys.operatorId })
-		.from(channelKeys)
-		.where(and(eq(channelKeys.keyHash, sql.placeholder("hash")), isNull(channelKeys.revokedAt)))
-		.prepare("channel_key_by_hash");
+	const findMarketplace = keyIdentifierOf(services);
 
 	return async (authorization) => {
 		const secret = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
 		if (!secret) return undefined;
-		if (!secret.startsWith(CHANNEL_KEY_PREFIX)) return findPerson(hashSecret(secret));
-		const [key] = await keyByHash.execute({ hash: hashSecret(secret) });
-		return key && { kind: "channel", ...key };
+		return secret.startsWith(CHANNEL_KEY_PREFIX) ? findMarketplace(secret) : findPerson(hashSecret(secret));
 	};
 };

@@ -58,9 +58,10 @@ const quote = route(
 	{ ownTenancyCheck: true },
 );
 
-const sell = route(bookingEndpoints.sell, async ({ db, params, body, now }) =>
-	bookingView(await recordSale(db, { tripId: params.id, sale: body, seller: { channel: "counter" }, now })),
-);
+const sell = route(bookingEndpoints.sell, async ({ db, actor, params, body, now }) => {
+	const seller = { channel: "counter", soldByMemberId: actor.memberId } as const;
+	return bookingView(await recordSale(db, { tripId: params.id, sale: body, seller, now }));
+});
 
 const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
 	const booking = await readBooking(db, params.id);

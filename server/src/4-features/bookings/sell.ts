@@ -8,12 +8,15 @@ import { countOf } from "@bus-console/domain/words";
 import { type Db, only } from "../../platform/database/database";
 import { conflict } from "../../platform/errors";
 import type { NamedBooking } from "../../1-records/queries/bookings";
+import { readMemberName } from "../../1-records/queries/members";
 import { priceWith, quoteView } from "../../2-pricing/quote";
 import { readSaleContext, type SaleContext } from "../../2-pricing/sale-context";
 import type { NewBooking } from "../../3-trip-changes/bookings";
 import { changeTrip } from "../../3-trip-changes/change-trips";
 
-export type Seller = { channel: "counter" } | { channel: "marketplace"; externalRef: string };
+export type Seller =
+	| { channel: "counter"; soldByMemberId: string }
+	| { channel: "marketplace"; externalRef: string; marketplace: string; marketplaceName: string };
 
 const bookingFor = async (
 	db: Db,
@@ -70,6 +73,8 @@ export const recordSale = async (
 		repeated = await check?.(context);
 		return repeated ? undefined : { sell: await bookingFor(db, context, sale, seller, now) };
 	});
+	if (repeated) return repeated;
 	const { origin, destination, trip } = context;
-	return repeated ?? { booking: only(sold), origin, destination, departAt: trip.departAt };
+	const memberName = seller.channel === "counter" ? await readMemberName(db, seller.soldByMemberId) : null;
+	return { booking: only(sold), origin, destination, departAt: trip.departAt, memberName };
 };

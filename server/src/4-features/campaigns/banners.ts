@@ -14,6 +14,7 @@ import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { invalid } from "../../platform/errors";
 import { route } from "../../platform/http/route";
 import type { Job } from "../../platform/runtime/jobs";
+import { isOpenTo, type Marketplace } from "../../1-records/queries/marketplaces";
 import { raiseNotices } from "../../1-records/queries/notices";
 import { readOperator } from "../../1-records/queries/operators";
 import { towns } from "../../1-records/queries/towns";
@@ -34,7 +35,13 @@ const isTrading = async (db: Db, tenant: Tenant): Promise<boolean> =>
 /** Adds to the day's transaction and to the campaign's totals, which so always agree. */
 export const addToTotals = async (
 	db: Db,
-	{ id, operatorId }: Pick<CampaignRow, "id" | "operatorId">,
+	{
+		id,
+		operatorId,
+		headline,
+		origin,
+		destination,
+	}: Pick<CampaignRow, "id" | "operatorId" | "headline" | "origin" | "destination">,
 	added: Pick<CampaignTxnRow, "impressions" | "clicks" | "amount">,
 	now: Instant,
 ): Promise<void> => {
@@ -49,7 +56,16 @@ export const addToTotals = async (
 		.where(eq(campaigns.id, id));
 	await db
 		.insert(campaignTxns)
-		.values({ ...added, operatorId, campaignId: id, date: dayOf(now), ...created(now) })
+		.values({
+			...added,
+			operatorId,
+			campaignId: id,
+			date: dayOf(now),
+			headline,
+			origin,
+			destination,
+			...created(now),
+		})
 		.onConflictDoUpdate({
 			target: [campaignTxns.campaignId, campaignTxns.date],
 			set: {
@@ -83,6 +99,23 @@ export const listBanners = route(
 	},
 );
 
+/** Remembers the event too. */
+const isNewEvent = async (db: Db, sender: Marketplace, eventId: string, now: Instant): Promise<boolean> => {
+	const { operatorId, marketplace, reachesUnownedRows } = sender;
+	const isKnown = and(
+		ownedBy(bannerEvents, sender),
+		eq(bannerEvents.eventId, eventId),
+		isOpenTo(bannerEvents, sender),
+	);
+	if (reachesUnownedRows && (await db.$count(bannerEvents, isKnown)) > 0) return false;
+	const added = await db
+		.insert(bannerEvents)
+		.values({ operatorId, marketplace, eventId, createdAt: now })
+		.onConflictDoNothing()
+		.returning();
+	return added.length > 0;
+};
+
 /** An event for a banner that is no longer served is counted, since a page may still show it, but is free. */
 export const countBannerEvent = route(
 	campaignEndpoints.bannerEvent,
@@ -94,12 +127,7 @@ export const countBannerEvent = route(
 			.where(and(ownedBy(campaigns, actor), eq(campaigns.id, body.campaignId)))
 			.for("no key update");
 		if (!campaign) throw invalid({ campaignId: "This is not one of this operator's campaigns" });
-		const fresh = await db
-			.insert(bannerEvents)
-			.values({ operatorId, eventId: body.eventId, createdAt: now })
-			.onConflictDoNothing()
-			.returning();
-		if (fresh.length === 0) return;
+		if (!(await isNewEvent(db, actor, body.eventId, now))) return;
 		if (body.kind === "impression")
 			return addToTotals(db, campaign, { impressions: 1, clicks: 0, amount: 0 }, now);
 

@@ -3,13 +3,14 @@ import type { TicketRequest } from "@bus-console/domain/contract/bookings";
 import { channelEndpoints, type ChannelSale } from "@bus-console/domain/contract/channel";
 import { allowsPickup } from "@bus-console/domain/routes/stops";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 
 import { type Db, lockNamed } from "../../platform/database/database";
 import { ownedBy } from "../../platform/database/tenancy";
 import { conflict, found, invalid } from "../../platform/errors";
 import { type Route, route } from "../../platform/http/route";
 import { bookingView, type NamedBooking, selectBookings } from "../../1-records/queries/bookings";
+import { isOpenTo, type Marketplace } from "../../1-records/queries/marketplaces";
 import { hasTrips, readTrip } from "../../1-records/queries/trips";
 import { bookings } from "../../1-records/tables/bookings";
 import { type TripRow, trips } from "../../1-records/tables/trips";
@@ -21,15 +22,17 @@ import { isPickupClosed } from "../tracking/pickups";
 import { readFeed } from "./feed";
 import { isSameSale } from "./repeated-sale";
 
-const isFromMarketplace = eq(bookings.channel, "marketplace");
+const isSoldBy = (seller: Marketplace): SQL | undefined =>
+	and(eq(bookings.channel, "marketplace"), isOpenTo(bookings, seller));
 
 const list = route(channelEndpoints.bookings, ({ db, actor, query }) =>
 	readFeed(
 		{ db, actor, query },
 		{
 			table: bookings,
+			isPerMarketplace: true,
 			always: and(
-				isFromMarketplace,
+				isSoldBy(actor),
 				query.tripId ? eq(bookings.tripId, query.tripId) : undefined,
 				query.externalRef ? eq(bookings.externalRef, query.externalRef) : undefined,
 			),
@@ -43,12 +46,17 @@ const quote = route(channelEndpoints.quote, async ({ db, params, query, now }) =
 	quoteView(await priceTicket(db, await readTrip(db, params.id), query, now)),
 );
 
-/** The booking that already has the sale's `externalRef`, if it is the same sale. */
-const findRepeated = async (db: Db, trip: TripRow, sale: ChannelSale): Promise<NamedBooking | undefined> => {
+/** The marketplace's booking that already has the sale's `externalRef`, if it is the same sale. */
+const findRepeated = async (
+	db: Db,
+	seller: Marketplace,
+	trip: TripRow,
+	sale: ChannelSale,
+): Promise<NamedBooking | undefined> => {
 	// The trip's lock is not enough, since one reference may be racing for two trips.
 	await lockNamed(db, `booking:${trip.operatorId}:${sale.externalRef}`);
 	const [first] = await selectBookings(db).where(
-		and(ownedBy(bookings, trip), eq(bookings.externalRef, sale.externalRef)),
+		and(ownedBy(bookings, trip), isSoldBy(seller), eq(bookings.externalRef, sale.externalRef)),
 	);
 	if (!first || (await isSameSale(db, first.booking, sale, trip.routeId))) return first;
 	throw conflict("external_ref_reused", "This externalRef already belongs to a different booking.", {
@@ -72,18 +80,23 @@ const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, n
 	const { externalRef, tripId } = sale;
 	if (!(await hasTrips(db, and(ownedBy(trips, actor), eq(trips.id, tripId)))))
 		throw invalid({ tripId: "This is not one of this operator's trips" });
-	const seller = { channel: "marketplace", externalRef } as const;
+	const seller = {
+		channel: "marketplace",
+		externalRef,
+		marketplace: actor.marketplace,
+		marketplaceName: actor.marketplaceName,
+	} as const;
 	return bookingView(
 		await recordSale(db, { tripId, sale, seller, now }, async (context) => {
-			const repeated = await findRepeated(db, context.trip, sale);
+			const repeated = await findRepeated(db, actor, context.trip, sale);
 			if (!repeated) await refuseClosedPickup(db, context, sale, now);
 			return repeated;
 		}),
 	);
 });
 
-const cancel = route(channelEndpoints.cancel, async ({ db, params, now }) => {
-	const isBooking = and(eq(bookings.id, params.id), isFromMarketplace);
+const cancel = route(channelEndpoints.cancel, async ({ db, actor, params, now }) => {
+	const isBooking = and(eq(bookings.id, params.id), isSoldBy(actor));
 	return cancelBooking(db, found(await db.select().from(bookings).where(isBooking)), now);
 });
 

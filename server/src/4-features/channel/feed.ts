@@ -8,8 +8,9 @@ import { z } from "zod";
 
 import { type Db, rowsOf, uuidArray } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
-import { ownedBy, type Tenant } from "../../platform/database/tenancy";
+import { ownedBy } from "../../platform/database/tenancy";
 import { type ApiError, conflict } from "../../platform/errors";
+import type { Marketplace } from "../../1-records/queries/marketplaces";
 import {
 	asChangeId,
 	type FeedTable,
@@ -40,6 +41,8 @@ type Key = [place: number, id: string];
 
 export interface Feed<Item> {
 	table: FeedTable;
+	/** Each marketplace is sent only its own rows, so one's cursor is no use to another. */
+	isPerMarketplace?: boolean;
 	/** Filters on what never changes in a record. They hold in every round. */
 	always?: SQL;
 	/** Filters on what can change. They hold only in the first round, or a record could leave the list without the reader hearing. */
@@ -53,7 +56,7 @@ export interface Feed<Item> {
 
 interface Reader {
 	db: Db;
-	actor: Tenant;
+	actor: Marketplace;
 	query: FeedQuery;
 }
 
@@ -110,8 +113,8 @@ const syncReset = (reason: string): ApiError =>
 	conflict("sync_reset", `${reason} Discard what you hold of this list and read it again without a cursor.`);
 
 const positionOf = (
-	{ cursor, syncCursor }: FeedQuery,
-	list: string,
+	{ query: { cursor, syncCursor }, actor }: Reader,
+	{ list, owner }: { list: string; owner: string | undefined },
 	head: FeedHead,
 	scope: string[] = [],
 ): Position => {
@@ -120,11 +123,15 @@ const positionOf = (
 	const shape = positionShape.extend({
 		list: z.literal(list),
 		lineage: z.string(),
+		owner: z.string().optional(),
 		mark: z.object({ last: z.string(), digest: z.string() }).optional(),
 	});
 	const position = decodeCursor(sent, shape, cursor ? "cursor" : "syncCursor");
 	if (![position.since, position.upTo].every((snapshot) => canResumeFrom(head, position.lineage, snapshot)))
 		throw syncReset("The database was restored after this cursor was made.");
+	// A cursor from release 0.2.0 names no owner.
+	if (position.owner !== owner && !(position.owner === undefined && actor.reachesUnownedRows))
+		throw syncReset("This cursor was made with another marketplace's key.");
 	if (position.mark && markOf(scope, position.mark.last).digest !== position.mark.digest)
 		throw syncReset("The routes that match these filters have changed.");
 	return position;
@@ -136,6 +143,7 @@ export const readFeed = async <Item extends { id: string }>(
 ): Promise<FeedPage<Item>> => {
 	const { db, actor, query } = reader;
 	const list = `${getTableName(feed.table)} ${actor.operatorId}`;
+	const owner = feed.isPerMarketplace ? hash("sha256", actor.marketplace, "base64url") : undefined;
 	const head = await readFeedHead(db, feed.table, actor);
 	const scope = await feed.readScope?.();
 	const ids: string[] = [];
@@ -148,11 +156,12 @@ export const readFeed = async <Item extends { id: string }>(
 		// A round that began in an earlier call has fallen behind, and the last page must mean "up to date".
 		return since && upTo !== head.snapshot ? advance({ since: upTo }) : { since: upTo };
 	};
-	const position = await advance(positionOf(query, list, head, scope));
+	const position = await advance(positionOf(reader, { list, owner }, head, scope));
 
 	const loaded = ids.length > 0 ? await feed.load(sql`${feed.table.id} = any(${uuidArray(ids)})`) : [];
 	const syncCursor = encodeCursor({
 		list,
+		owner,
 		lineage: head.lineage,
 		mark: scope && markOf(scope),
 		...position,

@@ -3,6 +3,7 @@ import { and, eq } from "drizzle-orm";
 
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
+import { isOpenTo } from "../../1-records/queries/marketplaces";
 import { reviewView, selectReviews } from "../../1-records/queries/reviews";
 import { reviews } from "../../1-records/tables/reviews";
 import { bookingRoutes } from "./bookings";
@@ -16,7 +17,9 @@ const listReviews = route(channelEndpoints.reviews, ({ db, actor, query }) =>
 		{ db, actor, query },
 		{
 			table: reviews,
+			isPerMarketplace: true,
 			always: and(
+				isOpenTo(reviews, actor),
 				query.tripId ? eq(reviews.tripId, query.tripId) : undefined,
 				query.externalRef ? eq(reviews.externalRef, query.externalRef) : undefined,
 			),

@@ -8,7 +8,7 @@ import { and, between, count, eq, gt, max, min, type SQL, sum } from "drizzle-or
 import type { Db } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { ownedBy } from "../../platform/database/tenancy";
-import { campaigns, campaignTxns } from "../../1-records/tables/campaigns";
+import { campaignTxns } from "../../1-records/tables/campaigns";
 import { type Group, named, periodGroups, type ReportRequest, type Rows, withProgress } from "./rows";
 
 const byDate = keyset<{ date: string; id: string }>({
@@ -48,15 +48,17 @@ export const campaignGroups = async (
 	const { db } = request;
 	if (groupBy !== "campaign")
 		return periodGroups(await spanOf(request), groupBy, (dates) => readSums(db, ownIn(request, dates)));
+	// A campaign has a row for each headline that it ran under.
 	const rows = await db
-		.select({ id: campaigns.id, campaign: campaigns.headline })
-		.from(campaigns)
-		.where(ownedBy(campaigns, request))
-		.orderBy(campaigns.createdAt, campaigns.id);
-	return rows.map(({ id, campaign }) => ({
-		key: id,
-		read: () => named({ campaign }, readSums(db, and(eq(campaignTxns.campaignId, id), ownIn(request)))),
-	}));
+		.select({ id: campaignTxns.campaignId, campaign: campaignTxns.headline })
+		.from(campaignTxns)
+		.where(ownIn(request))
+		.groupBy(campaignTxns.campaignId, campaignTxns.headline)
+		.orderBy(campaignTxns.campaignId, min(campaignTxns.date));
+	return rows.map(({ id, campaign }) => {
+		const isGroup = and(eq(campaignTxns.campaignId, id), eq(campaignTxns.headline, campaign), ownIn(request));
+		return { key: `${id} ${campaign}`, read: () => named({ campaign }, readSums(db, isGroup)) };
+	});
 };
 
 export const campaignRows = async (request: ReportRequest): Promise<Rows> => {
@@ -67,12 +69,11 @@ export const campaignRows = async (request: ReportRequest): Promise<Rows> => {
 			impressions: campaignTxns.impressions,
 			clicks: campaignTxns.clicks,
 			amount: campaignTxns.amount,
-			campaign: campaigns.headline,
-			origin: campaigns.origin,
-			destination: campaigns.destination,
+			campaign: campaignTxns.headline,
+			origin: campaignTxns.origin,
+			destination: campaignTxns.destination,
 		})
 		.from(campaignTxns)
-		.innerJoin(campaigns, eq(campaigns.id, campaignTxns.campaignId))
 		.where(and(ownIn(request), byDate.where(request)))
 		.orderBy(...byDate.order)
 		.limit(request.limit + 1);

@@ -19,8 +19,11 @@ export interface MemberActor extends Person {
 
 export interface ChannelActor {
 	kind: "channel";
-	keyId: string;
 	operatorId: string;
+	/** The same for every key of one marketplace. */
+	marketplace: string;
+	marketplaceName: string;
+	reachesUnownedRows: boolean;
 }
 
 export type PersonActor = UserActor | MemberActor;

@@ -16,3 +16,9 @@ export const jobRuns = pgTable("job_runs", {
 	nextRunAt: instant().notNull(),
 	runs: integer().notNull(),
 });
+
+/** The latest stretches in which a server watched its clock advance. */
+export const clockRuns = pgTable("clock_runs", {
+	from: instant("first_reading").primaryKey(),
+	to: instant("last_reading").notNull(),
+});

@@ -29,8 +29,11 @@ const GIVEN_UP = "";
 export const writeKeyOf = ({ headers }: FastifyRequest): string | undefined =>
 	headers[WRITE_KEY_HEADER.toLowerCase()]?.toString();
 
-const keyOf = (actor: Actor, sentKey: string): string =>
-	hashSecret(`${actor.kind === "channel" ? actor.keyId : actor.userId} ${sentKey}`);
+const keyOf = (actor: Actor, sentKey: string): string => {
+	const sender =
+		actor.kind === "channel" ? JSON.stringify([actor.operatorId, actor.marketplace]) : actor.userId;
+	return hashSecret(`${sender} ${sentKey}`);
+};
 
 /** Takes the key, or gives the row of whoever has it. It waits for a transaction that is still using the key. */
 const claim = async (
