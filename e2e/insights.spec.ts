@@ -24,7 +24,7 @@ test("thin market data, beside a benchmark, the charts, the best routes and the 
 		await tab("Benchmark");
 		await expect(card("Bengaluru – Chennai")).toContainText("Not enough market data");
 		await expect(card("Bengaluru – Chennai")).not.toContainText("Market median");
-		await expect(card("Bengaluru – Hyderabad")).toContainText(/3 operators.*Market median\d*[05]%/);
+		await expect(card("Bengaluru – Hyderabad")).toContainText(/3 operators.*Market medianAbout \d*0%/);
 		await expect(card("Bengaluru – Hyderabad")).not.toContainText("Not enough market data");
 
 		await tab("Best routes");

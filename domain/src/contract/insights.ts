@@ -34,8 +34,8 @@ const trendsSchema = z.object({
 export type Trends = z.infer<typeof trendsSchema>;
 
 const marketSchema = z.object({
-	medianOccPct: z.number(),
-	medianFare: z.number().nullable(),
+	medianOccPct: z.number().describe("To the nearest 10"),
+	medianFare: z.number().nullable().describe("To the nearest ₹100, or ₹50 below ₹500"),
 	operatorCount: z.number().min(MIN_MARKET_OPERATORS),
 });
 export type Market = z.infer<typeof marketSchema>;

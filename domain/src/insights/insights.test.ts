@@ -55,9 +55,9 @@ describe("market medians", () => {
 		expect(marketMedians([operator(50, 900), operator(70, 1000)])).toBeNull();
 	});
 
-	test("are rounded to 5 points and ₹10, and a large operator counts once", () => {
-		expect(marketMedians([operator(9000, 2000, 10_000), operator(63, 1004), operator(20, 500)])).toEqual({
-			medianOccPct: 65,
+	test("are rounded to 10 points and ₹100, and a large operator counts once", () => {
+		expect(marketMedians([operator(9000, 2000, 10_000), operator(63, 1044), operator(20, 500)])).toEqual({
+			medianOccPct: 60,
 			medianFare: 1000_00,
 			operatorCount: 3,
 		});
@@ -70,7 +70,32 @@ describe("market medians", () => {
 			operator(60, 1010),
 			operator(99, 5000),
 		]);
-		expect(medians).toMatchObject({ medianOccPct: 50, medianFare: 910_00 });
+		expect(medians).toMatchObject({ medianOccPct: 50, medianFare: 900_00 });
+	});
+
+	test.each([
+		[324, 300],
+		[326, 350],
+		[474, 450],
+		[499, 500],
+		[549, 500],
+		[550, 600],
+	])("give a fare of ₹%i as ₹%i", (fare, shown) => {
+		const medians = marketMedians([operator(10, 100), operator(10, fare), operator(10, 5000)]);
+		expect(medians?.medianFare).toBe(shown * 100);
+	});
+
+	test("cannot tell two rivals that round alike apart, whatever the other operators report", () => {
+		const others = fc.array(fc.tuple(fc.nat(100), fc.integer({ min: 1, max: 2000 })), { maxLength: 5 });
+		fc.assert(
+			fc.property(others, (figures) => {
+				const rest = figures.map(([sold, fare]) => operator(sold, fare));
+				expect(marketMedians([operator(55, 950), ...rest])).toEqual(
+					marketMedians([operator(64, 1049), ...rest]),
+				);
+			}),
+			SEEDED,
+		);
 	});
 
 	test("give no fare when only two operators sold a seat", () => {

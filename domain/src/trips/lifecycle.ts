@@ -19,7 +19,7 @@ export interface TripRun extends TripTimes {
 }
 
 /** The fields that an event changes; empty when it changes nothing. */
-export type RunChange = Partial<Omit<TripRun, "departAt" | "arriveAt">>;
+export type RunChange = Partial<Omit<TripRun, "departAt" | "arriveAt"> & { endReceivedAt: Instant | null }>;
 
 export const isOpen = (state: TripState): boolean => state === "scheduled" || state === "in_progress";
 
@@ -43,6 +43,7 @@ export const endByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunC
 	return {
 		state: "completed",
 		endedAt: Math.max(Math.min(pressedAt, now), trip.startedAt ?? 0),
+		endReceivedAt: now,
 		endedAutomatically: false,
 		untracked: trip.startedAt === null,
 	};
@@ -53,6 +54,7 @@ export const UNDO_START: RunChange = { state: "scheduled", startedAt: null, star
 export const CANCELLED: RunChange = {
 	state: "cancelled",
 	endedAt: null,
+	endReceivedAt: null,
 	endedAutomatically: false,
 	untracked: false,
 };

@@ -39,23 +39,33 @@ const MEASURES: Measure[] = [
 	},
 ];
 
-const trendOf = (measure: Measure, now: Reading, before: Reading): string | undefined => {
+interface SideProps {
+	name: string;
+	measure: Measure;
+	now: Reading;
+	before: Reading;
+	/** The difference of two rounded figures is not the size of the change, so the earlier one is given instead. */
+	isRounded?: boolean;
+}
+
+const trendOf = ({ measure, now, before, isRounded }: SideProps): string | undefined => {
 	if (now == null || before == null) return undefined;
+	if (isRounded) return now === before ? "Much as before" : `Was about ${measure.format(before)}`;
 	const change = Math.round(now - before);
 	return change === 0
 		? "No change"
 		: `${change > 0 ? "Up" : "Down"} ${measure.formatChange(Math.abs(change))}`;
 };
 
-const Side = (props: { name: string; measure: Measure; now: Reading; before: Reading }): ReactElement => {
-	const { name, measure, now, before } = props;
-	const trend = trendOf(measure, now, before);
+const Side = (props: SideProps): ReactElement => {
+	const { name, measure, now, isRounded } = props;
+	const trend = trendOf(props);
 	return (
 		<Stack grow gap={0}>
 			<Text variant="caption" tone="hint">
 				{name}
 			</Text>
-			<Text variant="title">{now == null ? "–" : measure.format(now)}</Text>
+			<Text variant="title">{now == null ? "–" : `${isRounded ? "About " : ""}${measure.format(now)}`}</Text>
 			{trend ? (
 				<Text variant="caption" tone="hint">
 					{trend}
@@ -92,6 +102,7 @@ export const BenchmarkCard = ({ benchmark }: { benchmark: Benchmark }): ReactEle
 						<Side
 							key={measure.label}
 							name="Market median"
+							isRounded
 							measure={measure}
 							now={measure.market(market)}
 							before={measure.market(marketBefore)}

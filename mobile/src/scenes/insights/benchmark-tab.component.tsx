@@ -1,5 +1,5 @@
 import { insightEndpoints } from "@bus-console/domain/contract/insights";
-import { BENCHMARK_DAYS, MIN_MARKET_OPERATORS } from "@bus-console/domain/insights/market";
+import { BENCHMARK_DAYS, MIN_MARKET_DAYS, MIN_MARKET_OPERATORS } from "@bus-console/domain/insights/market";
 import type { ReactElement, ReactNode } from "react";
 
 import { PagedList } from "@/components/paged-list.component";
@@ -14,7 +14,7 @@ export const BenchmarkTab = ({ tabs }: { tabs: ReactNode }): ReactElement => (
 			<>
 				{tabs}
 				<Text variant="caption" tone="hint">
-					{`Completed trips of the last ${BENCHMARK_DAYS} days, and the change from the ${BENCHMARK_DAYS} before. The market is the rounded median of ${MIN_MARKET_OPERATORS} or more operators, updated each night.`}
+					{`Completed trips of the last ${BENCHMARK_DAYS} days, and the change from the ${BENCHMARK_DAYS} before. The market is the median of ${MIN_MARKET_OPERATORS} or more operators that have each completed trips there on ${MIN_MARKET_DAYS} different days. It is updated each night, and rounded to 10 points and ₹100 (₹50 below ₹500).`}
 				</Text>
 			</>
 		}

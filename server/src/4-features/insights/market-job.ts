@@ -1,6 +1,7 @@
-import { addDays, type Day, dayOf, toIso } from "@bus-console/domain/calendar";
+import { addDays, type Day, dayOf, TIME_ZONE, toIso } from "@bus-console/domain/calendar";
+import { MIN_MARKET_DAYS } from "@bus-console/domain/insights/market";
 import { periodsIn } from "@bus-console/domain/insights/periods";
-import { and, eq, gte, isNull, lte, max, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, isNull, lte, max, notInArray, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
@@ -14,8 +15,9 @@ import {
 	type TravelDates,
 	travelSpan,
 } from "../../1-records/queries/trip-sums";
-import { marketDays } from "../../1-records/tables/market";
+import { marketDays, marketOperators } from "../../1-records/tables/market";
 import { operators } from "../../1-records/tables/operators";
+import { routePlans } from "../../1-records/tables/routes";
 import { trips } from "../../1-records/tables/trips";
 import { patrolTrips } from "../tracking/patrol";
 
@@ -63,6 +65,40 @@ const resumeFrom = async (db: Db, tenant: Tenant, today: Day): Promise<Day | und
 	return last?.day ? addDays(last.day, -UNSETTLED_DAYS) : undefined;
 };
 
+/** An End by hand can name any earlier time, so its day is the one on which the server heard of it. */
+const endDay = sql`(coalesce(${trips.endReceivedAt}, ${trips.endedAt}) at time zone ${TIME_ZONE})::date`;
+
+/** Lets the operator count between the cities where it has now completed trips on enough days. */
+const admitToMarkets = async ({ database: { db }, clock }: Services, tenant: Tenant): Promise<void> => {
+	const admitted = db
+		.select({ routeKey: marketOperators.routeKey })
+		.from(marketOperators)
+		.where(ownedBy(marketOperators, tenant));
+	const waiting = await db
+		.selectDistinct({ routeId: routePlans.routeId, routeKey: routePlans.routeKey })
+		.from(routePlans)
+		.where(and(ownedBy(routePlans, tenant), notInArray(routePlans.routeKey, admitted)));
+	await eachInTurn(new Set(waiting.map(({ routeKey }) => routeKey)), async (routeKey) => {
+		const routeIds = waiting.filter((plan) => plan.routeKey === routeKey).map(({ routeId }) => routeId);
+		const days = await db
+			.selectDistinct({ endDay })
+			.from(trips)
+			.innerJoin(routePlans, eq(routePlans.id, trips.planId))
+			.where(and(inArray(trips.routeId, routeIds), eq(routePlans.routeKey, routeKey), isCompleted))
+			.limit(MIN_MARKET_DAYS);
+		if (days.length < MIN_MARKET_DAYS) return;
+		// Its earlier days now move the medians, which a reader of `updatedSince` must hear of.
+		await db
+			.update(marketDays)
+			.set({ computedAt: clock() })
+			.where(and(ownedBy(marketDays, tenant), eq(marketDays.routeKey, routeKey)));
+		await db
+			.insert(marketOperators)
+			.values({ ...tenant, routeKey, since: clock() })
+			.onConflictDoNothing();
+	});
+};
+
 const computeOperator = async (services: Services, tenant: Tenant): Promise<void> => {
 	const { db } = services.database;
 	const today = dayOf(services.clock());
@@ -74,6 +110,7 @@ const computeOperator = async (services: Services, tenant: Tenant): Promise<void
 	);
 	// A trip that was started and ended ahead of its date is completed all the same.
 	if (span.to > today) await computeDays(services, tenant, { from: addDays(today, 1) });
+	await admitToMarkets(services, tenant);
 };
 
 export const computeMarketStats: Job = {

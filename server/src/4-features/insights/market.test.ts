@@ -1,6 +1,7 @@
-import { DAY } from "@bus-console/domain/calendar";
+import { DAY, toIso } from "@bus-console/domain/calendar";
 import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
 import { insightEndpoints } from "@bus-console/domain/contract/insights";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
 import { everyPage } from "../../testing/every-page";
@@ -11,15 +12,22 @@ const server = await startTestServer();
 const computeStats = () => server.runJob("compute-market-stats");
 
 /** Each test has a pair of cities to itself, since the market is the whole server. */
-const enterMarket = async (origin: string, destination: string) => {
+const enterMarket = async (origin: string, destination: string, earlierDays = 5) => {
 	const trader = await createTrader(server);
 	const route = await trader.addRoute({ origin, destination });
+	for (let day = 0; day < earlierDays; day++) {
+		server.clock.now = START - (70 - day) * DAY;
+		await trader.runTrip(route.id, 0, 0);
+	}
+	server.clock.now = START;
 	return {
 		...trader,
 		route,
 		run: (seats: number, fare: number) => trader.runTrip(route.id, seats, fare),
 		stats: (query = {}) =>
-			everyPage((cursor) => trader.admin.call(insightEndpoints.marketStats, { query: { ...query, cursor } })),
+			everyPage((cursor) =>
+				trader.admin.call(insightEndpoints.marketStats, { query: { from: "2027-03-10", ...query, cursor } }),
+			),
 		benchmark: async () => (await trader.admin.call(insightEndpoints.benchmark)).items[0]!,
 	};
 };
@@ -48,11 +56,38 @@ test("two operators make no market, and a third, by another name for the city, d
 
 	await third.run(36, 1200);
 	await computeStats();
-	const market = { medianOccPct: 65, medianFare: 1000, operatorCount: 3 };
+	const market = { medianOccPct: 60, medianFare: 1000, operatorCount: 3 };
 	expect(await us.stats()).toMatchObject([{ date: "2027-03-10", origin: "Bengaluru", ...market }]);
 	expect((await us.benchmark()).market).toEqual(market);
 	expect(await otherWay.stats()).toEqual([]);
 	expect(await us.stats({ routeId: rival.route.id })).toEqual([]);
+});
+
+test("two new companies cannot read a rival's figures: each must complete trips on five days by the server's clock", async () => {
+	const rival = await enterMarket("Indore", "Bhopal");
+	const [empty, full] = [await enterMarket("Indore", "Bhopal", 4), await enterMarket("Indore", "Bhopal", 0)];
+	await rival.run(27, 1234);
+	await empty.run(0, 0);
+	// Five trips, whose Ends all arrive on one day and name five different days.
+	const trips = [];
+	for (let day = 0; day < 5; day++)
+		trips.push(await full.addTrip({ routeId: full.route.id, departAt: toIso(START + day * DAY + 60_000) }));
+	for (const trip of trips) await full.book(trip, 40, 40 * 5000);
+	server.clock.now = START + 5 * DAY;
+	for (const { id, departAt } of trips)
+		await full.admin.call(tripEndpoints.end, { id, body: { at: departAt } });
+	await computeStats();
+	expect([await full.stats(), (await full.benchmark()).market]).toEqual([[], null]);
+
+	for (const day of [6, 7, 8, 9]) {
+		expect((await full.benchmark()).market).toBeNull();
+		server.clock.now = START + day * DAY;
+		await full.run(40, 5000);
+		await computeStats();
+	}
+	const market = { medianOccPct: 70, medianFare: null, operatorCount: 3 };
+	expect((await full.benchmark()).market).toEqual(market);
+	expect(await full.stats({ updatedSince: toIso(server.clock.now) })).toMatchObject([market]);
 });
 
 test("asking for deletion hides a company at once from stats already computed, and withdrawing brings it back", async () => {
@@ -64,7 +99,7 @@ test("asking for deletion hides a company at once from stats already computed, a
 	await leaver.run(40, 2000);
 	await computeStats();
 	const seen = async () => [...(await us.stats()), (await us.benchmark()).market];
-	const ofFour = { operatorCount: 4, medianOccPct: 50, medianFare: 650 };
+	const ofFour = { operatorCount: 4, medianOccPct: 50, medianFare: 700 };
 	expect(await seen()).toMatchObject([ofFour, ofFour]);
 
 	await leaver.admin.call(deletionEndpoints.request);
@@ -109,7 +144,7 @@ test("the job catches up after weeks off, no page holds a thin day, and the benc
 	expect(await us.benchmark()).toMatchObject({
 		own: { trips: 2, occupancyPct: 75 },
 		ownBefore: { trips: 3, occupancyPct: 50 },
-		market: { medianOccPct: 75, medianFare: 600 },
+		market: { medianOccPct: 80, medianFare: 600 },
 		marketBefore: { medianOccPct: 50, medianFare: 500 },
 	});
 });

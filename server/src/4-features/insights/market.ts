@@ -13,12 +13,17 @@ import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { giveWay } from "../../platform/slices";
 import { rupeesOrNull, type TravelDates } from "../../1-records/queries/trip-sums";
-import { marketDays } from "../../1-records/tables/market";
+import { marketDays, marketOperators } from "../../1-records/tables/market";
 import { operators } from "../../1-records/tables/operators";
 import { routes } from "../../1-records/tables/routes";
 
-/** Every read of the market joins on this, which is what hides a company the moment it asks to be deleted. */
-const isInTheMarket = and(eq(operators.id, marketDays.operatorId), isNull(operators.deletionRequestedAt));
+/** Every read of the market joins on this. It hides a newcomer, and a company the moment it asks to be deleted. */
+const isInTheMarket = and(
+	eq(operators.id, marketDays.operatorId),
+	isNull(operators.deletionRequestedAt),
+	sql`exists (select from ${marketOperators}
+		where ${marketOperators.operatorId} = ${marketDays.operatorId} and ${marketOperators.routeKey} = ${marketDays.routeKey})`,
+);
 
 const inMarket = (routeKey: string, { from, to }: Partial<TravelDates>): SQL | undefined =>
 	and(
