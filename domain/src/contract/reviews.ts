@@ -58,6 +58,8 @@ export const reviewEndpoints = {
 			rating: queryNumber(1, TOP_RATING).optional(),
 			routeId: id.optional(),
 			unreplied: queryFlag.optional(),
+			unread: queryFlag.optional(),
+			readSince: instant.optional().describe("With `unread`, keeps those read since this time in the list"),
 		}),
 		reply: pageOf(reviewSchema),
 	}),

@@ -12,14 +12,19 @@ import { createStyles, RADIUS, useStyles } from "@/components/theme";
 
 import { Stars } from "./stars.component";
 
-interface ReviewCardProps {
-	review: Review;
-	isNew: boolean;
-	onReplyPress(): void;
-	onFlagPress(): unknown;
+export interface ReviewActions {
+	onReplyPress(review: Review): void;
+	onWithdrawPress(review: Review): unknown;
+	onFlagPress(review: Review): unknown;
 }
 
-export const ReviewCard = ({ review, isNew, onReplyPress, onFlagPress }: ReviewCardProps): ReactElement => {
+interface ReviewCardProps extends ReviewActions {
+	review: Review;
+	isNew: boolean;
+}
+
+export const ReviewCard = (props: ReviewCardProps): ReactElement => {
+	const { review, isNew, onReplyPress, onWithdrawPress, onFlagPress } = props;
 	const styles = useStyles(themedStyles);
 	return (
 		<Card>
@@ -53,14 +58,23 @@ export const ReviewCard = ({ review, isNew, onReplyPress, onFlagPress }: ReviewC
 					appearance="outline"
 					label={review.reply === null ? "Reply" : "Edit reply"}
 					edits
-					onPress={onReplyPress}
+					onPress={() => onReplyPress(review)}
 				/>
+				{review.reply !== null && (
+					<Button
+						size="small"
+						appearance="ghost"
+						label="Withdraw reply"
+						edits
+						onPress={() => onWithdrawPress(review)}
+					/>
+				)}
 				<Button
 					size="small"
 					appearance="ghost"
 					label={review.flagged ? "Remove flag" : "Flag as abusive"}
 					edits
-					onPress={onFlagPress}
+					onPress={() => onFlagPress(review)}
 				/>
 			</Row>
 		</Card>

@@ -7,10 +7,10 @@ import { useMutation } from "@/store/use-mutation";
 export const useOpenNotice = (): ((notice: Notice) => void) => {
 	const navigation = useNavigation();
 	const markRead = useMutation(noticeEndpoints.markRead);
-	return ({ id, kind, read, tripId, offerId, campaignId }) => {
+	return ({ id, kind, read, tripId, offerId, reviewId, campaignId }) => {
 		// Offline it only stays unread, which is no reason to keep the trip from opening.
 		if (!read) markRead({ id }).catch(() => undefined);
-		if (kind === "new_review") navigation.navigate("Reviews");
+		if (reviewId) navigation.navigate("ReviewDetail", { id: reviewId });
 		else if (campaignId) navigation.navigate("CampaignDetail", { id: campaignId });
 		else if (offerId) navigation.navigate("OfferDetail", { id: offerId });
 		else if (tripId) navigation.navigate(kind === "not_started" ? "TripDetail" : "LiveTrip", { id: tripId });

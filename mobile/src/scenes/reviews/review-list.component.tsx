@@ -1,28 +1,28 @@
-import { type Review, reviewEndpoints, TOP_RATING } from "@bus-console/domain/contract/reviews";
+import { toIso } from "@bus-console/domain/calendar";
+import { reviewEndpoints, TOP_RATING } from "@bus-console/domain/contract/reviews";
+import { routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
 import { countOf } from "@bus-console/domain/words";
 import { type ReactElement, useState } from "react";
 
 import { attempt } from "@/components/flash.component";
-import { FilterChips } from "@/components/form/choice-field.component";
+import { FilterChips, optionsOf } from "@/components/form/choice-field.component";
 import { SelectBox } from "@/components/form/select-field.component";
 import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
-import { confirm } from "@/components/sheet/prompts.component";
 import { Columns } from "@/components/stack.component";
 import { RatingSummary } from "@/layouts/reviews/rating-summary.component";
 import { ReviewCard } from "@/layouts/reviews/review-card.component";
 import { useRouteOptions } from "@/scenes/shared/use-options";
 import { useMutation } from "@/store/use-mutation";
-import { usePagedQuery } from "@/store/use-paged-query";
+import { usePagedQuery, useWholeList } from "@/store/use-paged-query";
 import { useQuery } from "@/store/use-query";
 
-import { ReplySheet } from "./reply-sheet.component";
 import { useNewlyRead } from "./use-newly-read";
+import { useReviewActions } from "./use-review-actions";
 
-const REPLY_STATES = [
-	{ value: false, label: "All" },
-	{ value: true, label: "Unreplied" },
-];
+type View = "all" | "unread" | "unreplied";
+
+const VIEWS = optionsOf<View>({ all: "All", unread: "Unread", unreplied: "Unreplied" });
 const RATINGS = [
 	{ value: 0, label: "Any rating" },
 	...Array.from({ length: TOP_RATING }, (_, index) => TOP_RATING - index).map((value) => ({
@@ -32,41 +32,36 @@ const RATINGS = [
 ];
 const ALL_ROUTES = { value: "", label: "All routes" };
 
-const FLAG_QUESTION = {
-	title: "Flag as abusive?",
-	message: "The marketplace is told. The review stays in view and still counts in your average.",
-	confirmLabel: "Flag",
-	tone: "danger",
-} as const;
-
 export const ReviewListScene = (): ReactElement => {
-	const [unreplied, setUnreplied] = useState(false);
+	const [view, setView] = useState<View>("all");
 	const [rating, setRating] = useState(0);
 	const [routeId, setRouteId] = useState("");
-	const [replyingTo, setReplyingTo] = useState<Review>();
+	const [openedAt] = useState(Date.now);
 	const routes = useRouteOptions() ?? [];
+	const archivedRoutes = (
+		useWholeList(routeEndpoints.list, { query: { archived: true, limit: 500 } }) ?? []
+	).map((route) => ({ value: route.id, label: routeLabel(route), detail: "Archived" }));
 	const ofRoute = { routeId: routeId || undefined };
 	const reviews = usePagedQuery(reviewEndpoints.list, {
-		query: { ...ofRoute, rating: rating || undefined, unreplied: unreplied || undefined },
+		query: {
+			...ofRoute,
+			rating: rating || undefined,
+			...(view === "unreplied" && { unreplied: true }),
+			// Seeing a review marks it, and it must not then vanish from under the reader.
+			...(view === "unread" && { unread: true, readSince: toIso(openedAt) }),
+		},
 	});
 	const summary = useQuery(reviewEndpoints.summary, { query: ofRoute }, { keepPrevious: true }).data;
-	const [update, markRead] = [useMutation(reviewEndpoints.update), useMutation(reviewEndpoints.markRead)];
-	const isNew = useNewlyRead(reviews.data);
-
-	const onFlagPress = async ({ id, flagged }: Review): Promise<void> => {
-		if (flagged || (await confirm(FLAG_QUESTION)))
-			await attempt(
-				() => update({ id, body: { flagged: !flagged } }),
-				flagged ? "Flag removed" : "Review flagged",
-			);
-	};
+	const markRead = useMutation(reviewEndpoints.markRead);
+	const { isNew, onSeen } = useNewlyRead();
+	const { actions, sheet } = useReviewActions();
 
 	return (
 		<Screen
 			title="Reviews"
 			body="fill"
 			actions={[
-				reviews.hasMore && {
+				reviews.data?.length !== 0 && {
 					label: "Mark all read",
 					icon: "checkmark-done",
 					edits: true,
@@ -83,25 +78,19 @@ export const ReviewListScene = (): ReactElement => {
 							<SelectBox
 								label="Route"
 								hideLabel
-								options={[ALL_ROUTES, ...routes]}
+								options={[ALL_ROUTES, ...routes, ...archivedRoutes]}
 								value={routeId}
 								onChange={setRouteId}
 							/>
 							<SelectBox label="Rating" hideLabel options={RATINGS} value={rating} onChange={setRating} />
 						</Columns>
-						<FilterChips label="Show" options={REPLY_STATES} value={unreplied} onChange={setUnreplied} />
+						<FilterChips label="Show" options={VIEWS} value={view} onChange={setView} />
 					</>
 				}
-				renderItem={(review) => (
-					<ReviewCard
-						review={review}
-						isNew={isNew(review)}
-						onReplyPress={() => setReplyingTo(review)}
-						onFlagPress={() => onFlagPress(review)}
-					/>
-				)}
+				renderItem={(review) => <ReviewCard review={review} isNew={isNew(review)} {...actions} />}
+				onItemsSeen={onSeen}
 				empty={
-					unreplied || rating || routeId
+					view !== "all" || rating || routeId
 						? {
 								icon: "search-outline",
 								title: "No reviews match",
@@ -114,7 +103,7 @@ export const ReviewListScene = (): ReactElement => {
 							}
 				}
 			/>
-			{replyingTo && <ReplySheet review={replyingTo} onClose={() => setReplyingTo(undefined)} />}
+			{sheet}
 		</Screen>
 	);
 };

@@ -1,5 +1,5 @@
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
-import { and, eq, inArray, not, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, not, or, sql } from "drizzle-orm";
 
 import { only } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
@@ -20,7 +20,8 @@ const newestFirst = keyset<NamedReview>({
 });
 
 const list = route(reviewEndpoints.list, async ({ db, actor, query }) => {
-	const { rating, routeId, unreplied } = query;
+	const { rating, routeId, unreplied, unread, readSince } = query;
+	const isJustRead = readSince ? gte(reviews.updatedAt, Date.parse(readSince)) : undefined;
 	const rows = await selectReviews(db)
 		.where(
 			and(
@@ -29,6 +30,8 @@ const list = route(reviewEndpoints.list, async ({ db, actor, query }) => {
 				routeId ? eq(reviews.routeId, routeId) : undefined,
 				unreplied === true ? isUnreplied : undefined,
 				unreplied === false ? not(isUnreplied) : undefined,
+				unread === true ? or(isUnread, isJustRead) : undefined,
+				unread === false ? not(isUnread) : undefined,
 				newestFirst.where(query),
 			),
 		)

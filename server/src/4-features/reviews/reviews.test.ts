@@ -1,7 +1,8 @@
-import { MINUTE } from "@bus-console/domain/calendar";
+import { MINUTE, toIso } from "@bus-console/domain/calendar";
 import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
 import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
 import { channelClientFor } from "../../testing/sample-callers";
@@ -108,4 +109,22 @@ test("reading feeds the Dashboard, stays within the company, and is not an edit"
 		ours.admin.attempt(reviewEndpoints.update, { id, body: { reply: "Thanks", updatedAt } });
 	expect((await reply()).status).toBe(200);
 	expect((await reply()).body.code).toBe("stale_edit");
+});
+
+test("a cancelled trip takes no new review, and an earlier one can still be repeated", async () => {
+	const { admin, trip, push } = await setUp();
+	const first = await push(1);
+	await admin.call(tripEndpoints.cancel, { id: trip.id, body: {} });
+	await expect(push(1)).rejects.toThrow(/trip_cancelled/);
+	expect((await push(1, { externalRef: "R1", comment: "Comment 1" })).id).toBe(first.id);
+});
+
+test("the unread filter can keep those that the reader has just seen", async () => {
+	const { admin, push, listed } = await setUp();
+	const [earlier, seen] = [await push(5), await push(4), await push(3)];
+	await admin.call(reviewEndpoints.markRead, { body: { ids: [earlier.id] } });
+	server.clock.now += MINUTE;
+	await admin.call(reviewEndpoints.markRead, { body: { ids: [seen.id] } });
+	expect(await listed({ unread: true })).toEqual(["R3"]);
+	expect(await listed({ unread: true, readSince: toIso(server.clock.now) })).toEqual(["R3", "R2"]);
 });
