@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { ADMIN, endpoint, EVERY_ROLE, OFFICE, type Role, ROLES } from "./endpoint";
-import { editFields, email, id, instant, optionalText, recordFields } from "./fields";
+import { editFields, email, id, instant, optionalText, queryFlag, recordFields } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 
 export const INVITATION_DAYS = 14;
@@ -26,6 +26,24 @@ export const memberLabel = (member: Pick<Member, "name" | "email">): string => m
 
 const driverSchema = z.object({ id, name: z.string(), status: z.enum(MEMBER_STATUSES), updatedAt: instant });
 
+export const MAX_LISTED_DUTIES = 12;
+
+/** What rests on a member, for the question before they go or change role. */
+const dutiesSchema = z.object({
+	/** Scheduled and running trips that they drive. */
+	tripCount: z.number(),
+	/** The first few of those, running ones first. */
+	trips: z.array(z.object({ id, label: z.string(), isRunning: z.boolean() })),
+	/** The keys that they made, unless revoked. */
+	keys: z.array(z.object({ id, name: z.string(), lastUsedAt: instant.nullable() })),
+	isLastAdmin: z.boolean(),
+	/** The company has no other member, no bus and no route. */
+	isAlone: z.boolean(),
+});
+export type Duties = z.infer<typeof dutiesSchema>;
+
+const invitationChoice = z.object({ invitationId: id });
+
 export const memberEndpoints = {
 	list: endpoint({
 		method: "GET",
@@ -40,7 +58,12 @@ export const memberEndpoints = {
 		path: "/members",
 		summary: "Invite a person, or renew their invitation",
 		access: ADMIN,
-		body: memberInput,
+		body: memberInput.extend({
+			keepIfInvited: z
+				.boolean()
+				.optional()
+				.describe("Someone who is already invited keeps their name and role"),
+		}),
 		reply: memberSchema,
 		status: 201,
 	}),
@@ -64,6 +87,21 @@ export const memberEndpoints = {
 		path: "/members/:id",
 		summary: "Remove a member and end their sign-ins",
 		access: ADMIN,
+		query: z.object({ revokeKeys: queryFlag.optional().describe("Also revokes the keys that they made") }),
+	}),
+	duties: endpoint({
+		method: "GET",
+		path: "/members/:id/duties",
+		summary: "Read the trips that a member is to drive and the keys that they made",
+		access: ADMIN,
+		reply: dutiesSchema,
+	}),
+	ownDuties: endpoint({
+		method: "GET",
+		path: "/me/duties",
+		summary: "Read the trips that you are to drive and the keys that you made",
+		access: EVERY_ROLE,
+		reply: dutiesSchema,
 	}),
 	drivers: endpoint({
 		method: "GET",
@@ -83,9 +121,18 @@ export const memberEndpoints = {
 	join: endpoint({
 		method: "POST",
 		path: "/me/join",
-		summary: "Accept one of several invitations",
+		summary: "Accept an invitation",
 		access: "user",
-		body: z.object({ invitationId: id }),
+		body: invitationChoice.extend({
+			leaveCompany: z.boolean().optional().describe("Leaves your present company in the same step"),
+		}),
 		reply: memberSchema,
+	}),
+	decline: endpoint({
+		method: "POST",
+		path: "/me/decline",
+		summary: "Turn an invitation down",
+		access: "user",
+		body: invitationChoice,
 	}),
 };

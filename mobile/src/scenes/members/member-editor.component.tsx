@@ -7,22 +7,27 @@ import {
 	memberLabel,
 	ROLE_LABELS,
 } from "@bus-console/domain/contract/members";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
-import { attempt } from "@/components/flash.component";
+import { flash } from "@/components/flash.component";
 import { ChoiceField, optionsOf } from "@/components/form/choice-field.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { TextField } from "@/components/form/text-field.component";
 import { Fact } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
-import { confirm } from "@/components/sheet/prompts.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { useEditor } from "@/scenes/shared/use-editor";
+import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
+import { asFailure } from "@/services/api-failure";
+import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
+
+import { confirmRoleChange } from "./confirm-role-change";
+import { RemoveMemberSheet } from "./remove-member-sheet.component";
 
 const ROLE_HINTS: Record<Role, string> = {
 	admin: "Can do everything, including fares, offers and members.",
@@ -30,33 +35,38 @@ const ROLE_HINTS: Record<Role, string> = {
 	driver: "Sees only their own trips, and shares the bus's position.",
 };
 
+const invitedMessage = (invited: Member, chosenRole: Role): string =>
+	invited.role === chosenRole
+		? `${memberLabel(invited)} is invited as ${ROLE_LABELS[invited.role]}`
+		: `${memberLabel(invited)} was already invited as ${ROLE_LABELS[invited.role]}, and stays so`;
+
 const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
-	const [invite, update, remove] = [
-		useMutation(memberEndpoints.invite),
-		useMutation(memberEndpoints.update),
-		useMutation(memberEndpoints.remove),
-	];
-	const isActive = member?.status === "active";
+	const [invite, update] = [useMutation(memberEndpoints.invite), useMutation(memberEndpoints.update)];
+	const isSelf = useAccount().member?.id === member?.id;
+	const [isRemoving, setIsRemoving] = useState(false);
 	const editor = useEditor({
 		schema: memberInput,
 		defaultValues: { email: member?.email ?? "", name: member?.name ?? "", role: member?.role ?? "driver" },
 		updatedAt: member?.updatedAt,
-		savedMessage: isActive ? "Member saved" : "Invited. They can sign in now.",
-		save: (body, version) =>
-			isActive ? update({ id: member.id, body: { ...body, ...version } }) : invite({ body }),
+		savedMessage: (saved: Member): string => (member ? "Member saved" : invitedMessage(saved, role)),
+		save: async (body, version) => {
+			if (!member) return invite({ body: { ...body, keepIfInvited: true } });
+			if (body.role !== member.role && !(await confirmRoleChange(member, body.role, isSelf))) throw NOT_SAVED;
+			return update({ id: member.id, body: { ...body, ...version } });
+		},
 	});
 	const { control } = editor;
-	const role = useWatch({ control, name: "role" });
+	const role: Role = useWatch({ control, name: "role" });
 
-	const onRemovePress = async (removed: Member): Promise<void> => {
-		const question = {
-			title: `Remove ${memberLabel(removed)}?`,
-			message: "They are signed out at once, and taken off trips that have not started.",
-			confirmLabel: "Remove",
-			tone: "danger",
-		} as const;
-		if ((await confirm(question)) && (await attempt(() => remove({ id: removed.id }), "Member removed")))
-			editor.leave();
+	const onResendPress = async (invited: Member): Promise<void> => {
+		try {
+			await invite({ body: { email: invited.email, role: invited.role, keepIfInvited: true } });
+			flash(`The invitation is good for another ${INVITATION_DAYS} days`);
+		} catch (error) {
+			const { fields, message } = asFailure(error);
+			if (fields?.email) flash(`${memberLabel(invited)} has already joined`);
+			else flash(message, "danger");
+		}
 	};
 
 	return (
@@ -68,18 +78,15 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 					icon: "trash-outline",
 					tone: "danger",
 					edits: true,
-					onPress: () => onRemovePress(member),
+					onPress: () => setIsRemoving(true),
 				},
 			]}
-			footer={
-				<SaveBar
-					editor={editor}
-					label={isActive ? "Save member" : member ? "Send invitation again" : "Send invitation"}
-				/>
-			}
+			footer={<SaveBar editor={editor} label={member ? "Save member" : "Send invitation"} />}
 		>
-			{!isActive && (
-				<Notice message={`They join by signing in with this email within ${INVITATION_DAYS} days.`} />
+			{member?.status !== "active" && (
+				<Notice
+					message={`They have ${INVITATION_DAYS} days to sign in with this email and join. Anyone who is in another company is asked whether to switch.`}
+				/>
 			)}
 			<Card>
 				{member ? (
@@ -103,6 +110,17 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 					hint={ROLE_HINTS[role]}
 				/>
 			</Card>
+			{member?.status === "invited" && (
+				<Button
+					label="Send invitation again"
+					appearance="outline"
+					edits
+					onPress={() => onResendPress(member)}
+				/>
+			)}
+			{member && isRemoving && (
+				<RemoveMemberSheet member={member} onClose={() => setIsRemoving(false)} onRemoved={editor.leave} />
+			)}
 		</Screen>
 	);
 };

@@ -13,9 +13,10 @@ import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
+import { InvitationCards } from "./invitation-cards.component";
 import { useLeaveCompany } from "./use-leave-company";
 
-/** The top of every role's home: the demo's label, the company just joined, and a pending deletion. */
+/** The top of every role's home: the demo's label, the company just joined, invitations, and a pending deletion. */
 export const CompanyNotices = (): ReactElement => {
 	const navigation = useNavigation();
 	const { company, member, justJoined } = useAccount();
@@ -41,6 +42,7 @@ export const CompanyNotices = (): ReactElement => {
 					</Columns>
 				</Card>
 			)}
+			<InvitationCards />
 			{company?.deletionRequestedAt && (
 				<Notice
 					tone="danger"

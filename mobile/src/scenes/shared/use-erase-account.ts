@@ -6,9 +6,11 @@ import { callApi } from "@/services/api-client.service";
 import { signOut } from "@/store/session";
 import { useAccount } from "@/store/use-account";
 
+import { confirmLeaving } from "./confirm-leaving";
+
 /** Asks, then erases. */
 export const useEraseAccount = (): (() => Promise<void>) => {
-	const { email } = useAccount();
+	const { email, member } = useAccount();
 	return async () => {
 		const question = {
 			title: `Erase ${email}?`,
@@ -16,7 +18,7 @@ export const useEraseAccount = (): (() => Promise<void>) => {
 			confirmLabel: "Erase",
 			tone: "danger",
 		} as const;
-		if (await confirm(question))
+		if (await (member ? confirmLeaving : confirm)(question))
 			await attempt(() => callApi(deletionEndpoints.eraseAccount).then(signOut), "Your account is erased");
 	};
 };

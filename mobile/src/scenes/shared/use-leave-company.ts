@@ -1,10 +1,11 @@
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 
 import { attempt } from "@/components/flash.component";
-import { confirm } from "@/components/sheet/prompts.component";
 import { callApi } from "@/services/api-client.service";
 import { forgetCachedData } from "@/store/session";
 import { useAccount } from "@/store/use-account";
+
+import { confirmLeaving } from "./confirm-leaving";
 
 /** Asks, then leaves. */
 export const useLeaveCompany = (): (() => Promise<void>) => {
@@ -14,8 +15,8 @@ export const useLeaveCompany = (): (() => Promise<void>) => {
 			title: `Leave ${company?.name}?`,
 			message: "You will need a new invitation to come back.",
 			confirmLabel: "Leave",
-			tone: "danger",
-		} as const;
-		if (await confirm(question)) await attempt(() => callApi(memberEndpoints.leave).then(forgetCachedData));
+		};
+		if (await confirmLeaving(question))
+			await attempt(() => callApi(memberEndpoints.leave).then(forgetCachedData));
 	};
 };

@@ -78,7 +78,7 @@ const account = route(authEndpoints.account, async ({ db, actor, now }) => {
 				}
 			: null,
 		justJoined: member?.justJoined ?? false,
-		invitations: member ? [] : await openInvitations(db, actor.email, now),
+		invitations: await openInvitations(db, actor.email, now),
 	};
 });
 

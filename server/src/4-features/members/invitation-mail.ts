@@ -16,11 +16,12 @@ const invitationMail = (
 	to: email,
 	subject: `${companyName} has invited you to Bus Console`,
 	text: [
-		`${companyName} has added you to Bus Console. Your role: ${ROLE_LABELS[role]}.`,
+		`${companyName} has invited you to Bus Console. Your role: ${ROLE_LABELS[role]}.`,
 		`Open ${consoleUrl ?? "the app"} and sign in with this email address within ${INVITATION_DAYS} days.`,
+		"If you are already in a company there, your home screen asks whether to switch.",
 		"If you do not know this company, ignore this message.\n",
 	].join("\n\n"),
-	terminalLine: `Invitation for ${email}: they can sign in now`,
+	terminalLine: `Invitation for ${email}: they can accept it now`,
 });
 
 /** Anyone can make a company, so without this anyone could flood an address by renewing its invitation. */

@@ -1,7 +1,7 @@
 import { DAY, type Instant } from "@bus-console/domain/calendar";
-import { INVITATION_DAYS, type memberInput } from "@bus-console/domain/contract/members";
+import type { BodyOf } from "@bus-console/domain/contract/endpoint";
+import { INVITATION_DAYS, type memberEndpoints } from "@bus-console/domain/contract/members";
 import { and, eq, gt } from "drizzle-orm";
-import type { z } from "zod";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { type Db, only } from "../../platform/database/database";
@@ -17,7 +17,7 @@ const INVITATIONS_PER_DAY = 2000;
 export const invite = async (
 	db: Db,
 	actor: MemberActor,
-	input: z.infer<typeof memberInput>,
+	{ keepIfInvited, ...input }: BodyOf<typeof memberEndpoints.invite>,
 	now: Instant,
 ): Promise<MemberRow> => {
 	await lockOperator(db, actor);
@@ -34,8 +34,11 @@ export const invite = async (
 	) {
 		throw tooManyRequests(`A company can invite ${INVITATIONS_PER_DAY} people a day.`);
 	}
+	const kept = keepIfInvited && known?.status === "invited" ? known : undefined;
 	const invitation = {
-		...input,
+		email: input.email,
+		role: kept?.role ?? input.role,
+		name: kept?.name || input.name || known?.name,
 		status: "invited" as const,
 		invitationExpiresAt: now + INVITATION_DAYS * DAY,
 	};
@@ -46,7 +49,7 @@ export const invite = async (
 				.values({ ...invitation, operatorId: actor.operatorId, ...created(now) })
 				.returning(),
 		);
-	if (input.role !== "driver") await unassignDriver(db, known, now, actor.memberId);
+	if (invitation.role !== "driver") await unassignDriver(db, known, now, actor.memberId);
 	return only(
 		await db
 			.update(members)

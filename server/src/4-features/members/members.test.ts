@@ -1,10 +1,12 @@
-import { DAY } from "@bus-console/domain/calendar";
+import { DAY, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import { describeLostTrips } from "@bus-console/domain/members";
 import { expect, test } from "vitest";
 
+import { readOperator } from "../../1-records/queries/operators";
 import { type Company, newEmail } from "../../testing/company";
 import { startTestServer } from "../../testing/test-server";
 
@@ -95,4 +97,82 @@ test("renewing an invitation again and again does not flood the address with mai
 	expect((await invite(company, email)).status).toBe("invited");
 	await invite(await server.newCompany(), email);
 	expect(server.mails.filter(({ to }) => to === email)).toHaveLength(5 + 1);
+});
+
+test("a driver's duties name the running trip first, and count those beyond the list", async () => {
+	const { admin, addMember, addTrip } = await server.newCompany();
+	const driver = await addMember("driver");
+	const { id } = driver.member;
+	await addTrip({ driverMemberId: id, departAt: "2027-03-11T21:30:00+05:30", repeatUntil: "2027-03-23" });
+	const running = await addTrip({ driverMemberId: id, departAt: "2027-03-10T10:30:00+05:30" });
+	await driver.call(tripEndpoints.start, { id: running.id, body: {} });
+
+	const duties = await admin.call(memberEndpoints.duties, { id });
+	expect(await driver.call(memberEndpoints.ownDuties)).toEqual(duties);
+	const lines = describeLostTrips(duties).split("\n");
+	expect([...lines.slice(0, 5), lines.at(-1)]).toEqual([
+		"On the road now, and no longer tracked by phone until it has another driver:",
+		"• Bengaluru – Hyderabad, Wed 10 Mar, 10:30",
+		"",
+		"13 scheduled trips will have no driver:",
+		"• Bengaluru – Hyderabad, Thu 11 Mar, 21:30",
+		"and 2 later ones.",
+	]);
+});
+
+test("inviting a pending address again keeps its name, and its role if asked to", async () => {
+	const [{ admin }, email] = [await server.newCompany(), newEmail()];
+	const again = (body: object) =>
+		admin.call(memberEndpoints.invite, { body: { email, role: "driver", ...body } });
+	await again({ role: "staff", name: "Asha" });
+	server.clock.now += DAY;
+	expect(await again({ name: "", keepIfInvited: true })).toMatchObject({
+		name: "Asha",
+		role: "staff",
+		invitationExpiresAt: toIso(server.clock.now + 14 * DAY),
+	});
+	expect(await again({ name: "" })).toMatchObject({ name: "Asha", role: "driver" });
+});
+
+test("someone in another company sees the invitation, and can decline it or switch", async () => {
+	const [theirs, first, second] = [
+		await server.newCompany(),
+		await server.newCompany(),
+		await server.newCompany(),
+	];
+	const staff = await theirs.addMember("staff");
+	const [declined, accepted] = [
+		await invite(first, staff.member.email),
+		await invite(second, staff.member.email),
+	];
+	await theirs.admin.call(memberEndpoints.decline, { body: { invitationId: accepted.id } });
+	await staff.call(memberEndpoints.decline, { body: { invitationId: declined.id } });
+	expect((await staff.call(authEndpoints.account)).invitations).toMatchObject([{ id: accepted.id }]);
+
+	const join = (invitationId: string, leaveCompany?: boolean) =>
+		staff.attempt(memberEndpoints.join, { body: { invitationId, leaveCompany } });
+	expect((await join(accepted.id)).body.code).toBe("already_in_company");
+	expect((await join(declined.id, true)).status).toBe(422);
+	expect((await staff.call(authEndpoints.account)).company?.id).toBe(theirs.operator.id);
+	await join(accepted.id, true);
+	expect((await staff.call(authEndpoints.account)).company?.id).toBe(second.operator.id);
+	expect((await theirs.admin.call(memberEndpoints.list)).items).toHaveLength(1);
+});
+
+test("the last admin can switch only out of a company that is empty, which is then deleted", async () => {
+	const [empty, working, inviter] = [
+		await server.newCompany(),
+		await server.newCompany(),
+		await server.newCompany(),
+	];
+	await working.addBus();
+	const switchOver = async ({ admin, email }: Company) =>
+		admin.attempt(memberEndpoints.join, {
+			body: { invitationId: (await invite(inviter, email)).id, leaveCompany: true },
+		});
+	expect((await switchOver(working)).body.code).toBe("last_admin");
+	expect((await switchOver(empty)).status).toBe(200);
+	expect((await readOperator(server.db, { operatorId: empty.operator.id })).deletionRequestedAt).toBe(
+		server.clock.now,
+	);
 });

@@ -1,16 +1,17 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import type { Account } from "@bus-console/domain/contract/auth";
-import { and, eq, gt, ne, type SQL } from "drizzle-orm";
+import { LAST_ADMIN_MESSAGE } from "@bus-console/domain/members";
+import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
 
 import { type Db, lockNamed } from "../../platform/database/database";
 import { edited, touched } from "../../platform/database/records";
-import { ownedBy } from "../../platform/database/tenancy";
 import { conflict, invalid } from "../../platform/errors";
 import { isScheduledTrip } from "../../1-records/queries/trips";
 import { type MemberRow, members } from "../../1-records/tables/members";
 import { operators } from "../../1-records/tables/operators";
 import { trips } from "../../1-records/tables/trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
+import { isAloneInEmptyCompany, isLastAdmin } from "./duties";
 
 export const lockUser = (db: Db, userId: string): Promise<void> => lockNamed(db, `user:${userId}`);
 
@@ -28,7 +29,7 @@ export const requireNoCompany = async (db: Db, userId: string): Promise<void> =>
 		throw conflict("already_in_company", "You are already in a company. Leave it first.");
 };
 
-const isOpenInvitation = (email: string, now: Instant): SQL | undefined =>
+export const isOpenInvitation = (email: string, now: Instant): SQL | undefined =>
 	and(eq(members.email, email), eq(members.status, "invited"), gt(members.invitationExpiresAt, now));
 
 export const openInvitations = (db: Db, email: string, now: Instant): Promise<Account["invitations"]> =>
@@ -58,18 +59,7 @@ export const joinByInvitation = async (
 
 /** The operator must be locked. */
 export const refuseLosingLastAdmin = async (db: Db, member: MemberRow): Promise<void> => {
-	if (member.role !== "admin" || member.status !== "active") return;
-	const others = await db.$count(
-		members,
-		and(
-			ownedBy(members, member),
-			eq(members.role, "admin"),
-			eq(members.status, "active"),
-			ne(members.id, member.id),
-		),
-	);
-	if (others === 0)
-		throw conflict("last_admin", "A company needs an admin. Make someone else an admin first.");
+	if (await isLastAdmin(db, member)) throw conflict("last_admin", LAST_ADMIN_MESSAGE);
 };
 
 /** Takes a member off the trips that have not started. */
@@ -83,7 +73,15 @@ export const unassignDriver = async (
 	await changeTrips(db, isTheirs, { now, by }, toEach({ set: { driverMemberId: null } }));
 };
 
-/** The operator must be locked. The row stays, since past trips name their driver. */
+/** The row stays, since past trips name their driver. */
+export const markRemoved = async (db: Db, member: MemberRow, now: Instant): Promise<void> => {
+	await db
+		.update(members)
+		.set({ status: "removed", userId: null, invitationExpiresAt: null, ...edited(members, now) })
+		.where(eq(members.id, member.id));
+};
+
+/** The operator must be locked. */
 export const endMembership = async (
 	db: Db,
 	member: MemberRow,
@@ -92,8 +90,15 @@ export const endMembership = async (
 ): Promise<void> => {
 	await refuseLosingLastAdmin(db, member);
 	await unassignDriver(db, member, now, by);
+	await markRemoved(db, member, now);
+};
+
+/** For someone who is joining another company. An empty one that they leave to nobody is deleted. */
+export const leaveForAnother = async (db: Db, member: MemberRow, now: Instant): Promise<void> => {
+	if (!(await isAloneInEmptyCompany(db, member))) return endMembership(db, member, now);
+	await markRemoved(db, member, now);
 	await db
-		.update(members)
-		.set({ status: "removed", userId: null, invitationExpiresAt: null, ...edited(members, now) })
-		.where(eq(members.id, member.id));
+		.update(operators)
+		.set({ deletionRequestedAt: now, ...touched(operators, now) })
+		.where(and(eq(operators.id, member.operatorId), isNull(operators.deletionRequestedAt)));
 };

@@ -7,17 +7,26 @@ import type { MemberActor } from "../../platform/access/actors";
 import { type Db, only } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { edited, refuseStaleEdit } from "../../platform/database/records";
-import { lockOperator, ownedBy } from "../../platform/database/tenancy";
+import { lockOperator, ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { found } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { memberView } from "../../1-records/queries/members";
 import { readOperator } from "../../1-records/queries/operators";
+import { channelKeys } from "../../1-records/tables/channel-keys";
 import { type MemberRow, members } from "../../1-records/tables/members";
 import { sessions } from "../../1-records/tables/sign-ins";
+import { isLiveKeyOf, readDuties } from "./duties";
 import { mailInvitation } from "./invitation-mail";
 import { invite } from "./invitations";
-import { endMembership, joinByInvitation, refuseLosingLastAdmin, unassignDriver } from "./membership";
+import {
+	endMembership,
+	isOpenInvitation,
+	joinByInvitation,
+	leaveForAnother,
+	refuseLosingLastAdmin,
+	unassignDriver,
+} from "./membership";
 
 const byEmail = keyset<MemberRow>({
 	by: [members.email],
@@ -40,8 +49,8 @@ const findMembers = (
 		.limit(query.limit + 1);
 
 /** The row is locked as well as the operator, since accepting an invitation locks only the row. */
-const lockMember = async (db: Db, actor: MemberActor, id: string): Promise<MemberRow> => {
-	await lockOperator(db, actor);
+const lockMember = async (db: Db, tenant: Tenant, id: string): Promise<MemberRow> => {
+	await lockOperator(db, tenant);
 	return found(await db.select().from(members).where(eq(members.id, id)).for("no key update"));
 };
 
@@ -81,8 +90,19 @@ const create = route(
 	{ ownTransaction: true },
 );
 
+const readMember = async (db: Db, id: string): Promise<MemberRow> =>
+	found(await db.select().from(members).where(eq(members.id, id)));
+
 const read = route(memberEndpoints.read, async ({ db, params }) =>
-	memberView(found(await db.select().from(members).where(eq(members.id, params.id)))),
+	memberView(await readMember(db, params.id)),
+);
+
+const duties = route(memberEndpoints.duties, async ({ db, params }) =>
+	readDuties(db, await readMember(db, params.id)),
+);
+
+const ownDuties = route(memberEndpoints.ownDuties, async ({ db, actor }) =>
+	readDuties(db, await readMember(db, actor.memberId)),
 );
 
 const update = route(
@@ -106,9 +126,14 @@ const update = route(
 	},
 );
 
-const remove = route(memberEndpoints.remove, async ({ db, actor, params, now }) => {
+const remove = route(memberEndpoints.remove, async ({ db, actor, params, query, now }) => {
 	const member = await lockMember(db, actor, params.id);
 	await endMembership(db, member, now, actor.memberId);
+	if (query.revokeKeys)
+		await db
+			.update(channelKeys)
+			.set({ revokedAt: now, ...edited(channelKeys, now) })
+			.where(isLiveKeyOf(member));
 	if (member.userId) await db.delete(sessions).where(eq(sessions.userId, member.userId));
 });
 
@@ -120,10 +145,20 @@ const acknowledge = route(memberEndpoints.acknowledge, async ({ db, actor }) => 
 	await db.update(members).set({ justJoined: false }).where(eq(members.id, actor.memberId));
 });
 
-const join = route(memberEndpoints.join, async ({ db, actor, body, now }) =>
-	memberView(await joinByInvitation(db, actor, body.invitationId, now)),
-);
+const join = route(memberEndpoints.join, async ({ db, actor, body, now }) => {
+	if (body.leaveCompany && actor.kind === "member")
+		await leaveForAnother(db, await lockMember(db, actor, actor.memberId), now);
+	return memberView(await joinByInvitation(db, actor, body.invitationId, now));
+});
+
+/** Declining one that has gone already changes nothing. */
+const decline = route(memberEndpoints.decline, async ({ db, actor, body, now }) => {
+	const isInvitation = and(eq(members.id, body.invitationId), isOpenInvitation(actor.email, now));
+	const [invitation] = await db.select().from(members).where(isInvitation);
+	const member = invitation && (await lockMember(db, invitation, invitation.id));
+	if (member?.status === "invited") await endMembership(db, member, now);
+});
 
 export const membersModule: Module = {
-	routes: [list, drivers, create, read, update, remove, leave, acknowledge, join],
+	routes: [list, drivers, create, read, duties, ownDuties, update, remove, leave, acknowledge, join, decline],
 };
