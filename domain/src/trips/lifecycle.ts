@@ -78,7 +78,6 @@ export const isMissed = (
 export const isMissedTrip = (trip: Trip, now: Instant): boolean =>
 	isMissed(
 		{
-			endedAutomatically: trip.untracked,
 			...trip,
 			...timesOf(trip),
 			endedAt: trip.endedAt === null ? null : Date.parse(trip.endedAt),
