@@ -42,6 +42,9 @@ export const SWITCH_CAUSES = [
 ] as const;
 export type SwitchCause = (typeof SWITCH_CAUSES)[number];
 
+export const HAND_ACTIONS = ["paused", "resumed"] as const;
+export type HandAction = (typeof HAND_ACTIONS)[number];
+
 export const MAX_OPEN_OFFERS = 1000;
 export const MAX_WINDOW_HOURS = 365 * 24;
 export const MAX_BLACKOUT_DATES = 366;

@@ -45,6 +45,8 @@ export const bookings = pgTable(
 		offerId: uuid(),
 		/** What the offer took off the whole booking. */
 		discount: paise().notNull().default(0),
+		/** What the next best offer would have taken off instead. */
+		nextBestDiscount: paise().notNull().default(0),
 		steps: jsonb().$type<PriceStep[]>().notNull(),
 		bookedAt: instant().notNull(),
 		cancelledAt: instant(),

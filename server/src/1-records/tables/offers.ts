@@ -1,4 +1,5 @@
 import {
+	HAND_ACTIONS,
 	OFFER_SETTINGS,
 	OFFER_STATUSES,
 	OFFER_TYPES,
@@ -30,6 +31,7 @@ export const offers = pgTable(
 		validTo: date().notNull(),
 		weekdays: integer().array().notNull(),
 		blackoutDates: text().array().notNull(),
+		skipFestivalDays: boolean().notNull().default(false),
 		windowHours: integer(),
 		startOccPct: integer(),
 		stopOccPct: integer(),
@@ -55,10 +57,6 @@ export const offerVersions = pgTable("offer_versions", {
 	version: uuid().notNull(),
 });
 
-const tripId = () =>
-	uuid()
-		.notNull()
-		.references(() => trips.id, { onDelete: "cascade" });
 const offerId = () =>
 	uuid()
 		.notNull()
@@ -70,14 +68,20 @@ export const offerSwitches = pgTable(
 		id: uuid().primaryKey().$defaultFn(newId),
 		operatorId: operatorId(),
 		offerId: offerId(),
-		tripId: tripId(),
+		/** Null for a pause or resume of the whole offer, which has no seats either. */
+		tripId: uuid().references(() => trips.id, { onDelete: "cascade" }),
 		isOn: boolean().notNull(),
 		cause: text({ enum: SWITCH_CAUSES }).notNull(),
+		action: text({ enum: HAND_ACTIONS }),
 		seats: integer().notNull(),
 		seatsSold: integer().notNull(),
 		at: instant().notNull(),
 	},
-	(table) => [index().on(table.offerId, table.at, table.id), index().on(table.tripId)],
+	(table) => [
+		index().on(table.offerId, table.at, table.id),
+		index().on(table.tripId, table.offerId),
+		index().on(table.isOn, table.at),
+	],
 );
 
 /** An operator's saved offers whose trips the channel has not all been shown again. Each save replaces the `id`. */

@@ -73,8 +73,9 @@ const history = route(offerEndpoints.switches, async ({ db, params, query }) => 
 	return latestFirst.page(
 		rows,
 		query,
-		({ entry: { operatorId, offerId, at, ...entry }, departAt, ...names }) => ({
+		({ entry: { operatorId, offerId, action, at, ...entry }, departAt, ...names }) => ({
 			...entry,
+			tripId: entry.tripId!,
 			...names,
 			departAt: toIso(departAt),
 			occupancyPct: occupancyPct(entry),
