@@ -45,6 +45,7 @@ export const channelTripSchema = tripSchema
 	})
 	.extend({
 		baseFare: z.number(),
+		fareOnSale: z.number().describe("The whole way now: `baseFare` with its demand step, before offers"),
 		seatsLeft: z.number(),
 		onSale: z
 			.boolean()

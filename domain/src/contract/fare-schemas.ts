@@ -3,6 +3,7 @@ import { z } from "zod";
 import { daysBetween, eachDay } from "../calendar";
 import { type AdjustmentKind, BULK_ADJUSTMENTS, RULE_ADJUSTMENTS } from "../fares/adjustment";
 import { covers } from "../fares/days";
+import { MAX_DEMAND_STEPS } from "../fares/demand";
 import { isSameClass } from "../fares/tariff";
 import { BUS_TYPES } from "./buses";
 import {
@@ -16,6 +17,7 @@ import {
 	recordFields,
 	text,
 	weekdays,
+	wholeNumber,
 } from "./fields";
 import { priceStepSchema } from "./pricing";
 import { TRIP_STATES } from "./trips";
@@ -29,6 +31,29 @@ const MAX_RAISE_PCT = 500;
 const busClass = z.object({ type: z.enum(BUS_TYPES), ac: z.boolean() });
 const classFare = busClass.extend({ fare });
 
+export const demandStepSchema = z.object({
+	fromOccPct: wholeNumber(0, 99),
+	addPercent: z
+		.number({ error: "Enter a percentage" })
+		.positive("Must be more than 0")
+		.max(MAX_RAISE_PCT, `Add at most ${MAX_RAISE_PCT}%`)
+		.refine(hasTwoDecimalsAtMost, "Use at most two decimals"),
+});
+
+export const demandStepList = z
+	.array(demandStepSchema)
+	.max(MAX_DEMAND_STEPS, `A route has at most ${MAX_DEMAND_STEPS} demand steps`)
+	.superRefine((steps, context) =>
+		steps.forEach(({ fromOccPct }, index) => {
+			if (steps.findIndex((other) => other.fromOccPct === fromOccPct) < index)
+				context.addIssue({
+					code: "custom",
+					path: [index, "fromOccPct"],
+					message: `Another step starts at ${fromOccPct}%`,
+				});
+		}),
+	);
+
 export const routeFaresInput = z.object({
 	...editFields,
 	fare: fare.optional(),
@@ -40,10 +65,8 @@ export const routeFaresInput = z.object({
 			"Give each class one fare",
 		)
 		.optional(),
+	demandSteps: demandStepList.optional().describe("Replaces all the steps"),
 });
-
-/** By the pickup's id, then the drop's. Only the pairs sent change, and null takes a pair's fare away. */
-export const pairFaresInput = z.object({ ...editFields, fares: z.record(id, z.record(id, fare.nullable())) });
 
 const value = z
 	.number({ error: "Enter a number" })
@@ -136,19 +159,15 @@ export const routeFaresSchema = z.object({
 	updatedAt: instant,
 	fare: z.number(),
 	classFares: z.array(classFare),
+	demandSteps: z.array(demandStepSchema),
+	cityCount: z.number(),
 	pairCount: z.number(),
+	wholeFareRideCount: z.number().describe("The part rides that have neither a city fare nor their own"),
 	/** Those that have not ended. */
 	rules: z.array(fareRuleSchema),
 	bulkChanges: z.array(bulkChangeSchema),
 });
 export type RouteFares = z.infer<typeof routeFaresSchema>;
-
-export const pairFaresSchema = z.object({
-	updatedAt: instant,
-	standardFare: z.number(),
-	fares: z.record(z.string(), z.record(z.string(), z.number())),
-});
-export type PairFares = z.infer<typeof pairFaresSchema>;
 
 const movement = { before: z.number(), after: z.number() };
 
@@ -158,9 +177,21 @@ export const farePreviewSchema = z.object({
 	seatsSold: z.number(),
 	/** Trips that it would reach but for a fare set by hand. */
 	handSetTripCount: z.number(),
-	/** The first few of them, by departure. */
-	trips: z.array(z.object({ id, route: z.string(), departAt: instant, ...movement })),
-	/** Every day whose fare changes, with or without a trip. No `to` is for good, and no weekdays is all. */
+	/** The first few of them, by departure, with the whole way's fare on sale. */
+	trips: z.array(
+		z.object({
+			id,
+			route: z.string(),
+			departAt: instant,
+			seats: z.number(),
+			seatsSold: z.number(),
+			...movement,
+		}),
+	),
+	/** Null unless the demand steps change. Trips that are not yet as full take them later. */
+	demandSteps: z.object({ before: z.array(demandStepSchema), after: z.array(demandStepSchema) }).nullable(),
+	dayCount: z.number(),
+	/** Up to 5,000 runs of days whose fare changes, with or without a trip, cheaper ones first. No `to` is for good, and no weekdays is all. */
 	days: z.array(
 		z.object({
 			routeId: id,
@@ -175,14 +206,14 @@ export const farePreviewSchema = z.object({
 	),
 	pairCount: z.number(),
 	cheaperPairCount: z.number(),
-	/** The first few of them, cheaper ones first. */
+	/** The first few rides between stops or cities, cheaper ones first. */
 	pairs: z.array(z.object({ from: z.string(), to: z.string(), ...movement })),
 });
 export type FarePreview = z.infer<typeof farePreviewSchema>;
 
 export const fareDaySchema = z.object({
 	day,
-	/** The lowest of the day's trips, or else of a bus without a class fare. Null for a past day without trips. */
+	/** The lowest `fareOnSale` of the day's trips, or else of a bus without a class fare. Null for a past day without trips. */
 	fare: z.number().nullable(),
 	occupancyPct: z.number().nullable(),
 	ruleId: id.nullable(),
@@ -193,8 +224,12 @@ export const fareDaySchema = z.object({
 			id,
 			departAt: instant,
 			busName: z.string(),
+			bus: busClass,
 			state: z.enum(TRIP_STATES),
 			baseFare: z.number(),
+			/** With the demand step that it has reached, until the trip is over. */
+			fareOnSale: z.number(),
+			demandStep: demandStepSchema.nullable(),
 			fareSetByHand: z.boolean(),
 			seats: z.number(),
 			seatsSold: z.number(),
@@ -203,7 +238,16 @@ export const fareDaySchema = z.object({
 });
 export type FareDay = z.infer<typeof fareDaySchema>;
 
-export const FARE_EVENT_KINDS = ["standard", "class", "pair", "rule", "bulk", "hand_set"] as const;
+export const FARE_EVENT_KINDS = [
+	"standard",
+	"class",
+	"city",
+	"pair",
+	"demand",
+	"rule",
+	"bulk",
+	"hand_set",
+] as const;
 
 export const fareEventSchema = z.object({
 	...recordFields,
@@ -212,6 +256,9 @@ export const fareEventSchema = z.object({
 	tripId: id.nullable(),
 	kind: z.enum(FARE_EVENT_KINDS),
 	summary: z.string(),
+	moveCount: z
+		.number()
+		.describe("The rides that are too many for the summary. `/fare-events/:id` lists them"),
 	/** Null once that person's account is erased. */
 	by: z.string().nullable(),
 	tripCount: z.number(),

@@ -10,14 +10,19 @@ import {
 	fareRuleEdit,
 	fareRuleInput,
 	fareRuleSchema,
-	pairFaresInput,
-	pairFaresSchema,
 	routeFaresInput,
 	routeFaresSchema,
 } from "./fare-schemas";
 import { day, id } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { priceStepSchema } from "./pricing";
+import {
+	cityFaresInput,
+	cityFaresSchema,
+	pairFaresInput,
+	pairFaresSchema,
+	rideMoveSchema,
+} from "./ride-fare-schemas";
 
 const previewing = <const Path extends string>(path: Path) =>
 	({
@@ -32,19 +37,35 @@ export const fareEndpoints = {
 	read: endpoint({
 		method: "GET",
 		path: "/routes/:id/fares",
-		summary: "Read a route's standard and class fares, rules and bulk changes",
+		summary: "Read a route's standard and class fares, demand steps, rules and bulk changes",
 		access: OFFICE,
 		reply: routeFaresSchema,
 	}),
 	update: endpoint({
 		method: "PATCH",
 		path: "/routes/:id/fares",
-		summary: "Change a route's standard fare, or replace its class fares",
+		summary: "Change a route's standard fare, or replace its class fares or demand steps",
 		access: ADMIN,
 		body: routeFaresInput,
 		reply: routeFaresSchema,
 	}),
 	previewUpdate: endpoint({ ...previewing("/routes/:id/fares/preview"), body: routeFaresInput }),
+	readCities: endpoint({
+		method: "GET",
+		path: "/routes/:id/city-fares",
+		summary: "Read a route's fares between cities",
+		access: OFFICE,
+		reply: cityFaresSchema,
+	}),
+	updateCities: endpoint({
+		method: "PATCH",
+		path: "/routes/:id/city-fares",
+		summary: "Set fares between cities; null takes one away",
+		access: ADMIN,
+		body: cityFaresInput,
+		reply: cityFaresSchema,
+	}),
+	previewCities: endpoint({ ...previewing("/routes/:id/city-fares/preview"), body: cityFaresInput }),
 	readPairs: endpoint({
 		method: "GET",
 		path: "/routes/:id/pair-fares",
@@ -78,7 +99,10 @@ export const fareEndpoints = {
 		path: "/trips/:id/fare",
 		summary: "Explain a trip's fare, and give the one that its route would set",
 		access: OFFICE,
-		reply: z.object({ steps: z.array(priceStepSchema), routeFare: z.number() }),
+		reply: z.object({
+			steps: z.array(priceStepSchema),
+			routeFare: z.number().describe("With the demand step that the trip has reached"),
+		}),
 	}),
 	history: endpoint({
 		method: "GET",
@@ -87,6 +111,13 @@ export const fareEndpoints = {
 		access: OFFICE,
 		query: pageQuery.extend({ routeId: id.optional() }),
 		reply: pageOf(fareEventSchema),
+	}),
+	eventMoves: endpoint({
+		method: "GET",
+		path: "/fare-events/:id",
+		summary: "List every ride that one entry of the history repriced",
+		access: OFFICE,
+		reply: z.object({ moves: z.array(rideMoveSchema) }),
 	}),
 };
 

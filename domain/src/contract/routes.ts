@@ -15,6 +15,7 @@ import {
 	wholeNumber,
 } from "./fields";
 import { pageOf, pageQuery } from "./paging";
+import { cityFareList, rideMoveSchema } from "./ride-fare-schemas";
 
 export { STOP_KINDS, type StopKind };
 export const STOP_KIND_LABELS: Record<StopKind, string> = { pickup: "Pickup", drop: "Drop", both: "Both" };
@@ -108,6 +109,9 @@ const routeImpactSchema = z.object({
 	seatsSold: z.number().describe("The seats sold on those trips"),
 	seatsWithChangedPickup: z.number().describe("Those of them whose pickup gets another time or place"),
 	changesFare: z.boolean(),
+	fareChanges: z
+		.array(rideMoveSchema)
+		.describe("Each fare of a part ride that the new stops remove or change"),
 	clashes,
 });
 export type RouteImpact = z.infer<typeof routeImpactSchema>;
@@ -129,7 +133,7 @@ export const routeEndpoints = {
 		path: "/routes",
 		summary: "Add a route",
 		access: ADMIN,
-		body: routeInput,
+		body: routeInput.safeExtend({ cityFares: cityFareList.optional() }),
 		reply: routeDetailSchema,
 		status: 201,
 	}),

@@ -1,13 +1,25 @@
 import type { Day } from "../calendar";
 import type { BusClass } from "../contract/buses";
+import type { BulkChange, FareRule, RouteFares } from "../contract/fare-schemas";
 import { MAX_FARE } from "../contract/fields";
 import { ONE_RUPEE, type Paise, toPaise } from "../money";
-import type { Adjustment } from "./adjustment";
+import { type Adjustment, adjustmentOf } from "./adjustment";
 import { type DemandStep, withStep } from "./demand";
-import { baseFareOf, type Tariff } from "./tariff";
+import { baseFareOf, type Modifier, type Tariff } from "./tariff";
+
+const modifierOfView = (view: FareRule | BulkChange): Modifier => ({ ...view, ...adjustmentOf(view) });
+
+/** Right from today on. */
+export const tariffOfView = ({ fare, classFares, rules, bulkChanges, demandSteps }: RouteFares): Tariff => ({
+	standard: toPaise(fare),
+	classFares: classFares.map((classFare) => ({ ...classFare, fare: toPaise(classFare.fare) })),
+	rules: rules.map(modifierOfView),
+	bulkChanges: bulkChanges.map(modifierOfView),
+	demandSteps,
+});
 
 /** The tariff once `day` has a rule to itself. Being the newest of the shortest, that rule wins. */
-export const withDayRule = (tariff: Tariff, day: Day, adjustment: Adjustment): Tariff => ({
+const withDayRule = (tariff: Tariff, day: Day, adjustment: Adjustment): Tariff => ({
 	...tariff,
 	rules: [...tariff.rules, { id: "", name: "", from: day, to: day, weekdays: [], ...adjustment }],
 });
@@ -27,11 +39,11 @@ export const ruleForDayFare = (
 	tariff: Tariff,
 	{ day, bus, step }: { day: Day; bus: BusClass | null; step: DemandStep | undefined },
 	wanted: Paise,
-): Adjustment => {
+): { rule: Adjustment; fare: Paise } => {
 	const fareUnder = (rule: Adjustment): Paise =>
 		withStep(baseFareOf(withDayRule(tariff, day, rule), bus, day), step);
 	const plain: Adjustment = { adjustment: "set", hundredths: wanted };
-	if (fareUnder(plain) === wanted) return plain;
+	if (fareUnder(plain) === wanted) return { rule: plain, fare: wanted };
 
 	const ruleAdding = (amount: Paise): Adjustment => {
 		if (amount === 0) return { adjustment: "set", hundredths: tariff.standard };
@@ -43,5 +55,6 @@ export const ruleForDayFare = (
 		const tooMuch = leastPassing(1 - most, most, (count) => fareUnder(ruleAdding(count * unit)) > wanted);
 		return ruleAdding((tooMuch - 1) * unit);
 	}) as [Adjustment, Adjustment];
-	return fareUnder(inRupees) === fareUnder(inPaise) ? inRupees : inPaise;
+	const fare = fareUnder(inPaise);
+	return { rule: fareUnder(inRupees) === fare ? inRupees : inPaise, fare };
 };

@@ -2,6 +2,7 @@ import { addDays, type Day, daysBetween, eachDay, formatDay, weekdayOf } from ".
 import { type BusClass, busClassLabel } from "../contract/buses";
 import { MAX_FARE } from "../contract/fields";
 import { formatPaise, ONE_RUPEE, type Paise, toPaise } from "../money";
+import { describeStep, withStep } from "./demand";
 import { isSameClass, type Tariff, tariffOn, workOut } from "./tariff";
 
 /** Days in which no rule or bulk change begins or ends, so that the first week stands for all of them. */
@@ -37,16 +38,19 @@ const HIGHEST = toPaise(MAX_FARE);
 /** A sentence about the first fare on these days that would leave the allowed range at any step. */
 export const fareProblemOn = (tariff: Tariff, days: Day[]): string | undefined => {
 	const classes = classesOf(tariff);
+	const [top] = [...tariff.demandSteps].sort((one, other) => other.addPercent - one.addPercent);
 	for (const day of days) {
 		const daily = tariffOn(tariff, day);
 		for (const bus of classes) {
-			const { exact } = workOut(daily, bus);
+			const working = workOut(daily, bus);
+			const exact = [...working.exact, ...(top ? [withStep(working.fare, top)] : [])];
 			const index = exact.findIndex((fare) => fare < ONE_RUPEE || fare > HIGHEST);
 			if (index < 0) continue;
 			const fare = exact[index] as Paise;
 			const causes = [...daily.rules, ...daily.bulkChanges]
-				.slice(0, index + 1)
-				.map(({ name }) => `“${name}”`);
+				.map(({ name }) => `“${name}”`)
+				.concat(top ? `the step of ${describeStep(top)}` : [])
+				.slice(0, index + 1);
 			const limit =
 				fare < ONE_RUPEE ? `less than ${formatPaise(ONE_RUPEE)}` : `more than ${formatPaise(HIGHEST)}`;
 			return `The ${bus ? `${busClassLabel(bus)} ` : ""}fare on ${formatDay(day)} would be ${formatPaise(fare)} after ${causes.join(" and ")}. A fare cannot be ${limit}.`;

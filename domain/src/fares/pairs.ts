@@ -84,40 +84,6 @@ export interface Rounding {
 export const roundedShare = (share: number, { standard, lowest, roundTo }: Rounding): Paise =>
 	between(Math.max(lowest, Math.round((standard * share) / roundTo) * roundTo), wholeRupeesIn(standard));
 
-/** A fare for every part ride: its share of the standard fare, to the nearest `roundTo`, and at least `lowest`. */
-export const fillByDistance = (
-	stops: (PairStop & LatLng)[],
-	{ standard, lowest, roundTo }: { standard: Paise; lowest: Paise; roundTo: Paise },
-): PairTable => {
-	const shares = sharesOfWay(stops);
-	return tabulatePairs(
-		stops.flatMap((pickup, from) =>
-			stops.flatMap((drop, to) => {
-				if (!isPartRide(stops, from, to)) return [];
-				const share = (shares[to] as number) - (shares[from] as number);
-				const fare = Math.max(lowest, Math.round((standard * share) / roundTo) * roundTo);
-				return { fromStopId: pickup.id, toStopId: drop.id, fare: between(fare, wholeRupeesIn(standard)) };
-			}),
-		),
-	);
-};
-
-export interface PairShift extends Omit<Pair, "fare"> {
-	/** Null where the pair has no fare of its own, and so costs the whole way's. */
-	before: Paise | null;
-	after: Paise | null;
-}
-
-export const pairShifts = (before: PairTable, after: PairTable): PairShift[] =>
-	listPairs(editPairs(before, after))
-		.map(({ fromStopId, toStopId }) => ({
-			fromStopId,
-			toStopId,
-			before: before[fromStopId]?.[toStopId] ?? null,
-			after: after[fromStopId]?.[toStopId] ?? null,
-		}))
-		.filter((shift) => shift.before !== shift.after);
-
 /** For one pickup's fares in stop order: the position of the cheapest later drop that costs less, if any does. */
 export const cheaperFurtherOn = (fares: number[]): (number | undefined)[] => {
 	const found: (number | undefined)[] = [];

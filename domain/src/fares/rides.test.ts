@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { cityFareProblems, cityFaresToSave, cityRidesOf, fillCitiesByDistance } from "./cities";
+import { pairFareProblem } from "./pairs";
 import { movesOfStopEdit, pricedRides, ridesAtWholeFare } from "./rides";
 
 const stop = (name: string, city: string, kind: "pickup" | "drop" | "both", lat: number) => ({
@@ -58,6 +59,23 @@ test("a ride costs its own fare, or else its cities', or else the whole way", ()
 test("filling by distance measures from the middle of each city", () => {
 	const filled = fillCitiesByDistance(STOPS, { standard: 1000_00, lowest: 300_00, roundTo: 10_00 });
 	expect(filled.map(({ fare }) => fare)).toEqual([300_00, 750_00, 500_00, 750_00]);
+});
+
+test("a loop is measured along its way, and stops at one spot share the way evenly", () => {
+	for (const lat of [11, 10]) {
+		const stops = [stop("a", "A", "both", 10), stop("b", "B", "both", lat), stop("c", "A", "both", 10)];
+		const filled = fillCitiesByDistance(stops, { standard: 1000_00, lowest: 1_00, roundTo: 10_00 });
+		expect(filled.map(({ fare }) => fare)).toEqual([500_00, 500_00]);
+	}
+});
+
+test("a route through 200 towns gets a fare that can be saved for each of its 19,899 part rides", () => {
+	const stops = Array.from({ length: 200 }, (_, index) =>
+		stop(`s${index}`, `c${index}`, "both", 10 + index / 50),
+	);
+	const filled = fillCitiesByDistance(stops, { standard: 996_50, lowest: 150_00, roundTo: 10_00 });
+	expect(filled).toHaveLength(19_899);
+	expect(filled.filter(({ fare }) => pairFareProblem(fare, 996_50))).toEqual([]);
 });
 
 test("typed fares are kept only for rides that the stops have, and a wrong one is named", () => {

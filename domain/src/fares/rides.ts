@@ -1,5 +1,6 @@
 import type { Paise } from "../money";
 import { allowsDrop, allowsPickup } from "../routes/stops";
+import { countOf, foldName } from "../words";
 import {
 	type CityFare,
 	cityFaresToSave,
@@ -37,9 +38,10 @@ export const pricedRides = (
 	{ standard, pairs, cities }: RideFares,
 ): PricedRide[] => {
 	const byCities = faresByRide(cities);
+	const folded = new Map(stops.map(({ city }) => [city, foldName(city)]));
 	return stops.flatMap((pickup, from) =>
 		(allowsPickup(pickup) ? stops.slice(from + 1).filter(allowsDrop) : []).map((drop): PricedRide => {
-			const ride = { pickup, drop, cities: cityRideKey({ from: pickup.city, to: drop.city }) };
+			const ride = { pickup, drop, cities: `${folded.get(pickup.city)}>${folded.get(drop.city)}` };
 			const [own, shared] = [pairs[pickup.id]?.[drop.id], byCities.get(ride.cities)];
 			if (own !== undefined) return { ...ride, source: "pair", fare: own };
 			return shared === undefined
@@ -56,6 +58,9 @@ export const ridesAtWholeFare = (stops: readonly RideStop[], fares: RideFares): 
 		({ source, cities }) => source === "standard" && cities !== wholeWay,
 	);
 };
+
+export const describeWholeFareRides = (count: number): string =>
+	`${countOf(count, "part ride still costs", "part rides still cost")} the whole way`;
 
 /** Without the fares of rides that these stops lack, or that have become the whole way. */
 export const faresFor = <Fares extends Omit<RideFares, "standard">>(

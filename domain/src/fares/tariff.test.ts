@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 
 import { addDays, eachDay } from "../calendar";
 import { RULE_ADJUSTMENTS } from "./adjustment";
-import { ruleForDayFare, withDayRule } from "./day-fare";
+import { ruleForDayFare } from "./day-fare";
 import { covers, describeDays } from "./days";
 import { withStep } from "./demand";
 import { isFestivalDay } from "./festival";
@@ -29,6 +29,7 @@ const tariff = (parts: Partial<Tariff> = {}): Tariff => ({
 	classFares: [{ ...SLEEPER, fare: 1500_00 }],
 	rules: [],
 	bulkChanges: [],
+	demandSteps: [],
 	...parts,
 });
 const weekend = modifier("Weekend", "add_percent", 20, { weekdays: [0, 5] });
@@ -110,6 +111,7 @@ const anyModifier = (days: fc.Arbitrary<object>, weekdays: fc.Arbitrary<number[]
 		.tuple(fc.record({ ...amounts, weekdays }), days)
 		.map(([terms, when]) => ({ ...weekend, ...terms, ...when }));
 const anyTariff = fc.record({
+	demandSteps: fc.constant([]),
 	standard: fc.constantFrom(60_00, 100_50, 400_00),
 	classFares: fc.subarray([{ ...SLEEPER, fare: 150_00 }]),
 	rules: fc.array(fc.oneof(anyModifier(dates, fc.constant([])), anyModifier(fc.constant({}), someWeekdays)), {
@@ -167,8 +169,11 @@ test("typing 1800 on a ₹1,550 day adds ₹250, and a plain day's fare is simpl
 		bulkChanges: [modifier("Diesel", "add_rupees", 50, { from: WEDNESDAY, to: FRIDAY })],
 	});
 	const sale = { day: FRIDAY, bus: SLEEPER, step: undefined };
-	expect(ruleForDayFare(diesel, sale, 1800_00)).toEqual({ adjustment: "add_rupees", hundredths: 250_00 });
-	expect(ruleForDayFare(tariff(), { ...sale, bus: null }, 1800_00)).toEqual({
+	expect(ruleForDayFare(diesel, sale, 1800_00).rule).toEqual({
+		adjustment: "add_rupees",
+		hundredths: 250_00,
+	});
+	expect(ruleForDayFare(tariff(), { ...sale, bus: null }, 1800_00).rule).toEqual({
 		adjustment: "set",
 		hundredths: 1800_00,
 	});
@@ -185,8 +190,18 @@ test("a day's typed fare is what the bus sells at, or a rupee less where its ste
 				const bulkChanges = [modifier("Diesel", "add_percent", raise, { from: WEDNESDAY, to: FRIDAY })];
 				const before = tariff({ rules: [weekend], bulkChanges });
 				const step = addPercent ? { fromOccPct: 50, addPercent } : undefined;
-				const rule = ruleForDayFare(before, { day: FRIDAY, bus: SLEEPER, step }, rupees * 100);
-				const fare = withStep(baseFareOf(withDayRule(before, FRIDAY, rule), SLEEPER, FRIDAY), step);
+				const { rule } = ruleForDayFare(before, { day: FRIDAY, bus: SLEEPER, step }, rupees * 100);
+				const fare = withStep(
+					baseFareOf(
+						{
+							...before,
+							rules: [weekend, { ...modifier("Day", "set", 1, { from: FRIDAY, to: FRIDAY }), ...rule }],
+						},
+						SLEEPER,
+						FRIDAY,
+					),
+					step,
+				);
 				expect(step ? [rupees, rupees - 1] : [rupees]).toContain(fare / 100);
 			},
 		),

@@ -2,15 +2,21 @@ import type { Day } from "../calendar";
 import type { BusClass } from "../contract/buses";
 import type { PriceStep } from "../contract/pricing";
 import { formatPaise, type Paise } from "../money";
+import { demandLines, type SteppedTrip, stepReached, withStep } from "./demand";
 import { classesOf } from "./outlook";
-import { pairFareOnTrip } from "./pairs";
+import { pairFareOnTrip, rescalePair } from "./pairs";
 import { baseFareOf, baseFareSteps, type Tariff } from "./tariff";
 
-export interface FaredTrip {
+export interface FaredTrip extends SteppedTrip {
 	bus: BusClass;
 	travelDate: Day;
-	baseFare: Paise;
-	fareSetByHand: boolean;
+}
+
+/** A ride's own fare or its cities', with the standard fare at the time that it was entered. */
+export interface PartFare {
+	source: "pair" | "city";
+	fare: Paise;
+	statedAgainst: Paise;
 }
 
 /** The steps that end in the trip's own `baseFare`. */
@@ -29,16 +35,27 @@ const tripSteps = (tariff: Tariff, { bus, travelDate, baseFare, fareSetByHand }:
 		: baseFareSteps(tariff, pricedAs, travelDate);
 };
 
-/** One seat before offers, and why. `pairFare` is stated against the tariff's standard fare. */
+const beforeDemand = (standard: Paise, { baseFare }: SteppedTrip, part: PartFare | null): Paise =>
+	part ? pairFareOnTrip(rescalePair(part.fare, part.statedAgainst, standard), standard, baseFare) : baseFare;
+
+/** One seat before offers. Without a `part` fare, it is the whole way's. */
+export const seatFare = (standard: Paise, trip: SteppedTrip, part: PartFare | null): Paise =>
+	withStep(beforeDemand(standard, trip, part), stepReached(trip));
+
+/** `seatFare`, and why. */
 export const priceSeat = (
 	tariff: Tariff,
 	trip: FaredTrip,
-	pairFare: Paise | null,
+	part: PartFare | null,
 ): { fare: Paise; steps: PriceStep[] } => {
+	const { standard } = tariff;
 	const steps = tripSteps(tariff, trip);
-	if (pairFare === null) return { fare: trip.baseFare, steps };
-	const fare = pairFareOnTrip(pairFare, tariff.standard, trip.baseFare);
-	const proportion = ` (${formatPaise(pairFare)} of the standard ${formatPaise(tariff.standard)}, in proportion)`;
-	const label = `Fare between these stops${fare === pairFare ? "" : proportion}`;
-	return { fare, steps: [...steps, { kind: "pair", label, fare }] };
+	const fare = beforeDemand(standard, trip, part);
+	if (part) {
+		const stated = rescalePair(part.fare, part.statedAgainst, standard);
+		const proportion = ` (${formatPaise(stated)} of the standard ${formatPaise(standard)}, in proportion)`;
+		const label = `Fare between these ${part.source === "pair" ? "stops" : "cities"}${fare === stated ? "" : proportion}`;
+		steps.push({ kind: part.source, label, fare });
+	}
+	return { fare: seatFare(standard, trip, part), steps: [...steps, ...demandLines(trip, fare)] };
 };

@@ -42,7 +42,7 @@ export const priceWith = async (
 	now: Instant,
 ): Promise<PricedTicket> => {
 	const { from, to } = ticketStops(stops, request);
-	const full = await ticketFare(db, trip, { fromStopId: from.id, toStopId: to.id });
+	const full = await ticketFare(db, trip, { from, to });
 	const { offer, fare = full.fare } =
 		bestOffer(current, trip, { segment: request.segment, fare: full.fare }, now) ?? {};
 	return {

@@ -13,7 +13,7 @@ const LABELS: Record<AdjustmentKind, string> = {
 	add_rupees: "Add ₹",
 	less_percent: "Take off %",
 	less_rupees: "Take off ₹",
-	set: "Set the fare",
+	set: "Set standard fare",
 };
 
 interface Terms {

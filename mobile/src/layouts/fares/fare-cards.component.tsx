@@ -1,5 +1,6 @@
 import { busClassLabel } from "@bus-console/domain/contract/buses";
 import type { BulkChange, FareRule, RouteFares } from "@bus-console/domain/contract/fare-schemas";
+import { describeWholeFareRides } from "@bus-console/domain/fares/rides";
 import { formatRupees } from "@bus-console/domain/money";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
@@ -7,6 +8,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
 import { Fact, ListRow } from "@/components/list-row.component";
+import { Notice } from "@/components/notice.component";
 import { Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
@@ -28,14 +30,12 @@ const cardButton = (label: string, spoken: string, onPress?: () => void): ReactE
 
 export const StandardFaresCard = ({
 	title,
-	fares: { fare, classFares, pairCount },
+	fares: { fare, classFares },
 	onEditPress,
-	onPairsPress,
 }: {
 	title: string;
 	fares: RouteFares;
 	onEditPress?(): void;
-	onPairsPress(): void;
 }): ReactElement => (
 	<Card title={title} accessory={cardButton("Edit", "Edit standard and class fares", onEditPress)}>
 		<Stack gap={6}>
@@ -48,14 +48,60 @@ export const StandardFaresCard = ({
 				/>
 			))}
 		</Stack>
+	</Card>
+);
+
+export const PartRidesCard = ({
+	fares: { cityCount, pairCount, wholeFareRideCount },
+	onCitiesPress,
+	onPairsPress,
+}: {
+	fares: RouteFares;
+	onCitiesPress(): void;
+	onPairsPress(): void;
+}): ReactElement => (
+	<Card title="Part of the way">
+		<ListRow
+			icon="grid-outline"
+			label="Fares between cities"
+			detail={cityCount > 0 ? `Set for ${countOf(cityCount, "pair")} of cities` : "None yet"}
+			onPress={onCitiesPress}
+		/>
 		<ListRow
 			icon="swap-horizontal-outline"
 			label="Fares between stops"
 			detail={
-				pairCount > 0 ? `Set for ${countOf(pairCount, "ride")}` : "None yet: every ride costs the whole way"
+				pairCount > 0
+					? `Set for ${countOf(pairCount, "ride")}`
+					: "For a stop that should differ from its city"
 			}
 			onPress={onPairsPress}
 		/>
+		{wholeFareRideCount > 0 && (
+			<Notice tone="warning" message={`${describeWholeFareRides(wholeFareRideCount)}.`} />
+		)}
+	</Card>
+);
+
+export const DemandStepsCard = ({
+	steps,
+	onEditPress,
+}: {
+	steps: RouteFares["demandSteps"];
+	onEditPress?(): void;
+}): ReactElement => (
+	<Card
+		title="Demand steps"
+		accessory={
+			steps.length > 0
+				? cardButton("Edit", "Edit demand steps", onEditPress)
+				: cardButton("Add", "Add demand steps", onEditPress)
+		}
+	>
+		{steps.length === 0 && <Text tone="hint">A step raises the fare by itself as a bus fills.</Text>}
+		{steps.map(({ fromOccPct, addPercent }) => (
+			<Fact key={fromOccPct} label={`From ${fromOccPct}% sold`} value={`+${addPercent}%`} />
+		))}
 	</Card>
 );
 

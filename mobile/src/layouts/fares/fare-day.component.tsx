@@ -28,6 +28,7 @@ export const FareDayFacts = ({
 					label={`${formatClock(trip.departAt)} · ${trip.busName}`}
 					detail={[
 						`${trip.seatsSold} of ${trip.seats} sold`,
+						trip.demandStep && `${formatRupees(trip.baseFare)} and ${trip.demandStep.addPercent}% for demand`,
 						trip.fareSetByHand && "fare set by hand",
 						trip.state !== "scheduled" && "keeps the fare that it left with",
 					]
@@ -36,7 +37,7 @@ export const FareDayFacts = ({
 					onPress={() => onTripPress(trip.id)}
 					accessory={
 						<Row>
-							<Text variant="strong">{formatRupees(trip.baseFare)}</Text>
+							<Text variant="strong">{formatRupees(trip.fareOnSale)}</Text>
 							<Icon name="chevron-forward" tone="hint" size={18} />
 						</Row>
 					}

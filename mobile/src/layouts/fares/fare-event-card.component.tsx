@@ -11,7 +11,9 @@ import { Text } from "@/components/text.component";
 const KIND_LABELS: Record<FareEvent["kind"], string> = {
 	standard: "Standard fare",
 	class: "Class fare",
+	city: "Between cities",
 	pair: "Between stops",
+	demand: "Demand steps",
 	rule: "Rule",
 	bulk: "Bulk change",
 	hand_set: "One trip",
@@ -24,6 +26,7 @@ export const FareEventCard = ({ event, onPress }: { event: FareEvent; onPress?()
 			<Tag label={KIND_LABELS[event.kind]} />
 			{!event.tripId && event.tripCount > 0 && <Tag label={countOf(event.tripCount, "trip")} />}
 		</Row>
+		{event.moveCount > 0 && <Text tone="primary">{`See all ${countOf(event.moveCount, "ride")}`}</Text>}
 		<Text variant="caption" tone="hint">
 			{`${event.by ?? "A former member"} · ${formatInstant(event.createdAt, "d MMM yyyy, HH:mm")}`}
 		</Text>

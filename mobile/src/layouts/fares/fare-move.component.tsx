@@ -1,3 +1,4 @@
+import type { RideMoveView } from "@bus-console/domain/contract/ride-fare-schemas";
 import { formatRupees } from "@bus-console/domain/money";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -16,6 +17,8 @@ export interface Move {
 	/** Null for a fare that is removed with its ride. */
 	after: number | null;
 }
+
+export const namedMove = (ride: RideMoveView): Move => ({ ...ride, label: `${ride.from} – ${ride.to}` });
 
 export const isCheaper = ({ before, after }: Pick<Move, "before" | "after">): boolean =>
 	after !== null && after < before;

@@ -1,6 +1,7 @@
 import { formatInstant } from "@bus-console/domain/calendar";
 import type { FarePreview } from "@bus-console/domain/contract/fare-schemas";
 import { describeDays } from "@bus-console/domain/fares/days";
+import { describeSteps } from "@bus-console/domain/fares/demand";
 import { formatCount } from "@bus-console/domain/money";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
@@ -9,7 +10,7 @@ import { Notice } from "@/components/notice.component";
 import { Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
-import { FareMoves, isCheaper, type Move } from "./fare-move.component";
+import { FareMoves, isCheaper, type Move, namedMove } from "./fare-move.component";
 
 /** How many trips and sold seats a change touches. */
 export const FareReach = ({
@@ -20,7 +21,7 @@ export const FareReach = ({
 	<Stack gap={2}>
 		<Text variant="strong">
 			{tripCount === 0
-				? "No scheduled trip is affected"
+				? "No scheduled trip changes its fare now"
 				: `Changes ${countOf(tripCount, "trip")}, with ${countOf(seatsSold, "seat")} sold`}
 		</Text>
 		{seatsSold > 0 && <Text tone="hint">Tickets already sold keep their price.</Text>}
@@ -44,8 +45,30 @@ const wordsFor = (shift: FarePreview["days"][number]): Pick<Move, "label" | "det
 	};
 };
 
+/** The trips whose fare on sale moves, with how full each is where that is the reason. */
+export const TripMoves = ({
+	preview,
+	hasManyRoutes,
+}: {
+	preview: FarePreview;
+	hasManyRoutes?: boolean;
+}): ReactElement => (
+	<FareMoves
+		title={firstOf("Trips", preview.trips.length, preview.tripCount)}
+		moves={preview.trips.map((trip) => ({
+			...trip,
+			label: formatInstant(trip.departAt),
+			detail: preview.demandSteps
+				? `${trip.seatsSold} of ${trip.seats} sold`
+				: hasManyRoutes
+					? trip.route
+					: undefined,
+		}))}
+	/>
+);
+
 export const FarePreviewFacts = ({ preview }: { preview: FarePreview }): ReactElement => {
-	const { days, trips, pairs, pairCount, cheaperPairCount } = preview;
+	const { days, trips, pairs, pairCount, cheaperPairCount, demandSteps } = preview;
 	const hasManyRoutes = days.some(({ routeId }) => routeId !== days[0]?.routeId);
 	const dayMoves: Move[] = days.map((shift) => ({
 		...shift,
@@ -53,34 +76,32 @@ export const FarePreviewFacts = ({ preview }: { preview: FarePreview }): ReactEl
 		group: hasManyRoutes ? shift.route : undefined,
 	}));
 	const cheaperDays = dayMoves.filter(isCheaper);
-	const pairMoves = pairs.map((pair) => ({ ...pair, label: `${pair.from} – ${pair.to}` }));
+	const pairMoves = pairs.map(namedMove);
 
 	return (
 		<>
 			<FareReach {...preview} />
+			{demandSteps && (
+				<Stack gap={2}>
+					<Text>{`Demand steps: ${describeSteps(demandSteps.after)}`}</Text>
+					<Text variant="caption" tone="hint">{`Until now: ${describeSteps(demandSteps.before)}`}</Text>
+				</Stack>
+			)}
 			{cheaperDays.length > 0 && <Notice tone="warning" message="This makes the days below cheaper." />}
 			<FareMoves title="Cheaper days" moves={cheaperDays} shownAtFirst={50} />
 			<FareMoves title="Days that cost more" moves={dayMoves.filter((move) => !isCheaper(move))} />
+			{preview.dayCount > days.length && (
+				<Text tone="hint">{`These are the first ${formatCount(days.length)} of ${formatCount(preview.dayCount)} changes to days, cheaper ones first.`}</Text>
+			)}
 			{cheaperPairCount > 0 && (
 				<Notice
 					tone="warning"
 					message={`This makes ${countOf(cheaperPairCount, "ride")} cheaper, on every day.`}
 				/>
 			)}
-			<FareMoves
-				title={firstOf("Between stops", pairs.length, pairCount)}
-				moves={pairMoves}
-				shownAtFirst={8}
-			/>
-			<FareMoves
-				title={firstOf("Trips", trips.length, trips.length > 0 ? preview.tripCount : 0)}
-				moves={trips.map((trip) => ({
-					...trip,
-					label: formatInstant(trip.departAt),
-					detail: hasManyRoutes ? trip.route : undefined,
-				}))}
-			/>
-			{days.length + trips.length + pairCount === 0 ? (
+			<FareMoves title={firstOf("Rides", pairs.length, pairCount)} moves={pairMoves} shownAtFirst={8} />
+			<TripMoves preview={preview} hasManyRoutes={hasManyRoutes} />
+			{days.length + trips.length + pairCount === 0 && !demandSteps ? (
 				<Text tone="hint">No fare from today on becomes higher or lower.</Text>
 			) : (
 				<Text variant="caption" tone="hint">

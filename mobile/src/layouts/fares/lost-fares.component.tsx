@@ -1,15 +1,11 @@
+import type { RideMoveView } from "@bus-console/domain/contract/ride-fare-schemas";
 import type { ReactElement } from "react";
 
-import { FareMoves } from "./fare-move.component";
-
-interface LostFaresProps {
-	/** In rupees. A null `after` is a ride that no longer exists. */
-	changes: { from: string; to: string; before: number; after: number | null }[];
-}
+import { FareMoves, namedMove } from "./fare-move.component";
 
 /** What an edit of a route's stops does to its fares. Nothing is drawn without any. */
-export const LostFares = ({ changes }: LostFaresProps): ReactElement => {
-	const moves = changes.map((change) => ({ ...change, label: `${change.from} – ${change.to}` }));
+export const LostFares = ({ changes }: { changes: RideMoveView[] }): ReactElement => {
+	const moves = changes.map(namedMove);
 	return (
 		<>
 			<FareMoves

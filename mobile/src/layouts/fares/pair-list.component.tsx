@@ -1,4 +1,5 @@
 import type { Route, Stop } from "@bus-console/domain/contract/routes";
+import { type CityFare, cityRideKey, faresByRide } from "@bus-console/domain/fares/cities";
 import { cheaperFurtherOn, isPartRide, pairFareProblem, sharesOfWay } from "@bus-console/domain/fares/pairs";
 import { formatCount, formatRupees, toPaise } from "@bus-console/domain/money";
 import { memo, type ReactElement, type ReactNode, useMemo } from "react";
@@ -20,6 +21,8 @@ interface DropRowProps {
 	drop: Stop;
 	km: number;
 	fare: number | null;
+	/** What the ride costs without a fare of its own. */
+	usualFare: number;
 	standardFare: number;
 	caution: string | undefined;
 	onChange: OnFareChange | undefined;
@@ -27,7 +30,7 @@ interface DropRowProps {
 
 // Memoised, so that a keystroke draws one row of up to 199.
 const DropRow = memo(
-	({ pickup, drop, km, fare, standardFare, caution, onChange }: DropRowProps): ReactElement => (
+	({ pickup, drop, km, fare, usualFare, standardFare, caution, onChange }: DropRowProps): ReactElement => (
 		<Row gap={12} style={styles.row}>
 			<Stack grow gap={0}>
 				<Text>{drop.name}</Text>
@@ -43,14 +46,14 @@ const DropRow = memo(
 						prefix="₹"
 						inputMode="numeric"
 						selectTextOnFocus
-						placeholder={String(standardFare)}
+						placeholder={String(usualFare)}
 						value={fare}
 						error={fare === null ? undefined : pairFareProblem(toPaise(fare), toPaise(standardFare))}
 						onChange={(next) => onChange(pickup.id, drop.id, next)}
 					/>
 				</View>
 			) : (
-				<Text variant="strong">{formatRupees(fare ?? standardFare)}</Text>
+				<Text variant="strong">{formatRupees(fare ?? usualFare)}</Text>
 			)}
 		</Row>
 	),
@@ -62,6 +65,7 @@ interface PairListProps {
 	route: Route;
 	pickup: Stop;
 	standardFare: number;
+	cityFares: CityFare<number>[];
 	/** By the drop's id. */
 	fares: Record<string, number | null>;
 	header: ReactNode;
@@ -74,6 +78,7 @@ export const PairList = ({
 	route,
 	pickup,
 	standardFare,
+	cityFares,
 	fares,
 	header,
 	onChange,
@@ -81,13 +86,16 @@ export const PairList = ({
 	const { stops, distanceKm } = route;
 	const shares = useMemo(() => sharesOfWay(stops), [stops]);
 	const drops = stops.filter((drop) => isPartRide(stops, pickup.order, drop.order));
+	const byCities = useMemo(() => faresByRide(cityFares), [cityFares]);
+	const usualFareTo = (drop: Stop): number =>
+		byCities.get(cityRideKey({ from: pickup.city, to: drop.city })) ?? standardFare;
 	// Cautions wait for a pause, or the "6" of "650" would put one on every row above and push the box away.
 	const settled = useSettled(
 		useMemo(() => ({ pickup, fares }), [pickup, fares]),
 		CAUTION_DELAY_MS,
 	);
 	const compared = settled.pickup === pickup ? settled.fares : fares;
-	const cheaper = cheaperFurtherOn(drops.map((drop) => compared[drop.id] || standardFare));
+	const cheaper = cheaperFurtherOn(drops.map((drop) => compared[drop.id] || usualFareTo(drop)));
 
 	return (
 		<FlatList
@@ -110,6 +118,7 @@ export const PairList = ({
 						drop={drop}
 						km={((shares[drop.order] ?? 0) - (shares[pickup.order] ?? 0)) * distanceKm}
 						fare={fares[drop.id] ?? null}
+						usualFare={usualFareTo(drop)}
 						standardFare={standardFare}
 						caution={further && `costs more than going on to ${further.name}`}
 						onChange={onChange}

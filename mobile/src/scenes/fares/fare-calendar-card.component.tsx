@@ -1,6 +1,7 @@
 import { type Day, dayOf, formatDay, monthOf } from "@bus-console/domain/calendar";
-import type { RouteFares } from "@bus-console/domain/contract/fare-schemas";
+import type { FareDay, RouteFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
@@ -14,41 +15,49 @@ import { FareDayFacts } from "@/layouts/fares/fare-day.component";
 import { useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
-export const FareCalendarCard = ({ fares: { routeId, rules } }: { fares: RouteFares }): ReactElement => {
+import { DayFareSheet } from "./day-fare-sheet.component";
+import { HandFareSheet } from "./hand-fare-sheet.component";
+
+/** Of the trips whose fare can still change, the one whose fare the calendar shows. */
+const cheapestScheduled = ({ trips }: FareDay): FareDay["trips"][number] | undefined =>
+	trips
+		.filter(({ state }) => state === "scheduled")
+		.sort((one, other) => one.fareOnSale - other.fareOnSale)[0];
+
+export const FareCalendarCard = ({ fares }: { fares: RouteFares }): ReactElement => {
+	const { routeId, rules } = fares;
 	const navigation = useNavigation();
 	const [month, setMonth] = useState(() => monthOf(dayOf(Date.now())));
 	const [chosenDay, setChosenDay] = useState<Day>();
+	const [isChanging, setIsChanging] = useState(false);
 	const query = useQuery(fareEndpoints.calendar, { id: routeId, query: { month } });
 	const chosen = query.data?.days.find(({ day }) => day === chosenDay);
 	const rule = rules.find(({ id }) => id === chosen?.ruleId);
 	const canChange =
 		useCan(fareRuleEndpoints.create) && chosen && query.data && chosen.day >= query.data.today;
+	const trip = chosen && cheapestScheduled(chosen);
+	// No rule reaches a fare set by hand, so that one is changed on its trip.
+	const handSet = isChanging && trip?.fareSetByHand ? { id: trip.id } : null;
+	const handTrip = useQuery(tripEndpoints.read, handSet, { isFleeting: true });
+	const explained = useQuery(fareEndpoints.explainTrip, handSet, { isFleeting: true });
 
-	const close = (): void => setChosenDay(undefined);
-	const openEditor = (params: { day?: Day; ruleId?: string }): void => {
+	const close = (): void => {
+		setChosenDay(undefined);
+		setIsChanging(false);
+	};
+	const onRulePress = (ruleId: string): void => {
 		close();
-		navigation.navigate("FareRuleEditor", { routeId, ...params });
+		navigation.navigate("FareRuleEditor", { routeId, ruleId });
 	};
 	const onTripPress = (id: string): void => {
 		close();
 		navigation.navigate("TripDetail", { id });
 	};
-	// A day that has a rule to itself is changed by editing that rule, not by piling another on it.
-	const ownRule = rule?.from === chosenDay && rule?.to === chosenDay ? rule : undefined;
 	const footer = canChange && (
 		<Stack gap={4}>
-			<Button
-				label="Change this day's fare"
-				edits
-				onPress={() => openEditor(ownRule ? { ruleId: ownRule.id } : { day: chosenDay })}
-			/>
-			{rule && !ownRule && (
-				<Button
-					label={`Edit “${rule.name}”`}
-					appearance="ghost"
-					edits
-					onPress={() => openEditor({ ruleId: rule.id })}
-				/>
+			<Button label="Change this day's fare" edits onPress={() => setIsChanging(true)} />
+			{rule && (
+				<Button label={`Edit “${rule.name}”`} appearance="ghost" edits onPress={() => onRulePress(rule.id)} />
 			)}
 		</Stack>
 	);
@@ -62,7 +71,14 @@ export const FareCalendarCard = ({ fares: { routeId, rules } }: { fares: RouteFa
 				onDayPress={setChosenDay}
 			/>
 			<ReadFailure query={query} />
-			{chosen && (
+			<ReadFailure query={handTrip.failure ? handTrip : explained} />
+			{handTrip.data && explained.data && (
+				<HandFareSheet trip={handTrip.data} routeFare={explained.data.routeFare} onClose={close} />
+			)}
+			{chosen && isChanging && !handSet && (
+				<DayFareSheet fares={fares} day={chosen} trip={trip} onClose={close} />
+			)}
+			{chosen && !isChanging && (
 				<Sheet title={formatDay(chosen.day, "EEEE d MMMM yyyy")} onClose={close} footer={footer}>
 					<FareDayFacts day={chosen} onTripPress={onTripPress} />
 				</Sheet>

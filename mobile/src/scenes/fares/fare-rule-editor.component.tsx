@@ -1,7 +1,5 @@
-import type { Day } from "@bus-console/domain/calendar";
 import { type FareRule, fareRuleInput, type RouteFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
-import { day as daySchema } from "@bus-console/domain/contract/fields";
 import { usualRuleName } from "@bus-console/domain/fares/names";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -30,21 +28,12 @@ const BLANK = {
 	value: undefined,
 };
 
-const newRule = ({ rules }: RouteFares, day: Day | undefined): Partial<FareRule> => {
-	if (day) return { ...BLANK, kind: "dated", from: day, to: day, adjustment: "set" };
+const newRule = ({ rules }: RouteFares): Partial<FareRule> => {
 	// Once the weekend has its rule, the next one is most likely a festival's.
 	return { ...BLANK, kind: rules.some(({ kind }) => kind === "weekday") ? "dated" : "weekday" };
 };
 
-const RuleEditor = ({
-	fares,
-	rule,
-	day,
-}: {
-	fares: RouteFares;
-	rule?: FareRule;
-	day?: Day;
-}): ReactElement => {
+const RuleEditor = ({ fares, rule }: { fares: RouteFares; rule?: FareRule }): ReactElement => {
 	const navigation = useNavigation();
 	const review = useFareReview();
 	const routeOptions = useRouteOptions();
@@ -53,7 +42,7 @@ const RuleEditor = ({
 	const remove = useMutation(fareRuleEndpoints.remove);
 	const editor = useEditor({
 		schema: formSchema,
-		defaultValues: { ...(rule ?? newRule(fares, day)), routeIds: [fares.routeId] },
+		defaultValues: { ...(rule ?? newRule(fares)), routeIds: [fares.routeId] },
 		updatedAt: rule?.updatedAt,
 		savedMessage: "Rule saved",
 		save: async (body, version) => {
@@ -99,7 +88,7 @@ const RuleEditor = ({
 };
 
 export const FareRuleEditorScene = ({ route }: SceneProps<"FareRuleEditor">): ReactElement => {
-	const { routeId, ruleId, day } = route.params;
+	const { routeId, ruleId } = route.params;
 	const faresQuery = useQuery(fareEndpoints.read, { id: routeId });
 	const ruleQuery = useQuery(fareRuleEndpoints.read, ruleId ? { id: ruleId } : null, { fresh: true });
 	return (
@@ -110,7 +99,7 @@ export const FareRuleEditorScene = ({ route }: SceneProps<"FareRuleEditor">): Re
 						{(rule) => <RuleEditor key={rule.id} fares={fares} rule={rule} />}
 					</LoadedScreen>
 				) : (
-					<RuleEditor fares={fares} day={daySchema.safeParse(day).data} />
+					<RuleEditor fares={fares} />
 				)
 			}
 		</LoadedScreen>

@@ -45,7 +45,7 @@ export const FillByDistanceSheet = ({ standardFare, onFill, onClose }: FillSheet
 			footer={<SaveBar editor={editor} label="Fill in the fares" />}
 		>
 			<Text tone="hint">
-				{`Each ride, from every pickup, gets its share of the standard ${formatRupees(standardFare)}. You can change any of them before you save.`}
+				{`Each ride between cities gets its share of the standard ${formatRupees(standardFare)}. You can change any of them before you save.`}
 			</Text>
 			<NumberField
 				control={editor.control}

@@ -1,15 +1,8 @@
-import type { PairFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
+import type { CityFares, PairFares } from "@bus-console/domain/contract/ride-fare-schemas";
 import { type Route, routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
-import {
-	editPairs,
-	fillByDistance,
-	isPartRide,
-	listPairs,
-	mapPairs,
-	pairFareProblem,
-} from "@bus-console/domain/fares/pairs";
-import { formatRupees, toPaise, toRupees } from "@bus-console/domain/money";
+import { editPairs, isPartRide, listPairs, mapPairs, pairFareProblem } from "@bus-console/domain/fares/pairs";
+import { toPaise } from "@bus-console/domain/money";
 import { countOf } from "@bus-console/domain/words";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { z } from "zod";
@@ -18,7 +11,7 @@ import { Button } from "@/components/button.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { confirm } from "@/components/sheet/prompts.component";
-import { Row } from "@/components/stack.component";
+import { Row, Stack } from "@/components/stack.component";
 import { EmptyState } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 import { PairList } from "@/layouts/fares/pair-list.component";
@@ -29,7 +22,6 @@ import { useCan } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
-import { FillByDistanceSheet, type FillTerms } from "./fill-by-distance.component";
 import { useFareReview } from "./use-fare-review";
 import { usePairEdits } from "./use-pair-edits";
 
@@ -38,7 +30,15 @@ const TITLE = "Fares between stops";
 // The form library compares all its values on each keystroke, so it holds only the count of edits.
 const formSchema = z.object({ editCount: z.number() });
 
-const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): ReactElement => {
+const PairEditor = ({
+	route,
+	saved,
+	cities,
+}: {
+	route: Route;
+	saved: PairFares;
+	cities: CityFares;
+}): ReactElement => {
 	const { stops } = route;
 	const { standardFare } = saved;
 	const canEdit = useCan(fareEndpoints.updatePairs);
@@ -49,7 +49,6 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 		[stops],
 	);
 	const [pickupId, setPickupId] = useState<string>();
-	const [isFilling, setIsFilling] = useState(false);
 	const pickup = pickups.find(({ id }) => id === pickupId) ?? pickups[0];
 	const { edits, count, shownFares, setFare, setFares } = usePairEdits(saved.fares, pickup?.id);
 
@@ -82,13 +81,9 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 	const { setValue } = editor.form;
 	useEffect(() => setValue("editCount", count, { shouldDirty: true }), [count, setValue]);
 
-	const onFill = ({ lowest, roundTo, keepsEntered }: FillTerms): void => {
-		const terms = { standard: toPaise(standardFare), lowest: toPaise(lowest), roundTo: toPaise(roundTo) };
-		const filled = mapPairs(fillByDistance(stops, terms), toRupees);
-		setFares(keepsEntered ? editPairs(filled, editPairs(saved.fares, edits)) : filled);
-	};
 	const onClearPress = async (): Promise<void> => {
-		const message = "This empties the boxes of every pickup. Nothing changes until you save.";
+		const message =
+			"This empties the boxes of every pickup, so each ride takes its cities' fare. Nothing changes until you save.";
 		if (
 			await confirm({
 				title: "Clear all fares between stops?",
@@ -117,38 +112,27 @@ const PairEditor = ({ route, saved }: { route: Route; saved: PairFares }): React
 				route={route}
 				pickup={pickup}
 				standardFare={standardFare}
+				cityFares={cities.fares}
 				fares={shownFares}
 				onChange={canEdit ? setFare : undefined}
 				header={
 					<>
-						<Text variant="strong">{routeLabel(route)}</Text>
-						<Text variant="caption" tone="hint">
-							{`A ride without a fare costs the whole way's ${formatRupees(standardFare)}. On a trip with a higher or lower fare, these move in proportion.`}
-						</Text>
-						{canEdit && (
-							<Row wrap>
-								<Button
-									label="Fill by distance"
-									icon="color-wand-outline"
-									appearance="outline"
-									size="small"
-									edits
-									onPress={() => setIsFilling(true)}
-								/>
+						<Row>
+							<Stack grow>
+								<Text variant="strong">{routeLabel(route)}</Text>
+							</Stack>
+							{canEdit && (
 								<Button label="Clear all" appearance="ghost" size="small" edits onPress={onClearPress} />
-							</Row>
-						)}
+							)}
+						</Row>
+						<Text variant="caption" tone="hint">
+							These are the exceptions. A ride with an empty box costs the fare between its cities, or else
+							the whole way's.
+						</Text>
 						<PickupPicker pickups={pickups} pickup={pickup} onChange={setPickupId} />
 					</>
 				}
 			/>
-			{isFilling && (
-				<FillByDistanceSheet
-					standardFare={standardFare}
-					onFill={onFill}
-					onClose={() => setIsFilling(false)}
-				/>
-			)}
 			{review.sheet}
 		</Screen>
 	);
@@ -159,11 +143,16 @@ export const PairFaresScene = ({ route: { params } }: SceneProps<"PairFares">): 
 	const routeQuery = useQuery(routeEndpoints.read, request, { fresh: true });
 	// A long route's table is near a megabyte, which would crowd the lists out of the offline cache.
 	const pairsQuery = useQuery(fareEndpoints.readPairs, request, { fresh: true, isFleeting: true });
+	const citiesQuery = useQuery(fareEndpoints.readCities, request, { fresh: true, isFleeting: true });
 	return (
 		<LoadedScreen title={TITLE} query={routeQuery}>
 			{(route) => (
 				<LoadedScreen title={TITLE} query={pairsQuery}>
-					{(saved) => <PairEditor key={route.id} route={route} saved={saved} />}
+					{(saved) => (
+						<LoadedScreen title={TITLE} query={citiesQuery}>
+							{(cities) => <PairEditor key={route.id} route={route} saved={saved} cities={cities} />}
+						</LoadedScreen>
+					)}
 				</LoadedScreen>
 			)}
 		</LoadedScreen>

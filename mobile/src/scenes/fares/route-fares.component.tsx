@@ -4,7 +4,13 @@ import type { ReactElement } from "react";
 
 import { Screen } from "@/components/screen.component";
 import { Loaded } from "@/components/states.component";
-import { BulkChangesCard, RulesCard, StandardFaresCard } from "@/layouts/fares/fare-cards.component";
+import {
+	BulkChangesCard,
+	DemandStepsCard,
+	PartRidesCard,
+	RulesCard,
+	StandardFaresCard,
+} from "@/layouts/fares/fare-cards.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
@@ -43,6 +49,10 @@ export const RouteFaresScene = ({
 							title={route ? routeLabel(route) : "The whole way"}
 							fares={fares}
 							onEditPress={ifAllowed(() => navigation.navigate("StandardFares", { routeId }))}
+						/>
+						<PartRidesCard
+							fares={fares}
+							onCitiesPress={() => navigation.navigate("CityFares", { routeId })}
 							onPairsPress={() => navigation.navigate("PairFares", { routeId })}
 						/>
 						<RulesCard
@@ -51,6 +61,10 @@ export const RouteFaresScene = ({
 							onRulePress={ifAllowed(({ id }) =>
 								navigation.navigate("FareRuleEditor", { routeId, ruleId: id }),
 							)}
+						/>
+						<DemandStepsCard
+							steps={fares.demandSteps}
+							onEditPress={ifAllowed(() => navigation.navigate("DemandSteps", { routeId }))}
 						/>
 						<FareCalendarCard fares={fares} />
 						<BulkChangesCard

@@ -4,6 +4,8 @@ import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
 import { BulkFareChangeScene } from "./bulk-fare-change.component";
 import { BulkFareChangesScene } from "./bulk-fare-changes.component";
+import { CityFaresScene } from "./city-fares.component";
+import { DemandStepsScene } from "./demand-steps.component";
 import { FareHistoryScene } from "./fare-history.component";
 import { FareRuleEditorScene } from "./fare-rule-editor.component";
 import { PairFaresScene } from "./pair-fares.component";
@@ -14,9 +16,10 @@ declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		RouteFares: { routeId: string };
 		StandardFares: { routeId: string };
+		CityFares: { routeId: string };
+		DemandSteps: { routeId: string };
 		PairFares: { routeId: string };
-		/** With `day`, a new rule for that one day. */
-		FareRuleEditor: { routeId: string; ruleId?: string; day?: string };
+		FareRuleEditor: { routeId: string; ruleId?: string };
 		BulkFareChange: { routeId?: string } | undefined;
 		BulkFareChanges: undefined;
 		FareHistory: { routeId?: string } | undefined;
@@ -26,6 +29,8 @@ declare module "@/scenes/shared/screens" {
 export const fareScreens: ScreenEntry[] = [
 	screen("RouteFares", "routes/:routeId/fares", OFFICE, RouteFaresScene),
 	screen("StandardFares", "routes/:routeId/fares/classes", ADMIN, StandardFaresScene),
+	screen("CityFares", "routes/:routeId/fares/cities", OFFICE, CityFaresScene),
+	screen("DemandSteps", "routes/:routeId/fares/demand", ADMIN, DemandStepsScene),
 	screen("PairFares", "routes/:routeId/fares/pairs", OFFICE, PairFaresScene),
 	screen("FareRuleEditor", "routes/:routeId/fares/rule", ADMIN, FareRuleEditorScene),
 	screen("BulkFareChange", "fares/bulk/new", ADMIN, BulkFareChangeScene),

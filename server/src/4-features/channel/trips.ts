@@ -57,12 +57,14 @@ const loadTrips = async (db: Db, actor: ChannelActor, which: SQL, now: Instant):
 			fareSetByHand,
 			revenue,
 			baseFare = 0,
+			fareOnSale = 0,
 			...trip
 		} = tripView(row, "staff");
 		const { planId = "", amenities = [], photoIds = [] } = extras.get(trip.id) ?? {};
 		return {
 			...trip,
 			baseFare,
+			fareOnSale,
 			seatsLeft: seatsLeft(trip),
 			onSale: isOpen(trip.state) && seatsLeft(trip) > 0 && operator.deletionRequestedAt === null,
 			amenities,

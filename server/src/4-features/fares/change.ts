@@ -64,7 +64,7 @@ const refuseOutOfRange = (
 	const today = dayOf(now);
 	// A trip that is late to start still takes fare changes, though its day has passed.
 	const overdue = scheduled.filter((trip) => trip.travelDate < today && !trip.fareSetByHand);
-	for (const route of change.routes) {
+	for (const route of change.routes.filter(({ id }) => after.has(id))) {
 		const tariff = tariffOf(after, route.id);
 		const pastDays = overdue.filter((trip) => trip.routeId === route.id).map((trip) => trip.travelDate);
 		const problem = fareProblem(tariff, today) ?? fareProblemOn(tariff, pastDays);
@@ -79,19 +79,20 @@ export const isScheduled = (trip: TripRow): boolean => trip.state === "scheduled
 export const isOpenOn = (tenant: Tenant, routes: { id: string }[]): SQL | undefined =>
 	and(ownedBy(trips, tenant), isOnRoutes(idsOf(routes)), isOpenTrip);
 
-/** Writes nothing, and refuses a change that would take any fare out of range. */
+/** On all the change's routes, or `some`. It writes nothing, and refuses a change that would take a fare out of range. */
 export const effectOf = async (
 	{ db, actor, now }: Context,
 	change: TariffChange<unknown>,
 	open: TripRow[],
+	some = change.routes,
 ): Promise<Effect> => {
 	const scheduled = open.filter(isScheduled);
-	const stored = await loadTariffs(db, actor, idsOf(change.routes), earliestDay(scheduled, keptSince(now)));
+	const stored = await loadTariffs(db, actor, idsOf(some), earliestDay(scheduled, keptSince(now)));
 	const before: Tariffs = new Map(
 		[...stored].map(([id, tariff]) => [id, change.restore?.(tariff) ?? tariff]),
 	);
 	const after: Tariffs = new Map(
-		change.routes.map((route) => [route.id, change.revise(tariffOf(before, route.id), route)]),
+		some.map((route) => [route.id, change.revise(tariffOf(before, route.id), route)]),
 	);
 	const repricings = scheduled
 		.map((trip) => ({ trip, next: pricingOf(after, trip) }))

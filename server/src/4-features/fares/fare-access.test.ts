@@ -22,6 +22,10 @@ test("staff get 403 on every way of changing a fare, and can still read fares", 
 	const ways: [Endpoint[], object][] = [
 		[[fareEndpoints.update, fareEndpoints.previewUpdate, routeEndpoints.update], { id, body: { fare: 900 } }],
 		[[fareEndpoints.updatePairs, fareEndpoints.previewPairs], { id, body: pairsBody(0, 1, 400) }],
+		[
+			[fareEndpoints.updateCities, fareEndpoints.previewCities],
+			{ id, body: { fares: [{ from: "Bengaluru", to: "Kurnool", fare: 600 }] } },
+		],
 		[[fareRuleEndpoints.create, fareRuleEndpoints.previewCreate], { body: ruleBody({ weekdays: [1] }) }],
 		[[fareRuleEndpoints.update, fareRuleEndpoints.previewUpdate], { id: rule.id, body: { value: 5 } }],
 		[[fareRuleEndpoints.remove, fareRuleEndpoints.previewRemove], { id: rule.id }],

@@ -8,7 +8,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { startTestServer } from "../../testing/test-server";
-import { dayAfter, faredRoute } from "./testing/fared-route";
+import { CHENNAI_ROUTE, dayAfter, faredRoute } from "./testing/fared-route";
 
 const server = await startTestServer();
 type Company = Awaited<ReturnType<typeof faredRoute>>;
@@ -30,6 +30,13 @@ const fare = fc.integer({ min: 400_00, max: 2500_00 }).map((paise) => paise / 10
 const merged = (...parts: fc.Arbitrary<object>[]) =>
 	fc.tuple(...parts).map((values): object => Object.assign({}, ...values));
 
+const demandSteps = fc.uniqueArray(
+	fc.record({
+		fromOccPct: fc.integer({ min: 1, max: 80 }),
+		addPercent: fc.integer({ min: 1, max: 800 }).map((n) => n / 10),
+	}),
+	{ selector: (step) => step.fromOccPct, minLength: 1, maxLength: 5 },
+);
 const bulkTerms = merged(amount, dates, fc.record({ weekdays: fc.oneof(fc.constant([]), weekdays) }));
 const anyChange = fc.oneof(
 	merged(
@@ -47,7 +54,7 @@ const anyChange = fc.oneof(
 	]),
 	fc
 		.record(
-			{ fare, classFares: fare.map((rupees) => [{ type: "sleeper", ac: true, fare: rupees }]) },
+			{ fare, classFares: fare.map((rupees) => [{ type: "sleeper", ac: true, fare: rupees }]), demandSteps },
 			{ requiredKeys: [] },
 		)
 		.map((body): Change => ({ id }) => [fareEndpoints.update, fareEndpoints.previewUpdate, { id, body }]),
@@ -66,6 +73,14 @@ const weekOfTrips = async () => {
 	return { company, trips };
 };
 
+/** The rule worked by hand, for a 40-seat bus. */
+const stepped = (rupees: number, steps: { fromOccPct: number; addPercent: number }[], seatsSold: number) => {
+	const [step] = steps
+		.filter(({ fromOccPct }) => seatsSold * 2.5 >= fromOccPct)
+		.sort((one, other) => other.fromOccPct - one.fromOccPct);
+	return Math.round((rupees * (1000 + Math.round((step?.addPercent ?? 0) * 10))) / 1000);
+};
+
 const apply = async (company: Company, change: Change) => {
 	const [save, , request] = change(company);
 	const { status } = await company.admin.attempt(save, request as never);
@@ -77,6 +92,7 @@ test("a preview equals the later charge, and refuses just what saving refuses", 
 	await fc.assert(
 		fc.asyncProperty(someChanges, async (changes) => {
 			const { company, trips } = await weekOfTrips();
+			for (const [index, trip] of trips.entries()) await company.sell(trip, 1 + 5 * index);
 			const expected = new Map(trips.map((trip) => [trip.id, trip.baseFare]));
 			for (const change of changes) {
 				const [, previewEndpoint, request] = change(company);
@@ -99,6 +115,113 @@ test("a preview equals the later charge, and refuses just what saving refuses", 
 		}),
 		RUNS,
 	);
+});
+
+test("a previewed city fare is what each ride between those cities is then charged, in proportion and with its step", async () => {
+	const RIDES = [
+		{
+			from: "Chennai",
+			to: "Vellore",
+			stops: [
+				[0, 2],
+				[1, 2],
+			],
+		},
+		{
+			from: "Chennai",
+			to: "Hosur",
+			stops: [
+				[0, 3],
+				[1, 3],
+			],
+		},
+		{
+			from: "Vellore",
+			to: "Bengaluru",
+			stops: [
+				[2, 4],
+				[2, 5],
+			],
+		},
+	];
+	const edits = fc.array(fc.tuple(fc.constantFrom(...RIDES), fc.option(fc.integer({ min: 1, max: 1000 }))), {
+		minLength: 1,
+		maxLength: 4,
+	});
+	await fc.assert(
+		fc.asyncProperty(
+			fc.array(edits, { minLength: 2, maxLength: 3 }),
+			demandSteps,
+			fc.integer({ min: 1, max: 30 }),
+			async (rounds, steps, sold) => {
+				const { admin, id, stopId, tripOn, sell, addRule } = await faredRoute(server, CHENNAI_ROUTE);
+				await addRule();
+				await admin.call(fareEndpoints.update, { id, body: { demandSteps: steps } });
+				const friday = await tripOn(2);
+				await sell(friday, sold);
+				const expected = new Map(RIDES.map(({ from, to }) => [from + to, 1000]));
+				for (const round of rounds) {
+					const body = { fares: round.map(([{ from, to }, fare]) => ({ from, to, fare })) };
+					for (const { from, to, before, after } of (
+						await admin.call(fareEndpoints.previewCities, { id, body })
+					).pairs) {
+						expect(before).toBe(expected.get(from + to));
+						expected.set(from + to, after);
+					}
+					await admin.call(fareEndpoints.updateCities, { id, body });
+				}
+				let seatsSold = sold;
+				for (const { from, to, stops } of RIDES)
+					for (const [pickup, drop] of stops) {
+						const body = { seats: 1, fromStopId: stopId(pickup!), toStopId: stopId(drop!) };
+						const { farePaid } = await admin.call(bookingEndpoints.sell, { id: friday.id, body });
+						expect(farePaid).toBe(
+							stepped(Math.round((expected.get(from + to)! * 6) / 5), steps, seatsSold++),
+						);
+					}
+			},
+		),
+		RUNS,
+	);
+});
+
+test("racing sales each pay the step that they were quoted, or are told that the price has changed", async () => {
+	let refusals = 0;
+	await fc.assert(
+		fc.asyncProperty(
+			demandSteps,
+			fc.array(fc.integer({ min: 1, max: 4 }), { minLength: 6, maxLength: 10 }),
+			async (steps, parties) => {
+				const { admin, book, id, stopId, tripOn, setCities } = await faredRoute(server, CHENNAI_ROUTE);
+				await setCities({ from: "Chennai", to: "Vellore", fare: 355 });
+				await admin.call(fareEndpoints.update, { id, body: { demandSteps: steps } });
+				const trip = await tripOn(1);
+				const buy = async (seats: number, index: number, expectedTotal = 355 * seats) => {
+					const body = { seats, toStopId: stopId(2), expectedTotal };
+					const reply = await (index % 2
+						? book(trip.id, body)
+						: admin.attempt(bookingEndpoints.sell, { id: trip.id, body }));
+					if (reply.status === 201) {
+						expect(reply.body.farePaid).toBe(expectedTotal);
+						return reply.body;
+					}
+					refusals++;
+					expect(reply.body.code).toBe("price_changed");
+					return buy(seats, index, reply.body.quote.total);
+				};
+				const sold = await Promise.all(parties.map((seats, index) => buy(seats, index)));
+
+				// Ids are made under the trip's lock, so they give the order in which the sales took effect.
+				let seatsSold = 0;
+				for (const { seats, farePaid } of sold.sort((one, other) => one.id.localeCompare(other.id))) {
+					expect(farePaid).toBe(seats * stepped(355, steps, seatsSold));
+					seatsSold += seats;
+				}
+			},
+		),
+		RUNS,
+	);
+	expect(refusals).toBeGreaterThan(0);
 });
 
 test("sold tickets never change, nor does the revenue of their trips", async () => {

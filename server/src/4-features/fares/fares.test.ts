@@ -240,7 +240,7 @@ test("the history says who changed what, newest first", async () => {
 		"Changed the rule “Weekend” (+20%; Every Fri, Sun) to “Weekend” (+25%; Every Fri, Sun)",
 		"Added the rule “Weekend” (+20%; Every Fri, Sun)",
 		"AC sleeper fare: standard → ₹1,500",
-		"Standard fare ₹1,000 → ₹1,100, and 1 fare between stops in proportion",
+		"Standard fare ₹1,000 → ₹1,100, and 1 part ride in proportion",
 		"Majestic to Anantapur ₹1,000 → ₹400",
 		"Standard fare set to ₹1,000",
 	]);

@@ -1,15 +1,19 @@
 import { formatInstant, type Instant } from "@bus-console/domain/calendar";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
 import { routeLabel } from "@bus-console/domain/contract/routes";
-import { formatPaise, type Paise } from "@bus-console/domain/money";
-import { and, eq } from "drizzle-orm";
+import type { RideMoveView } from "@bus-console/domain/contract/ride-fare-schemas";
+import type { RideMove } from "@bus-console/domain/fares/rides";
+import { formatPaise, type Paise, toRupees } from "@bus-console/domain/money";
+import { countOf } from "@bus-console/domain/words";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import type { Db } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { created, recordView } from "../../platform/database/records";
 import { ownedBy } from "../../platform/database/tenancy";
-import { route } from "../../platform/http/route";
+import { found } from "../../platform/errors";
+import { type Route, route } from "../../platform/http/route";
 import { memberName } from "../../1-records/queries/members";
 import { fareEvents } from "../../1-records/tables/fares";
 import { members } from "../../1-records/tables/members";
@@ -17,8 +21,33 @@ import { routes } from "../../1-records/tables/routes";
 import type { TripRow } from "../../1-records/tables/trips";
 
 type FareEventRow = typeof fareEvents.$inferSelect;
-export type Happening = Pick<FareEventRow, "kind" | "summary">;
+export type Happening = Pick<FareEventRow, "kind" | "summary"> & { moves?: RideMove[] };
 export type Author = Pick<MemberActor, "operatorId" | "memberId">;
+
+const NAMED_IN_SUMMARY = 5;
+
+/** A few rides are named in the summary, and more are kept beside it. Without any, nothing has happened. */
+export const movesHappening = (
+	kind: "city" | "pair",
+	moves: RideMove[],
+	lead = "",
+): Happening | undefined => {
+	if (moves.length === 0) return undefined;
+	if (moves.length > NAMED_IN_SUMMARY)
+		return { kind, summary: `${lead}${countOf(moves.length, "fare")} changed`, moves };
+	const named = moves.map(
+		({ from, to, before, after }) =>
+			`${from} to ${to} ${formatPaise(before)} → ${after === null ? "removed" : formatPaise(after)}`,
+	);
+	return { kind, summary: lead + named.join("; ") };
+};
+
+export const moveView = ({ from, to, before, after }: RideMove): RideMoveView => ({
+	from,
+	to,
+	before: toRupees(before),
+	after: after === null ? null : toRupees(after),
+});
 
 export const recordFareEvents = async (
 	db: Db,
@@ -46,17 +75,19 @@ export const recordTripFare = (
 	return recordFareEvents(db, actor, [event], now);
 };
 
-const newestFirst = keyset<{ event: FareEventRow }>({
+const { moves: allMoves, ...listedColumns } = getTableColumns(fareEvents);
+
+const newestFirst = keyset<{ event: { id: string } }>({
 	by: [fareEvents.id],
 	keyOf: ({ event }) => [event.id],
 	updatedAt: fareEvents.updatedAt,
 	descending: true,
 });
 
-export const listHistory = route(fareEndpoints.history, async ({ db, actor, query }) => {
+const list = route(fareEndpoints.history, async ({ db, actor, query }) => {
 	const rows = await db
 		.select({
-			event: fareEvents,
+			event: { ...listedColumns, moveCount: sql<number>`jsonb_array_length(${allMoves})` },
 			origin: routes.origin,
 			destination: routes.destination,
 			nickname: routes.nickname,
@@ -75,7 +106,24 @@ export const listHistory = route(fareEndpoints.history, async ({ db, actor, quer
 		.orderBy(...newestFirst.order)
 		.limit(query.limit + 1);
 	return newestFirst.page(rows, query, ({ event, by, ...cities }) => {
-		const { routeId, tripId, kind, summary, tripCount } = event;
-		return { ...recordView(event), routeId, route: routeLabel(cities), tripId, kind, summary, by, tripCount };
+		const { routeId, tripId, kind, summary, moveCount, tripCount } = event;
+		return {
+			...recordView(event),
+			routeId,
+			route: routeLabel(cities),
+			tripId,
+			kind,
+			summary,
+			moveCount,
+			by,
+			tripCount,
+		};
 	});
 });
+
+const readMoves = route(fareEndpoints.eventMoves, async ({ db, params }) => {
+	const { moves } = found(await db.select().from(fareEvents).where(eq(fareEvents.id, params.id)));
+	return { moves: moves.map(moveView) };
+});
+
+export const historyRoutes: Route[] = [list, readMoves];

@@ -1,7 +1,8 @@
 import type { Module } from "../../platform/http/module";
 import { bulkChangeRoutes } from "./bulk-changes";
+import { cityFareRoutes } from "./city-fares";
 import { explanationRoutes } from "./explanations";
-import { listHistory } from "./history";
+import { historyRoutes } from "./history";
 import { pairFareRoutes } from "./pair-fares";
 import { ruleRoutes } from "./rules";
 import { standardFareRoutes } from "./standard-fares";
@@ -9,10 +10,11 @@ import { standardFareRoutes } from "./standard-fares";
 export const faresModule: Module = {
 	routes: [
 		...standardFareRoutes,
+		...cityFareRoutes,
 		...pairFareRoutes,
 		...ruleRoutes,
 		...bulkChangeRoutes,
 		...explanationRoutes,
-		listHistory,
+		...historyRoutes,
 	],
 };

@@ -1,8 +1,7 @@
 import { bulkChangeEndpoints, fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
-import { fillByDistance, mapPairs } from "@bus-console/domain/fares/pairs";
-import { toRupees } from "@bus-console/domain/money";
+import { isPartRide, tabulatePairs } from "@bus-console/domain/fares/pairs";
 import { expect, test } from "vitest";
 
 import { startTestServer } from "../../testing/test-server";
@@ -120,9 +119,12 @@ test("every pair of a 200-stop route is saved in one call and read back", async 
 		offsetMin: index,
 	}));
 	const { id, stops: saved } = await addRoute({ stops });
-	const fares = mapPairs(
-		fillByDistance(saved, { standard: 1000_00, lowest: 20_00, roundTo: 1_00 }),
-		toRupees,
+	const fares = tabulatePairs(
+		saved.flatMap((from) =>
+			saved
+				.filter((to) => isPartRide(saved, from.order, to.order))
+				.map((to) => ({ fromStopId: from.id, toStopId: to.id, fare: 5 * (to.order - from.order) })),
+		),
 	);
 	expect((await admin.call(fareEndpoints.updatePairs, { id, body: { fares } })).pairCount).toBe(19_899);
 	expect((await admin.call(fareEndpoints.readPairs, { id })).fares).toEqual(fares);

@@ -1,8 +1,9 @@
 import { dayOf, type Instant } from "@bus-console/domain/calendar";
 import { routeLabel, type Stop } from "@bus-console/domain/contract/routes";
-import { listPairs, partRideCheck, tabulatePairs } from "@bus-console/domain/fares/pairs";
+import type { RideMoveView } from "@bus-console/domain/contract/ride-fare-schemas";
+import { listPairs, tabulatePairs } from "@bus-console/domain/fares/pairs";
+import { faresFor, movesOfStopEdit, type RideMove } from "@bus-console/domain/fares/rides";
 import type { Paise } from "@bus-console/domain/money";
-import { countOf } from "@bus-console/domain/words";
 import { and, eq, sql } from "drizzle-orm";
 
 import { newId } from "../../platform/database/columns";
@@ -13,9 +14,10 @@ import { readPlan } from "../../1-records/queries/routes";
 import { bulkFareChanges, fareRules } from "../../1-records/tables/fares";
 import { loadTariff } from "../../2-pricing/tariffs";
 import { applyChange } from "./change";
-import type { Author } from "./history";
-import { replacePairs } from "./pair-fares";
-import { readSheet, readStatedPairs, writePairs, writeSheet } from "./sheet";
+import { type Author, movesHappening, moveView } from "./history";
+import { applyPartChange } from "./part-change";
+import { countFares, readStatedFares, restated, type StatedFares, writeStatedFares } from "./part-fares";
+import { readSheet, writeSheet } from "./sheet";
 import { standardFareHappenings } from "./standard-fares";
 
 // What changes to a route mean for its fares. The operator must be locked for each of these.
@@ -36,30 +38,48 @@ export const onStandardFareSet = async (
 			restore: (tariff) => ({ ...tariff, standard: before ?? after }),
 			revise: (tariff) => ({ ...tariff, standard: after }),
 			field: "fare",
-			happenings: standardFareHappenings(before, after, sheet.pairCount),
+			happenings: standardFareHappenings(before, after, countFares(await readStatedFares(db, sheet))),
 			write: () => writeSheet(db, sheet, {}, now),
 		},
 	);
 };
 
-/** Drops the pairs that are no longer a pickup and a later drop, or have become the whole way. */
+/** A route's stops and standard fare on one side of an edit. */
+interface Way {
+	stops: Stop[];
+	standard: Paise;
+}
+
+const movesBetween = (stated: StatedFares, before: Way, after: Way): RideMove[] =>
+	movesOfStopEdit(
+		{ stops: before.stops, fares: restated(stated, before.standard) },
+		{ stops: after.stops, fares: restated(stated, after.standard) },
+	);
+
+/** Each fare that `onStopsChanged` would drop, and each ride that would come under another fare. */
+export const previewStopsChange = async (
+	db: Db,
+	routeId: string,
+	before: Way,
+	after: Way,
+): Promise<RideMoveView[]> =>
+	movesBetween(await readStatedFares(db, await readSheet(db, routeId)), before, after).map(moveView);
+
+/** Drops the fares of rides that no longer exist, or have become the whole way. */
 export const onStopsChanged = async (
 	db: Db,
 	actor: Author,
-	routeId: string,
-	stops: Pick<Stop, "id" | "kind">[],
+	{ routeId, before, after }: { routeId: string; before: Way; after: Way },
 	now: Instant,
 ): Promise<void> => {
 	const sheet = await readSheet(db, routeId);
-	const { statedAgainst, table } = await readStatedPairs(db, sheet);
-	const living = listPairs(table).filter(partRideCheck(stops));
-	const deadCount = sheet.pairCount - living.length;
-	if (deadCount === 0) return;
-	const summary = `Removed ${countOf(deadCount, "fare")} between stops, since the stops changed`;
-	await replacePairs({ db, actor, now }, sheet, { statedAgainst, table: tabulatePairs(living) }, summary);
+	const stated = await readStatedFares(db, sheet);
+	const happening = movesHappening("pair", movesBetween(stated, before, after), "The stops changed: ");
+	if (happening)
+		await applyPartChange({ db, actor, now }, { sheet, stated: faresFor(after.stops, stated) }, happening);
 };
 
-/** Gives a new route its own copy of another's class fares, pairs and rules. A return's pairs run the other way. */
+/** Gives a new route its own copy of another's fares, rules and demand steps. A return's part rides run the other way. */
 export const copyRouteFares = async (
 	db: Db,
 	actor: Author,
@@ -69,34 +89,37 @@ export const copyRouteFares = async (
 	now: Instant,
 ): Promise<void> => {
 	const [source, copy] = [await readSheet(db, fromRouteId), await readSheet(db, toRouteId)];
-	const { classFares } = source;
+	const { classFares, demandSteps } = source;
 	const rules = (await loadTariff(db, actor, source.id, dayOf(now))).rules.map((rule) => ({
 		...rule,
 		id: newId(),
 	}));
-	const { statedAgainst, table } = await readStatedPairs(db, source);
-	const pairs = listPairs(table)
-		.map(({ fromStopId, toStopId, fare }) => ({
-			fromStopId: stopIds.get(isReturn ? toStopId : fromStopId) ?? "",
-			toStopId: stopIds.get(isReturn ? fromStopId : toStopId) ?? "",
-			fare,
-		}))
-		.filter(partRideCheck((await readPlan(db, copy.planId)).stops));
-	if (classFares.length + rules.length + pairs.length === 0) return;
+	const stated = await readStatedFares(db, source);
+	const pairs = listPairs(stated.pairs).map(({ fromStopId, toStopId, fare }) => ({
+		fromStopId: stopIds.get(isReturn ? toStopId : fromStopId) ?? "",
+		toStopId: stopIds.get(isReturn ? fromStopId : toStopId) ?? "",
+		fare,
+	}));
+	const partFares = faresFor((await readPlan(db, copy.planId)).stops, {
+		...stated,
+		pairs: tabulatePairs(pairs),
+		cities: stated.cities.map((one) => (isReturn ? { ...one, from: one.to, to: one.from } : one)),
+	});
+	if (classFares.length + rules.length + demandSteps.length + countFares(partFares) === 0) return;
 
 	await applyChange(
 		{ db, actor, now },
 		{
 			routes: [copy],
-			revise: (tariff) => ({ ...tariff, classFares, rules }),
+			revise: (tariff) => ({ ...tariff, classFares, rules, demandSteps }),
 			field: "fare",
 			happenings: [{ kind: "standard", summary: `Copied the fares and rules of ${routeLabel(source)}` }],
 			write: async () => {
 				const shared = { routeId: copy.id, operatorId: copy.operatorId, ...created(now) };
 				if (rules.length > 0)
 					await db.insert(fareRules).values(rules.map((rule) => ({ ...rule, ...shared })));
-				await writeSheet(db, copy, { classFares }, now);
-				await writePairs(db, copy, { statedAgainst, table: tabulatePairs(pairs) }, now);
+				await writeSheet(db, copy, { classFares, demandSteps }, now);
+				await writeStatedFares(db, copy, partFares, now);
 			},
 		},
 	);

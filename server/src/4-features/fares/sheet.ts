@@ -1,23 +1,23 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import { listPairs, mapPairs, type PairTable, rescalePair } from "@bus-console/domain/fares/pairs";
+import type { DemandStep } from "@bus-console/domain/fares/demand";
 import type { ClassFare } from "@bus-console/domain/fares/tariff";
 import type { Paise } from "@bus-console/domain/money";
-import { and, eq, ne, notExists } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
-import { newId } from "../../platform/database/columns";
 import type { Db } from "../../platform/database/database";
 import { edited } from "../../platform/database/records";
 import { found } from "../../platform/errors";
-import { keptFares, pairFares, routeFares } from "../../1-records/tables/fares";
+import { routeFares } from "../../1-records/tables/fares";
 import { routes } from "../../1-records/tables/routes";
 import type { NamedRoute } from "./change";
 
-/** A route with its standard and class fares, and where its pairs are. */
+/** A route with its standard and class fares and its demand steps, and where the fares of its part rides are. */
 export interface Sheet extends NamedRoute {
 	operatorId: string;
 	planId: string;
 	standard: Paise;
 	classFares: ClassFare[];
+	demandSteps: DemandStep[];
 	pairSetId: string | null;
 	pairCount: number;
 	editedAt: Instant;
@@ -32,7 +32,13 @@ export const readSheet = async (db: Db, routeId: string): Promise<Sheet> => {
 			.where(eq(routes.id, routeId)),
 	);
 	const { id, operatorId, origin, destination, nickname, planId, fare: standard } = route;
-	const { classFares = [], pairSetId = null, pairCount = 0, editedAt = route.createdAt } = fares ?? {};
+	const {
+		classFares = [],
+		demandSteps = [],
+		pairSetId = null,
+		pairCount = 0,
+		editedAt = route.createdAt,
+	} = fares ?? {};
 	return {
 		id,
 		operatorId,
@@ -42,6 +48,7 @@ export const readSheet = async (db: Db, routeId: string): Promise<Sheet> => {
 		planId,
 		standard,
 		classFares,
+		demandSteps,
 		pairSetId,
 		pairCount,
 		editedAt,
@@ -52,7 +59,7 @@ export const readSheet = async (db: Db, routeId: string): Promise<Sheet> => {
 export const writeSheet = async (
 	db: Db,
 	sheet: Sheet,
-	changes: Partial<Pick<Sheet, "classFares" | "pairSetId" | "pairCount">>,
+	changes: Partial<Pick<Sheet, "classFares" | "demandSteps" | "pairSetId" | "pairCount">>,
 	now: Instant,
 ): Promise<void> => {
 	const stamp = Math.max(now, sheet.editedAt + 1);
@@ -66,40 +73,4 @@ export const writeSheet = async (
 			editedAt: stamp,
 		})
 		.onConflictDoUpdate({ target: routeFares.routeId, set: { ...changes, ...edited(routeFares, now) } });
-};
-
-export interface StatedPairs {
-	statedAgainst: Paise;
-	table: PairTable;
-}
-
-export const readStatedPairs = async (db: Db, sheet: Sheet): Promise<StatedPairs> => {
-	const rows = sheet.pairSetId
-		? await db.select().from(pairFares).where(eq(pairFares.setId, sheet.pairSetId))
-		: [];
-	return {
-		statedAgainst: rows[0]?.statedAgainst ?? sheet.standard,
-		table: Object.fromEntries(rows.map(({ fromStopId, drops }) => [fromStopId, drops])),
-	};
-};
-
-export const pairsAgainst = ({ statedAgainst, table }: StatedPairs, standard: Paise): PairTable =>
-	mapPairs(table, (fare) => rescalePair(fare, statedAgainst, standard));
-
-/** Stores a new version of the route's pairs, and drops the older ones that no started trip uses. */
-export const writePairs = async (
-	db: Db,
-	sheet: Sheet,
-	{ statedAgainst, table }: StatedPairs,
-	now: Instant,
-): Promise<void> => {
-	const setId = newId();
-	const shared = { setId, statedAgainst, operatorId: sheet.operatorId, routeId: sheet.id };
-	const rows = Object.entries(table).map(([fromStopId, drops]) => ({ ...shared, fromStopId, drops }));
-	if (rows.length > 0) await db.insert(pairFares).values(rows);
-	await writeSheet(db, sheet, { pairSetId: setId, pairCount: listPairs(table).length }, now);
-	const users = db.select().from(keptFares).where(eq(keptFares.pairSetId, pairFares.setId));
-	await db
-		.delete(pairFares)
-		.where(and(eq(pairFares.routeId, sheet.id), ne(pairFares.setId, setId), notExists(users)));
 };

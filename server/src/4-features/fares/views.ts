@@ -1,17 +1,20 @@
 import { type Day, dayOf, type Instant, toIso } from "@bus-console/domain/calendar";
 import type { BulkChange, FareRule, RouteFares } from "@bus-console/domain/contract/fare-schemas";
+import { ridesAtWholeFare } from "@bus-console/domain/fares/rides";
 import { toRupees } from "@bus-console/domain/money";
 import { and, gte, isNull, or, sql } from "drizzle-orm";
 
 import { type Db, uuidArray } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
+import { readPlan } from "../../1-records/queries/routes";
 import {
 	type BulkChangeRow,
 	bulkFareChanges,
 	type FareRuleRow,
 	fareRules,
 } from "../../1-records/tables/fares";
+import { readRideFares } from "./part-fares";
 import { readSheet } from "./sheet";
 
 const modifierView = (
@@ -74,12 +77,17 @@ const selectBulkChanges = (
 
 export const readRouteFares = async (db: Db, routeId: string, now: Instant): Promise<RouteFares> => {
 	const sheet = await readSheet(db, routeId);
+	const { stops } = await readPlan(db, sheet.planId);
+	const partFares = await readRideFares(db, sheet);
 	return {
 		routeId,
 		updatedAt: toIso(sheet.editedAt),
 		fare: toRupees(sheet.standard),
 		classFares: sheet.classFares.map((classFare) => ({ ...classFare, fare: toRupees(classFare.fare) })),
+		demandSteps: sheet.demandSteps,
+		cityCount: partFares.cities.length,
 		pairCount: sheet.pairCount,
+		wholeFareRideCount: ridesAtWholeFare(stops, partFares).length,
 		rules: (await selectRules(db, [routeId], dayOf(now))).map(ruleView),
 		bulkChanges: (await selectBulkChanges(db, sheet, [routeId], dayOf(now))).map(bulkChangeView),
 	};

@@ -1,5 +1,6 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import type { RouteInput, Stop } from "@bus-console/domain/contract/routes";
+import type { CityFareEdit } from "@bus-console/domain/fares/cities";
 import { toPaise } from "@bus-console/domain/money";
 import { storedStops } from "@bus-console/domain/places/stored-stops";
 import { returnOf } from "@bus-console/domain/routes/mirror";
@@ -13,6 +14,7 @@ import { lockOperator } from "../../platform/database/tenancy";
 import { readRoute, routeView, type RouteWithPlan } from "../../1-records/queries/routes";
 import { towns } from "../../1-records/queries/towns";
 import { type PlanRow, routePlans, type RouteRow, routes } from "../../1-records/tables/routes";
+import { setCityFares } from "../fares/city-fares";
 import { copyRouteFares, onStandardFareSet } from "../fares/route-fares";
 
 export type RouteColumns = Omit<RouteRow, "id" | "operatorId" | "planId" | "archived" | `${string}At`>;
@@ -72,7 +74,7 @@ export const insertPlan = async (
 export const createRoute = async (
 	db: Db,
 	actor: MemberActor,
-	input: RouteInput,
+	input: RouteInput & { cityFares?: CityFareEdit[] },
 	now: Instant,
 ): Promise<RouteWithPlan> => {
 	await lockOperator(db, actor);
@@ -82,6 +84,8 @@ export const createRoute = async (
 	const values = { ...ids, ...columns, planId: plan.id, ...created(now) };
 	const route = only(await db.insert(routes).values(values).returning());
 	await onStandardFareSet(db, actor, { routeId: route.id, before: null, after: route.fare }, now);
+	if (input.cityFares?.length)
+		await setCityFares({ db, actor, now }, route.id, { fares: input.cityFares, field: "cityFares" });
 	return { route, plan };
 };
 

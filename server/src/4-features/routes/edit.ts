@@ -30,7 +30,7 @@ import { isOpenTrip, type TripRow, trips } from "../../1-records/tables/trips";
 import { changeTrips } from "../../3-trip-changes/change-trips";
 import { type LockedTrip, lockTrips } from "../../3-trip-changes/locked-trips";
 import { isScheduled } from "../fares/change";
-import { onStandardFareSet, onStopsChanged } from "../fares/route-fares";
+import { onStandardFareSet, onStopsChanged, previewStopsChange } from "../fares/route-fares";
 import { clashesWithDuration } from "../trips/clashes";
 import { insertPlan, planColumns, type PlanColumns, routeColumns, type RouteColumns } from "./create";
 
@@ -135,7 +135,7 @@ export const previewEdit = async (
 	actor: MemberActor,
 	{ id, changes }: { id: string; changes: RouteChanges },
 ): Promise<RouteImpact> => {
-	const { before, plan, changesFare, scheduled, sold } = await checkEdit(db, actor, id, changes);
+	const { before, route, plan, changesFare, scheduled, sold } = await checkEdit(db, actor, id, changes);
 	const { nickname } = before.plan;
 	const isMoreThanRenamed = plan && !isDeepStrictEqual({ ...before.plan, ...plan, nickname }, before.plan);
 	const reached = scheduled.filter((trip) => isMoreThanRenamed || (changesFare && !trip.fareSetByHand));
@@ -144,6 +144,14 @@ export const previewEdit = async (
 		seatsSold: reached.reduce((sum, trip) => sum + trip.seatsSold, 0),
 		seatsWithChangedPickup: plan ? seatsWithChangedPickup(before.plan.stops, plan.stops, sold) : 0,
 		changesFare,
+		fareChanges: plan
+			? await previewStopsChange(
+					db,
+					id,
+					{ stops: before.plan.stops, standard: before.route.fare },
+					{ stops: plan.stops, standard: route.fare },
+				)
+			: [],
 		clashes: plan ? await clashesWithDuration(db, id, plan.durationMin) : [],
 	};
 };
@@ -170,6 +178,16 @@ export const editRoute = async (
 			scheduled.map((trip) => ({ trip, set: planOnTrip(plan, trip.departAt) })),
 		);
 	await onStandardFareSet(db, actor, { routeId: id, before: before.route.fare, after: route.fare }, now);
-	if (edit.plan) await onStopsChanged(db, actor, id, plan.stops, now);
+	if (edit.plan)
+		await onStopsChanged(
+			db,
+			actor,
+			{
+				routeId: id,
+				before: { stops: before.plan.stops, standard: before.route.fare },
+				after: { stops: plan.stops, standard: route.fare },
+			},
+			now,
+		);
 	return { route, plan, clashes };
 };

@@ -3,6 +3,7 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { bulkChangeEndpoints, fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 
+import { companyWithChannel } from "../../../testing/marketplace";
 import { START, type TestServer } from "../../../testing/test-server";
 
 /** Day 0 is a Wednesday, so 2 is a Friday and 4 a Sunday. */
@@ -16,11 +17,36 @@ export const WEEKEND = {
 	value: 20,
 };
 
-/** A company with one ₹1,000 route of four stops, and shortcuts for its fares. */
-export const faredRoute = async (server: TestServer) => {
-	const company = await server.newCompany();
+const stop = (name: string, kind: string, offsetMin: number, lat: number, lng: number) => ({
+	name,
+	kind,
+	offsetMin,
+	lat,
+	lng,
+});
+
+/** Six stops in four cities. */
+export const CHENNAI_ROUTE = {
+	origin: "Chennai",
+	destination: "Bengaluru",
+	distanceKm: 350,
+	durationMin: 420,
+	fare: 1000,
+	stops: [
+		stop("Koyambedu", "pickup", 0, 13.0694, 80.2055),
+		stop("Porur", "pickup", 30, 13.0382, 80.1565),
+		stop("Vellore", "both", 160, 12.9165, 79.1325),
+		stop("Hosur", "drop", 340, 12.7365, 77.8326),
+		stop("Madiwala", "drop", 400, 12.9226, 77.6174),
+		stop("Majestic", "drop", 420, 12.9767, 77.5713),
+	],
+};
+
+/** A company with one ₹1,000 route, of four stops unless given, and shortcuts for its fares. */
+export const faredRoute = async (server: TestServer, fields = {}) => {
+	const company = await companyWithChannel(server);
 	const { admin } = company;
-	const route = await company.addRoute();
+	const route = await company.addRoute(fields);
 	const { id } = route;
 	const stopId = (position: number) => route.stops[position]!.id;
 	const ruleBody = (terms: object) => ({ routeIds: [id], ...WEEKEND, ...terms }) as never;
@@ -53,6 +79,13 @@ export const faredRoute = async (server: TestServer) => {
 		addBulk: (terms = {}) => admin.call(bulkChangeEndpoints.create, { body: bulkBody(terms) }),
 		setPair: (from: number, to: number, fare: number | null) =>
 			admin.call(fareEndpoints.updatePairs, { id, body: pairsBody(from, to, fare) }),
+		setCities: (...fares: { from: string; to: string; fare: number | null }[]) =>
+			admin.call(fareEndpoints.updateCities, { id, body: { fares } }),
+		setSteps: (...steps: [fromOccPct: number, addPercent: number][]) =>
+			admin.call(fareEndpoints.update, {
+				id,
+				body: { demandSteps: steps.map(([fromOccPct, addPercent]) => ({ fromOccPct, addPercent })) },
+			}),
 		fareOf: async (trip: { id: string }) => (await admin.call(tripEndpoints.read, { id: trip.id })).baseFare,
 		quote: (trip: { id: string }, from = 0, to = 3) =>
 			admin.call(bookingEndpoints.quote, {
