@@ -6,8 +6,9 @@ import type { Database } from "./platform/database/database";
 import { createApp, mountApi } from "./platform/http/app";
 import type { Route } from "./platform/http/route";
 import { createMailer, type SendMail } from "./platform/mail";
-import { scheduleJobs } from "./platform/runtime/jobs";
+import { type Job, scheduleJobs } from "./platform/runtime/jobs";
 import type { Services } from "./platform/runtime/services";
+import { watchStorage } from "./platform/runtime/storage";
 import { modules } from "./4-features/all";
 import { accessRulesOf } from "./4-features/auth/access-rules";
 
@@ -32,7 +33,8 @@ export interface ServerParts {
 export const buildServer = async (parts: ServerParts): Promise<Server> => {
 	const { config, database, clock = systemClock, sendMail = createMailer(config), isStandIn = false } = parts;
 	const app = createApp(config);
-	const server = { app, services: { config, database, clock, sendMail, isStandIn, log: app.log } };
+	const storage = watchStorage(database.folder, app.log);
+	const server = { app, services: { config, database, storage, clock, sendMail, isStandIn, log: app.log } };
 	await mountApi(app, server.services, accessRulesOf(server.services), [
 		...routes,
 		...(parts.extend?.(server) ?? []),
@@ -44,13 +46,14 @@ export const buildServer = async (parts: ServerParts): Promise<Server> => {
 export const serveUntilStopped = async (
 	{ app, services }: Server,
 	beforeStop?: () => Promise<void>,
+	moreJobs: Job[] = [],
 ): Promise<void> => {
 	const address = await app.listen({
 		port: services.config.PORT,
 		host: services.config.HOST,
 		listenTextResolver: () => "listening",
 	});
-	const scheduler = scheduleJobs(services, jobs);
+	const scheduler = scheduleJobs(services, [...jobs, ...moreJobs]);
 	console.log(`Bus Console is ready at ${address}`);
 	await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 	await beforeStop?.();

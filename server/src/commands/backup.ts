@@ -1,5 +1,8 @@
+import { execFile } from "node:child_process";
+import { constants, getPriority, setPriority } from "node:os";
+
 import { restoreBackup } from "../platform/backup/restore-backup";
-import { writeBackup } from "../platform/backup/write-backup";
+import { writeBackup, writeBackupOfFolder } from "../platform/backup/write-backup";
 import { connect } from "../platform/database/open";
 import { type Command, withDatabase } from "./command";
 
@@ -7,12 +10,27 @@ import { type Command, withDatabase } from "./command";
 
 export const backup: Command = {
 	takes: ["FILE"],
-	summary: "Write everything to one file",
+	summary: "Write everything to one file, also while the server runs",
 	run: async (config, [file = ""]) => {
-		await withDatabase(config, (database) => writeBackup(database, file), connect);
+		// Sales on the same machine come first.
+		setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+		// An exit, unlike a signal's default, removes the half-written files.
+		for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit(1));
+		await (config.DATABASE_URL
+			? withDatabase(config, (database) => writeBackup(database, file), connect)
+			: writeBackupOfFolder(config.DATA_DIR, file));
 		console.log(`Backed up to ${file}`);
 	},
 };
+
+/** Runs this program's `backup` as a process of its own, which gives its memory back when it ends. */
+export const backUpInChild = (file: string, signal: AbortSignal): Promise<void> =>
+	new Promise((resolve, reject) => {
+		const args = [...process.execArgv, process.argv[1] ?? "", "backup", file];
+		execFile(process.execPath, args, { signal }, (error, _output, cause) =>
+			error ? reject(new Error(cause.trim() || error.message)) : resolve(),
+		);
+	});
 
 export const restore: Command = {
 	takes: ["FILE"],

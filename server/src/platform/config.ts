@@ -38,6 +38,8 @@ const settings = z.object({
 		.string()
 		.regex(/^postgres(ql)?:\/\//, "must be an address such as postgres://user@host/database")
 		.optional(),
+	BACKUP_DIR: z.string().optional(),
+	SIGN_UP: z.enum(["open", "closed"], "must be open or closed").default("open"),
 	SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com"),
 	MAIL_FROM: z.string().default("Bus Console <no-reply@localhost>"),
 	PUBLIC_URL: url(/^https?$/, "https://console.example.com").transform((value) => value?.replace(/\/+$/, "")),

@@ -37,6 +37,12 @@ export const tooManyRequests = (message: string): ApiError =>
 export const unavailable = (code: string, message: string, cause?: unknown): ApiError =>
 	new ApiError(503, { code, message }, cause);
 
+export const diskFull = (): ApiError =>
+	unavailable(
+		"disk_full",
+		"The server's disk is full, so nothing can be saved. Ask whoever runs the server to free some space.",
+	);
+
 export const found = <Row>(rows: Row[]): Row => {
 	if (rows[0] === undefined) throw notFound();
 	return rows[0];

@@ -1,6 +1,5 @@
 import { once } from "node:events";
 import { type AddressInfo, connect, createServer, type Socket } from "node:net";
-import { pipeline } from "node:stream";
 import { setTimeout } from "node:timers/promises";
 
 /** Stands before a mock on loopback. It passes connections on, refuses them, or accepts them and says nothing. */
@@ -10,11 +9,21 @@ export const startFaultyLink = async (targetUrl: string) => {
 	const sockets = new Set<Socket>();
 	const held = new Set<Socket>();
 	let isHanging = false;
+	const joined = new Map<Socket, Socket>();
+	const join = (near: Socket, far: Socket) => {
+		joined.set(near, far);
+		sockets.add(far);
+		near.pipe(far).pipe(near);
+		for (const socket of [near, far])
+			socket
+				.on("error", () => {})
+				.on("close", () => joined.delete(near) && [near, far].forEach((end) => end.destroySoon()));
+	};
 	const server = createServer((socket) => {
 		sockets.add(socket);
 		socket.on("error", () => {}).on("close", () => [sockets, held].forEach((set) => set.delete(socket)));
 		if (isHanging) held.add(socket.resume());
-		else pipeline(socket, connect(target, "127.0.0.1"), socket, () => {});
+		else join(socket, connect(target, "127.0.0.1"));
 	});
 	await once(server.listen(0, "127.0.0.1"), "listening");
 	const { port } = server.address() as AddressInfo;
@@ -30,6 +39,14 @@ export const startFaultyLink = async (targetUrl: string) => {
 		dropAll,
 		pass: () => accept(false),
 		hang: () => accept(true),
+		/** Open connections stay open and carry nothing more, not even their closing. */
+		silenceOpen: () => {
+			for (const [near, far] of joined) {
+				near.unpipe().resume();
+				far.unpipe().resume();
+			}
+			joined.clear();
+		},
 		refuse: async () => {
 			const closed = new Promise((resolve) => server.close(resolve));
 			dropAll();

@@ -1,7 +1,6 @@
 import { DAY } from "@bus-console/domain/calendar";
-import { PHOTO_EDGE_PX, photoEndpoints } from "@bus-console/domain/contract/photos";
+import { photoEndpoints } from "@bus-console/domain/contract/photos";
 import { and, eq, gt } from "drizzle-orm";
-import sharp from "sharp";
 
 import { only } from "../../platform/database/database";
 import { ownedBy } from "../../platform/database/tenancy";
@@ -9,29 +8,10 @@ import { found, invalid, tooManyRequests } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { photos } from "../../1-records/tables/photos";
+import { toCleanJpeg } from "./clean-jpeg";
 import { forgetUnusedPhotos } from "./forget-unused";
 
-const MAX_PIXELS = 60_000_000;
 const PHOTOS_PER_DAY = 5000;
-
-// Only the decoders that we promise ever see an upload.
-sharp.block({ operation: ["VipsForeignLoad"] });
-sharp.unblock({
-	operation: ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer", "VipsForeignLoadWebpBuffer"],
-});
-
-/** Drawing the picture afresh proves that it is one, and drops its EXIF data, location included. */
-const toCleanJpeg = async (upload: Buffer): Promise<Buffer> => {
-	try {
-		return await sharp(upload, { limitInputPixels: MAX_PIXELS, autoOrient: true })
-			.resize(PHOTO_EDGE_PX, PHOTO_EDGE_PX, { fit: "inside", withoutEnlargement: true })
-			.flatten({ background: "white" })
-			.jpeg({ quality: 80 })
-			.toBuffer();
-	} catch {
-		throw invalid({ file: "Choose a JPEG, PNG or WebP picture of up to 60 megapixels" });
-	}
-};
 
 const upload = route(
 	photoEndpoints.upload,

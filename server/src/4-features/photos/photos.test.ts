@@ -45,6 +45,35 @@ test.each([
 	expect((await upload(content)).statusCode).toBe(status);
 });
 
+const blank = (width: number, height: number) =>
+	sharp({ create: { width, height, channels: 3, background: "navy" } });
+
+test.each([
+	["a 50-megapixel phone photo", () => blank(8160, 6120).jpeg(), undefined],
+	[
+		"a progressive JPEG from a 24-megapixel camera",
+		() => blank(6000, 4000).jpeg({ progressive: true }),
+		undefined,
+	],
+	["a larger progressive JPEG", () => blank(6000, 4200).jpeg({ progressive: true }), "up to 25 megapixels"],
+	["a larger interlaced PNG", () => blank(6000, 4200).png({ progressive: true }), "up to 25 megapixels"],
+	["a very wide strip", () => blank(20_001, 10).png(), "20,000 pixels a side"],
+	["over 60 megapixels", () => blank(9000, 7000).jpeg(), "up to 60 megapixels"],
+])("%s is taken, or refused by the limit that keeps memory low", async (_name, make, refusal) => {
+	expect((await upload(await make().toBuffer())).json()).toMatchObject(
+		refusal ? { fields: { file: expect.stringContaining(refusal) } } : { photoId: expect.any(String) },
+	);
+});
+
+test("pictures that arrive together are drawn one at a time", async () => {
+	const content = await blank(4000, 3000).jpeg({ progressive: true }).toBuffer();
+	let most = 0;
+	const look = setInterval(() => (most = Math.max(most, sharp.counters().process)), 1);
+	const replies = await Promise.all([1, 2, 3, 4].map(() => upload(content)));
+	clearInterval(look);
+	expect([most, ...replies.map(({ statusCode }) => statusCode)]).toEqual([1, 201, 201, 201, 201]);
+});
+
 test("a bus takes only its own company's photos", async () => {
 	const photoIds = [(await upload(await picture().png().toBuffer())).json().photoId];
 	const other = await server.newCompany();

@@ -1,39 +1,19 @@
-import { createReadStream } from "node:fs";
-import { pipeline } from "node:stream/promises";
-import { createGunzip } from "node:zlib";
-
 import { sql } from "drizzle-orm";
 
 import { type TableShape, tablesInOrder } from "../database/catalogue";
-import { type Database, type Db, rowsOf } from "../database/database";
+import { type Database, type Db } from "../database/database";
 import { FORMAT_VERSION, migrateTo, refuseNewerFormat, storedFormat } from "../database/migrate";
 import { StartError } from "../start-error";
-import { backupHeader } from "./format";
+import { holdsData } from "./holds-data";
+import { isUnreadable, readBackup } from "./read-backup";
 
 const BATCH_CHARACTERS = 2_000_000;
 
-async function* splitLines(chunks: AsyncIterable<string>): AsyncGenerator<string> {
-	let rest = "";
-	for await (const chunk of chunks) {
-		const lines = (rest + chunk).split("\n");
-		rest = lines.pop() ?? "";
-		yield* lines;
-	}
-}
-
-/** A database that a server has only started on counts as empty. */
 const clearIfUnused = async (db: Db): Promise<void> => {
 	const version = await storedFormat(db);
 	if (version === 0) return;
 	refuseNewerFormat(version);
-	if (
-		(
-			await rowsOf(
-				db,
-				sql`select 1 from users union all select 1 from operators union all select 1 from invoices limit 1`,
-			)
-		).length > 0
-	) {
+	if (await holdsData(db)) {
 		throw new StartError(
 			"This database already has data. Restore into a new DATA_DIR or an empty database. Nothing was changed.",
 		);
@@ -60,8 +40,7 @@ const insertRows = async (db: Db, { name, columns }: TableShape, rows: string[])
 	);
 };
 
-const restoreLines = async (db: Db, lines: AsyncGenerator<string>): Promise<void> => {
-	const { formatVersion } = backupHeader.parse(JSON.parse((await lines.next()).value));
+const restoreLines = async (db: Db, formatVersion: number, lines: AsyncGenerator<string>): Promise<void> => {
 	refuseNewerFormat(formatVersion);
 	await clearIfUnused(db);
 	// The rows go into the tables of their own release, and are then migrated like any stored data.
@@ -90,18 +69,10 @@ const restoreLines = async (db: Db, lines: AsyncGenerator<string>): Promise<void
 
 /** All of the backup or none of it. */
 export const restoreBackup = (database: Database, file: string): Promise<void> =>
-	database.transaction(async (db) => {
-		let restoring: Promise<void> | undefined;
-		// Stream errors reach `restoring` through its lines. Waiting for it keeps every query inside the transaction.
-		await pipeline(
-			createReadStream(file),
-			createGunzip().setEncoding("utf8"),
-			(text) => (restoring = restoreLines(db, splitLines(text))),
-		).catch(() => {});
-		await restoring?.catch((error: Error & { code?: string }) => {
-			const isUnreadable = error.code?.startsWith("Z_") || ["SyntaxError", "ZodError"].includes(error.name);
-			throw isUnreadable
+	database
+		.transaction((db) => readBackup(file, (formatVersion, lines) => restoreLines(db, formatVersion, lines)))
+		.catch((error: Error) => {
+			throw isUnreadable(error)
 				? new StartError(`${file} is not a whole Bus Console backup. Nothing was changed.`)
 				: error;
 		});
-	});

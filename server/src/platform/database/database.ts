@@ -6,6 +6,8 @@ export type Db = Omit<PgDatabase<PgQueryResultHKT>, "transaction">;
 
 export interface Database {
 	kind: "embedded" | "postgres";
+	/** Where the embedded database keeps its files, unless it is in memory. */
+	folder?: string;
 	/** Never use this inside a transaction: the embedded database would wait for itself. */
 	db: Db;
 	transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;

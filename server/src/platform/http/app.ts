@@ -13,16 +13,16 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { AccessRules } from "../access/guard";
 import type { Config } from "../config";
 import { databaseErrorOf } from "../database/database";
-import { tooManyRequests } from "../errors";
+import { ApiError, diskFull, tooManyRequests } from "../errors";
 import type { Services } from "../runtime/services";
 import { StartError } from "../start-error";
+import { rateLimitKeys } from "./client-address";
 import { mountRoute } from "./mount";
 import type { Route } from "./route";
 import { securityHeaders } from "./security-headers";
-import { toApiError } from "./to-api-error";
+import { MAX_BODY_BYTES, toApiError } from "./to-api-error";
 import { serveConsole } from "./web";
 
-const MAX_BODY_BYTES = 2 * 1024 * 1024;
 const OPENAPI_PATH = "/api/openapi.json";
 
 /** A failed query's own message lists its parameters, so only the driver's cause is logged. */
@@ -81,9 +81,18 @@ export const mountApi = async (
 	app.setSerializerCompiler(() => JSON.stringify);
 	app.setErrorHandler((error, request, reply) => {
 		const { statusCode, body } = toApiError(error);
-		if (statusCode >= 500)
+		const isDiskFull = body.code === "disk_full";
+		if (isDiskFull && !(error instanceof ApiError)) services.storage.noteFailedWrite();
+		// A line for each refused write would take what is left of the disk.
+		if (statusCode >= 500 && !(isDiskFull && error instanceof ApiError))
 			request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
 		return reply.code(statusCode).send(body);
+	});
+	// Signing in still works, on the reserve, so that people can read their data and the warning.
+	app.addHook("preHandler", ({ routeOptions: { config } }, _reply, done) => {
+		const isWrite =
+			config.endpoint && config.endpoint.method !== "GET" && !config.endpoint.path.startsWith("/auth/");
+		done(isWrite && services.storage.isFull() ? (diskFull() as never) : undefined);
 	});
 	app.addHook("onRoute", ({ url, config }) => {
 		if (url.startsWith("/api") && url !== OPENAPI_PATH && !config?.endpoint) {
@@ -98,6 +107,7 @@ export const mountApi = async (
 	await app.register(rateLimit, {
 		max: services.config.REQUESTS_PER_MINUTE,
 		timeWindow: "1 minute",
+		keyGenerator: rateLimitKeys(),
 		errorResponseBuilder: (_request, { after }) =>
 			tooManyRequests(`Too many requests. Try again in ${after}.`),
 	});
