@@ -1,4 +1,4 @@
-import { execFile } from "node:child_process";
+import { fork } from "node:child_process";
 import { constants, getPriority, setPriority } from "node:os";
 
 import { restoreBackup } from "../platform/backup/restore-backup";
@@ -14,8 +14,9 @@ export const backup: Command = {
 	run: async (config, [file = ""]) => {
 		// Sales on the same machine come first.
 		setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-		// An exit, unlike a signal's default, removes the half-written files.
-		for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit(1));
+		// An exit, unlike a signal's default, removes the half-written files. A daily backup ends with its server.
+		for (const event of ["SIGINT", "SIGTERM", "disconnect"]) process.once(event, () => process.exit(1));
+		if (process.connected === false) process.exit(1);
 		await (config.DATABASE_URL
 			? withDatabase(config, (database) => writeBackup(database, file), connect)
 			: writeBackupOfFolder(config.DATA_DIR, file));
@@ -24,13 +25,19 @@ export const backup: Command = {
 };
 
 /** Runs this program's `backup` as a process of its own, which gives its memory back when it ends. */
-export const backUpInChild = (file: string, signal: AbortSignal): Promise<void> =>
-	new Promise((resolve, reject) => {
-		const args = [...process.execArgv, process.argv[1] ?? "", "backup", file];
-		execFile(process.execPath, args, { signal }, (error, _output, cause) =>
-			error ? reject(new Error(cause.trim() || error.message)) : resolve(),
-		);
+export const backUpInChild = async (file: string, signal: AbortSignal): Promise<void> => {
+	const child = fork(process.argv[1] ?? "", ["backup", file], {
+		stdio: ["ignore", "inherit", "pipe", "ipc"],
+		signal,
+		killSignal: "SIGKILL",
 	});
+	let cause = "";
+	child.on("error", (error) => (cause += error.message)).stderr?.on("data", (text) => (cause += text));
+	const ending = await new Promise((resolve) =>
+		child.once("close", (code, killedBy) => resolve(code ?? killedBy)),
+	);
+	if (ending !== 0) throw new Error(cause.trim() || `The backup ended with ${ending}`);
+};
 
 export const restore: Command = {
 	takes: ["FILE"],

@@ -4,6 +4,7 @@ import { eq } from "drizzle-orm";
 import { only } from "../../platform/database/database";
 import { created, edited, refuseStaleEdit } from "../../platform/database/records";
 import { lockOperator } from "../../platform/database/tenancy";
+import { forbidden } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { operatorView, readOperator } from "../../1-records/queries/operators";
@@ -12,7 +13,9 @@ import { members } from "../../1-records/tables/members";
 import { operators } from "../../1-records/tables/operators";
 import { requireNoCompany } from "../members/membership";
 
-const create = route(operatorEndpoints.create, async ({ db, actor, body, now }) => {
+const create = route(operatorEndpoints.create, async ({ db, actor, body, now, services }) => {
+	if (services.config.SIGN_UP === "closed")
+		throw forbidden("This server does not take new companies. Ask your company's admin to invite you.");
 	await requireNoCompany(db, actor.userId);
 	const details = {
 		name: body.name,

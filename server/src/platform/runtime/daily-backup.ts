@@ -26,8 +26,10 @@ const backUpIfDue = async (
 	const names = await readdir(folder);
 	if (names.includes(today)) return;
 
-	await remove(names.filter((name) => ABANDONED.test(name)));
-	await write(join(folder, today));
+	const removeAbandoned = async (): Promise<unknown> =>
+		remove((await readdir(folder)).filter((name) => ABANDONED.test(name)));
+	await removeAbandoned();
+	await write(join(folder, today)).finally(removeAbandoned);
 	const others = names.filter((name) => DAILY.test(name)).sort();
 	// One dated ahead was made under a wrong clock. It goes first, or it would outlive a purge by months.
 	const oldestFirst = [...others.filter((name) => name > today), ...others.filter((name) => name < today)];
