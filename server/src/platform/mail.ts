@@ -4,6 +4,8 @@ import { createTransport } from "nodemailer";
 import type { Config } from "./config";
 
 export interface Mail {
+	/** For a mail that may be sent twice: mailboxes drop a second one with the same Message-ID. */
+	id?: string;
 	to: string;
 	subject: string;
 	text: string;
@@ -30,6 +32,12 @@ export const createMailer = ({ SMTP_URL, MAIL_FROM }: Config): SendMail => {
 		if (!address.searchParams.has(name)) address.searchParams.set(name, String(value));
 	}
 	const transport = createTransport(address.href);
-	return async ({ to, subject, text }) =>
-		void (await transport.sendMail({ from: MAIL_FROM, to, subject, text }));
+	return async ({ id, to, subject, text }) =>
+		void (await transport.sendMail({
+			from: MAIL_FROM,
+			to,
+			subject,
+			text,
+			messageId: id && `<${id}@bus-console>`,
+		}));
 };

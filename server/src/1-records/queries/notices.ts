@@ -1,4 +1,5 @@
 import type { Instant } from "@bus-console/domain/calendar";
+import { URGENT_KINDS } from "@bus-console/domain/contract/notice-emails";
 import type { NoticeKind } from "@bus-console/domain/contract/notices";
 
 import type { Db } from "../../platform/database/database";
@@ -25,7 +26,11 @@ export const raiseNotices = async (db: Db, raised: readonly NewNotice[], now: In
 	for (let from = 0; from < raised.length; from += ROWS_PER_INSERT) {
 		await db
 			.insert(notices)
-			.values(raised.slice(from, from + ROWS_PER_INSERT).map((notice) => ({ ...notice, createdAt: now })))
+			.values(
+				raised
+					.slice(from, from + ROWS_PER_INSERT)
+					.map((notice) => ({ ...notice, createdAt: now, awaitsEmails: URGENT_KINDS.includes(notice.kind) })),
+			)
 			.onConflictDoNothing({ target: [notices.operatorId, notices.key] });
 	}
 };

@@ -1,4 +1,5 @@
 import { DAY, toIso } from "@bus-console/domain/calendar";
+import { noticeEmailEndpoints } from "@bus-console/domain/contract/notice-emails";
 import {
 	MAX_UNREAD_COUNT,
 	type Notice,
@@ -13,6 +14,7 @@ import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import type { Job } from "../../platform/runtime/jobs";
 import { noticeReaders, type NoticeRow, notices } from "../../1-records/tables/notices";
+import { emailAlerts } from "./emails";
 import { readerOf } from "./reader";
 
 const newestFirst = keyset<NoticeRow>({
@@ -23,7 +25,7 @@ const newestFirst = keyset<NoticeRow>({
 });
 
 const noticeView = (row: NoticeRow & { isUnread: boolean }): Notice => {
-	const { operatorId, key, readByMemberIds, isUnread, ...shown } = row;
+	const { operatorId, key, readByMemberIds, awaitsEmails, isUnread, ...shown } = row;
 	return { ...shown, createdAt: toIso(row.createdAt), updatedAt: toIso(row.createdAt), read: !isUnread };
 };
 
@@ -78,6 +80,20 @@ const choose = route(noticeEndpoints.choose, async ({ db, actor, body }) => {
 	return (await readerOf(db, actor)).choices;
 });
 
+const emailChoice = route(noticeEmailEndpoints.read, async ({ db, actor }) => {
+	const [reader] = await db.select().from(noticeReaders).where(eq(noticeReaders.memberId, actor.memberId));
+	return { isOn: reader?.wantsEmails ?? false };
+});
+
+const chooseEmails = route(noticeEmailEndpoints.choose, async ({ db, actor, body }) => {
+	const wantsEmails = body.isOn;
+	await db
+		.insert(noticeReaders)
+		.values({ memberId: actor.memberId, operatorId: actor.operatorId, wantsEmails })
+		.onConflictDoUpdate({ target: noticeReaders.memberId, set: { wantsEmails } });
+	return body;
+});
+
 const pruneNotices: Job = {
 	name: "prune-notices",
 	cron: "40 3 * * *",
@@ -86,6 +102,6 @@ const pruneNotices: Job = {
 };
 
 export const noticesModule: Module = {
-	routes: [list, unreadCount, markRead, markReadUpTo, choices, choose],
-	jobs: [pruneNotices],
+	routes: [list, unreadCount, markRead, markReadUpTo, choices, choose, emailChoice, chooseEmails],
+	jobs: [pruneNotices, emailAlerts],
 };
