@@ -89,9 +89,18 @@ export const isMissedTrip = (trip: Trip, now: Instant): boolean =>
 export const reopened = ({ startedAt }: TripTimes): RunChange => ({
 	state: startedAt === null ? "scheduled" : "in_progress",
 	endedAt: null,
+	endReceivedAt: null,
 	endedAutomatically: false,
 	untracked: false,
 });
+
+/** Takes back an automatic end, and an automatic start, that a clock which ran ahead brought on before `now`. */
+export const runAsOf = (trip: TripRun, now: Instant): RunChange => {
+	const endedEarly = trip.state === "completed" && trip.endedAutomatically && (trip.endedAt ?? 0) > now;
+	if (!endedEarly && trip.state !== "in_progress") return {};
+	const startedEarly = trip.startedAutomatically && (trip.startedAt ?? 0) > now;
+	return { ...(endedEarly && reopened(trip)), ...(startedEarly && UNDO_START) };
+};
 
 /** The times of a trip as the API sends it. */
 export const timesOf = (trip: Pick<Trip, "departAt" | "arriveAt" | "startedAt">): TripTimes => ({

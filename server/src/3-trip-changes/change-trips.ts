@@ -1,5 +1,6 @@
 import { dayOf, type Instant } from "@bus-console/domain/calendar";
 import type { SwitchCause } from "@bus-console/domain/contract/offers";
+import type { Switches } from "@bus-console/domain/offers/switches";
 import { eq, inArray, type SQL } from "drizzle-orm";
 
 import type { Db } from "../platform/database/database";
@@ -30,6 +31,8 @@ export interface TripChange extends BookingChange {
 	reprice?: boolean;
 	/** With a new bus on the road: how much of the route is behind the trip. */
 	doneKm?: number;
+	/** Switches that the trip had lost. They are stepped from here, and getting them back is no event. */
+	switchesFrom?: Switches;
 }
 
 export interface ChangeContext {
@@ -94,13 +97,17 @@ export const changeTrips = async (
 		const { seats = 0, revenue = 0 } = takings.get(next.id) ?? {};
 		const derived = {
 			travelDate: dayOf(next.departAt),
+			switches: change.switchesFrom ?? next.switches,
 			seatsSold: next.seatsSold + seats,
 			revenue: next.revenue + revenue,
 		};
 		return { ...change, after: { ...next, ...derived } };
 	});
 	await reprice(db, changed);
-	const flips = stepOffersOn(changed, await loadCurrentOffers(db, changes[0].trip, now), context);
+	const toStep = changed.map((change) =>
+		change.switchesFrom ? { ...change, trip: { ...change.trip, ...change.after } } : change,
+	);
+	const flips = stepOffersOn(toStep, await loadCurrentOffers(db, changes[0].trip, now), context);
 
 	await writeTrips(db, changed, context);
 	await forgetStarts(db, changed);
