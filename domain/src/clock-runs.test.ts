@@ -1,26 +1,26 @@
 import { expect, test } from "vitest";
 
 import { DAY, HOUR, MINUTE } from "./calendar";
-import { believedTime, judgeReading, withReading } from "./clock-runs";
+import { trustedReading, judgeReading, withReading } from "./clock-runs";
 
 const NOW = Date.parse("2027-03-10T10:00:00+05:30");
 const aYear = { from: NOW - 365 * DAY, to: NOW };
 const run = (startsIn: number, lasts = 0) => ({ from: NOW + startsIn, to: NOW + startsIn + lasts });
 
-test("a clock that has advanced steadily is believed at once, as is a new server's", () => {
-	expect(believedTime([aYear], NOW + MINUTE)).toBe(NOW + MINUTE);
-	expect(believedTime([], NOW)).toBe(NOW);
+test("a clock that has advanced steadily is trusted at once, as is a new server's", () => {
+	expect(trustedReading([aYear], NOW + MINUTE)).toBe(NOW + MINUTE);
+	expect(trustedReading([], NOW)).toBe(NOW);
 });
 
-test("after a gap it is believed only a day later", () => {
-	expect(believedTime([aYear], NOW + 70 * DAY)).toBe(NOW);
-	expect(believedTime([aYear, run(70 * DAY, 23 * HOUR)], NOW + 70 * DAY + 23 * HOUR)).toBe(NOW);
-	expect(believedTime([aYear, run(70 * DAY, DAY)], NOW + 71 * DAY)).toBe(NOW + 71 * DAY);
+test("after a gap it is trusted only a day later", () => {
+	expect(trustedReading([aYear], NOW + 70 * DAY)).toBe(NOW);
+	expect(trustedReading([aYear, run(70 * DAY, 23 * HOUR)], NOW + 70 * DAY + 23 * HOUR)).toBe(NOW);
+	expect(trustedReading([aYear, run(70 * DAY, DAY)], NOW + 71 * DAY)).toBe(NOW + 71 * DAY);
 });
 
-test("a computer that is off each night believes yesterday evening", () => {
+test("a computer that is off each night trusts yesterday evening", () => {
 	const days = [0, 1, 2].map((day) => run(day * DAY, 8 * HOUR));
-	expect(believedTime(days, NOW + 3 * DAY + HOUR)).toBe(NOW + 2 * DAY + 8 * HOUR);
+	expect(trustedReading(days, NOW + 3 * DAY + HOUR)).toBe(NOW + 2 * DAY + 8 * HOUR);
 });
 
 test.each([

@@ -8,8 +8,8 @@ export interface ClockRun {
 
 /** Two machines' clocks may differ by this much, and one may miss its look at the clock for this long. */
 export const CLOCK_SLACK = 10 * MINUTE;
-/** A reading after a gap is believed once the clock has kept to it for this long. */
-const BELIEVED_AFTER = DAY;
+/** A reading after a gap is trusted once the clock has kept to it for this long. */
+const TRUSTED_AFTER = DAY;
 /** How long the server may have run on a wrong clock, for a step back still to count as its correction. */
 const LONGEST_WRONG_RUN = 7 * DAY;
 
@@ -23,9 +23,9 @@ export const withReading = (runs: readonly ClockRun[], now: Instant): ClockRun[]
 };
 
 /** The latest time that has surely come. For a day after a gap, it is the last reading before that gap. */
-export const believedTime = (runs: readonly ClockRun[], now: Instant): Instant => {
+export const trustedReading = (runs: readonly ClockRun[], now: Instant): Instant => {
 	const seen = withReading(runs, now);
-	return (seen.findLast(({ from }) => from <= now - BELIEVED_AFTER) ?? seen[0]!).to;
+	return (seen.findLast(({ from }) => from <= now - TRUSTED_AFTER) ?? seen[0]!).to;
 };
 
 export type ClockVerdict = "steady" | "corrected" | "behind";

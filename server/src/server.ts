@@ -54,6 +54,7 @@ export const serveUntilStopped = async (
 		listenTextResolver: () => "listening",
 	});
 	const scheduler = scheduleJobs(services, [...jobs, ...moreJobs]);
+	await scheduler.started;
 	console.log(`Bus Console is ready at ${address}`);
 	await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 	await beforeStop?.();

@@ -6,6 +6,7 @@ import { invalid, unavailable } from "../../platform/errors";
 import { clientAddressOf } from "../../platform/http/client-address";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import { memberView } from "../../1-records/queries/members";
 import { readOperator } from "../../1-records/queries/operators";
@@ -85,8 +86,12 @@ const account = route(authEndpoints.account, async ({ db, actor, now }) => {
 const forgetExpiredSignIns: Job = {
 	name: "forget-expired-sign-ins",
 	cron: "23 * * * *",
-	run: async ({ database: { db }, clock }) => {
-		await db.delete(sessions).where(lt(sessions.expiresAt, clock()));
+	run: async (services) => {
+		const {
+			database: { db },
+			clock,
+		} = services;
+		await db.delete(sessions).where(lt(sessions.expiresAt, await trustedTime(services)));
 		await db.delete(signInCodes).where(notBetween(signInCodes.expiresAt, clock() - HOUR, clock() + HOUR));
 	},
 };

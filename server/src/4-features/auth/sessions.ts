@@ -8,7 +8,7 @@ import { memberView } from "../../1-records/queries/members";
 import { sessions, users } from "../../1-records/tables/sign-ins";
 import { activeMembership, joinByInvitation, lockUser, openInvitations } from "../members/membership";
 
-const SESSION_LIFE = 90 * DAY;
+export const SESSION_LIFE = 90 * DAY;
 
 /** Each launch of the app extends the sign-in, so only an unused one runs out. */
 export const extendSession = async (db: Db, tokenHash: string, now: Instant): Promise<void> => {

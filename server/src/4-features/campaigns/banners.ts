@@ -13,6 +13,7 @@ import { created, touched } from "../../platform/database/records";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { invalid } from "../../platform/errors";
 import { route } from "../../platform/http/route";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import { isOpenTo, type Marketplace } from "../../1-records/queries/marketplaces";
 import { raiseNotices } from "../../1-records/queries/notices";
@@ -153,6 +154,10 @@ export const countBannerEvent = route(
 export const forgetBannerEvents: Job = {
 	name: "forget-banner-events",
 	cron: "40 3 * * *",
-	run: ({ database: { db }, clock }) =>
-		prune(db, bannerEvents, lt(bannerEvents.createdAt, clock() - EVENT_MEMORY)),
+	run: async (services) =>
+		prune(
+			services.database.db,
+			bannerEvents,
+			lt(bannerEvents.createdAt, (await trustedTime(services)) - EVENT_MEMORY),
+		),
 };

@@ -3,20 +3,20 @@ import { lateTripsCancelTime, purgeTime } from "@bus-console/domain/deletion";
 import { and, eq, gte, isNotNull, sql } from "drizzle-orm";
 
 import { tablesInOrder } from "../../platform/database/catalogue";
-import type { Db } from "../../platform/database/database";
 import { prune } from "../../platform/database/prune";
 import { lockOperator, ownedBy, type Tenant } from "../../platform/database/tenancy";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import type { Services } from "../../platform/runtime/services";
 import { inSlices } from "../../platform/slices";
 import { readOperator } from "../../1-records/queries/operators";
 import { isAmong } from "../../1-records/queries/trips";
-import { channelKeys } from "../../1-records/tables/channel-keys";
 import { members } from "../../1-records/tables/members";
 import { type OperatorRow, operators } from "../../1-records/tables/operators";
 import { isOpenTrip, trips } from "../../1-records/tables/trips";
 import { issueFinalInvoices } from "../invoices/issue";
 import { cancelTrips } from "../trips/run";
+import { closeCompany, isShutOut } from "./close";
 import { deleteAccounts } from "./erase-person";
 
 const KEPT_FOR_TAX = "invoices";
@@ -39,29 +39,18 @@ const cancelLateTrips = ({ database, clock }: Services, tenant: Tenant): Promise
 		}),
 	);
 
-/** Shuts everyone out, unless the request has been withdrawn since the job began. */
-const closeCompany = async (db: Db, tenant: Tenant, now: Instant): Promise<OperatorRow | undefined> => {
-	await lockOperator(db, tenant);
-	const operator = await readOperator(db, tenant);
-	if (operator.deletionRequestedAt === null || now < purgeTime(operator.deletionRequestedAt))
-		return undefined;
-	const people = await db
-		.update(members)
-		.set({ status: "removed" })
-		.where(ownedBy(members, tenant))
-		.returning();
-	await deleteAccounts(
-		db,
-		people.filter(({ userId }) => userId !== null).map(({ email }) => email),
-	);
-	await db.delete(channelKeys).where(ownedBy(channelKeys, tenant));
-	return operator;
-};
-
 /** The operator's own row goes last, so a purge that is cut short is taken up again. */
-const purge = async ({ database, config, clock }: Services, tenant: Tenant): Promise<void> => {
-	const operator = await database.transaction((db) => closeCompany(db, tenant, clock()));
-	if (!operator) return;
+const purge = async ({ database, config, clock }: Services, operator: OperatorRow): Promise<void> => {
+	await database.transaction(async (db) => {
+		const people = await db
+			.select({ email: members.email })
+			.from(members)
+			.where(isShutOut(db, { operatorId: operator.id }));
+		await deleteAccounts(
+			db,
+			people.map(({ email }) => email),
+		);
+	});
 	await issueFinalInvoices(database, config, operator, clock());
 	const tenantTables = (await tablesInOrder(database.db)).filter(
 		({ name, columns }) => name !== KEPT_FOR_TAX && columns.some((column) => column.name === "operator_id"),
@@ -71,19 +60,26 @@ const purge = async ({ database, config, clock }: Services, tenant: Tenant): Pro
 	await database.db.delete(operators).where(eq(operators.id, operator.id));
 };
 
+/** The clock alone closes a company, which can be taken back. Deleting and cancelling wait for a time that is trusted. */
+const carryOut = async (services: Services, tenant: Tenant, requestedAt: Instant): Promise<void> => {
+	const { database, clock } = services;
+	const trusted = await trustedTime(services);
+	if (clock() >= purgeTime(requestedAt)) {
+		const closed = await database.transaction((db) => closeCompany(db, tenant, clock()));
+		if (closed && trusted >= purgeTime(requestedAt)) await purge(services, closed);
+	} else if (trusted >= lateTripsCancelTime(requestedAt)) await cancelLateTrips(services, tenant);
+};
+
 export const carryOutDeletions: Job = {
 	name: "carry-out-deletions",
 	cron: "41 * * * *",
 	run: async (services) => {
-		for (const operator of await services.database.db
+		const pending = await services.database.db
 			.select()
 			.from(operators)
 			.where(isNotNull(operators.deletionRequestedAt))
-			.orderBy(operators.deletionRequestedAt)) {
-			const tenant = { operatorId: operator.id };
-			const requestedAt = operator.deletionRequestedAt ?? Infinity;
-			if (services.clock() >= purgeTime(requestedAt)) await purge(services, tenant);
-			else if (services.clock() >= lateTripsCancelTime(requestedAt)) await cancelLateTrips(services, tenant);
-		}
+			.orderBy(operators.deletionRequestedAt);
+		for (const { id, deletionRequestedAt } of pending)
+			await carryOut(services, { operatorId: id }, deletionRequestedAt ?? Infinity);
 	},
 };

@@ -12,6 +12,7 @@ import { keyset } from "../../platform/database/keyset";
 import { prune } from "../../platform/database/prune";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import { noticeReaders, type NoticeRow, notices } from "../../1-records/tables/notices";
 import { emailAlerts } from "./emails";
@@ -97,8 +98,12 @@ const chooseEmails = route(noticeEmailEndpoints.choose, async ({ db, actor, body
 const pruneNotices: Job = {
 	name: "prune-notices",
 	cron: "40 3 * * *",
-	run: ({ database: { db }, clock }) =>
-		prune(db, notices, lt(notices.createdAt, clock() - NOTICE_DAYS_KEPT * DAY)),
+	run: async (services) =>
+		prune(
+			services.database.db,
+			notices,
+			lt(notices.createdAt, (await trustedTime(services)) - NOTICE_DAYS_KEPT * DAY),
+		),
 };
 
 export const noticesModule: Module = {

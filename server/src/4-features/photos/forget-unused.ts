@@ -1,6 +1,7 @@
 import { DAY } from "@bus-console/domain/calendar";
 import { and, lt, sql } from "drizzle-orm";
 
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import { photos } from "../../1-records/tables/photos";
 
@@ -11,10 +12,12 @@ const GRACE = 7 * DAY;
 export const forgetUnusedPhotos: Job = {
 	name: "forget-unused-photos",
 	cron: "50 3 * * *",
-	run: async ({ database: { db }, clock }) => {
+	run: async (services) => {
 		const isUnused = sql`not exists (
 			select from (select unnest(photo_ids) as id from buses union all select image_id from campaigns) used
 			where used.id = photos.id)`;
-		await db.delete(photos).where(and(lt(photos.createdAt, clock() - GRACE), isUnused));
+		await services.database.db
+			.delete(photos)
+			.where(and(lt(photos.createdAt, (await trustedTime(services)) - GRACE), isUnused));
 	},
 };

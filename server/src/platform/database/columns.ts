@@ -1,9 +1,21 @@
+import { randomInt } from "node:crypto";
+
 import { type Instant, toIso } from "@bus-console/domain/calendar";
+import { CLOCK_SLACK } from "@bus-console/domain/clock-runs";
 import { bigint, customType, uuid } from "drizzle-orm/pg-core";
 import { v7 } from "uuid";
 
+const lastId = { msecs: 0, seq: 0 };
+
 /** Ordered by time, which keeps indexes compact and breaks ties in order of creation. */
-export const newId = (): string => v7();
+export const newId = (): string => {
+	const now = Date.now();
+	// Left to itself, `v7` would stay at the latest time that a wrong clock ever showed.
+	if (now > lastId.msecs || now < lastId.msecs - CLOCK_SLACK)
+		Object.assign(lastId, { msecs: now, seq: randomInt(2 ** 30) });
+	else lastId.seq++;
+	return v7(lastId);
+};
 
 export const instant = customType<{ data: Instant; driverData: string }>({
 	dataType: () => "timestamp with time zone",

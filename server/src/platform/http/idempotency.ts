@@ -9,6 +9,7 @@ import { containing, type Db, only } from "../database/database";
 import { prune } from "../database/prune";
 import { idempotencyKeys } from "../database/tables";
 import { conflict } from "../errors";
+import { trustedTime } from "../runtime/clock-runs";
 import type { Job } from "../runtime/jobs";
 import { hashSecret } from "../secrets";
 
@@ -112,6 +113,10 @@ export const forgetRepliesNaming = async (db: Db, values: string[]): Promise<voi
 export const forgetOldKeys: Job = {
 	name: "forget-idempotency-keys",
 	cron: "17 * * * *",
-	run: ({ database: { db }, clock }) =>
-		prune(db, idempotencyKeys, lt(idempotencyKeys.createdAt, clock() - 2 * DAY)),
+	run: async (services) =>
+		prune(
+			services.database.db,
+			idempotencyKeys,
+			lt(idempotencyKeys.createdAt, (await trustedTime(services)) - 2 * DAY),
+		),
 };
