@@ -1,6 +1,6 @@
 import { addDays, dayOf, formatDay, instantOn, toIso, weekdayOf } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
-import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
+import { bulkChangeEndpoints, fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import type { Page } from "@playwright/test";
@@ -56,7 +56,7 @@ test("weekend, Diwali and pair fares set on a phone are what a part-route ticket
 	await button(page, "Review and save").click();
 	await expect(sheet(page)).toContainText(`Cheaper days${formatDay(diwali)}₹1,200 → ₹1,100`);
 	await button(page, "Cancel").click();
-	await page.getByRole("radio", { name: "Set the fare" }).click();
+	await page.getByRole("radio", { name: "Set standard fare" }).click();
 	await field(page, "Rupees").fill("1,750");
 	await page.getByRole("button", { name: "Routes:" }).click();
 	await sheet(page)
@@ -72,12 +72,9 @@ test("weekend, Diwali and pair fares set on a phone are what a part-route ticket
 	await field(page, "Fare from Majestic to Kurnool").fill("1650");
 	await expect(words(page, "At most the standard fare, ₹1,000")).toBeVisible();
 	await field(page, "Fare from Majestic to Kurnool").fill("650");
-	await button(page, "Fill by distance").click();
-	await button(page, "Fill in the fares").click();
-	await expect(field(page, "Fare from Majestic to Anantapur")).toHaveValue("380");
-	await button(page, "Review and save 5 changes").click();
+	await button(page, "Review and save 1 change").click();
 	await button(page, "Save fares").click();
-	await expect(words(page, "Set for 5 rides")).toBeVisible();
+	await expect(words(page, "4 part rides still cost the whole way")).toBeVisible();
 
 	await showMonthOf(page, diwali);
 	await button(page, calendarDay(diwali, "₹1,750, 0% sold, changed fare")).click();
@@ -168,7 +165,7 @@ test("an admin sets one trip's fare by hand and hands it back, and staff see far
 	await expect(button(page, /^(Add|Edit) /)).toHaveCount(0);
 });
 
-test("a class fare is saved over another admin's edit only when asked, and one day is changed from the calendar and back", async ({
+test("a class fare joins another admin's edit, and a day typed as 1800 costs ₹1,800 over its class and a bulk change", async ({
 	page,
 	company,
 	open,
@@ -177,30 +174,119 @@ test("a class fare is saved over another admin's edit only when asked, and one d
 	const friday = comingFriday();
 	const trip = await company.addTrip({ departAt: overnightOn(friday) });
 	const fareNow = async () => (await admin.call(tripEndpoints.read, { id: trip.id })).baseFare;
+	const diesel = { name: "Diesel", from: friday, to: friday, adjustment: "add_rupees", value: 50 };
+	await admin.call(bulkChangeEndpoints.create, { body: { ...diesel, routeIds: [trip.routeId] } });
 	await open(admin, `/routes/${trip.routeId}/fares`);
 	await button(page, "Edit standard and class fares").click();
 	await field(page, "AC sleeper").fill("1500");
 	await admin.call(fareEndpoints.update, { id: trip.routeId, body: { fare: 1100 } });
 	await button(page, "Review and save").click();
-	await button(page, "Save mine anyway").click();
-	await expect(sheet(page)).toContainText("Other buses₹1,100 → ₹1,000");
 	await button(page, "Save fares").click();
+	await expect(words(page, "Standard fare₹1,100")).toBeVisible();
 
 	await showMonthOf(page, friday);
-	await button(page, calendarDay(friday, "₹1,500, 0% sold")).click();
-	await button(page, "Change this day's fare").click();
-	await field(page, "Rupees").fill("1200");
-	await button(page, "Review and save").click();
-	await button(page, "Save rule").click();
-	await button(page, calendarDay(friday, "₹1,800, 0% sold, changed fare")).click();
-	expect(await fareNow()).toBe(1800);
+	const change = async (from: string, typed: string) => {
+		await button(page, calendarDay(friday, `${from}, 0% sold, changed fare`)).click();
+		await button(page, "Change this day's fare").click();
+		await field(page, "Fare for the whole way").fill(typed);
+		await button(page, "Review and save").click();
+		await button(page, "Save fare").click();
+	};
+	await change("₹1,550", "1800");
+	await change("₹1,800", "1333");
+	await button(page, calendarDay(friday, "₹1,333, 0% sold, changed fare")).click();
+	expect(await fareNow()).toBe(1333);
 
-	await button(page, "Change this day's fare").click();
-	await field(page, "Rupees").fill("1300");
+	await button(page, /^Edit “/).click();
 	await button(page, "Remove rule").click();
 	await button(page, "Remove the rule").click();
-	await expect(button(page, calendarDay(friday, "₹1,500, 0% sold"))).toBeVisible();
-	expect(await fareNow()).toBe(1500);
+	await expect(button(page, calendarDay(friday, "₹1,550, 0% sold, changed fare"))).toBeVisible();
+	expect(await fareNow()).toBe(1550);
+});
+
+test("the calendar shows no fare for a day without a trip, lists fares that do not fit, and changes a hand-set one", async ({
+	page,
+	company,
+	open,
+}) => {
+	const friday = comingFriday();
+	const trip = await company.addTrip({ departAt: overnightOn(friday), baseFare: 1150 });
+	await open(company.admin, `/routes/${trip.routeId}/fares`);
+	await showMonthOf(page, friday);
+	const emptyDay = addDays(friday, friday.endsWith("01") ? 1 : -1);
+	await expect(button(page, calendarDay(emptyDay, "no trips"))).toBeVisible();
+	const listed = page
+		.getByRole("button", { name: formatDay(friday, "EEE d MMM") })
+		.filter({ hasText: "₹1,150" });
+	await expect(listed).toHaveCount(0);
+
+	// What a browser's zoom leaves of a phone's width.
+	await page.setViewportSize({ width: 250, height: 740 });
+	await listed.click();
+	await button(page, "Change this day's fare").click();
+	await field(page, "Fare for the whole way").fill("1800");
+	await button(page, "Save fare").click();
+	await expect(words(page, "Fare saved")).toBeVisible();
+	expect((await company.admin.call(tripEndpoints.read, { id: trip.id })).baseFare).toBe(1800);
+});
+
+test("city fares are typed or filled, merge with another admin's, and take a demand step at the counter", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { admin } = company;
+	const trip = await company.addTrip({ departAt: overnightOn(comingFriday()) });
+	const id = trip.routeId;
+	await company.sell(trip, 26);
+	await open(admin, `/routes/${id}/fares`);
+	await page.getByRole("button", { name: "Fares between cities" }).click();
+	await expect(words(page, "5 part rides still cost the whole way")).toBeVisible();
+
+	await field(page, "Fare from Bengaluru to Anantapur").fill("1400");
+	await button(page, "Review and save").click();
+	await expect(words(page, "Bengaluru – Anantapur: At most the standard fare, ₹1,000")).toBeVisible();
+	await field(page, "Fare from Bengaluru to Anantapur").fill("400");
+	await page.keyboard.press("Enter");
+	await page.keyboard.type("650");
+	await admin.call(fareEndpoints.updateCities, {
+		id,
+		body: { fares: [{ from: "Kurnool", to: "Hyderabad", fare: 333 }] },
+	});
+	await button(page, "Review and save").click();
+	await expect(sheet(page)).toContainText("Bengaluru – Kurnool₹1,000 → ₹650");
+	await button(page, "Save fares").click();
+	await expect(words(page, "2 part rides still cost the whole way")).toBeVisible();
+
+	await page.getByRole("button", { name: "Fares between cities" }).click();
+	await button(page, "Fill by distance").click();
+	await button(page, "Fill in the fares").click();
+	await expect(words(page, "Every part ride has a fare")).toBeVisible();
+	await button(page, "Review and save").click();
+	await button(page, "Save fares").click();
+	await expect(words(page, "Set for 5 pairs of cities")).toBeVisible();
+	expect((await admin.call(fareEndpoints.readCities, { id })).fares.map(({ fare }) => fare)).toEqual([
+		400, 650, 270, 620, 333,
+	]);
+
+	await button(page, "Add demand steps").click();
+	await button(page, "Add a step").click();
+	await expect(words(page, "26 of 40 sold")).toBeVisible();
+	await button(page, "Add a step").click();
+	await field(page, "Step 2: from").fill("60");
+	await button(page, "Review and save").click();
+	await expect(words(page, "Another step starts at 60%")).toBeVisible();
+	await button(page, "Remove step 2").click();
+	await button(page, "Review and save").click();
+	await expect(sheet(page)).toContainText("₹1,000 → ₹1,100");
+	await button(page, "Save steps").click();
+	await expect(words(page, "From 60% sold")).toBeVisible();
+
+	await open(admin, `/trips/${trip.id}/sell`);
+	await choose(page, "Drop", /Kurnool/);
+	await expect(words(page, "Demand step (+10% from 60% sold)")).toBeVisible();
+	await button(page, "Sell").click();
+	await expect(words(page, "Sold 1 seat for ₹715")).toBeVisible();
 });
 
 test("removing a rule first shows what gets cheaper, and then reprices its trips", async ({

@@ -13,6 +13,7 @@ export const NOTICE_KINDS = [
 	"offer_switched",
 	"new_review",
 	"budget_spent",
+	"nearly_full",
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
@@ -26,6 +27,7 @@ const AUDIENCE: Record<NoticeKind, readonly Role[]> = {
 	offer_switched: OFFICE,
 	new_review: OFFICE,
 	budget_spent: ADMIN,
+	nearly_full: OFFICE,
 };
 
 export const noticeKindsFor = (role: Role): NoticeKind[] =>

@@ -14,6 +14,7 @@ import { type TripRow, trips } from "../1-records/tables/trips";
 import { loadCurrentOffers } from "../2-pricing/current-offers";
 import { earliestDay, loadTariffs, pricingOf } from "../2-pricing/tariffs";
 import { addToSalesTotals, type BookingChange, takingsByTrip, writeBookings } from "./bookings";
+import { raiseFullNotices } from "./full-notices";
 import { type LockedTrip, lockTrips } from "./locked-trips";
 import { recordFlips, stepOffersOn } from "./switches";
 import { writeLog } from "./write-log";
@@ -113,6 +114,7 @@ export const changeTrips = async (
 	await forgetStarts(db, changed);
 	await writeLog(db, changed, context);
 	await recordFlips(db, flips, now);
+	await raiseFullNotices(db, changed, now);
 	// Last, because every sale of this operator waits for the day's total.
 	await addToSalesTotals(db, moves);
 	return { changed, sold: moves.flatMap(({ booking, sign }) => (sign > 0 ? booking : [])) };

@@ -1,5 +1,6 @@
 import { formatInstant } from "@bus-console/domain/calendar";
 import type { Notice, NoticeKind } from "@bus-console/domain/contract/notices";
+import { NEARLY_FULL_PCT } from "@bus-console/domain/fares/demand";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -58,6 +59,12 @@ export const NOTICE_LOOKS: Record<NoticeKind, { title: string; when: string; ico
 		when: "A campaign reaches its daily budget",
 		icon: "megaphone-outline",
 		tone: "primary",
+	},
+	nearly_full: {
+		title: "Nearly full",
+		when: `A coming trip is ${NEARLY_FULL_PCT}% sold`,
+		icon: "people-outline",
+		tone: "success",
 	},
 };
 

@@ -13,6 +13,9 @@ export const useOpenNotice = (): ((notice: Notice) => void) => {
 		if (reviewId) navigation.navigate("ReviewDetail", { id: reviewId });
 		else if (campaignId) navigation.navigate("CampaignDetail", { id: campaignId });
 		else if (offerId) navigation.navigate("OfferDetail", { id: offerId });
-		else if (tripId) navigation.navigate(kind === "not_started" ? "TripDetail" : "LiveTrip", { id: tripId });
+		else if (tripId)
+			navigation.navigate(kind === "not_started" || kind === "nearly_full" ? "TripDetail" : "LiveTrip", {
+				id: tripId,
+			});
 	};
 };

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
-import { DAY, HOUR, toIso } from "@bus-console/domain/calendar";
+import { addDays, DAY, dayOf, HOUR, toIso } from "@bus-console/domain/calendar";
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
 import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
@@ -27,6 +27,29 @@ const setUp = async (days: number, query = {}) => {
 	expect(ids).toHaveLength(days);
 	return { ...company, routeId, mirror, ids };
 };
+
+test("a page of trips with very many stops ends early, and the next carries on", async () => {
+	const { channel, admin, addRoute, addBus } = await companyWithChannel(server);
+	const stops = Array.from({ length: 200 }, (_, order) => ({
+		name: `Stop ${order}`,
+		lat: 13 + order / 50,
+		lng: 77.6,
+		kind: "both",
+		offsetMin: order,
+	}));
+	const [routeId, busId] = [(await addRoute({ stops })).id, (await addBus()).id];
+	const departAt = START + HOUR;
+	await admin.call(tripEndpoints.create, {
+		body: { routeId, busId, departAt: toIso(departAt), repeatUntil: addDays(dayOf(departAt), 79) },
+	});
+	const mirror = mirrorOf(channel, "trips", { limit: 500 });
+	const pages = [await mirror.readPage(), await mirror.readPage()];
+	expect(pages.map(({ items, hasMore }) => [items.length, hasMore])).toEqual([
+		[75, true],
+		[5, false],
+	]);
+	expect(mirror.records.size).toBe(80);
+});
 
 test("a copy filtered by city is reset when a route leaves that city, but not when one is added", async () => {
 	const { admin, addTrip, routeId, mirror } = await setUp(2, { origin: "Bangalore" });

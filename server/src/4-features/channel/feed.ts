@@ -51,6 +51,8 @@ export interface Feed<Item> {
 	firstOrder?: PgColumn;
 	/** The ids, oldest first, of other records that `always` depends on. One that drops out resets the cursor. */
 	readScope?(): Promise<string[]>;
+	/** For heavy records: how many of these one page may hold, which is at least one. */
+	mostPerPage?(ids: string[]): Promise<number>;
 	load(which: SQL): Promise<Item[]>;
 }
 
@@ -151,8 +153,12 @@ export const readFeed = async <Item extends { id: string }>(
 	const advance = async ({ since, upTo = head.snapshot, after }: Position): Promise<Position> => {
 		const room = query.limit - ids.length;
 		const keys = await readKeys(reader, feed, { since, upTo, after }, room + 1);
-		ids.push(...keys.slice(0, room).map(([, rowId]) => rowId));
-		if (keys.length > room) return { since, upTo, after: keys[room - 1] };
+		const fresh = keys.slice(0, room).map(([, rowId]) => rowId);
+		const most =
+			fresh.length > 0 && feed.mostPerPage ? await feed.mostPerPage([...ids, ...fresh]) : query.limit;
+		const taken = fresh.slice(0, Math.max(0, most - ids.length));
+		ids.push(...taken);
+		if (keys.length > taken.length) return { since, upTo, after: keys[taken.length - 1] };
 		// A round that began in an earlier call has fallen behind, and the last page must mean "up to date".
 		return since && upTo !== head.snapshot ? advance({ since: upTo }) : { since: upTo };
 	};

@@ -1,5 +1,6 @@
 import { addDays, type Instant, startOfDay } from "@bus-console/domain/calendar";
 import { channelEndpoints, type ChannelTrip } from "@bus-console/domain/contract/channel";
+import { MAX_STOPS } from "@bus-console/domain/contract/routes";
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { termsView } from "@bus-console/domain/offers/terms";
 import { cityPairKey } from "@bus-console/domain/towns";
@@ -7,12 +8,13 @@ import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { and, eq, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
 
 import type { ChannelActor } from "../../platform/access/actors";
-import type { Db } from "../../platform/database/database";
+import { type Db, only } from "../../platform/database/database";
 import { ownedBy } from "../../platform/database/tenancy";
 import { route } from "../../platform/http/route";
 import { readOperator } from "../../1-records/queries/operators";
 import { towns } from "../../1-records/queries/towns";
 import { selectTrips, tripView } from "../../1-records/queries/trip-view";
+import { isAmong } from "../../1-records/queries/trips";
 import { buses } from "../../1-records/tables/buses";
 import { routePlans, routes } from "../../1-records/tables/routes";
 import { trips } from "../../1-records/tables/trips";
@@ -75,6 +77,32 @@ const loadTrips = async (db: Db, actor: ChannelActor, which: SQL, now: Instant):
 	});
 };
 
+/** Each trip lists its stops and is tried against every offer, so a page is limited in those: to about 2 MB. */
+const MOST_STOPS_AND_OFFERS = 15_000;
+
+const mostTripsPerPage = async (
+	db: Db,
+	actor: ChannelActor,
+	ids: string[],
+	now: Instant,
+): Promise<number> => {
+	const offerCount = (await loadCurrentOffers(db, actor, now)).length;
+	const mostWith = (stopCount: number): number =>
+		Math.max(1, Math.floor(MOST_STOPS_AND_OFFERS / (stopCount + offerCount)));
+	if (ids.length <= mostWith(MAX_STOPS)) return ids.length;
+	const planIds = db
+		.select({ id: trips.planId })
+		.from(trips)
+		.where(isAmong(ids.map((id) => ({ id }))));
+	const { longest } = only(
+		await db
+			.select({ longest: sql<number>`max(jsonb_array_length(${routePlans.stops}))` })
+			.from(routePlans)
+			.where(inArray(routePlans.id, planIds)),
+	);
+	return mostWith(longest);
+};
+
 /** Compares one half of a route's key, so that Bangalore finds Bengaluru. */
 const hasCity = (half: 1 | 2, typed: string | undefined): SQL | undefined => {
 	if (!typed) return undefined;
@@ -109,6 +137,7 @@ export const listTrips = route(channelEndpoints.trips, ({ db, actor, query, now 
 				query.state && eq(trips.state, query.state),
 			),
 			firstOrder: trips.departAt,
+			mostPerPage: (ids) => mostTripsPerPage(db, actor, ids, now),
 			load: (which) => loadTrips(db, actor, which, now),
 		},
 	);

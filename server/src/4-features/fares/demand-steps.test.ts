@@ -1,6 +1,7 @@
 import { monthOf } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
+import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
@@ -78,4 +79,23 @@ test("steps that are too many, start together or lead past the highest fare are 
 	await setSteps([10, 50]);
 	const body = ruleBody({ adjustment: "set", value: 70_000 });
 	expect((await admin.attempt(fareRuleEndpoints.create, { body })).status).toBe(422);
+});
+
+test("the office is told once when a bus is nearly full", async () => {
+	const { admin, tripOn, sell, setSteps } = await faredRoute(server);
+	await setSteps([80, 20]);
+	const trip = await tripOn(1);
+	const notices = async () => (await admin.call(noticeEndpoints.list)).items;
+	await sell(trip, 35);
+	expect(await notices()).toEqual([]);
+	await admin.call(bookingEndpoints.cancel, { id: (await sell(trip, 1)).id });
+	await sell(trip, 2);
+	expect(await notices()).toMatchObject([
+		{
+			kind: "nearly_full",
+			tripId: trip.id,
+			message:
+				"Bengaluru – Hyderabad, Thu 11 Mar, 21:30 is nearly full: 4 seats left, at ₹1,200 before offers.",
+		},
+	]);
 });
