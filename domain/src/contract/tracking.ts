@@ -11,6 +11,8 @@ export const MAX_POSITIONS_PER_CALL = 1000;
 export const MAX_DRAWN_POINTS = 1500;
 /** Finished trips that a route needs before its offsets are corrected. */
 export const TRIPS_TO_LEARN_OFFSETS = 5;
+/** Finished trips that must agree before a road, a halting place or a dead zone is known. */
+export const TRIPS_TO_LEARN_ROAD = 3;
 
 export const positionInput = z.object({
 	lat: latitude,
@@ -22,12 +24,17 @@ export const positionInput = z.object({
 export const positionSchema = positionInput.extend({ speedKmh: z.number().nullable() });
 export type Position = z.infer<typeof positionSchema>;
 
+export const STOP_REASONS = ["ended", "cancelled", "handed_over", "start_undone"] as const;
+export type StopReason = (typeof STOP_REASONS)[number];
+
 export const receiptSchema = z.object({
 	accepted: z.number(),
 	rejected: z.number(),
 	/** Those that the server already had. The three counts add up to the number sent. */
 	repeated: z.number(),
 	shouldShare: z.boolean(),
+	/** Why `shouldShare` is false. */
+	stopReason: z.enum(STOP_REASONS).optional(),
 });
 
 /** `not_started` is a scheduled trip, and `no_position` a started one that has sent nothing. */
@@ -37,6 +44,7 @@ export const MOTIONS = [
 	"moving",
 	"stopped",
 	"signal_lost",
+	"arrived",
 	"finished",
 ] as const;
 export type Motion = (typeof MOTIONS)[number];
@@ -45,7 +53,11 @@ export type Motion = (typeof MOTIONS)[number];
 export const TRIP_PROBLEMS = [
 	"not_started",
 	"signal_lost",
+	"speeding",
 	"off_route",
+	"skipped_stop",
+	"left_early",
+	"long_halt",
 	"next_trip_at_risk",
 	"late",
 ] as const;
@@ -60,9 +72,24 @@ const statusSchema = z.object({
 	/** A running trip that has been silent for over 5 minutes. Its delay and arrival times are then stale. */
 	signalLost: z.boolean(),
 	problems: z.array(z.enum(TRIP_PROBLEMS)),
+	/** The signal is lost where this route's buses usually lose it, so that is not yet a problem. */
+	inUsualDeadZone: z.boolean(),
+	/** The stops behind `skipped_stop` and `left_early`, with the seats that each affects. */
+	missedStops: z.array(
+		z.object({
+			problem: z.enum(["skipped_stop", "left_early"]),
+			stopId: id,
+			name: z.string(),
+			seats: z.number(),
+		}),
+	),
+	/** "12 km before Hosur", "At Hosur". Null with no position. */
+	place: z.string().nullable(),
+	/** When the bus really came to its last stop. */
+	arrivedAt: instant.nullable(),
 	percent: z.number(),
 	kmLeft: z.number(),
-	/** Negative when early. */
+	/** How far the bus's own positions show it behind its timetable. Negative when early. */
 	delayMin: z.number(),
 	nextStop: z.object({ stopId: id, name: z.string(), etaAt: instant }).nullable(),
 	/** When it should reach its last stop. */
@@ -92,6 +119,8 @@ export const latestSchema = z.object({
 	items: z.array(locatedTripSchema),
 	/** Those that have sent none. `liveList` in tracking/live-list joins the two. */
 	unlocated: z.array(liveTripSchema),
+	/** The stops of each listed route, by its id, for searching. */
+	stopNames: z.record(z.string(), z.array(z.string())),
 	/** The server's time, to measure freshness by. */
 	now: instant,
 });
@@ -107,7 +136,7 @@ export const stopProgressSchema = z.object({
 	kind: z.enum(STOP_KINDS),
 	state: z.enum(STOP_STATES),
 	scheduledAt: instant,
-	/** When the bus reached the stop, left the first, or came closest to a skipped one. Null if before its first fix. */
+	/** When the bus reached the stop, or left the first. Null if it was skipped, or passed before the first position. */
 	actualAt: instant.nullable(),
 	/** `actualAt` falls in a gap of the trail, so it is an estimate. */
 	isEstimated: z.boolean(),
@@ -119,13 +148,23 @@ export const stopProgressSchema = z.object({
 });
 export type StopProgress = z.infer<typeof stopProgressSchema>;
 
+/** [lng, lat] pairs. */
+const line = z.array(z.tuple([z.number(), z.number()]));
+
 export const progressSchema = statusSchema.extend({
 	/** The arrival times rest on no fresh position. */
 	stale: z.boolean(),
 	position: positionSchema.nullable(),
 	stops: z.array(stopProgressSchema),
-	/** [lng, lat] pairs. Null when the route has no road line, and for drivers. */
-	roadLine: z.array(z.tuple([z.number(), z.number()])).nullable(),
+	/** The routing server's road, or else the learned one. Null while neither is known, and for drivers. */
+	roadLine: line.nullable(),
+	/** Other stretches that the route's buses usually take. */
+	otherRoads: z.array(line),
+	/** While the road is not known, how many of the three finished trips that it needs have agreed. */
+	roadLearnedFrom: z.number().nullable(),
+	/** What undoing the Start would discard, with the stops' times. */
+	positionCount: z.number(),
+	drivenKm: z.number(),
 	now: instant,
 });
 export type TripProgress = z.infer<typeof progressSchema>;
@@ -159,6 +198,51 @@ export const learnedOffsetsSchema = z.object({
 	),
 });
 export type LearnedOffsets = z.infer<typeof learnedOffsetsSchema>;
+
+const haltingPlace = z.object({ lat: z.number(), lng: z.number(), tripCount: z.number() });
+
+export const learnedRoadSchema = z.object({
+	/** The finished trips that agree, counted up to the three that are needed. */
+	tripCount: z.number(),
+	/** From the first stop to the last. Both are null until every leg is known. */
+	roadLine: line.nullable(),
+	distanceKm: z.number().nullable(),
+	otherRoads: z.array(line),
+	/** Where buses really halt, for the stops that are approximate or misplaced. `awayKm` is from the pin. */
+	stops: z.array(haltingPlace.extend({ stopId: id, name: z.string(), awayKm: z.number() })),
+	/** Usual halts away from the stops, such as for a meal. */
+	halts: z.array(haltingPlace.extend({ place: z.string(), minutes: z.number() })),
+});
+export type LearnedRoadView = z.infer<typeof learnedRoadSchema>;
+
+export const tripFiguresSchema = z.object({
+	/** Negative when early, and null when the bus was not seen there. */
+	departureDelayMin: z.number().nullable(),
+	arrivalDelayMin: z.number().nullable(),
+	topSpeedKmh: z.number().nullable(),
+	/** Those of 5 minutes or more, between leaving the first stop and arriving. */
+	halts: z.number(),
+	haltMin: z.number(),
+});
+export type TripFigures = z.infer<typeof tripFiguresSchema>;
+
+export const logEntrySchema = z.object({
+	kind: z.enum(["halt", ...TRIP_PROBLEMS]),
+	from: instant,
+	/** Null while it lasts, and for what happened in a moment. */
+	to: instant.nullable(),
+	/** Null when the bus had sent no position, or its trail has been removed. */
+	lat: z.number().nullable(),
+	lng: z.number().nullable(),
+	/** A whole sentence, such as "Stood for 32 min, 12 km before Hosur." */
+	text: z.string(),
+	/** It was a problem, and not only a halt or a usual dead zone. */
+	isAlert: z.boolean(),
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+export const drivingLogSchema = z.object({ figures: tripFiguresSchema, entries: z.array(logEntrySchema) });
+export type DrivingLog = z.infer<typeof drivingLogSchema>;
 
 export const trackingEndpoints = {
 	report: endpoint({
@@ -197,6 +281,20 @@ export const trackingEndpoints = {
 		summary: "Read a trip's progress, with real and expected times for its stops",
 		access: EVERY_ROLE,
 		reply: progressSchema,
+	}),
+	drivingLog: endpoint({
+		method: "GET",
+		path: "/trips/:id/driving-log",
+		summary: "Read a trip's halts, speeding and alerts, oldest first, with its delays and top speed",
+		access: OFFICE,
+		reply: drivingLogSchema,
+	}),
+	learnedRoad: endpoint({
+		method: "GET",
+		path: "/routes/:id/learned-road",
+		summary: "Read the roads that a route's finished trips took, and the places where they halted",
+		access: OFFICE,
+		reply: learnedRoadSchema,
 	}),
 	learnedOffsets: endpoint({
 		method: "GET",

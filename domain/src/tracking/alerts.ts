@@ -1,39 +1,74 @@
-import { formatClock, formatDuration, MINUTE } from "../calendar";
+import { type Instant, MINUTE } from "../calendar";
 import type { TripProblem } from "../contract/tracking";
-import { LATE_AFTER_MIN, type Situation, type Status } from "./status";
+import { episodeText, LASTING_PROBLEMS, type LastingProblem, lastingText, missedStopText } from "./alert-texts";
+import { RESUMES_WITHIN } from "./episodes";
+import { LATE_AFTER_MIN, type Status, type TrackedTrip } from "./status";
+import type { Span } from "./visits";
+
+/** One problem of one trip, from when it began until it was over. */
+export interface Alert {
+	problem: TripProblem;
+	/** Tells it from the trip's other alerts of that problem: its stop's id, or else when it began. */
+	key: string;
+	since: Instant;
+	/** Null while a lasting problem lasts. For the others it is `since`. */
+	until: Instant | null;
+	lat: number | null;
+	lng: number | null;
+	text: string;
+	/** False for a loss of signal that kept within a usual dead zone, which is noted only to learn from. */
+	isRaised: boolean;
+}
 
 /** A delay that hovers round its limit is one event, so it must fall this far below the limit to be over. */
 const CLEAR_BY_MIN = 5;
 
-export const isOver = (problem: TripProblem, status: Status): boolean => {
+const isOver = ({ problem }: Alert, status: Status): boolean => {
+	if (!status.ahead) return true;
+	if (problem === "signal_lost") return !status.signalLost;
 	if (status.problems.includes(problem)) return false;
-	if (problem === "late") return !status.ahead || status.delayMin <= LATE_AFTER_MIN - CLEAR_BY_MIN;
-	if (problem === "next_trip_at_risk") return status.overrun <= -CLEAR_BY_MIN * MINUTE;
-	return true;
+	if (problem === "late") return status.delayMin <= LATE_AFTER_MIN - CLEAR_BY_MIN;
+	return problem !== "next_trip_at_risk" || status.overrun <= -CLEAR_BY_MIN * MINUTE;
 };
 
-/** `subject` names the bus and its trip. The status must have the problem. */
-export const alertMessage = (
-	problem: TripProblem,
-	subject: string,
-	situation: Situation,
-	status: Status,
-): string => {
-	const { trip, course, track, nextDepartAt, now } = situation;
-	const { nextIndex, nextAt, lastAt } = status.ahead!;
-	const nextStop = course.stops[nextIndex]!.name;
-	switch (problem) {
-		case "not_started":
-			return `${subject} has not started, ${formatDuration((now - trip.departAt) / MINUTE)} after its time.`;
-		case "signal_lost":
-			return track.filter.latest
-				? `${subject} has sent no position since ${formatClock(track.filter.latest.at)}. Its next stop was ${nextStop}.`
-				: `${subject} has sent no position since it started.`;
-		case "off_route":
-			return `${subject} has left its route on the way to ${nextStop}.`;
-		case "next_trip_at_risk":
-			return `${subject} should arrive at ${formatClock(lastAt)}, and this bus's next trip leaves at ${formatClock(nextDepartAt!)}.`;
-		case "late":
-			return `${subject} is ${formatDuration(status.delayMin)} late, and due at ${nextStop} at ${formatClock(nextAt)}.`;
-	}
+const lastingChanges = (problem: LastingProblem, tracked: TrackedTrip, status: Status, known: Alert[]): Alert[] => {
+	const { track, now } = tracked;
+	const { latest } = track.filter;
+	const open = known.find((alert) => alert.problem === problem && alert.until === null);
+	if (open && isOver(open, status)) return [{ ...open, until: now }];
+	const isRaised = status.problems.includes(problem);
+	if (open) return isRaised && !open.isRaised ? [{ ...open, isRaised }] : [];
+	if (!isRaised && !(problem === "signal_lost" && status.inUsualDeadZone && status.ahead)) return [];
+	const since = problem === "signal_lost" && latest ? latest.at : now;
+	const text = lastingText(problem, tracked, status);
+	return [{ problem, key: String(now), since, until: null, lat: latest?.lat ?? null, lng: latest?.lng ?? null, text, isRaised }];
 };
+
+/** Whether the alert was raised for this episode. A late fix may have moved its ends a little since. */
+export const isAlertFor = (alert: Alert, problem: TripProblem, { from, to }: Span): boolean =>
+	alert.problem === problem && alert.since >= from - RESUMES_WITHIN && alert.since <= to;
+
+/**
+ * The alerts that have begun or ended since `known` were stored. Each is raised once, and again only after it is
+ * over. What a backlog shows is raised too, although it is over by then.
+ */
+export const alertChanges = (tracked: TrackedTrip, status: Status, known: Alert[]): Alert[] => {
+	const happened = (problem: TripProblem, key: string, since: Instant, place: Partial<Pick<Alert, "lat" | "lng">> | null, text: string): Alert => ({
+		...{ problem, key, since, until: since, text },
+		...{ lat: place?.lat ?? null, lng: place?.lng ?? null, isRaised: true },
+	});
+	const incidents = status.incidents
+		.filter((incident) => !known.some((alert) => isAlertFor(alert, incident.problem, incident)))
+		.map((incident) => happened(incident.problem, String(incident.from), incident.from, incident.place, episodeText(tracked, incident)));
+	const missedStops = status.missedStops.flatMap((missed) => {
+		const stop = tracked.course.stops[missed.index]!;
+		if (known.some(({ problem, key }) => problem === missed.problem && key === stop.id)) return [];
+		return happened(missed.problem, stop.id, missed.at, stop, missedStopText(tracked, missed));
+	});
+	const lasting = LASTING_PROBLEMS.flatMap((problem) => lastingChanges(problem, tracked, status, known));
+	return [...incidents, ...missedStops, ...lasting];
+};
+
+/** Of the changes, those that the office must now be told of. */
+export const isNews = ({ problem, isRaised, until }: Alert): boolean =>
+	isRaised && (until === null || !LASTING_PROBLEMS.some((lasting) => lasting === problem));

@@ -15,6 +15,8 @@ export interface Fix extends Moment {
 /** No bus is faster, even with the error of two fixes added. */
 export const IMPOSSIBLE_KMH = 200;
 export const SIGNAL_LOST_AFTER = 5 * MINUTE;
+/** A week of fixes at one every 6 seconds. It bounds what a replay or a trail can cost. */
+export const MAX_FIXES_PER_TRIP = 100_000;
 const CLOCK_TOLERANCE = 2 * MINUTE;
 
 export const isFresh = (at: Instant, now: Instant): boolean => now - at <= SIGNAL_LOST_AFTER;

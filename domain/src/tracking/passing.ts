@@ -55,9 +55,7 @@ export const isAt = (stop: CourseStop, point: LatLng): boolean => greatCircleKm(
 export const hasReached = (stop: CourseStop, approach: Approach | null): approach is Approach =>
 	approach !== null && approach.missKm <= stop.radiusKm;
 
-/** Near enough to count as a call, since a stop's pin is seldom exactly where the bus halts. */
-export const hasServed = (stop: CourseStop, approach: Approach): boolean =>
-	approach.missKm <= 2 * stop.radiusKm;
+export const hasServed = (stop: CourseStop, approach: Approach): boolean => approach.missKm <= stop.passKm;
 
 /** Takes the hop's time at the stop if it came clearly nearer than any before it. */
 export const approachAfter = (before: Approach | null, stop: CourseStop, hop: Hop): Approach => {

@@ -1,10 +1,12 @@
 import { HOUR, type Instant, MINUTE } from "../calendar";
 import { greatCircleKm } from "../geo";
-import { type Course, isOffRoad, type Leg, OFF_ROAD_KM, placeOnLeg } from "./course";
+import { arrivedAfter, hasArrived } from "./arriving";
+import { type Course, type Leg, OFF_ROAD_KM, placeOnLeg, type PlannedTrip, scheduledAt } from "./course";
 import type { Moment } from "./fix";
+import { creditHalt, DRIFT_KM, haltAfter, visitOf } from "./halts";
 import {
-	type Approach,
 	approachAfter,
+	type Approach,
 	hasReached,
 	type Hop,
 	hopBetween,
@@ -14,80 +16,37 @@ import {
 	reachOf,
 	TOP_KMH,
 } from "./passing";
+import { isEarly, type Progress, type Visit } from "./visits";
 
-/** What happened at a stop that the bus has left behind. */
-export interface Visit extends Passing {
-	/** The bus was already past it when it was first seen, so the times are guesses. */
-	isUnseen: boolean;
-	/** When the bus passed evenly spaced places on the leg to this stop. They show where on a long leg time goes. */
-	marks: Instant[];
-}
-
-export interface Progress {
-	/** One for each stop left behind, so its length is the index of the next stop. The last stop is never left. */
-	visits: Visit[];
-	/** Where the bus last was after a real move, and when it came there. */
-	anchor: Moment | null;
-	seen: Moment | null;
-	approach: Approach | null;
-	/** Of the leg to the next stop. It never falls. */
-	share: number;
-	marks: Instant[];
-	/** Along the course. It never falls once the bus has really set out. */
-	doneKm: number;
-	drivenKm: number;
-	/** The most that the bus can have driven since it last called at a stop. */
-	rangeKm: number;
-	offRoadSince: Instant | null;
-}
-
-export const NO_PROGRESS: Progress = {
-	visits: [],
-	anchor: null,
-	seen: null,
-	approach: null,
-	share: 0,
-	marks: [],
-	doneKm: 0,
-	drivenKm: 0,
-	rangeKm: 0,
-	offRoadSince: null,
-};
-
-export interface Journey {
-	course: Course;
-	departAt: Instant;
-}
-
-/** A parked phone wanders less than this. A crawl adds up until it is more. */
-const DRIFT_KM = 0.1;
 /** Nearer than this to the first stop, a bus first seen on the route may be coming from its depot. */
 const DEPOT_KM = 30;
+/** It is believed to be on its way there too, if that puts it this near its timetable. */
+const NEAR_TIMETABLE = 15 * MINUTE;
+/** A town's stops lie no further than this from its pin. */
+const TOWN_KM = 20;
 const PULL_OUT_KMH = 25;
-const LEFT_EARLY_BY = 5 * MINUTE;
 const MINUTES_PER_MARK = 10;
 const MOST_MARKS = 30;
 
-const plannedMinutes = ({ from, to }: Leg): number => to.offsetMin - from.offsetMin;
+const markCountOf = (leg: Leg): number => Math.min(MOST_MARKS, Math.floor(leg.minutes / MINUTES_PER_MARK));
 
-export const markCountOf = (leg: Leg): number =>
-	Math.min(MOST_MARKS, Math.floor(plannedMinutes(leg) / MINUTES_PER_MARK));
+/** It was missed or left early, or it lay on an errand before the departure. */
+const mayComeBack = (planned: PlannedTrip, visits: Visit[], index: number): boolean => {
+	const { isSkipped, isUnseen, leftAt } = visits[index]!;
+	if (isSkipped || isUnseen || isEarly(planned, 0, leftAt)) return true;
+	return index === visits.length - 1 && isEarly(planned, index, leftAt);
+};
 
-export const hasArrived = ({ stops }: Course, { visits, approach }: Progress): boolean =>
-	visits.length === stops.length - 1 && hasReached(stops.at(-1)!, approach);
-
-/** Takes back a stop that the bus has come to after all: one counted as missed, or a first stop left early. */
-const reopenStop = ({ course, departAt }: Journey, progress: Progress, here: Moment): Progress => {
+/** Takes back a stop that the bus has come to after all. */
+const reopenStop = (planned: PlannedTrip, progress: Progress, here: Moment): Progress => {
 	const { visits } = progress;
-	if (isAt(course.stops[visits.length]!, here)) return progress;
-	for (let index = visits.length - 1; index >= 0; index--) {
-		const visit = visits[index]!;
-		const isDoubtful =
-			visit.isSkipped || visit.isUnseen || (index === 0 && visit.leftAt < departAt - LEFT_EARLY_BY);
-		if (!isDoubtful) break;
-		if (!isAt(course.stops[index]!, here)) continue;
+	const { stops, legs } = planned.course;
+	if (isAt(stops[visits.length]!, here) || progress.arrivedAt !== null) return progress;
+	for (let index = visits.length - 1; index >= 0 && mayComeBack(planned, visits, index); index--) {
+		if (!isAt(stops[index]!, here) || legs[index]!.isBlind) continue;
 		const doneKm = index === 0 ? 0 : progress.doneKm;
-		return { ...progress, visits: visits.slice(0, index), approach: null, marks: visit.marks, doneKm };
+		const { marks } = visits[index]!;
+		return { ...progress, visits: visits.slice(0, index), approach: null, stood: null, marks, doneKm };
 	}
 	return progress;
 };
@@ -106,16 +65,17 @@ const followLeg = (leg: Leg, progress: Progress, hop: Hop, share: number): Progr
 
 /** A leg may come by its own end before it is done: a road that turns back later, or a round trip with no stops. */
 const isOnlyPassingBy = (course: Course, leg: Leg, progress: Progress, hop: Hop): boolean => {
-	if (leg.road) return progress.offRoadSince === null && (1 - progress.share) * leg.km > 2 + reachOf(hop);
+	if (leg.road && !leg.isBlind)
+		return progress.offRoadSince === null && (1 - progress.share) * leg.km > 2 + reachOf(hop);
 	const sinceLeaving = hop.to.at - progress.visits.at(-1)!.leftAt;
-	return course.lengthKm <= leg.to.radiusKm && sinceLeaving < (plannedMinutes(leg) * MINUTE) / 2;
+	return (leg.isBlind || course.lengthKm <= leg.to.radiusKm) && sinceLeaving < (leg.minutes * MINUTE) / 2;
 };
 
 const noteApproach = (course: Course, progress: Progress, hop: Hop): Approach | null => {
 	const index = progress.visits.length;
 	const [stop, leg] = [course.stops[index]!, course.legs[index - 1]];
 	// Once it has arrived and driven off, coming back to the terminus changes nothing.
-	if (hasArrived(course, progress) && !isAt(stop, hop.from)) return progress.approach;
+	if (index === course.legs.length && hasReached(stop, progress.approach) && !isAt(stop, hop.from)) return progress.approach;
 	const approach = approachAfter(progress.approach, stop, hop);
 	if (leg && hasReached(stop, approach) && isOnlyPassingBy(course, leg, progress, hop))
 		return progress.approach;
@@ -125,70 +85,73 @@ const noteApproach = (course: Course, progress: Progress, hop: Hop): Approach | 
 	return { ...approach, leftAt: Math.max(approach.leftAt, hop.from.at, hop.isGap ? 0 : pulledOutAt) };
 };
 
-const leaveStop = (
-	course: Course,
-	before: Progress,
-	hop: Hop,
-	passing: Passing,
-	isUnseen: boolean,
-): Progress => {
+const leaveStop = (course: Course, before: Progress, hop: Hop, visit: Omit<Visit, "marks">): Progress => {
 	const leg = course.legs[before.visits.length - 1];
-	const at = Math.max(passing.at, before.visits.at(-1)?.leftAt ?? 0);
+	const at = Math.max(visit.at, before.visits.at(-1)?.leftAt ?? 0);
 	const toStop = { ...hop, to: { ...hop.to, at: Math.max(at, hop.from.at) } };
 	const { marks, doneKm } = leg ? followLeg(leg, before, toStop, 1) : before;
-	const leftAt = Math.max(at, passing.leftAt);
+	const leftAt = Math.max(at, visit.leftAt);
 	return {
 		...before,
-		visits: [
-			...before.visits,
-			{ ...passing, at, leftAt, isUnseen, marks: marks.map((mark) => Math.min(mark, at)) },
-		],
+		visits: [...before.visits, { ...visit, at, leftAt, marks: marks.map((mark) => Math.min(mark, at)) }],
 		approach: null,
+		stood: null,
 		share: 0,
 		marks: [],
 		doneKm,
-		rangeKm: passing.isSkipped || isUnseen ? before.rangeKm : reachOf(hop),
+		rangeKm: visit.isSkipped || visit.isUnseen ? before.rangeKm : reachOf(hop),
 	};
+};
+
+/** The end of a blind leg is passed when its time has run, or when the bus has left the town. */
+const passingByTime = ({ minutes, to }: Leg, { visits }: Progress, here: Moment): Passing | null => {
+	const dueAt = visits.at(-1)!.leftAt + minutes * MINUTE;
+	if (here.at < dueAt && greatCircleKm(to, here) < TOWN_KM) return null;
+	const at = Math.min(dueAt, here.at);
+	return { at, leftAt: at, isSkipped: false, isEstimated: true };
 };
 
 const settleOnLeg = (course: Course, progress: Progress, hop: Hop): Progress => {
 	const leg = course.legs[progress.visits.length - 1];
 	if (!leg) return progress;
 	if (hasArrived(course, progress)) return { ...followLeg(leg, progress, hop, 1), offRoadSince: null };
+	if (leg.isBlind) return progress;
 	const expectedKm = progress.share * leg.km + hop.km;
 	const { share, strayKm } = placeOnLeg(leg, hop.to, expectedKm);
 	const isAway = leg.road !== null && strayKm > OFF_ROAD_KM;
 	// Far from a winding road, its nearest place may be a long way on.
 	const moved = followLeg(leg, progress, hop, isAway ? Math.min(share, expectedKm / leg.km) : share);
-	const offRoadSince = isAway && isOffRoad(course, hop.to) ? (progress.offRoadSince ?? hop.to.at) : null;
-	return { ...moved, offRoadSince };
+	return { ...moved, offRoadSince: isAway ? (progress.offRoadSince ?? hop.to.at) : null };
 };
 
 /** Passes every stop that the hop leaves behind, then places the bus on the leg that it has come to. */
-const drive = ({ course, departAt }: Journey, before: Progress, whole: Hop, isUnseen = false): Progress => {
+const drive = (planned: PlannedTrip, before: Progress, whole: Hop, isUnseen = false): Progress => {
+	const { course, departAt } = planned;
 	let hop = whole;
 	let progress = { ...before, rangeKm: before.rangeKm + Math.max(DRIFT_KM, reachOf(whole)) };
 	for (;;) {
 		const index = progress.visits.length;
+		const leg = course.legs[index - 1];
 		const approach = noteApproach(course, progress, hop);
 		progress = { ...progress, approach };
-		if (!approach || index === course.legs.length) break;
+		if (index === course.legs.length) break;
 		// Tracking may have begun after the bus had left its first stop.
 		const headStartKm = index === 0 ? (TOP_KMH * Math.max(0, hop.to.at - departAt)) / HOUR : 0;
 		const rangeKm = Math.max(progress.rangeKm, headStartKm);
-		const passing = passingOf(course, index, { approach, hop, rangeKm });
+		const passing = leg?.isBlind
+			? passingByTime(leg, progress, hop.to)
+			: approach && passingOf(course, index, { approach, hop, rangeKm });
 		if (!passing) break;
-		const joinsLate = index === 0 && passing.isSkipped;
-		if (joinsLate && !isUnseen) {
-			const journey = { course, departAt };
-			const earlier = joinLate(journey, { ...before, rangeKm }, hop.from);
+		const visit = visitOf(course, progress, passing, isUnseen);
+		if (index === 0 && visit.isSkipped && !isUnseen) {
+			const earlier = joinLate(planned, { ...before, rangeKm }, hop.from);
 			return earlier.visits.length > 0
-				? drive(journey, earlier, hop)
-				: joinLate(journey, { ...before, rangeKm }, hop.to);
+				? drive(planned, earlier, hop)
+				: joinLate(planned, { ...before, rangeKm }, hop.to);
 		}
-		progress = leaveStop(course, progress, hop, passing, isUnseen);
+		progress = leaveStop(course, progress, hop, visit);
 		const { leftAt } = progress.visits[index]!;
-		if (!passing.isSkipped && leftAt >= hop.from.at) {
+		if (!visit.isSkipped && !visit.isOffPin && leftAt >= hop.from.at) {
 			const { lat, lng } = course.stops[index]!;
 			hop = { ...hopBetween({ lat, lng, at: leftAt }, hop.to), isGap: hop.isGap };
 		}
@@ -197,36 +160,47 @@ const drive = ({ course, departAt }: Journey, before: Progress, whole: Hop, isUn
 };
 
 /** For a bus that is found on its way, never having been at its first stop: as if its signal had been lost there. */
-const joinLate = (journey: Journey, progress: Progress, here: Moment): Progress => {
-	const { lat, lng } = journey.course.stops[0]!;
+const joinLate = (planned: PlannedTrip, progress: Progress, here: Moment): Progress => {
+	const { lat, lng } = planned.course.stops[0]!;
 	const quickest = (1.5 * greatCircleKm({ lat, lng }, here) * HOUR) / TOP_KMH;
-	const start = { lat, lng, at: Math.round(Math.min(journey.departAt, here.at - quickest)) };
-	return drive(journey, { ...progress, approach: null }, { ...hopBetween(start, here), isGap: true }, true);
+	const start = { lat, lng, at: Math.round(Math.min(planned.departAt, here.at - quickest)) };
+	return drive(planned, { ...progress, approach: null }, { ...hopBetween(start, here), isGap: true }, true);
 };
 
-const isWellOnItsWay = ({ course, departAt }: Journey, here: Moment): boolean => {
+const isOnItsWay = (planned: PlannedTrip, here: Moment): boolean => {
+	const { course, departAt } = planned;
 	const outKm = greatCircleKm(course.stops[0]!, here);
-	return (
-		outKm > DEPOT_KM &&
-		outKm <= (TOP_KMH * (here.at - departAt)) / HOUR &&
-		course.legs.some((leg) => placeOnLeg(leg, here).strayKm < outKm / 10)
-	);
+	if (outKm <= course.stops[0]!.haltKm || outKm > (TOP_KMH * (here.at - departAt)) / HOUR) return false;
+	return course.legs.some((leg, index) => {
+		const { share, strayKm } = placeOnLeg(leg, here);
+		const dueAt = scheduledAt(planned, index + 1) - (1 - share) * leg.minutes * MINUTE;
+		const isOnTime = share * leg.km + leg.startKm > outKm / 2 && Math.abs(here.at - dueAt) <= NEAR_TIMETABLE;
+		return strayKm < outKm / 10 && (outKm > DEPOT_KM || isOnTime);
+	});
 };
 
-/** The trip's progress after its next fix in time order. */
-export const advance = (journey: Journey, progress: Progress, fix: Moment): Progress => {
-	const here = { lat: fix.lat, lng: fix.lng, at: fix.at };
+const moveTo = (planned: PlannedTrip, progress: Progress, here: Moment): Progress => {
 	const { anchor, seen } = progress;
 	if (!anchor || !seen) {
-		const first = isWellOnItsWay(journey, here)
-			? joinLate(journey, progress, here)
-			: drive(journey, progress, hopBetween(here, here));
+		const first = isOnItsWay(planned, here)
+			? joinLate(planned, progress, here)
+			: drive(planned, progress, hopBetween(here, here));
 		return { ...first, anchor: here, seen: here };
 	}
 	const hop = hopBetween(seen, here);
 	const movedKm = greatCircleKm(anchor, here);
 	if (movedKm < DRIFT_KM)
-		return { ...progress, approach: noteApproach(journey.course, progress, hop), seen: here };
-	const moved = drive(journey, reopenStop(journey, progress, here), hop);
+		return { ...progress, approach: noteApproach(planned.course, progress, hop), seen: here };
+	const moved = drive(planned, reopenStop(planned, progress, here), hop);
 	return { ...moved, anchor: here, seen: here, drivenKm: progress.drivenKm + movedKm };
+};
+
+/** The trip's progress after its next fix in time order. */
+export const advance = (planned: PlannedTrip, before: Progress, fix: Moment): Progress => {
+	const here = { lat: fix.lat, lng: fix.lng, at: fix.at };
+	const halt = haltAfter(before, here);
+	const moved = moveTo(planned, before, here);
+	if (halt?.to !== here.at) return moved;
+	const standing = creditHalt(planned, { ...moved, halt }, halt);
+	return { ...standing, arrivedAt: arrivedAfter(planned.course, standing, halt) };
 };

@@ -1,27 +1,45 @@
-import { type Instant, MINUTE } from "../calendar";
+import { HOUR, type Instant, MINUTE } from "../calendar";
 import { type Motion, TRIP_PROBLEMS, type TripProblem } from "../contract/tracking";
 import { AUTO_START_AFTER, isOpen, type TripRun } from "../trips/lifecycle";
 import { arrivalForecast } from "./arrivals";
-import type { Course } from "./course";
+import { arrivalOf, ARRIVES_AFTER, finalVisits, isAtTheEnd } from "./arriving";
+import { type Course, type PlannedTrip, scheduledAt } from "./course";
+import { ownDelay } from "./delay";
 import { isFresh } from "./fix";
-import { hasArrived } from "./progress";
-import { finalVisits, type Run, timeOfVisit } from "./runs";
+import {
+	DEFAULT_LONG_HALT_MIN,
+	type Incident,
+	incidentsOf,
+	type MissedStop,
+	missedStopsOf,
+	seatsAffected,
+	type SeatsByStop,
+} from "./incidents";
+import { type Learned, NOTHING_LEARNED, usualSilenceMin } from "./learning";
+import type { PastTrip } from "./past-trips";
 import type { Track } from "./track";
+import { lengthOf, presentHalt, timeOfVisit } from "./visits";
+import { distancesOf } from "./whereabouts";
 
 export const LATE_AFTER_MIN = 15;
 const STOPPED_AFTER = 2 * MINUTE;
 const WALKING_KMH = 5;
-const OFF_ROUTE_AFTER = 2 * MINUTE;
 /** The time that a bus needs between two trips, unless its timetable allows less. */
 const TURNAROUND = 15 * MINUTE;
 /** An arrival this much after its time is still on time. */
-const ON_TIME = 5 * MINUTE;
+const ON_TIME_MIN = 5;
+const MISSED_STOP_SHOWN_FOR = HOUR;
 
-export interface Situation {
-	trip: Pick<TripRun, "state" | "departAt" | "startedAt">;
+/** All that is known of a trip at one moment. */
+export interface TrackedTrip {
+	trip: Pick<TripRun, "state" | "departAt" | "startedAt"> & { startedByOffice?: boolean };
 	course: Course;
 	track: Track;
-	history: Run[];
+	history: PastTrip[];
+	learned?: Learned;
+	/** Needed only where `missedStopsOf` finds any. */
+	seats?: SeatsByStop;
+	longHaltMin?: number;
 	/** The departure of the same bus's next trip. */
 	nextDepartAt: Instant | null;
 	now: Instant;
@@ -31,7 +49,12 @@ export interface Status {
 	motion: Motion;
 	stoppedSince: Instant | null;
 	signalLost: boolean;
+	inUsualDeadZone: boolean;
 	problems: TripProblem[];
+	/** With those that are over. None once the bus has arrived. */
+	incidents: Incident[];
+	missedStops: (MissedStop & { seats: number; isRecent: boolean })[];
+	arrivedAt: Instant | null;
 	percent: number;
 	kmLeft: number;
 	delayMin: number;
@@ -41,91 +64,126 @@ export interface Status {
 	overrun: number;
 }
 
-export const scheduledAt = ({ trip, course }: Pick<Situation, "trip" | "course">, index: number): Instant =>
-	trip.departAt + course.stops[index]!.offsetMin * MINUTE;
+export const plannedOf = ({ trip, course }: Pick<TrackedTrip, "trip" | "course">): PlannedTrip => ({
+	course,
+	departAt: trip.departAt,
+});
 
 /** The moment that arrival times are reckoned from. They stand still with the last fix, and never guess beyond it. */
-export const knownAt = ({ trip, track, now }: Situation): Instant => {
+export const knownAt = ({ trip, track, now }: TrackedTrip): Instant => {
 	const { latest } = track.filter;
-	if (trip.startedAt !== null) return latest?.at ?? trip.startedAt;
+	// When Start was pressed says nothing of where the bus is.
+	if (trip.startedAt !== null) return latest?.at ?? trip.departAt;
 	return latest && isFresh(latest.at, now) ? latest.at : now;
 };
 
-const motionOf = ({ trip, track, now }: Situation): Motion => {
+const isStanding = ({ filter, progress }: Track): boolean =>
+	(filter.latest?.speedKmh ?? (presentHalt(progress) ? 0 : Infinity)) < WALKING_KMH;
+
+/** A driver who parks near the last stop and switches the phone off has arrived too. */
+const arrivedAtOf = ({ trip, course, track, now }: TrackedTrip): Instant | null => {
+	const { progress } = track;
+	if (!isOpen(trip.state)) return finalVisits(course, progress)[course.legs.length]?.at ?? null;
+	const { anchor, seen } = progress;
+	const hasGoneQuiet = anchor && seen && !isFresh(seen.at, now) && isStanding(track);
+	return arrivalOf(course, progress) ?? (hasGoneQuiet && isAtTheEnd(course, progress, seen, anchor.at) ? anchor.at : null);
+};
+
+const motionOf = ({ trip, track, now }: TrackedTrip, arrivedAt: Instant | null): Motion => {
 	if (!isOpen(trip.state)) return "finished";
 	if (trip.state === "scheduled") return "not_started";
 	const { latest } = track.filter;
-	const { anchor } = track.progress;
-	if (!latest || !anchor) return "no_position";
+	if (!latest) return "no_position";
+	if (arrivedAt !== null && (track.progress.arrivedAt !== null || now - arrivedAt >= ARRIVES_AFTER)) return "arrived";
 	if (!isFresh(latest.at, now)) return "signal_lost";
-	return latest.at - anchor.at >= STOPPED_AFTER && (latest.speedKmh ?? 0) < WALKING_KMH
-		? "stopped"
-		: "moving";
+	const halt = presentHalt(track.progress);
+	return halt && lengthOf(halt) >= STOPPED_AFTER && isStanding(track) ? "stopped" : "moving";
 };
 
-const overrunOf = (situation: Situation, lastAt: Instant): number => {
-	const { course, nextDepartAt } = situation;
-	if (nextDepartAt === null) return -Infinity;
-	return lastAt - Math.max(nextDepartAt - TURNAROUND, scheduledAt(situation, course.legs.length) + ON_TIME);
+/** A dead zone is usual for half as long again as it usually lasts, and five minutes more. */
+const isInUsualDeadZone = ({ track, learned = NOTHING_LEARNED, now }: TrackedTrip): boolean => {
+	const latest = track.filter.latest!;
+	return now - latest.at <= (1.5 * usualSilenceMin(learned, latest) + 5) * MINUTE;
 };
 
-const problemsOf = ({ trip, track, now }: Situation, status: Omit<Status, "problems">): TripProblem[] => {
+/** Only a delay that the bus itself has shown can put its next trip at risk. */
+const overrunOf = (tracked: TrackedTrip, lastAt: Instant): number => {
+	const { course, nextDepartAt, track } = tracked;
+	if (nextDepartAt === null || !track.filter.latest) return -Infinity;
+	const onTimeUntil = scheduledAt(plannedOf(tracked), course.legs.length) + ON_TIME_MIN * MINUTE;
+	return lastAt - Math.max(nextDepartAt - TURNAROUND, onTimeUntil);
+};
+
+const problemsOf = ({ trip, track, now }: TrackedTrip, status: Omit<Status, "problems">): TripProblem[] => {
 	if (!status.ahead) return [];
-	const { offRoadSince, seen } = track.progress;
-	const isRunning = trip.state === "in_progress";
-	const holds: Record<TripProblem, boolean> = {
-		not_started: !isRunning && now >= trip.departAt + AUTO_START_AFTER,
-		signal_lost: status.signalLost,
-		off_route: isRunning && offRoadSince !== null && seen!.at - offRoadSince >= OFF_ROUTE_AFTER,
-		next_trip_at_risk: status.overrun > 0,
-		late: isRunning && status.delayMin > LATE_AFTER_MIN,
-	};
-	return TRIP_PROBLEMS.filter((problem) => holds[problem]);
-};
-
-const aheadOf = (situation: Situation): Status["ahead"] => {
-	const { trip, course, track, history } = situation;
-	if (!isOpen(trip.state) || hasArrived(course, track.progress)) return null;
-	const forecast = arrivalForecast(
-		{ course, departAt: trip.departAt },
-		track.progress,
-		history,
-		knownAt(situation),
-	);
-	const nextIndex = track.progress.visits.length;
-	const nextAt = forecast(nextIndex);
-	return { nextIndex, nextAt, lastAt: Math.max(nextAt, forecast(course.legs.length)) };
-};
-
-/** At the next stop while the trip runs, and afterwards at the last stop that it was seen at. */
-const delayOf = (situation: Situation, ahead: Status["ahead"]): number => {
-	if (ahead) return ahead.nextAt - scheduledAt(situation, ahead.nextIndex);
-	const visits = finalVisits(situation.course, situation.track.progress);
-	const index = visits.findLastIndex((visit) => !visit.isUnseen);
-	return index < 0 ? 0 : timeOfVisit(visits[index]!, index) - scheduledAt(situation, index);
+	if (trip.state === "scheduled") return now >= trip.departAt + AUTO_START_AFTER ? ["not_started"] : [];
+	const holding = new Set<TripProblem | false>([
+		status.signalLost && !status.inUsualDeadZone && "signal_lost",
+		status.overrun > 0 && status.delayMin > ON_TIME_MIN && "next_trip_at_risk",
+		status.delayMin > LATE_AFTER_MIN && "late",
+		...status.incidents.map(({ problem, to }) => to === track.progress.seen?.at && problem),
+		...status.missedStops.map(({ problem, isRecent }) => isRecent && problem),
+	]);
+	return TRIP_PROBLEMS.filter((problem) => holding.has(problem));
 };
 
 /** Rounded, and never the -0 that `Math.round` gives for a few seconds early. */
 export const toMinutes = (span: number): number => Math.round(span / MINUTE) + 0;
 
-export const statusOf = (situation: Situation): Status => {
-	const { trip, course, track, now } = situation;
-	const motion = motionOf(situation);
-	const ahead = aheadOf(situation);
-	const isThere = isOpen(trip.state)
-		? !ahead
-		: finalVisits(course, track.progress).length === course.stops.length;
-	const done = isThere ? 1 : Math.min(0.999, track.progress.doneKm / course.lengthKm || 0);
-	const status = {
-		motion,
-		stoppedSince: motion === "stopped" ? track.progress.anchor!.at : null,
-		signalLost:
-			motion === "signal_lost" || (motion === "no_position" && !isFresh(trip.startedAt ?? now, now)),
-		percent: Math.round(done * 1000) / 10,
-		kmLeft: Math.round((1 - done) * course.distanceKm * 10) / 10,
-		delayMin: toMinutes(delayOf(situation, ahead)),
+type Outlook = Pick<Status, "ahead" | "delayMin" | "incidents" | "missedStops">;
+
+const outlookOf = (tracked: TrackedTrip): Outlook => {
+	const { trip, course, track, history, seats = {}, now } = tracked;
+	const { learned = NOTHING_LEARNED, longHaltMin = DEFAULT_LONG_HALT_MIN } = tracked;
+	const planned = plannedOf(tracked);
+	const forecast = arrivalForecast(planned, track, history, knownAt(tracked));
+	const nextIndex = track.progress.visits.length;
+	const nextAt = forecast(nextIndex);
+	const ahead = { nextIndex, nextAt, lastAt: Math.max(nextAt, forecast(course.legs.length)) };
+	const isOverdue = trip.state === "scheduled" && knownAt(tracked) === now && nextIndex === 0;
+	const delay = isOverdue ? Math.max(0, now - scheduledAt(planned, 0)) : ownDelay(planned, track, forecast) * MINUTE;
+	if (trip.state === "scheduled") return { ahead, delayMin: toMinutes(delay), incidents: [], missedStops: [] };
+	return {
 		ahead,
-		overrun: ahead ? overrunOf(situation, ahead.lastAt) : -Infinity,
+		delayMin: toMinutes(delay),
+		incidents: incidentsOf(planned, track, learned, longHaltMin),
+		missedStops: missedStopsOf(planned, track)
+			.map((missed) => ({
+				...missed,
+				seats: seatsAffected(planned, seats, missed),
+				isRecent: now - missed.at <= MISSED_STOP_SHOWN_FOR,
+			}))
+			.filter((missed) => missed.seats > 0),
 	};
-	return { ...status, problems: problemsOf(situation, status) };
+};
+
+/** The delay is that at the last stop where the bus was seen. */
+const afterTheEnd = (tracked: TrackedTrip, arrivedAt: Instant | null): Outlook => {
+	const visits = finalVisits(tracked.course, tracked.track.progress);
+	const index = arrivedAt === null ? visits.findLastIndex((visit) => !visit.isUnseen) : tracked.course.legs.length;
+	const delay = index < 0 ? 0 : (arrivedAt ?? timeOfVisit(visits[index]!, index)) - scheduledAt(plannedOf(tracked), index);
+	return { ahead: null, delayMin: toMinutes(delay), incidents: [], missedStops: [] };
+};
+
+export const statusOf = (tracked: TrackedTrip): Status => {
+	const { trip, course, track, learned = NOTHING_LEARNED, now } = tracked;
+	const arrivedAt = arrivedAtOf(tracked);
+	const motion = motionOf(tracked, arrivedAt);
+	const outlook = isOpen(trip.state) && arrivedAt === null ? outlookOf(tracked) : afterTheEnd(tracked, arrivedAt);
+	const { totalKm, kmLeft } = distancesOf(course, learned.roads, track.progress);
+	const done = totalKm > 0 ? 1 - kmLeft / totalKm : track.progress.doneKm / course.lengthKm || 0;
+	// The office may start a trip whose bus has nothing to send positions with.
+	const neverCame = motion === "no_position" && !trip.startedByOffice && !isFresh(trip.startedAt ?? now, now);
+	const status = {
+		...outlook,
+		motion,
+		stoppedSince: motion === "stopped" ? track.progress.halt!.from : null,
+		signalLost: motion === "signal_lost" || neverCame,
+		inUsualDeadZone: motion === "signal_lost" && isInUsualDeadZone(tracked),
+		arrivedAt,
+		percent: arrivedAt === null ? Math.round(Math.max(0, Math.min(0.999, done)) * 1000) / 10 : 100,
+		kmLeft: arrivedAt === null ? Math.max(0, Math.round(kmLeft * 10) / 10) : 0,
+		overrun: outlook.ahead ? overrunOf(tracked, outlook.ahead.lastAt) : -Infinity,
+	};
+	return { ...status, problems: problemsOf(tracked, status) };
 };

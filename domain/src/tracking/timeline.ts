@@ -1,28 +1,30 @@
 import { type Instant, toIso, toIsoOrNull } from "../calendar";
 import type { StopProgress } from "../contract/tracking";
 import { arrivalsAhead } from "./arrivals";
-import { hasReached } from "./passing";
-import { finalVisits, timeOfVisit } from "./runs";
-import { knownAt, scheduledAt, type Situation, type Status, toMinutes } from "./status";
+import { finalVisits } from "./arriving";
+import { scheduledAt } from "./course";
+import { cameToNextAt } from "./halts";
+import { knownAt, plannedOf, type Status, toMinutes, type TrackedTrip } from "./status";
+import { timeOfVisit } from "./visits";
 
 /** Every stop, with its real or expected time. A stop stays `next` while the bus stands at it. */
-export const timelineOf = (situation: Situation, { ahead }: Status): StopProgress[] => {
-	const { trip, course, history } = situation;
-	const { progress } = situation.track;
-	const visits = ahead ? progress.visits : finalVisits(course, progress);
-	const arrivals = ahead
-		? arrivalsAhead({ course, departAt: trip.departAt }, progress, history, knownAt(situation))
-		: [];
+export const timelineOf = (tracked: TrackedTrip, { ahead, arrivedAt }: Status): StopProgress[] => {
+	const { course, track, history } = tracked;
+	const { progress } = track;
+	const planned = plannedOf(tracked);
+	const visits = ahead
+		? progress.visits
+		: finalVisits(course, { ...progress, arrivedAt: progress.arrivedAt ?? arrivedAt });
+	const arrivals = ahead ? arrivalsAhead(planned, track, history, knownAt(tracked)) : [];
 
 	return course.stops.map((stop, index) => {
 		const visit = visits[index];
 		const isNext = index === ahead?.nextIndex;
 		const etaAt = arrivals[index - visits.length] ?? null;
-		let actualAt: Instant | null = null;
-		if (visit && !visit.isUnseen) actualAt = timeOfVisit(visit, index);
-		if (isNext && index > 0 && hasReached(stop, progress.approach)) actualAt = progress.approach.at;
+		const wasSeen = visit && !visit.isUnseen && !visit.isSkipped;
+		let actualAt: Instant | null = wasSeen ? timeOfVisit(visit, index) : null;
+		if (isNext && index > 0 && cameToNextAt(course, progress) !== null) actualAt = etaAt;
 		const shownAt = actualAt ?? etaAt;
-		const wasSeenLeaving = visit && !visit.isUnseen && !visit.isSkipped && index < course.legs.length;
 		return {
 			stopId: stop.id,
 			name: stop.name,
@@ -30,12 +32,12 @@ export const timelineOf = (situation: Situation, { ahead }: Status): StopProgres
 			lng: stop.lng,
 			kind: stop.kind,
 			state: visit ? (visit.isSkipped ? "skipped" : "passed") : isNext ? "next" : "ahead",
-			scheduledAt: toIso(scheduledAt(situation, index)),
+			scheduledAt: toIso(scheduledAt(planned, index)),
 			actualAt: toIsoOrNull(actualAt),
 			isEstimated: actualAt !== null && (visit?.isEstimated ?? false),
-			leftAt: wasSeenLeaving ? toIso(visit.leftAt) : null,
+			leftAt: wasSeen && index < course.legs.length ? toIso(visit.leftAt) : null,
 			etaAt: toIsoOrNull(etaAt),
-			delayMin: shownAt === null ? null : toMinutes(shownAt - scheduledAt(situation, index)),
+			delayMin: shownAt === null ? null : toMinutes(shownAt - scheduledAt(planned, index)),
 		};
 	});
 };

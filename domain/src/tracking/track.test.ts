@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { MINUTE, SECOND } from "../calendar";
 import { progressSchema } from "../contract/tracking";
 import { buildCourse } from "./course";
-import { runOf } from "./runs";
+import { pastTripOf } from "./past-trips";
 import { statusOf } from "./status";
 import { timelineOf } from "./timeline";
 import { follow, NEW_TRACK } from "./track";
@@ -18,7 +18,7 @@ const point = fc
 
 const course = fc
 	.record({
-		stops: fc.array(fc.tuple(point, fc.nat(40)), { minLength: 2, maxLength: 8 }),
+		stops: fc.array(fc.tuple(point, fc.nat(40), fc.boolean()), { minLength: 2, maxLength: 8 }),
 		road: fc.option(fc.array(point, { minLength: 2, maxLength: 12 }), { freq: 2 }),
 	})
 	.map(({ stops, road }) => {
@@ -26,11 +26,12 @@ const course = fc
 		return buildCourse({
 			distanceKm: 50,
 			roadLine: road && road.map(({ lat, lng }) => [lng, lat]),
-			stops: stops.map(([place, minutes], index) => ({
+			stops: stops.map(([place, minutes, approximate], index) => ({
 				...place,
 				id: `00000000-0000-0000-0000-00000000000${index}`,
 				name: "Stop",
 				kind: "both",
+				approximate,
 				offsetMin: (offsetMin += minutes),
 			})),
 		});
@@ -52,12 +53,12 @@ const RUNS = { seed: 5, numRuns: 1000 };
 test("a track that is stored after every fix ends as one that took them all at once", () => {
 	fc.assert(
 		fc.property(course, fixes, (course, fixes) => {
-			const journey = { course, departAt };
+			const planned = { course, departAt };
 			const stored = fixes.reduce(
-				(track, fix) => JSON.parse(JSON.stringify(follow(journey, track, [fix]).track)),
+				(track, fix) => JSON.parse(JSON.stringify(follow(planned, track, [fix]).track)),
 				NEW_TRACK,
 			);
-			expect(stored).toEqual(follow(journey, NEW_TRACK, fixes).track);
+			expect(stored).toEqual(follow(planned, NEW_TRACK, fixes).track);
 		}),
 		RUNS,
 	);
@@ -66,23 +67,23 @@ test("a track that is stored after every fix ends as one that took them all at o
 test("any wandering on any route gives a valid timeline, with its times in order", () => {
 	fc.assert(
 		fc.property(course, fixes, fixes, (course, earlier, fixes) => {
-			const journey = { course, departAt };
-			const run = runOf(course, journey, follow(journey, NEW_TRACK, earlier).track.progress);
-			const { track } = follow(journey, NEW_TRACK, fixes);
+			const planned = { course, departAt };
+			const past = pastTripOf(course, planned, follow(planned, NEW_TRACK, earlier).track);
+			const { track } = follow(planned, NEW_TRACK, fixes);
 			const trip = { state: "in_progress" as const, departAt, startedAt: departAt };
-			const situation = {
+			const tracked = {
 				trip,
 				course,
 				track,
-				history: run ? [run] : [],
+				history: past ? [past] : [],
 				nextDepartAt: null,
 				now: track.lastFixAt,
 			};
-			const status = statusOf(situation);
+			const status = statusOf(tracked);
 			expect(status.percent).toBeGreaterThanOrEqual(0);
 			expect(status.percent).toBeLessThanOrEqual(100);
 
-			const stops = progressSchema.shape.stops.parse(timelineOf(situation, status));
+			const stops = progressSchema.shape.stops.parse(timelineOf(tracked, status));
 			const times = stops.flatMap((stop) => stop.actualAt ?? stop.etaAt ?? []);
 			expect(times).toEqual(times.toSorted());
 		}),

@@ -1,12 +1,16 @@
 import type { Instant } from "../calendar";
+import type { PlannedTrip } from "./course";
+import { type DrivingRules, logAfter, type Log, NEW_LOG } from "./episodes";
 import type { Fix } from "./fix";
 import { judge, type JumpFilter, NEW_FILTER } from "./jump-filter";
-import { advance, type Journey, NO_PROGRESS, type Progress } from "./progress";
+import { advance } from "./progress";
+import { NO_PROGRESS, type Progress } from "./visits";
 
 /** All that must be remembered of a trip's fixes to take the next one. Its size does not follow their number. */
 export interface Track {
 	filter: JumpFilter;
 	progress: Progress;
+	log: Log;
 	/** Jumps count too. */
 	fixCount: number;
 	firstFixAt: Instant;
@@ -16,12 +20,18 @@ export interface Track {
 export const NEW_TRACK: Track = {
 	filter: NEW_FILTER,
 	progress: NO_PROGRESS,
+	log: NEW_LOG,
 	fixCount: 0,
 	firstFixAt: 0,
 	lastFixAt: 0,
 };
 
-const FIXES_PER_CHECKPOINT = 100;
+/** A track that was stored before tracks had a log lacks what came with it. */
+export const withAllFields = (track: Omit<Track, "log"> & { log?: Log }): Track =>
+	track.log ? (track as Track) : { ...track, log: NEW_LOG, progress: { ...NO_PROGRESS, ...track.progress } };
+
+/** They thin out on a very long trail, since a replay writes every later one again. */
+const isCheckpoint = (fixCount: number): boolean => fixCount % (fixCount <= 5000 ? 100 : 1000) === 0;
 
 export interface JudgedFix extends Fix {
 	isJump: boolean;
@@ -34,7 +44,7 @@ export interface JudgedFix extends Fix {
  * `judged` has each of them, and any earlier fix whose verdict they overturned.
  */
 export const follow = (
-	journey: Journey,
+	planned: PlannedTrip & DrivingRules,
 	before: Track,
 	fixes: Fix[],
 ): { track: Track; judged: JudgedFix[] } => {
@@ -42,25 +52,28 @@ export const follow = (
 	const rule = ({ lat, lng, speedKmh, at }: Fix, isJump: boolean): void =>
 		void judged.set(at, { lat, lng, speedKmh, at, isJump, checkpoint: judged.get(at)?.checkpoint ?? null });
 
-	let track = before;
+	let track = withAllFields(before);
 	for (const fix of fixes) {
 		const { filter, believed, disproved } = judge(track.filter, fix);
-		let progress = disproved.length > 0 ? NO_PROGRESS : track.progress;
+		let { progress, log } = disproved.length > 0 ? NEW_TRACK : track;
 		for (const wrong of [fix, ...disproved]) rule(wrong, true);
 		for (const right of believed) {
 			rule(right, false);
-			progress = advance(journey, progress, right);
+			const after = advance(planned, progress, right);
+			log = logAfter(planned, log, { before: progress, after, fix: right });
+			progress = after;
 		}
 		track = {
 			filter,
 			progress,
+			log,
 			fixCount: track.fixCount + 1,
 			firstFixAt: track.firstFixAt || fix.at,
 			lastFixAt: fix.at,
 		};
 		// A checkpoint amid doubted fixes would miss the verdict that a replay must give them again.
 		const isSettled = filter.doubted.length === 0 && filter.opening === null;
-		if (isSettled && track.fixCount % FIXES_PER_CHECKPOINT === 0) judged.get(fix.at)!.checkpoint = track;
+		if (isSettled && isCheckpoint(track.fixCount)) judged.get(fix.at)!.checkpoint = track;
 	}
 	return { track, judged: [...judged.values()] };
 };
