@@ -1,6 +1,6 @@
 import type { Instant } from "../calendar";
 import type { PlannedTrip } from "./course";
-import { type DrivingRules, logAfter, type Log, NEW_LOG } from "./episodes";
+import { type DrivingRules, episodesOf, logAfter, type Log, NEW_LOG } from "./episodes";
 import type { Fix } from "./fix";
 import { judge, type JumpFilter, NEW_FILTER } from "./jump-filter";
 import { advance } from "./progress";
@@ -29,6 +29,14 @@ export const NEW_TRACK: Track = {
 /** A track that was stored before tracks had a log lacks what came with it. */
 export const withAllFields = (track: Omit<Track, "log"> & { log?: Log }): Track =>
 	track.log ? (track as Track) : { ...track, log: NEW_LOG, progress: { ...NO_PROGRESS, ...track.progress } };
+
+/** What stays when a trail is removed: the times, and none of the places. */
+export const withoutPlaces = ({ progress, log, ...track }: Track): Track => ({
+	...track,
+	filter: NEW_FILTER,
+	progress: { ...progress, anchor: null, seen: null, halt: null },
+	log: { ...log, open: {}, ended: episodesOf(log).map((episode) => ({ ...episode, place: null })) },
+});
 
 /** They thin out on a very long trail, since a replay writes every later one again. */
 const isCheckpoint = (fixCount: number): boolean => fixCount % (fixCount <= 5000 ? 100 : 1000) === 0;

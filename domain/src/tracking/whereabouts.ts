@@ -1,5 +1,5 @@
 import { greatCircleKm, type LatLng, type RoadLine } from "../geo";
-import { type Course, straightShare } from "./course";
+import { type Course, placeOnLeg, straightShare } from "./course";
 import { kmLeftOnWays, type LearnedRoads } from "./known-roads";
 import type { Progress } from "./visits";
 
@@ -9,6 +9,13 @@ export interface Whereabouts {
 	nextIndex: number;
 	share: number;
 }
+
+/** For a place that is known apart from any trip: on the leg that it fits best. */
+export const whereaboutsOf = ({ legs }: Course, place: LatLng): Whereabouts => {
+	const fits = legs.map((leg, index) => ({ ...placeOnLeg(leg, place), nextIndex: index + 1 }));
+	const { nextIndex, share } = fits.reduce((best, fit) => (fit.strayKm < best.strayKm ? fit : best));
+	return { place, nextIndex, share };
+};
 
 /** As learned, or else the leg's part of the route's stated distance. */
 const legKm = ({ legs, distanceKm, lengthKm }: Course, roads: LearnedRoads, index: number): number =>

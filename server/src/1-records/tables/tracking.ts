@@ -1,6 +1,8 @@
 import { TRIP_PROBLEMS } from "@bus-console/domain/contract/tracking";
-import type { Progress, Visit } from "@bus-console/domain/tracking/progress";
+import type { Episode, Log } from "@bus-console/domain/tracking/episodes";
+import type { Learned } from "@bus-console/domain/tracking/learning";
 import type { Track } from "@bus-console/domain/tracking/track";
+import type { Progress, Visit } from "@bus-console/domain/tracking/visits";
 import { sql } from "drizzle-orm";
 import {
 	boolean,
@@ -11,16 +13,26 @@ import {
 	pgTable,
 	primaryKey,
 	text,
+	uniqueIndex,
 	uuid,
 } from "drizzle-orm/pg-core";
 
 import { bytes, instant } from "../../platform/database/columns";
 import { operatorId } from "./operators";
+import { routePlans } from "./routes";
 import { trips } from "./trips";
 
 /** Written out, not as parameters, so that the planner can use the partial indexes. */
 export const hasLooseTrail = sql`tracks.trail = 'loose'`;
 export const hasPackedTrail = sql`tracks.trail = 'packed'`;
+export const hasNoLog = sql`not tracks.has_log`;
+export const isOpenAlert = sql`trip_alerts.until is null`;
+
+/** A track without the parts that grow with its trip. */
+export type TrackState = Omit<Track, "progress" | "log"> & {
+	progress: Omit<Progress, "visits">;
+	log?: Omit<Log, "ended">;
+};
 
 const tripId = () =>
 	uuid()
@@ -43,10 +55,18 @@ export const tracks = pgTable(
 		discardedUpTo: instant(),
 		/** Every write names the version that it read, so two processes cannot overwrite each other. */
 		version: integer().notNull(),
-		state: json().$type<Omit<Track, "progress"> & { progress: Omit<Progress, "visits"> }>().notNull(),
-		/** Apart from `state`, since it grows with the trip and changes only at a stop. */
+		state: json().$type<TrackState>().notNull(),
+		/** These two are apart from `state`, since they grow with the trip and seldom change. */
 		visits: json().$type<Visit[]>(),
-		/** Where the trail is: in `positions`, in `packed`, or nowhere. */
+		episodes: json().$type<Episode[]>(),
+		/** False for a track of release 0.2.0, until its trail has been followed again. Its figures are null till then. */
+		hasLog: boolean().notNull().default(false),
+		departureDelayMin: integer(),
+		arrivalDelayMin: integer(),
+		topSpeedKmh: integer(),
+		halts: integer(),
+		haltMin: integer(),
+		/** `loose` while `positions` has rows of the trail. Once there is a `packed`, that is the trail. */
 		trail: text({ enum: ["loose", "packed", "removed"] })
 			.notNull()
 			.default("loose"),
@@ -59,6 +79,7 @@ export const tracks = pgTable(
 		index().on(table.routeId, table.departAt),
 		index("tracks_loose").on(table.tripId).where(hasLooseTrail),
 		index("tracks_packed").on(table.departAt).where(hasPackedTrail),
+		index("tracks_without_log").on(table.departAt).where(hasNoLog),
 	],
 );
 
@@ -80,9 +101,34 @@ export const positions = pgTable(
 	(table) => [primaryKey({ columns: [table.tripId, table.at] })],
 );
 
-/** The problems that the office has been told of, and that are not yet over. */
-export const openAlerts = pgTable(
-	"open_alerts",
-	{ tripId: tripId(), problem: text({ enum: TRIP_PROBLEMS }).notNull(), operatorId: operatorId() },
-	(table) => [primaryKey({ columns: [table.tripId, table.problem] })],
+/** Each trip's alerts, with those that are over. */
+export const tripAlerts = pgTable(
+	"trip_alerts",
+	{
+		tripId: tripId(),
+		problem: text({ enum: TRIP_PROBLEMS }).notNull(),
+		key: text().notNull(),
+		operatorId: operatorId(),
+		since: instant().notNull(),
+		until: instant(),
+		lat: doublePrecision(),
+		lng: doublePrecision(),
+		text: text().notNull(),
+		isRaised: boolean().notNull(),
+	},
+	(table) => [
+		primaryKey({ columns: [table.tripId, table.problem, table.key] }),
+		uniqueIndex("trip_alerts_open").on(table.tripId, table.problem).where(isOpenAlert),
+	],
 );
+
+/** What a route's finished trips have taught, laid on one of its plans. */
+export const learnedRoads = pgTable("learned_roads", {
+	planId: uuid()
+		.primaryKey()
+		.references(() => routePlans.id, { onDelete: "cascade" }),
+	operatorId: operatorId(),
+	/** A digest of the plan and the trails that it was learned from. */
+	digest: text().notNull(),
+	learned: json().$type<Learned>().notNull(),
+});

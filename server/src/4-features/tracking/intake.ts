@@ -4,29 +4,26 @@ import type { Fix } from "@bus-console/domain/tracking/fix";
 import type { Track } from "@bus-console/domain/tracking/track";
 import { eq } from "drizzle-orm";
 
+import type { MemberActor } from "../../platform/access/actors";
 import type { Database } from "../../platform/database/database";
 import { notFound, unavailable } from "../../platform/errors";
 import { trips } from "../../1-records/tables/trips";
 import { changeTrip } from "../../3-trip-changes/change-trips";
-import { selectTracked, trackedReader, type TrackedTrip, trackOf, wasStartUndone } from "./queries";
+import { forgetAlerts } from "./alerts";
+import { fixesOfDriver } from "./handovers";
+import { saveLearned } from "./learned";
+import { selectTracked, trackedReader, type TrackRow, trackOf, wasStartUndone } from "./queries";
 import { trackSaver } from "./save";
 import { type Outcome, runStages } from "./stages";
+import { turnsByKey } from "./turns";
 
-type Trip = TrackedTrip["trip"];
+type Trip = TrackRow["trip"];
 
 /** Each failed attempt means that another process has succeeded. */
 const ATTEMPTS = 20;
 
-const turns = new Map<string, Promise<unknown>>();
-
 /** One trip's calls take turns in this process, so that only other processes can make one start again. */
-const inTurn = <T>(tripId: string, work: () => Promise<T>): Promise<T> => {
-	const turn = turns.get(tripId)?.then(work, work) ?? work();
-	const leave = (): void => void (turns.get(tripId) === turn && turns.delete(tripId));
-	turns.set(tripId, turn);
-	turn.then(leave, leave);
-	return turn;
-};
+const inTurn = turnsByKey();
 
 /** Starts or completes the trip if that is due, judged again under its lock. */
 const applyAutomaticChange = async (
@@ -39,9 +36,9 @@ const applyAutomaticChange = async (
 	return database.transaction(async (db) => {
 		let latest = trip;
 		await changeTrip(db, trip.id, { now }, async (locked) => {
-			const [tracked] = await selectTracked(db).where(eq(trips.id, trip.id));
+			const [row] = await selectTracked(db).where(eq(trips.id, trip.id));
 			const set =
-				tracked && !wasStartUndone(tracked) && automaticChange(locked, trackOf(tracked.stored), now);
+				row && !wasStartUndone(row) && automaticChange(locked, trackOf(row.stored), now);
 			latest = { ...locked, ...set };
 			return set ? { set } : undefined;
 		});
@@ -49,27 +46,30 @@ const applyAutomaticChange = async (
 	});
 };
 
+const mayReport = ({ role, operatorId, memberId }: MemberActor, trip: Trip): boolean =>
+	trip.operatorId === operatorId &&
+	(role !== "driver" || trip.driverMemberId === memberId || trip.earlierDriverIds.includes(memberId));
+
 /**
  * Stores a trip's fixes with their effect on its track and its state. With no fixes, it brings those up to date.
- * A trip that fails `mayReach` answers 404. Not to be called inside a transaction.
+ * A sender who may not report for the trip gets 404. Not to be called inside a transaction.
  */
 export const takeFixes = (
 	database: Database,
-	{
-		tripId,
-		fixes = [],
-		now,
-		mayReach,
-	}: { tripId: string; fixes?: Fix[]; now: Instant; mayReach?: (trip: Trip) => boolean },
+	{ tripId, fixes = [], now, sender }: { tripId: string; fixes?: Fix[]; now: Instant; sender?: MemberActor },
 ): Promise<{ trip: Trip; outcome: Outcome }> =>
 	inTurn(tripId, async () => {
 		const { db } = database;
 		for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-			const tracked = await trackedReader(db)(tripId);
-			if (!tracked || mayReach?.(tracked.trip) === false) throw notFound();
-			const outcome = await runStages(db, tracked, fixes, now);
+			const row = await trackedReader(db)(tripId);
+			if (!row || (sender && !mayReport(sender, row.trip))) throw notFound();
+			// A trip is judged by every trip that had finished when it sent its first position.
+			if (!row.stored && fixes.length > 0) row.learnedDigest = await saveLearned(db, row);
+			if (wasStartUndone(row)) await forgetAlerts(db, tripId);
+			const own = sender?.role === "driver" ? await fixesOfDriver(db, row.trip, sender.memberId, fixes) : fixes;
+			const outcome = await runStages(db, row, own, now);
 			if (outcome.write && !(await trackSaver(db)(outcome.write))) continue;
-			return { trip: await applyAutomaticChange(database, tracked.trip, outcome.track, now), outcome };
+			return { trip: await applyAutomaticChange(database, row.trip, outcome.track, now), outcome };
 		}
 		throw unavailable("trip_busy", "Too many positions are arriving for this trip at once. Try again.");
 	});

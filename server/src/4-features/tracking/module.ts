@@ -1,13 +1,15 @@
 import { type Instant, toIso } from "@bus-console/domain/calendar";
-import { MAX_DRAWN_POINTS, trackingEndpoints } from "@bus-console/domain/contract/tracking";
+import { MAX_DRAWN_POINTS, type StopReason, trackingEndpoints } from "@bus-console/domain/contract/tracking";
+import { drivingLogOf } from "@bus-console/domain/tracking/driving-log";
 import { toFix, toPosition } from "@bus-console/domain/tracking/fix";
 import { learnOffsets } from "@bus-console/domain/tracking/learned-offsets";
+import { NOTHING_LEARNED } from "@bus-console/domain/tracking/learning";
 import { byUrgency, isLocated, type LiveTrip } from "@bus-console/domain/tracking/live-list";
-import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
 
-import type { Database } from "../../platform/database/database";
+import type { MemberActor } from "../../platform/access/actors";
+import type { Db } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { ownedBy } from "../../platform/database/tenancy";
 import { found } from "../../platform/errors";
@@ -15,52 +17,53 @@ import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { readRoute } from "../../1-records/queries/routes";
 import { trips } from "../../1-records/tables/trips";
+import { readAlerts } from "./alerts";
+import { checkTrips } from "./check-trips";
 import { readCourse } from "./courses";
-import { readRuns } from "./history";
+import { readHistory } from "./history";
 import { takeFixes } from "./intake";
-import { patrolTrips } from "./patrol";
-import type { StoredTrack } from "./queries";
+import { latestLearned, learnRoads } from "./learned";
+import { logOldTracks } from "./old-tracks";
+import { discardedUpToOf, type TrackRow, wasStartUndone } from "./queries";
 import { tidyTrails } from "./retention";
 import { readFixes } from "./trails";
-import { liveView, progressView } from "./views";
-import { eachWatchedSlice, watchTrips } from "./watch";
+import { learnedRoadView, liveView, progressView } from "./views";
+import { eachWatchedSlice, type WatchedTrip, watchTrips } from "./watch";
+
+const stopReasonOf = (trip: TrackRow["trip"], sender: MemberActor, isHeldBack: boolean): StopReason | undefined => {
+	if (trip.state === "cancelled") return "cancelled";
+	if (sender.role === "driver" && trip.driverMemberId !== sender.memberId) return "handed_over";
+	if (trip.state === "completed") return "ended";
+	return isHeldBack ? "start_undone" : undefined;
+};
 
 const report = route(
 	trackingEndpoints.report,
 	async ({ services, actor, params, body, now }) => {
-		const isOffice = actor.role !== "driver";
 		const { trip, outcome } = await takeFixes(services.database, {
 			tripId: params.id,
 			fixes: body.positions.flatMap((position) => (position ? [toFix(position)] : [])),
 			now,
-			mayReach: ({ operatorId, driverMemberId, earlierDriverIds }) =>
-				operatorId === actor.operatorId &&
-				(isOffice || driverMemberId === actor.memberId || earlierDriverIds.includes(actor.memberId)),
+			sender: actor,
 		});
 		const { accepted, repeated, isHeldBack } = outcome;
-		return {
-			accepted,
-			rejected: body.positions.length - accepted - repeated,
-			repeated,
-			shouldShare: isOpen(trip.state) && !isHeldBack && (isOffice || trip.driverMemberId === actor.memberId),
-		};
+		const stopReason = stopReasonOf(trip, actor, isHeldBack);
+		const rejected = body.positions.length - accepted - repeated;
+		return { accepted, rejected, repeated, shouldShare: !stopReason, stopReason };
 	},
 	// A repeat changes nothing, so it needs no Idempotency-Key.
 	{ ownTransaction: true, ownTenancyCheck: true },
 );
 
-const readStoredTrack = async (
-	database: Database,
-	tripId: string,
-	now: Instant,
-): Promise<StoredTrack | null> => found(await watchTrips(database, eq(trips.id, tripId), now)).stored;
+const watchTrip = async (db: Db, tripId: string, now: Instant): Promise<WatchedTrip> =>
+	found(await watchTrips(db, eq(trips.id, tripId), now));
 
 const timeCursor = z.number().int().min(0).max(8e12);
 
-const positions = route(trackingEndpoints.positions, async ({ db, services, params, query, now }) => {
-	const stored = await readStoredTrack(services.database, params.id, now);
+const positions = route(trackingEndpoints.positions, async ({ db, params, query, now }) => {
+	const watched = await watchTrip(db, params.id, now);
 	const fixes = await readFixes(db, params.id, {
-		after: Math.max(stored?.discardedUpTo ?? 0, query.cursor ? decodeCursor(query.cursor, timeCursor) : 0),
+		after: Math.max(discardedUpToOf(watched) ?? 0, query.cursor ? decodeCursor(query.cursor, timeCursor) : 0),
 		updatedSince: query.updatedSince ? Math.max(0, Date.parse(query.updatedSince)) : undefined,
 		limit: query.limit + 1,
 	});
@@ -73,44 +76,62 @@ const positions = route(trackingEndpoints.positions, async ({ db, services, para
 });
 
 const trail = route(trackingEndpoints.trail, async ({ db, services, params, now }) => {
-	const stored = await readStoredTrack(services.database, params.id, now);
-	const fixes = await readFixes(db, params.id, { after: stored?.discardedUpTo ?? 0 });
+	const watched = await watchTrip(db, params.id, now);
+	const fixes = await readFixes(db, params.id, { after: discardedUpToOf(watched) ?? 0 });
 	const every = Math.ceil(fixes.length / (MAX_DRAWN_POINTS - 1));
 	return {
 		points: fixes.filter((_, index) => index % every === 0 || index === fixes.length - 1).map(toPosition),
 		total: fixes.length,
-		distanceKm: Math.round((stored?.state.progress.drivenKm ?? 0) * 10) / 10,
-		removed: stored?.trail === "removed",
+		distanceKm: Math.round(watched.tracked.track.progress.drivenKm * 10) / 10,
+		removed: watched.stored?.trail === "removed",
 		keptDays: services.config.TRAIL_DAYS,
 	};
 });
 
-const latest = route(trackingEndpoints.latest, async ({ db, services, actor, now }) => {
+const latest = route(trackingEndpoints.latest, async ({ db, actor, now }) => {
 	const live: LiveTrip[] = [];
-	await eachWatchedSlice(db, ownedBy(trips, actor), now, async (which) =>
-		live.push(...(await watchTrips(services.database, which, now)).map(liveView)),
-	);
+	const stopNames: Record<string, string[]> = {};
+	await eachWatchedSlice(db, ownedBy(trips, actor), now, async (which) => {
+		for (const watched of await watchTrips(db, which, now)) {
+			live.push(liveView(watched));
+			stopNames[watched.trip.routeId] ??= watched.tracked.course.stops.map(({ name }) => name);
+		}
+	});
 	live.sort(byUrgency);
 	return {
 		items: live.filter(isLocated),
 		unlocated: live.filter((trip) => !isLocated(trip)),
+		stopNames,
 		now: toIso(now),
 	};
 });
 
-const progress = route(trackingEndpoints.progress, async ({ services, actor, params, now }) =>
-	progressView(found(await watchTrips(services.database, eq(trips.id, params.id), now)), actor.role),
-);
+const progress = route(trackingEndpoints.progress, async ({ db, actor, params, now }) => {
+	const watched = await watchTrip(db, params.id, now);
+	const { trip, stored, tracked } = watched;
+	// A bus on the road is shown the roads that it is being judged by.
+	const isJudged = actor.role === "driver" || (stored !== null && trip.state === "in_progress");
+	const learned = isJudged ? tracked.learned : (await latestLearned(db, trip))?.learned;
+	return progressView(watched, learned ?? NOTHING_LEARNED, actor.role);
+});
+
+const drivingLog = route(trackingEndpoints.drivingLog, async ({ db, params, now }) => {
+	const watched = await watchTrip(db, params.id, now);
+	return drivingLogOf(watched.tracked, wasStartUndone(watched) ? [] : await readAlerts(db, [params.id]));
+});
+
+const learnedRoad = route(trackingEndpoints.learnedRoad, async ({ db, params }) => {
+	const { plan } = await readRoute(db, params.id);
+	const latest = await latestLearned(db, { routeId: params.id, planId: plan.id });
+	return learnedRoadView(await readCourse(db, plan.id), latest?.learned ?? NOTHING_LEARNED);
+});
 
 const learnedOffsets = route(trackingEndpoints.learnedOffsets, async ({ db, params }) => {
 	const { plan } = await readRoute(db, params.id);
-	return learnOffsets(
-		await readCourse(db, plan.id),
-		await readRuns(db, { routeId: params.id, planId: plan.id }),
-	);
+	return learnOffsets(await readCourse(db, plan.id), await readHistory(db, { routeId: params.id, planId: plan.id }));
 });
 
 export const trackingModule: Module = {
-	routes: [report, positions, trail, latest, progress, learnedOffsets],
-	jobs: [patrolTrips, tidyTrails],
+	routes: [report, positions, trail, latest, progress, drivingLog, learnedRoad, learnedOffsets],
+	jobs: [checkTrips, learnRoads, tidyTrails, logOldTracks],
 };

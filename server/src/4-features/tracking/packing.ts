@@ -1,4 +1,5 @@
-import { deflateRawSync, inflateRawSync } from "node:zlib";
+import { promisify } from "node:util";
+import { deflateRaw, inflateRaw } from "node:zlib";
 
 import type { Fix } from "@bus-console/domain/tracking/fix";
 
@@ -11,6 +12,8 @@ const PER_DEGREE = 1e6;
 const PER_KMH = 10;
 const UNKNOWN_SPEED = -1;
 
+const [deflate, inflate] = [promisify(deflateRaw), promisify(inflateRaw)];
+
 const toSteps = (values: number[]): number[] =>
 	values.map((value, index) => value - (values[index - 1] ?? 0));
 
@@ -20,8 +23,8 @@ const fromSteps = (steps: number[]): number[] => {
 };
 
 /** Each field as a column of differences, which deflate to under 10 bytes a fix. */
-export const packTrail = (fixes: StoredFix[]): Buffer =>
-	deflateRawSync(
+export const packTrail = (fixes: StoredFix[]): Promise<Buffer> =>
+	deflate(
 		JSON.stringify([
 			toSteps(fixes.map(({ at }) => at)),
 			toSteps(fixes.map(({ lat }) => Math.round(lat * PER_DEGREE))),
@@ -31,8 +34,8 @@ export const packTrail = (fixes: StoredFix[]): Buffer =>
 		]),
 	);
 
-export const unpackTrail = (packed: Buffer): StoredFix[] => {
-	const [at, lat, lng, speeds, jumps] = JSON.parse(inflateRawSync(packed).toString()) as number[][];
+export const unpackTrail = async (packed: Buffer): Promise<StoredFix[]> => {
+	const [at, lat, lng, speeds, jumps] = JSON.parse((await inflate(packed)).toString()) as number[][];
 	const [lats, lngs] = [fromSteps(lat!), fromSteps(lng!)];
 	return fromSteps(at!).map((time, index) => ({
 		at: time,

@@ -11,10 +11,10 @@ import { selectTracked, trackOf, wasReplanned, wasStartUndone } from "./queries"
 export const isPickupClosed = async (
 	db: Db,
 	trip: Pick<TripRow, "id" | "departAt">,
-	stop: Pick<Stop, "order" | "offsetMin">,
+	stop: Pick<Stop, "order" | "offsetMin" | "approximate">,
 	now: Instant,
 ): Promise<boolean> => {
-	const [tracked] = await selectTracked(db).where(eq(trips.id, trip.id));
-	const isUsable = tracked && !wasStartUndone(tracked) && !wasReplanned(tracked);
-	return hasPickupClosed(trip.departAt, stop, trackOf(isUsable ? tracked.stored : null), now);
+	const [row] = await selectTracked(db).where(eq(trips.id, trip.id));
+	const isUsable = row && !wasStartUndone(row) && !wasReplanned(row);
+	return hasPickupClosed(trip.departAt, stop, trackOf(isUsable ? row.stored : null), now);
 };

@@ -141,7 +141,7 @@ test.each([true, false])(
 		await bus.admin.call(tripEndpoints.undoStart, { id: bus.id } as never);
 		if (isHeard) {
 			expect(await bus.drive([fix(71, 71)])).toMatchObject({ accepted: 0, shouldShare: false });
-			await server.runJob("patrol-trips");
+			await server.runJob("check-trips");
 			expect(await bus.progress()).toMatchObject({ state: "scheduled", percent: 0, position: null });
 		}
 		server.clock.now = minute(80);

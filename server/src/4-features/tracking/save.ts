@@ -1,22 +1,26 @@
 import type { Instant } from "@bus-console/domain/calendar";
+import type { TripFigures } from "@bus-console/domain/contract/tracking";
 import type { JudgedFix, Track } from "@bus-console/domain/tracking/track";
 import { type SQL, sql } from "drizzle-orm";
 
 import { batched } from "../../platform/batch";
 import { databaseErrorOf, type Db, oncePer } from "../../platform/database/database";
 import { tracks } from "../../1-records/tables/tracking";
-import type { TrackedTrip } from "./queries";
+import { columnsOf, type TrackRow } from "./queries";
 
-export interface TrackWrite extends TrackedTrip {
+export interface TrackWrite extends Pick<TrackRow, "trip" | "stored"> {
 	track: Track;
+	figures: TripFigures;
 	/** New fixes, and stored ones whose verdict or checkpoint has changed. */
 	fixes: JudgedFix[];
+	/** The whole trail, in place of `fixes`, if it had been packed. */
+	packed?: Buffer;
 	discardedUpTo: Instant | null;
 	now: Instant;
 }
 
-const rowOf = ({ trip, stored, track, discardedUpTo, now }: TrackWrite): object => {
-	const { visits, ...progress } = track.progress;
+const rowOf = ({ trip, stored, track, figures, packed, discardedUpTo, now }: TrackWrite): object => {
+	const { state, visits, episodes } = columnsOf(track);
 	return {
 		trip_id: trip.id,
 		operator_id: trip.operatorId,
@@ -27,8 +31,11 @@ const rowOf = ({ trip, stored, track, discardedUpTo, now }: TrackWrite): object 
 		started_by_hand: trip.startedAt !== null && !trip.startedAutomatically,
 		discarded_up_to: discardedUpTo,
 		version: (stored?.version ?? 0) + 1,
-		state: { ...track, progress },
+		state,
 		visits: visits === stored?.visits ? undefined : visits,
+		episodes: episodes === stored?.episodes ? undefined : episodes,
+		...figures,
+		packed: packed?.toString("base64"),
 		now,
 	};
 };
@@ -39,17 +46,23 @@ const time = (column: string): SQL => sql`to_timestamp(${sql.identifier(column)}
 const prepareSave = (db: Db) => {
 	const saved = db.$with("saved", { tripId: tracks.tripId }).as(sql`
 		insert into tracks (trip_id, operator_id, route_id, plan_id, depart_at, started_at, started_by_hand,
-			discarded_up_to, version, state, visits, created_at, updated_at)
+			discarded_up_to, version, state, visits, episodes, has_log, departure_delay_min, arrival_delay_min,
+			top_speed_kmh, halts, halt_min, packed, created_at, updated_at)
 		select trip_id, operator_id, route_id, plan_id, ${time("depart_at")}, ${time("started_at")}, started_by_hand,
-			${time("discarded_up_to")}, version, state, visits, ${time("now")}, ${time("now")}
+			${time("discarded_up_to")}, version, state, visits, episodes, true, "departureDelayMin", "arrivalDelayMin",
+			"topSpeedKmh", halts, "haltMin", decode(packed, 'base64'), ${time("now")}, ${time("now")}
 		from json_to_recordset(${sql.placeholder("tracks")}::text::json) as sent (trip_id uuid, operator_id uuid,
 			route_id uuid, plan_id uuid, depart_at float8, started_at float8, started_by_hand boolean,
-			discarded_up_to float8, version int, state json, visits json, now float8)
+			discarded_up_to float8, version int, state json, visits json, episodes json, "departureDelayMin" int,
+			"arrivalDelayMin" int, "topSpeedKmh" int, halts int, "haltMin" int, packed text, now float8)
 		order by trip_id
 		on conflict (trip_id) do update set route_id = excluded.route_id, plan_id = excluded.plan_id,
 			depart_at = excluded.depart_at, started_at = excluded.started_at, started_by_hand = excluded.started_by_hand,
 			discarded_up_to = excluded.discarded_up_to, version = excluded.version, state = excluded.state,
-			visits = coalesce(excluded.visits, tracks.visits), trail = 'loose', packed = null, updated_at = excluded.updated_at
+			visits = coalesce(excluded.visits, tracks.visits), episodes = coalesce(excluded.episodes, tracks.episodes),
+			has_log = true, departure_delay_min = excluded.departure_delay_min,
+			arrival_delay_min = excluded.arrival_delay_min, top_speed_kmh = excluded.top_speed_kmh,
+			halts = excluded.halts, halt_min = excluded.halt_min, packed = excluded.packed, updated_at = excluded.updated_at
 		where tracks.version = excluded.version - 1
 		returning trip_id, operator_id, updated_at`);
 	const stored = db.$with("stored", {}).as(sql`

@@ -1,15 +1,18 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import { type Fix, isAdmissible } from "@bus-console/domain/tracking/fix";
+import type { PlannedTrip } from "@bus-console/domain/tracking/course";
+import { figuresOf } from "@bus-console/domain/tracking/driving-log";
+import type { DrivingRules } from "@bus-console/domain/tracking/episodes";
+import { type Fix, isAdmissible, MAX_FIXES_PER_TRIP } from "@bus-console/domain/tracking/fix";
 import { follow, type JudgedFix, NEW_TRACK, type Track } from "@bus-console/domain/tracking/track";
 
 import type { Db } from "../../platform/database/database";
+import { eachSlice } from "../../platform/slices";
 import { readCourse } from "./courses";
-import { isOutdated, type TrackedTrip, trackOf, wasReplanned, wasStartUndone } from "./queries";
+import { readLearned } from "./learned";
+import { packTrail } from "./packing";
+import { discardedUpToOf, isOutdated, type TrackRow, trackOf, wasReplanned, wasStartUndone } from "./queries";
 import type { TrackWrite } from "./save";
-import { readCheckpoint, readFixes, type TrailFix } from "./trails";
-
-/** A week of fixes at one every 6 seconds. It bounds what a replay or a trail can cost. */
-export const MAX_FIXES_PER_TRIP = 100_000;
+import { FIXES_PER_SLICE, readCheckpoint, readFixes, type TrailFix } from "./trails";
 
 export interface Outcome {
 	accepted: number;
@@ -28,10 +31,10 @@ interface Basis {
 }
 
 /** The track to go on from: the present one for fixes that are in order, or else one from before the earliest. */
-const basisFor = async (db: Db, tracked: TrackedTrip, earliest: Instant, after: Instant): Promise<Basis> => {
-	const { trip, stored } = tracked;
-	if (!stored || wasStartUndone(tracked)) return { track: NEW_TRACK, since: [] };
-	const isFromScratch = wasReplanned(tracked) || stored.trail === "packed";
+const basisFor = async (db: Db, row: TrackRow, earliest: Instant, after: Instant): Promise<Basis> => {
+	const { trip, stored } = row;
+	if (!stored || wasStartUndone(row)) return { track: NEW_TRACK, since: [] };
+	const isFromScratch = wasReplanned(row) || stored.isPacked || !stored.state.log;
 	if (!isFromScratch && earliest > stored.state.lastFixAt) return { track: trackOf(stored), since: [] };
 	const track = isFromScratch ? NEW_TRACK : await readCheckpoint(db, trip.id, after, earliest);
 	return {
@@ -48,46 +51,63 @@ const withoutRepeats = (fixes: Fix[], known: Map<Instant, TrailFix>): Fix[] => {
 const isAsStored = (fix: JudgedFix, stored: TrailFix | undefined): boolean =>
 	stored?.isJump === fix.isJump && !stored.hasCheckpoint && !fix.checkpoint;
 
-/** Takes fixes through every stage short of storing them: validate, drop repeats, filter, advance. */
-export const runStages = async (
-	db: Db,
-	tracked: TrackedTrip,
-	sent: Fix[],
-	now: Instant,
-): Promise<Outcome> => {
-	const { trip, stored } = tracked;
-	const discardedUpTo =
-		stored && wasStartUndone(tracked)
-			? Math.max(stored.state.lastFixAt, stored.discardedUpTo ?? 0)
-			: (stored?.discardedUpTo ?? null);
-	const isHeldBack = discardedUpTo !== null && trip.startedAt === null;
-	const isClosed =
-		isHeldBack || stored?.trail === "removed" || (stored?.state.fixCount ?? 0) >= MAX_FIXES_PER_TRIP;
-	const notBefore = discardedUpTo === null ? 0 : Math.max(discardedUpTo + 1, trip.startedAt ?? 0);
-	const valid = isClosed ? [] : sent.filter((fix) => fix.at >= notBefore && isAdmissible(fix, trip, now));
+/** `follow`, letting other requests in while a long trail is replayed. */
+const followInSlices = async (
+	rules: PlannedTrip & DrivingRules,
+	before: Track,
+	fixes: Fix[],
+): Promise<{ track: Track; judged: JudgedFix[] }> => {
+	if (fixes.length <= FIXES_PER_SLICE) return follow(rules, before, fixes);
+	const verdicts = new Map<Instant, JudgedFix>();
+	let track = before;
+	await eachSlice(fixes, FIXES_PER_SLICE, async (slice) => {
+		const step = follow(rules, track, slice);
+		track = step.track;
+		for (const fix of step.judged) verdicts.set(fix.at, fix);
+	});
+	return { track, judged: [...verdicts.values()] };
+};
 
-	const unchanged = { accepted: 0, repeated: valid.length, track: trackOf(stored), isHeldBack, write: null };
-	if (valid.length === 0 && !isOutdated(tracked)) return unchanged;
-	const basis = await basisFor(db, tracked, Math.min(...valid.map(({ at }) => at)), discardedUpTo ?? 0);
+/**
+ * From when positions count. After a Start is undone that is the next Start, or the departure if it was undone
+ * before then; null while neither has come.
+ */
+const countsFrom = ({ trip }: TrackRow, discardedUpTo: Instant | null, now: Instant): Instant | null => {
+	if (discardedUpTo === null) return 0;
+	const isDue = discardedUpTo < trip.departAt && now >= trip.departAt;
+	const from = Math.min(trip.startedAt ?? Infinity, isDue ? trip.departAt : Infinity);
+	return from === Infinity ? null : Math.max(discardedUpTo + 1, from);
+};
+
+/** Takes fixes through every stage short of storing them: validate, drop repeats, filter, advance. */
+export const runStages = async (db: Db, row: TrackRow, sent: Fix[], now: Instant): Promise<Outcome> => {
+	const { trip, stored, speedLimitKmh } = row;
+	const discardedUpTo = discardedUpToOf(row);
+	const from = countsFrom(row, discardedUpTo, now);
+	const isHeldBack = from === null;
+	const isClosed = isHeldBack || stored?.trail === "removed" || (stored?.state.fixCount ?? 0) >= MAX_FIXES_PER_TRIP;
+	const valid = isClosed ? [] : sent.filter((fix) => fix.at >= from && isAdmissible(fix, trip, now));
+
+	const unchanged = (): Outcome => ({ accepted: 0, repeated: valid.length, track: trackOf(stored), isHeldBack, write: null });
+	if (valid.length === 0 && !isOutdated(row)) return unchanged();
+	const basis = await basisFor(db, row, Math.min(...valid.map(({ at }) => at)), discardedUpTo ?? 0);
 	const known = new Map(basis.since.map((fix) => [fix.at, fix]));
 	const fresh = withoutRepeats(valid, known);
-	if (fresh.length === 0 && !isOutdated(tracked)) return unchanged;
+	if (fresh.length === 0 && !isOutdated(row)) return unchanged();
 
-	const journey = { course: await readCourse(db, trip.planId), departAt: trip.departAt };
-	const { track, judged } = follow(
-		journey,
-		basis.track,
-		[...basis.since, ...fresh].sort((a, b) => a.at - b.at),
-	);
-	const jumps = new Set(judged.flatMap((fix) => (fix.isJump ? [fix.at] : [])));
-	// Writing to a packed trail makes it loose again.
-	const fixes =
-		stored?.trail === "packed" ? judged : judged.filter((fix) => !isAsStored(fix, known.get(fix.at)));
+	const planned = { course: await readCourse(db, trip.planId), departAt: trip.departAt };
+	const { roads } = await readLearned(db, row);
+	const inOrder = [...basis.since, ...fresh].sort((a, b) => a.at - b.at);
+	const { track, judged } = await followInSlices({ ...planned, speedLimitKmh, roads }, basis.track, inOrder);
+	const jumps = new Set(judged.filter((fix) => fix.isJump).map((fix) => fix.at));
+	const trail = stored?.isPacked
+		? { fixes: [], packed: await packTrail(judged) }
+		: { fixes: judged.filter((fix) => !isAsStored(fix, known.get(fix.at))) };
 	return {
 		accepted: fresh.filter(({ at }) => !jumps.has(at)).length,
 		repeated: valid.length - fresh.length,
 		track,
 		isHeldBack,
-		write: { trip, stored, track, fixes, discardedUpTo, now },
+		write: { trip, stored, track, figures: figuresOf(planned, track), ...trail, discardedUpTo, now },
 	};
 };

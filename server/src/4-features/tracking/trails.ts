@@ -3,6 +3,7 @@ import { NEW_TRACK, type Track } from "@bus-console/domain/tracking/track";
 import { and, desc, eq, gt, gte, isNotNull, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
+import { giveWay } from "../../platform/slices";
 import { positions, tracks } from "../../1-records/tables/tracking";
 import { type StoredFix, unpackTrail } from "./packing";
 
@@ -10,6 +11,9 @@ export interface TrailFix extends StoredFix {
 	updatedAt: Instant;
 	hasCheckpoint: boolean;
 }
+
+/** A long trail is read and followed this many fixes at a time, so that other requests get in between. */
+export const FIXES_PER_SLICE = 1000;
 
 const readLoose = (db: Db, tripId: string, which: SQL | undefined, limit: number): Promise<TrailFix[]> =>
 	db
@@ -27,17 +31,14 @@ const readLoose = (db: Db, tripId: string, which: SQL | undefined, limit: number
 		.orderBy(positions.at)
 		.limit(limit);
 
-const readPacked = async (db: Db, tripId: string): Promise<TrailFix[]> => {
+const readPacked = async (db: Db, tripId: string): Promise<TrailFix[] | null> => {
 	const [track] = await db
 		.select({ packed: tracks.packed, updatedAt: tracks.updatedAt })
 		.from(tracks)
 		.where(eq(tracks.tripId, tripId));
-	if (!track?.packed) return [];
-	return unpackTrail(track.packed).map((fix) => ({
-		...fix,
-		updatedAt: track.updatedAt,
-		hasCheckpoint: false,
-	}));
+	if (!track?.packed) return null;
+	const added = { updatedAt: track.updatedAt, hasCheckpoint: false };
+	return (await unpackTrail(track.packed)).map((fix) => Object.assign(fix, added));
 };
 
 export interface TrailFilter {
@@ -53,16 +54,21 @@ export const readFixes = async (
 	tripId: string,
 	{ after, withJumps = false, updatedSince = 0, limit = Number.MAX_SAFE_INTEGER }: TrailFilter,
 ): Promise<TrailFix[]> => {
-	const which = and(
-		gt(positions.at, after),
-		gte(positions.updatedAt, updatedSince),
-		withJumps ? undefined : eq(positions.isJump, false),
+	const which = and(gte(positions.updatedAt, updatedSince), withJumps ? undefined : eq(positions.isJump, false));
+	const loose: TrailFix[] = [];
+	for (;;) {
+		const wanted = Math.min(FIXES_PER_SLICE, limit - loose.length);
+		const slice = await readLoose(db, tripId, and(which, gt(positions.at, loose.at(-1)?.at ?? after)), wanted);
+		loose.push(...slice);
+		if (slice.length < FIXES_PER_SLICE) break;
+		await giveWay();
+	}
+	// Asked last, since the trail may have been packed and its rows deleted meanwhile.
+	const packed = await readPacked(db, tripId);
+	return (
+		packed?.filter((fix) => fix.at > after && fix.updatedAt >= updatedSince && (withJumps || !fix.isJump)).slice(0, limit) ??
+		loose
 	);
-	const loose = await readLoose(db, tripId, which, limit);
-	if (loose.length > 0) return loose;
-	return (await readPacked(db, tripId))
-		.filter((fix) => fix.at > after && fix.updatedAt >= updatedSince && (withJumps || !fix.isJump))
-		.slice(0, limit);
 };
 
 /** The last checkpoint between two times, or else the beginning. */

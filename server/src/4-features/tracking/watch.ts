@@ -1,20 +1,24 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import { type Situation, type Status, statusOf } from "@bus-console/domain/tracking/status";
+import { missedStopsOf } from "@bus-console/domain/tracking/incidents";
+import { plannedOf, type Status, statusOf, type TrackedTrip } from "@bus-console/domain/tracking/status";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { and, eq, lte, or, type SQL, sql } from "drizzle-orm";
 
-import { type Database, type Db, readIds } from "../../platform/database/database";
+import { type Db, readIds } from "../../platform/database/database";
 import { eachSlice } from "../../platform/slices";
 import { memberName } from "../../1-records/queries/members";
 import { hasIdAmong } from "../../1-records/queries/trips";
 import { members } from "../../1-records/tables/members";
+import { operators } from "../../1-records/tables/operators";
 import { routePlans } from "../../1-records/tables/routes";
-import { tracks } from "../../1-records/tables/tracking";
+import { learnedRoads, tracks } from "../../1-records/tables/tracking";
 import { isOpenTripOfFleet, isRunningTrip, trips } from "../../1-records/tables/trips";
 import { readCourse } from "./courses";
 import { historyFor } from "./history";
-import { takeFixes } from "./intake";
-import { isOutdated, trackedColumns, trackOf, wasReplanned } from "./queries";
+import { readLearned } from "./learned";
+import { isOutdated, trackedColumns, trackOf, wasReplanned, wasStartUndone } from "./queries";
+import { readSeatsByStop } from "./seats";
+import { runStages } from "./stages";
 
 const TRIPS_PER_SLICE = 200;
 
@@ -43,6 +47,9 @@ const selectNamed = (db: Db, which: SQL | undefined) =>
 		.select({
 			...trackedColumns,
 			nextDepartAt,
+			firstHeardAt: tracks.createdAt,
+			startedByOffice: trips.startedByOffice,
+			longHaltMin: operators.longHaltMin,
 			busId: trips.busId,
 			busName: trips.busName,
 			regNo: trips.regNo,
@@ -53,41 +60,42 @@ const selectNamed = (db: Db, which: SQL | undefined) =>
 		.from(trips)
 		.leftJoin(tracks, eq(tracks.tripId, trips.id))
 		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
-
+		.innerJoin(operators, eq(operators.id, trips.operatorId))
+		.leftJoin(learnedRoads, eq(learnedRoads.planId, trips.planId))
 		.leftJoin(members, eq(members.id, trips.driverMemberId))
 		.where(which);
 
-export type WatchedTrip = Awaited<ReturnType<typeof selectNamed>>[number] & {
-	situation: Situation;
-	status: Status;
+type NamedRow = Awaited<ReturnType<typeof selectNamed>>[number];
+export type WatchedTrip = NamedRow & { tracked: TrackedTrip; status: Status };
+
+/** A track that its trip has outdated is worked out again here, and stored by the next position or check. */
+const trackedOf = async (db: Db, row: NamedRow, now: Instant): Promise<TrackedTrip> => {
+	const { trip, stored, startedByOffice, longHaltMin, nextDepartAt } = row;
+	const isRedone = isOutdated(row) && (wasReplanned(row) || wasStartUndone(row));
+	// A track whose trail is gone stays on the plan that it was measured on.
+	const planId = !stored || isRedone ? trip.planId : stored.planId;
+	const isOnItsPlan = planId === trip.planId;
+	return {
+		trip: { ...trip, startedByOffice },
+		course: await readCourse(db, planId),
+		track: isRedone ? (await runStages(db, row, [], now)).track : trackOf(stored),
+		history: isOpen(trip.state) && isOnItsPlan ? await historyFor(db, row, now) : [],
+		learned: isOnItsPlan ? await readLearned(db, row) : undefined,
+		longHaltMin,
+		nextDepartAt,
+		now,
+	};
 };
 
-/** Trips with how they are doing, from one row each. A track that its trip has outdated is worked out again first. */
-export const watchTrips = async (
-	database: Database,
-	which: SQL | undefined,
-	now: Instant,
-): Promise<WatchedTrip[]> => {
-	const { db } = database;
-	let rows = await selectNamed(db, which);
-	const outdated = rows.filter(isOutdated);
-	if (outdated.length > 0) {
-		await Promise.all(outdated.map(({ trip }) => takeFixes(database, { tripId: trip.id, now })));
-		rows = await selectNamed(db, which);
-	}
-
-	const watched: WatchedTrip[] = [];
-	for (const row of rows) {
-		const situation = {
-			trip: row.trip,
-			// The plan that the track was measured on, in case the trip has changed again since.
-			course: await readCourse(db, row.stored?.planId ?? row.trip.planId),
-			track: trackOf(row.stored),
-			history: isOpen(row.trip.state) && !wasReplanned(row) ? await historyFor(db, row, now) : [],
-			nextDepartAt: row.nextDepartAt,
-			now,
-		};
-		watched.push({ ...row, situation, status: statusOf(situation) });
-	}
-	return watched;
+/** Trips with how they are doing, from one row each. It writes nothing. */
+export const watchTrips = async (db: Db, which: SQL | undefined, now: Instant): Promise<WatchedTrip[]> => {
+	const rows: (NamedRow & { tracked: TrackedTrip })[] = [];
+	for (const row of await selectNamed(db, which)) rows.push({ ...row, tracked: await trackedOf(db, row, now) });
+	const seats = await readSeatsByStop(
+		db,
+		rows
+			.filter(({ trip, tracked }) => isOpen(trip.state) && missedStopsOf(plannedOf(tracked), tracked.track).length > 0)
+			.map(({ trip }) => trip.id),
+	);
+	return rows.map((row) => ({ ...row, status: statusOf({ ...row.tracked, seats: seats.get(row.trip.id) }) }));
 };

@@ -9,9 +9,9 @@ import { fix, minute, minutesOf, place, roadTrip, STRAIGHT, through } from "./te
 
 const server = await startTestServer();
 
-const patrolAt = async (minutes: number) => {
+const checkAt = async (minutes: number) => {
 	server.clock.now = minute(minutes);
-	await server.runJob("patrol-trips");
+	await server.runJob("check-trips");
 };
 
 type Bus = Awaited<ReturnType<typeof roadTrip>>;
@@ -24,9 +24,9 @@ test("positions start a scheduled trip once 15 minutes have passed", async () =>
 		await roadTrip(server, { isStarted: false }),
 	];
 	await early.drive(through([0, 0], [14, 14]));
-	await patrolAt(14);
+	await checkAt(14);
 	expect((await early.read()).state).toBe("scheduled");
-	await patrolAt(16);
+	await checkAt(16);
 	expect(await early.read()).toMatchObject({ state: "in_progress", startedAt: toIso(minute(15)) });
 	expect(await kindsOf(early)).toEqual([]);
 
@@ -39,9 +39,9 @@ test("positions start a scheduled trip once 15 minutes have passed", async () =>
 
 test("a trip completes 6 h after it was due, and a backlog shows that an untracked one ran", async () => {
 	const [started, silent] = [await roadTrip(server), await roadTrip(server, { isStarted: false })];
-	await patrolAt(539);
+	await checkAt(539);
 	expect((await started.read()).state).toBe("in_progress");
-	await patrolAt(600);
+	await checkAt(600);
 	expect(await started.read()).toMatchObject({
 		state: "completed",
 		endedAt: toIso(minute(540)),
@@ -83,7 +83,7 @@ test("the live list has problems first, with trips that should have started", as
 
 test("a trip that has not started raises one notice", async () => {
 	const bus = await roadTrip(server, { isStarted: false });
-	for (const minutes of [14, 15, 16, 60]) await patrolAt(minutes);
+	for (const minutes of [14, 15, 16, 60]) await checkAt(minutes);
 	expect((await noticesOf(bus)).map((notice) => notice.message)).toEqual([
 		`${bus.trip.regNo} (Bengaluru – Hyderabad, 10:00) has not started, 15 min after its time.`,
 	]);
@@ -92,12 +92,12 @@ test("a trip that has not started raises one notice", async () => {
 test("each loss of signal raises one notice", async () => {
 	const bus = await roadTrip(server);
 	await bus.drive(through([0, 0], [10, 10]));
-	for (const minutes of [15, 16, 20]) await patrolAt(minutes);
+	for (const minutes of [15, 16, 20]) await checkAt(minutes);
 	await bus.drive([fix(12, 12)]);
-	await patrolAt(21);
+	await checkAt(21);
 	expect(await kindsOf(bus)).toEqual(["signal_lost"]);
 	await bus.drive([fix(22, 22)]);
-	for (const minutes of [22, 30]) await patrolAt(minutes);
+	for (const minutes of [22, 30]) await checkAt(minutes);
 	expect(await kindsOf(bus)).toEqual(["signal_lost", "signal_lost"]);
 });
 
@@ -114,7 +114,7 @@ test("a delay that hovers round 15 minutes is one event, and a new delay another
 		[110, 90],
 	] as const) {
 		await bus.drive([fix(minutes, km)]);
-		await patrolAt(minutes);
+		await checkAt(minutes);
 		counts.push((await kindsOf(bus)).length);
 	}
 	expect(counts).toEqual([0, 1, 1, 1, 1, 2]);
@@ -125,9 +125,9 @@ test("leaving the road line, and a delay that threatens the next trip, each rais
 	const bus = await roadTrip(server, { route: { ...STRAIGHT, roadLine } });
 	await bus.company.addTrip({ busId: bus.trip.busId, departAt: toIso(minute(200)) });
 	await bus.drive(through([0, 0], [10, 10], [20, 20, 5]));
-	for (const minutes of [20, 21]) await patrolAt(minutes);
+	for (const minutes of [20, 21]) await checkAt(minutes);
 	await bus.drive(through([21, 20, 5], [34, 24]));
-	for (const minutes of [34, 35]) await patrolAt(minutes);
+	for (const minutes of [34, 35]) await checkAt(minutes);
 	expect(await kindsOf(bus)).toEqual(["off_route", "next_trip_at_risk"]);
 	expect(minutesOf((await bus.progress()).etaAt)).toBeCloseTo(190, 0);
 });
