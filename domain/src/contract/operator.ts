@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { compactCode, hasGstinCheckCharacter, hasGstinShape } from "../identifiers";
 import { ADMIN, endpoint, OFFICE } from "./endpoint";
-import { editFields, instant, recordFields, text } from "./fields";
+import { editFields, instant, recordFields, text, wholeNumber } from "./fields";
 
 const taxId = z
 	.string()
@@ -16,8 +16,14 @@ const taxId = z
 
 export const operatorInput = z.object({ name: text(100), baseCity: text(100), taxId: taxId.nullish() });
 
+export const alertLimitsInput = z.object({
+	speedLimitKmh: wholeNumber(30, 130).describe("A bus that is faster for 2 minutes is speeding"),
+	longHaltMin: wholeNumber(5, 240).describe("A halt is long once it is this much over what is planned or usual"),
+});
+
 export const operatorSchema = z.object({
 	...recordFields,
+	...alertLimitsInput.shape,
 	name: z.string(),
 	baseCity: z.string(),
 	taxId: z.string().nullable(),
@@ -47,7 +53,7 @@ export const operatorEndpoints = {
 		path: "/operator",
 		summary: "Change the company's details",
 		access: ADMIN,
-		body: operatorInput.partial().extend(editFields),
+		body: operatorInput.extend(alertLimitsInput.shape).partial().extend(editFields),
 		reply: operatorSchema,
 	}),
 };

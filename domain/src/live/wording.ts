@@ -26,6 +26,7 @@ const MOTION_LABELS: Record<Motion, string> = {
 	moving: "Moving",
 	stopped: "Stopped",
 	signal_lost: "Signal lost",
+	arrived: "Arrived",
 	finished: "Finished",
 };
 

@@ -1,8 +1,9 @@
 import { type Instant, MINUTE } from "../calendar";
 import type { TripProblem } from "../contract/tracking";
 import { episodeText, LASTING_PROBLEMS, type LastingProblem, lastingText, missedStopText } from "./alert-texts";
+import { scheduledAt } from "./course";
 import { RESUMES_WITHIN } from "./episodes";
-import { LATE_AFTER_MIN, type Status, type TrackedTrip } from "./status";
+import { LATE_AFTER_MIN, plannedOf, type Status, toMinutes, type TrackedTrip } from "./status";
 import type { Span } from "./visits";
 
 /** One problem of one trip, from when it began until it was over. */
@@ -23,11 +24,16 @@ export interface Alert {
 /** A delay that hovers round its limit is one event, so it must fall this far below the limit to be over. */
 const CLEAR_BY_MIN = 5;
 
-const isOver = ({ problem }: Alert, status: Status): boolean => {
+const isOver = ({ problem }: Alert, tracked: TrackedTrip, status: Status): boolean => {
 	if (!status.ahead) return true;
 	if (problem === "signal_lost") return !status.signalLost;
 	if (status.problems.includes(problem)) return false;
-	if (problem === "late") return status.delayMin <= LATE_AFTER_MIN - CLEAR_BY_MIN;
+	if (problem === "late") {
+		// The delay gives the bus the benefit of every doubt, so the forecast must agree that it has caught up.
+		const { nextAt, nextIndex } = status.ahead;
+		const expectedMin = toMinutes(nextAt - scheduledAt(plannedOf(tracked), nextIndex));
+		return Math.max(status.delayMin, expectedMin) <= LATE_AFTER_MIN - CLEAR_BY_MIN;
+	}
 	return problem !== "next_trip_at_risk" || status.overrun <= -CLEAR_BY_MIN * MINUTE;
 };
 
@@ -35,7 +41,7 @@ const lastingChanges = (problem: LastingProblem, tracked: TrackedTrip, status: S
 	const { track, now } = tracked;
 	const { latest } = track.filter;
 	const open = known.find((alert) => alert.problem === problem && alert.until === null);
-	if (open && isOver(open, status)) return [{ ...open, until: now }];
+	if (open && isOver(open, tracked, status)) return [{ ...open, until: now }];
 	const isRaised = status.problems.includes(problem);
 	if (open) return isRaised && !open.isRaised ? [{ ...open, isRaised }] : [];
 	if (!isRaised && !(problem === "signal_lost" && status.inUsualDeadZone && status.ahead)) return [];

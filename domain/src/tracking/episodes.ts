@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from "../calendar";
+import { HOUR, MINUTE, SECOND } from "../calendar";
 import { greatCircleKm, type LatLng } from "../geo";
 import { hasArrived } from "./arriving";
 import type { PlannedTrip } from "./course";
@@ -65,8 +65,10 @@ interface Step {
 	fix: Fix;
 }
 
-/** Shorter than this, the error of two fixes is too large a part of the way between them. */
-const SHORTEST_TIMED_HOP = 10_000;
+/** A speed worked out from two places may rise by this much a fix. More is a stray fix. */
+const MOST_GAIN_KMH = 35;
+/** Over less time, the error of two fixes is a large part of the way between them. */
+const WELL_TIMED_HOP = 30 * SECOND;
 
 /** The receiver's own speed is the better one. Android gives 0 when it has none. */
 const speedOf = ({ before: { seen }, fix }: Step, lastKmh: number): number => {
@@ -74,7 +76,7 @@ const speedOf = ({ before: { seen }, fix }: Step, lastKmh: number): number => {
 	const hopKmh = (greatCircleKm(seen, fix) * HOUR) / (fix.at - seen.at);
 	// A receiver that has lost its satellites may repeat its last speed while it stands.
 	if (fix.speedKmh) return hopKmh < fix.speedKmh / 10 ? hopKmh : fix.speedKmh;
-	return fix.at - seen.at < SHORTEST_TIMED_HOP ? Math.min(hopKmh, lastKmh + 5) : hopKmh;
+	return Math.min(hopKmh, lastKmh + MOST_GAIN_KMH * Math.min(1, (fix.at - seen.at) / WELL_TIMED_HOP));
 };
 
 /** The log once the bus has made one more step. */

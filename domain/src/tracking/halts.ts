@@ -1,7 +1,7 @@
-import { type Instant, MINUTE } from "../calendar";
+import { HOUR, type Instant, MINUTE } from "../calendar";
 import { greatCircleKm } from "../geo";
 import type { Course, CourseStop, PlannedTrip } from "./course";
-import type { Moment } from "./fix";
+import { isFresh, type Moment } from "./fix";
 import { hasReached, isAt, type Passing } from "./passing";
 import { type Halt, isEarly, lengthOf, presentHalt, type Progress, type Span, type Visit } from "./visits";
 
@@ -11,13 +11,19 @@ const SHORTEST_HALT = MINUTE;
 /** Moving about a yard does not end a halt, and nor does a stray fix or two. */
 const YARD_KM = 0.25;
 const STRAYS_FOR = 5 * MINUTE;
+const MOVING_OFF_KM = 0.5;
+const MOVING_OFF_KMH = 40;
 
 /** The latest halt once the bus has been seen `here`. */
 export const haltAfter = ({ halt, anchor, seen }: Progress, here: Moment): Halt | null => {
 	if (halt && (halt.to === seen?.at || here.at - halt.to <= STRAYS_FOR) && greatCircleKm(halt, here) <= YARD_KM)
 		return { ...halt, to: here.at };
-	if (!anchor || here.at - anchor.at < SHORTEST_HALT || greatCircleKm(anchor, here) >= DRIFT_KM) return halt;
-	return { lat: anchor.lat, lng: anchor.lng, from: anchor.at, to: here.at };
+	if (!anchor || !seen || halt?.to === seen.at) return halt;
+	const km = greatCircleKm(anchor, here);
+	// A standing phone reports seldom, so a short halt may show only as a hop that took too long.
+	const to = km < DRIFT_KM ? here.at : Math.round(here.at - (km / MOVING_OFF_KMH) * HOUR);
+	const isHalt = to - anchor.at >= SHORTEST_HALT && (km < DRIFT_KM || (km <= MOVING_OFF_KM && isFresh(seen.at, here.at)));
+	return isHalt ? { lat: anchor.lat, lng: anchor.lng, from: anchor.at, to } : halt;
 };
 
 const isOffPin = (stop: CourseStop, { approach }: Progress): boolean =>

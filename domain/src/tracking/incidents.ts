@@ -23,7 +23,7 @@ const ERRAND = 30 * MINUTE;
 /** It is too far on to be only finding somewhere to stand. */
 const hasGoneOn = ({ course }: PlannedTrip, { visits, seen }: Progress, index: number): boolean => {
 	const [stop, visit] = [course.stops[index]!, visits[index]!];
-	const hasStood = !visit.isOffPin && (index === 0 || visit.leftAt - visit.at >= MINUTE);
+	const hasStood = !visit.isOffPin && visit.leftAt - visit.at >= MINUTE;
 	return index < visits.length - 1 || greatCircleKm(stop, seen!) > (hasStood ? stop.passKm : stop.haltKm);
 };
 

@@ -199,8 +199,9 @@ const moveTo = (planned: PlannedTrip, progress: Progress, here: Moment): Progres
 export const advance = (planned: PlannedTrip, before: Progress, fix: Moment): Progress => {
 	const here = { lat: fix.lat, lng: fix.lng, at: fix.at };
 	const halt = haltAfter(before, here);
-	const moved = moveTo(planned, before, here);
-	if (halt?.to !== here.at) return moved;
-	const standing = creditHalt(planned, { ...moved, halt }, halt);
+	if (!halt || halt === before.halt) return moveTo(planned, before, here);
+	// A halt that is only now found is over, and came before this move.
+	if (halt.to < here.at) return moveTo(planned, creditHalt(planned, { ...before, halt }, halt), here);
+	const standing = creditHalt(planned, { ...moveTo(planned, before, here), halt }, halt);
 	return { ...standing, arrivedAt: arrivedAfter(planned.course, standing, halt) };
 };

@@ -1,5 +1,5 @@
 import { formatClockFrom } from "@bus-console/domain/calendar";
-import type { Motion, TripProblem, TripProgress } from "@bus-console/domain/contract/tracking";
+import type { Motion, TripProblem, TripStatus as Status } from "@bus-console/domain/contract/tracking";
 import { formatAge, formatDelay, formatMotion } from "@bus-console/domain/live/wording";
 import { formatCount } from "@bus-console/domain/money";
 import type { ReactElement } from "react";
@@ -12,12 +12,16 @@ import { Text } from "@/components/text.component";
 import type { Tone } from "@/components/theme";
 
 /** What the live list and a trip's progress both say. */
-export type TripStatus = Omit<TripProgress, "stale" | "position" | "stops" | "roadLine" | "now">;
+export type TripStatus = Status;
 
 const PROBLEM_TONES: Record<TripProblem, Tone> = {
 	not_started: "danger",
 	signal_lost: "danger",
+	speeding: "danger",
 	off_route: "danger",
+	skipped_stop: "danger",
+	left_early: "danger",
+	long_halt: "warning",
 	next_trip_at_risk: "warning",
 	late: "warning",
 };
@@ -28,6 +32,7 @@ const MOTION_LOOKS: Record<Motion, { icon: IconName; tone: Tone }> = {
 	moving: { icon: "navigate", tone: "success" },
 	stopped: { icon: "pause", tone: "primary" },
 	signal_lost: { icon: "cloud-offline-outline", tone: "danger" },
+	arrived: { icon: "flag", tone: "success" },
 	finished: { icon: "flag-outline", tone: "basic" },
 };
 

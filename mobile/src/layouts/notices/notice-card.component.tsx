@@ -42,6 +42,10 @@ export const NOTICE_LOOKS: Record<NoticeKind, { title: string; when: string; ico
 		icon: "repeat-outline",
 		tone: "warning",
 	},
+	speeding: { title: "Speeding", when: "A bus is over your speed limit for 2 minutes", icon: "speedometer-outline", tone: "danger" },
+	skipped_stop: { title: "Stop skipped", when: "A bus goes past a stop with booked seats", icon: "play-skip-forward-outline", tone: "danger" },
+	left_early: { title: "Left early", when: "A bus leaves a booked pickup over 5 minutes early", icon: "exit-outline", tone: "danger" },
+	long_halt: { title: "Long halt", when: "A bus stands much longer than planned or usual", icon: "pause-circle-outline", tone: "warning" },
 	offer_switched: {
 		title: "Offer switched",
 		when: "An offer turns itself on or off for a trip",

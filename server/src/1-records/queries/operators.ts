@@ -15,5 +15,7 @@ export const operatorView = (row: OperatorRow): Operator => ({
 	name: row.name,
 	baseCity: row.baseCity,
 	taxId: row.taxId,
+	speedLimitKmh: row.speedLimitKmh,
+	longHaltMin: row.longHaltMin,
 	deletionRequestedAt: toIsoOrNull(row.deletionRequestedAt),
 });

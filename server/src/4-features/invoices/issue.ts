@@ -9,7 +9,7 @@ import type { Job } from "../../platform/runtime/jobs";
 import { eachInTurn } from "../../platform/slices";
 import { type InvoiceRow, invoices } from "../../1-records/tables/invoices";
 import { type OperatorRow, operators } from "../../1-records/tables/operators";
-import { patrolTrips } from "../tracking/patrol";
+import { checkTrips } from "../tracking/check-trips";
 import { campaignSpendIn, marketplaceSalesIn } from "./usage";
 
 /** Lets the clicks and trips of a month's last moments be saved before it is billed. */
@@ -112,7 +112,7 @@ export const issueInvoices: Job = {
 	run: async (services) => {
 		const { database, config, clock } = services;
 		// After downtime, trips that were due to complete by themselves must do so before their month is billed.
-		await patrolTrips.run(services);
+		await checkTrips.run(services);
 		const now = clock();
 		const lastPeriod = addMonths(monthOf(dayOf(now - SETTLING_TIME)), -1);
 		await eachInTurn(await database.db.select().from(operators).orderBy(operators.id), (operator) =>

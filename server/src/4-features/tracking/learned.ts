@@ -7,6 +7,7 @@ import {
 	type Lesson,
 	lessonOf,
 	NOTHING_LEARNED,
+	silencesOf,
 	TRAILS_REMEMBERED,
 } from "@bus-console/domain/tracking/learning";
 import { and, desc, eq, lte, ne } from "drizzle-orm";
@@ -60,11 +61,7 @@ const learnFrom = async (db: Db, planId: string, finished: Awaited<ReturnType<ty
 	const alerts = await readAlerts(db, finished.map(({ tripId }) => tripId));
 	const lessons: Lesson[] = [];
 	await eachInTurn(finished, async ({ tripId, departAt, discardedUpTo }) => {
-		const silences = alerts.flatMap(({ lat, lng, since, until, ...alert }) =>
-			alert.tripId === tripId && alert.problem === "signal_lost" && lat !== null && lng !== null && until !== null
-				? { lat, lng, from: since, to: until }
-				: [],
-		);
+		const silences = silencesOf(alerts.filter((alert) => alert.tripId === tripId));
 		const fixes = await readFixes(db, tripId, { after: discardedUpTo ?? 0 });
 		lessons.push(lessonOf(course, { departAt, fixes, silences }));
 	});

@@ -1,20 +1,25 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import type { Stop } from "@bus-console/domain/contract/routes";
 import { hasPickupClosed } from "@bus-console/domain/tracking/pickups";
-import { eq } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
-import { type TripRow, trips } from "../../1-records/tables/trips";
+import { hasIdAmong } from "../../1-records/queries/trips";
+import type { TripRow } from "../../1-records/tables/trips";
 import { selectTracked, trackOf, wasReplanned, wasStartUndone } from "./queries";
 
-/** Whether the channel may no longer sell a seat from `stop`, which is one of the trip's own. */
-export const isPickupClosed = async (
+type Trip = Pick<TripRow, "id" | "departAt">;
+type Pickup = Pick<Stop, "order" | "offsetMin" | "approximate">;
+
+/** Tells for any of these trips whether the channel may no longer sell a seat from one of its stops. */
+export const closedPickupCheck = async (
 	db: Db,
-	trip: Pick<TripRow, "id" | "departAt">,
-	stop: Pick<Stop, "order" | "offsetMin" | "approximate">,
+	tripIds: string[],
 	now: Instant,
-): Promise<boolean> => {
-	const [row] = await selectTracked(db).where(eq(trips.id, trip.id));
-	const isUsable = row && !wasStartUndone(row) && !wasReplanned(row);
-	return hasPickupClosed(trip.departAt, stop, trackOf(isUsable ? row.stored : null), now);
+): Promise<(trip: Trip, stop: Pickup) => boolean> => {
+	const rows = await selectTracked(db).where(hasIdAmong(tripIds));
+	const usable = new Map(rows.map((row) => [row.trip.id, wasStartUndone(row) || wasReplanned(row) ? null : row.stored]));
+	return (trip, stop) => hasPickupClosed(trip.departAt, stop, trackOf(usable.get(trip.id) ?? null), now);
 };
+
+export const isPickupClosed = async (db: Db, trip: Trip, stop: Pickup, now: Instant): Promise<boolean> =>
+	(await closedPickupCheck(db, [trip.id], now))(trip, stop);

@@ -36,7 +36,7 @@ test("Start and End keep their first time, which is never later than the server'
 test("a late Start and End correct a trip that completed by itself", async () => {
 	const { driver, id } = await setUp();
 	server.clock.now += DAY;
-	await server.runJob("patrol-trips");
+	await server.runJob("check-trips");
 	expect(await driver.call(read, { id })).toMatchObject({ state: "completed", untracked: true });
 
 	const [startedAt, endedAt] = [toIso(START + 5 * MINUTE), toIso(START + 10 * HOUR)];
@@ -64,7 +64,7 @@ test("a press from a phone with a wrong clock counts, at the server's time", asy
 test("a wrong clock does not correct an automatic time", async () => {
 	const { driver, id } = await setUp();
 	server.clock.now += 3 * DAY;
-	await server.runJob("patrol-trips");
+	await server.runJob("check-trips");
 	expect((await driver.call(end, { id, body: WRONG_CLOCK })).endedAt).toBe(toIso(START + 16 * HOUR));
 });
 
