@@ -43,7 +43,8 @@ const press = (
 		await changeTrip(db, params.id, { now }, (trip) => {
 			const sentAt = body.at ? Date.parse(body.at) : now;
 			const set = rule(trip, pressTime(sentAt, { departAt: trip.departAt, recorded: trip[sets] }, now), now);
-			return Object.keys(set).length > 0 ? { set } : undefined;
+			const who = set.startedAt ? { startedByOffice: actor.role !== "driver" } : {};
+			return Object.keys(set).length > 0 ? { set: { ...set, ...who } } : undefined;
 		});
 		return readTripDetail(db, params.id, actor.role);
 	});

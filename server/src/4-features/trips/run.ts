@@ -21,6 +21,7 @@ import { members } from "../../1-records/tables/members";
 import type { TripRow } from "../../1-records/tables/trips";
 import { changeTrip, changeTrips, toEach, type TripFields } from "../../3-trip-changes/change-trips";
 import type { LockedTrip } from "../../3-trip-changes/locked-trips";
+import { discardTrack } from "../tracking/discard";
 import { mayDrive } from "./checks";
 import { refuseOverlaps } from "./clashes";
 
@@ -51,9 +52,9 @@ export const undoStart = async (db: Db, actor: MemberActor, id: string, now: Ins
 	await changeTrip(db, id, { now, cause: "bus_change", by: actor.memberId }, async (trip) => {
 		if (!isOpen(trip.state))
 			throw conflict("trip_closed", `This trip is ${trip.state}, so its Start cannot be undone.`);
-		return trip.state === "scheduled"
-			? undefined
-			: { set: { ...UNDO_START, ...(await latestEdits(db, trip)) } };
+		if (trip.state === "scheduled") return undefined;
+		await discardTrack(db, id);
+		return { set: { ...UNDO_START, ...(await latestEdits(db, trip)) } };
 	});
 };
 
