@@ -9,25 +9,23 @@ import { clamp, mean, median, withoutExtremes } from "./statistics";
 import type { Track } from "./track";
 import { LEFT_EARLY_BY, lengthOf } from "./visits";
 
-const T = (name: string, value: number): number => Number((globalThis as any).process.env[name] ?? value);
 /** The timetable counts as one recent trip at the same hour. */
-const TIMETABLE_WEIGHT = T("TW", 1);
+const TIMETABLE_WEIGHT = 1;
 const HALF_LIFE = 30 * DAY;
-const SAME_HOUR = T("SH", 1.5) * HOUR;
+const SAME_HOUR = 1.5 * HOUR;
 /** The evidence, in square minutes, that it takes to believe that buses make up half of a delay. */
-const RECOVERY_DOUBT = T("RD", 25);
+const RECOVERY_DOUBT = 25;
 const DEPOT_RUN_KMH = 25;
 /** One or two late departures are no habit. */
 const TRIPS_TO_A_HABIT = 3;
 /** Halts this near each other are at the same place. */
 const SAME_PLACE_KM = 2;
-const [FL, OH, EM] = [T("FL", 1), T("OH", 0.1), T("EM", 0)];
 
 /** Recent trips count for more, and so do those that left at the same time of day. None counts for nothing. */
 const weightOf = (past: PastTrip, departAt: Instant, newest: Instant): number => {
 	const apart = Math.abs(departAt - past.departAt) % DAY;
 	const likeness = Math.exp(-((Math.min(apart, DAY - apart) / SAME_HOUR) ** 2) / 2);
-	return (OH + (1 - OH) * likeness) * (0.1 + 0.9 * 0.5 ** ((newest - past.departAt) / HALF_LIFE));
+	return (0.1 + 0.9 * likeness) * (0.1 + 0.9 * 0.5 ** ((newest - past.departAt) / HALF_LIFE));
 };
 
 /** The timetable and the finished trips, with how much each counts. */
@@ -86,17 +84,16 @@ const compare = (planned: PlannedTrip, track: Track, evidence: Evidence, at: Ins
 
 /**
  * The soonest that a bus which waits at each pickup for its time can reach each stop, in minutes after departure.
- * Where buses usually leave a little before that time, which is not yet early, it may too.
+ * Once trips have shown what is usual, the bound is only that it does not leave early.
  */
 const soonestArrivals = ({ course }: PlannedTrip, { trips, weights }: Evidence, next: number): number[] => {
 	const usual = (timeOf: (past: PastTrip) => number): number => median(trips.map(timeOf), weights);
 	const soonest = Array<number>(next + 1).fill(-Infinity);
 	course.legs.slice(next).forEach(({ from }, ahead) => {
 		const index = next + ahead;
-		const usuallyLeft = EM ? -Infinity : usual(({ stops }) => stops[index]!.left);
-		const waitsUntil = clamp(usuallyLeft, from.offsetMin - LEFT_EARLY_BY / MINUTE, leavesAt(from));
+		const waitsUntil = trips.length > TRIPS_TO_A_HABIT ? from.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(from);
 		const halt = usual(({ stops }) => stops[index]!.left - stops[index]!.reached);
-		const left = Math.max(soonest[index]! + halt, from.kind === "drop" || !FL ? -Infinity : waitsUntil);
+		const left = Math.max(soonest[index]! + halt, from.kind === "drop" ? -Infinity : waitsUntil);
 		soonest.push(left + usual(({ stops }) => stops[index + 1]!.reached - stops[index]!.left));
 	});
 	return soonest;

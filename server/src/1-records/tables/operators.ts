@@ -1,4 +1,6 @@
-import { pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { DEFAULT_SPEED_LIMIT_KMH } from "@bus-console/domain/tracking/episodes";
+import { DEFAULT_LONG_HALT_MIN } from "@bus-console/domain/tracking/incidents";
+import { integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant, recordColumns } from "../../platform/database/columns";
 
@@ -7,6 +9,8 @@ export const operators = pgTable("operators", {
 	name: text().notNull(),
 	baseCity: text().notNull(),
 	taxId: text(),
+	speedLimitKmh: integer().notNull().default(DEFAULT_SPEED_LIMIT_KMH),
+	longHaltMin: integer().notNull().default(DEFAULT_LONG_HALT_MIN),
 	deletionRequestedAt: instant(),
 	/** When its people and keys were shut out, ahead of the purge. */
 	closedAt: instant(),

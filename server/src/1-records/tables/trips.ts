@@ -65,6 +65,7 @@ export const trips = pgTable(
 		/** When the server heard of an End by hand. `endedAt` is the caller's word. */
 		endReceivedAt: instant(),
 		startedAutomatically: boolean().notNull().default(false),
+		startedByOffice: boolean().notNull().default(false),
 		endedAutomatically: boolean().notNull().default(false),
 		untracked: boolean().notNull().default(false),
 		switches: jsonb().$type<Switches>().notNull().default({}),

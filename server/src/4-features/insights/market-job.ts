@@ -19,7 +19,7 @@ import { marketDays, marketOperators } from "../../1-records/tables/market";
 import { operators } from "../../1-records/tables/operators";
 import { routePlans } from "../../1-records/tables/routes";
 import { trips } from "../../1-records/tables/trips";
-import { patrolTrips } from "../tracking/patrol";
+import { checkTrips } from "../tracking/check-trips";
 
 /** A trip can complete, or be reopened, some time after it left, so this many days are computed again. */
 const UNSETTLED_DAYS = 21;
@@ -118,7 +118,7 @@ export const computeMarketStats: Job = {
 	cron: "30 3 * * *",
 	run: async (services) => {
 		// After downtime, trips that were due to complete by themselves must do so before their days are passed over.
-		await patrolTrips.run(services);
+		await checkTrips.run(services);
 		const tenants = await services.database.db
 			.select({ operatorId: operators.id })
 			.from(operators)
