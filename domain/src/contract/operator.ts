@@ -18,7 +18,9 @@ export const operatorInput = z.object({ name: text(100), baseCity: text(100), ta
 
 export const alertLimitsInput = z.object({
 	speedLimitKmh: wholeNumber(30, 130).describe("A bus that is faster for 2 minutes is speeding"),
-	longHaltMin: wholeNumber(5, 240).describe("A halt is long once it is this much over what is planned or usual"),
+	longHaltMin: wholeNumber(5, 240).describe(
+		"A halt is long once it is this much over what is planned or usual",
+	),
 });
 
 export const operatorSchema = z.object({

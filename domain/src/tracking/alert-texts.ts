@@ -10,7 +10,12 @@ import { describePlace, type Whereabouts } from "./whereabouts";
 // Each text follows the name of a bus in a notice, and stands alone in the trip's log.
 
 /** Problems that are a state of the trip, and not an event on its trail. */
-export const LASTING_PROBLEMS = ["not_started", "signal_lost", "next_trip_at_risk", "late"] as const satisfies TripProblem[];
+export const LASTING_PROBLEMS = [
+	"not_started",
+	"signal_lost",
+	"next_trip_at_risk",
+	"late",
+] as const satisfies TripProblem[];
 export type LastingProblem = (typeof LASTING_PROBLEMS)[number];
 
 const placeOf = ({ course, learned }: TrackedTrip, where: Whereabouts): string =>
@@ -40,7 +45,9 @@ export const lastingText = (problem: LastingProblem, tracked: TrackedTrip, statu
 		case "late": {
 			const place = presentPlace(tracked, status)!;
 			const isOnItsWay = nextIndex > 0 && nextAt > latest!.at;
-			const due = isOnItsWay ? `, and due at ${course.stops[nextIndex]!.name} at ${formatClock(nextAt)}` : ` ${place}`;
+			const due = isOnItsWay
+				? `, and due at ${course.stops[nextIndex]!.name} at ${formatClock(nextAt)}`
+				: ` ${place}`;
 			return `is ${formatDuration(status.delayMin)} late${due}.`;
 		}
 	}
@@ -64,7 +71,8 @@ export const missedStopText = (tracked: TrackedTrip, missed: Status["missedStops
 	const { problem, index, at, seats } = missed;
 	const { name } = tracked.course.stops[index]!;
 	const booked = `${countOf(seats, "seat is", "seats are")} booked`;
-	if (problem === "skipped_stop") return `went past ${name} without calling, and ${booked} to board or get off there.`;
+	if (problem === "skipped_stop")
+		return `went past ${name} without calling, and ${booked} to board or get off there.`;
 	const early = formatDuration((scheduledAt(plannedOf(tracked), index) - at) / MINUTE);
 	return `left ${name} at ${formatClock(at)}, ${early} early, and ${booked} to board there.`;
 };

@@ -1,6 +1,12 @@
 import { type Instant, MINUTE } from "../calendar";
 import type { TripProblem } from "../contract/tracking";
-import { episodeText, LASTING_PROBLEMS, type LastingProblem, lastingText, missedStopText } from "./alert-texts";
+import {
+	episodeText,
+	LASTING_PROBLEMS,
+	type LastingProblem,
+	lastingText,
+	missedStopText,
+} from "./alert-texts";
 import { scheduledAt } from "./course";
 import { RESUMES_WITHIN } from "./episodes";
 import { LATE_AFTER_MIN, plannedOf, type Status, toMinutes, type TrackedTrip } from "./status";
@@ -37,7 +43,12 @@ const isOver = ({ problem }: Alert, tracked: TrackedTrip, status: Status): boole
 	return problem !== "next_trip_at_risk" || status.overrun <= -CLEAR_BY_MIN * MINUTE;
 };
 
-const lastingChanges = (problem: LastingProblem, tracked: TrackedTrip, status: Status, known: Alert[]): Alert[] => {
+const lastingChanges = (
+	problem: LastingProblem,
+	tracked: TrackedTrip,
+	status: Status,
+	known: Alert[],
+): Alert[] => {
 	const { track, now } = tracked;
 	const { latest } = track.filter;
 	const open = known.find((alert) => alert.problem === problem && alert.until === null);
@@ -47,7 +58,18 @@ const lastingChanges = (problem: LastingProblem, tracked: TrackedTrip, status: S
 	if (!isRaised && !(problem === "signal_lost" && status.inUsualDeadZone && status.ahead)) return [];
 	const since = problem === "signal_lost" && latest ? latest.at : now;
 	const text = lastingText(problem, tracked, status);
-	return [{ problem, key: String(now), since, until: null, lat: latest?.lat ?? null, lng: latest?.lng ?? null, text, isRaised }];
+	return [
+		{
+			problem,
+			key: String(now),
+			since,
+			until: null,
+			lat: latest?.lat ?? null,
+			lng: latest?.lng ?? null,
+			text,
+			isRaised,
+		},
+	];
 };
 
 /** Whether the alert was raised for this episode. A late fix may have moved its ends a little since. */
@@ -59,13 +81,27 @@ export const isAlertFor = (alert: Alert, problem: TripProblem, { from, to }: Spa
  * over. What a backlog shows is raised too, although it is over by then.
  */
 export const alertChanges = (tracked: TrackedTrip, status: Status, known: Alert[]): Alert[] => {
-	const happened = (problem: TripProblem, key: string, since: Instant, place: Partial<Pick<Alert, "lat" | "lng">> | null, text: string): Alert => ({
+	const happened = (
+		problem: TripProblem,
+		key: string,
+		since: Instant,
+		place: Partial<Pick<Alert, "lat" | "lng">> | null,
+		text: string,
+	): Alert => ({
 		...{ problem, key, since, until: since, text },
 		...{ lat: place?.lat ?? null, lng: place?.lng ?? null, isRaised: true },
 	});
 	const incidents = status.incidents
 		.filter((incident) => !known.some((alert) => isAlertFor(alert, incident.problem, incident)))
-		.map((incident) => happened(incident.problem, String(incident.from), incident.from, incident.place, episodeText(tracked, incident)));
+		.map((incident) =>
+			happened(
+				incident.problem,
+				String(incident.from),
+				incident.from,
+				incident.place,
+				episodeText(tracked, incident),
+			),
+		);
 	const missedStops = status.missedStops.flatMap((missed) => {
 		const stop = tracked.course.stops[missed.index]!;
 		if (known.some(({ problem, key }) => problem === missed.problem && key === stop.id)) return [];

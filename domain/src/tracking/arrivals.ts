@@ -46,7 +46,9 @@ const betweenStops = ({ course }: PlannedTrip, { progress, log }: Track, { trips
 	const index = visits.length;
 	const near = SAME_PLACE_KM / course.legs[index - 1]!.km;
 	const isUsual = (halt: { share: number }): boolean =>
-		trips.some(({ stops }) => stops[index]!.halts.some((other) => Math.abs(other.share - halt.share) <= near));
+		trips.some(({ stops }) =>
+			stops[index]!.halts.some((other) => Math.abs(other.share - halt.share) <= near),
+		);
 	const stood = haltsOnLeg(episodesOf(log), { from: visits.at(-1)!.leftAt, to: Infinity })
 		.filter(isUsual)
 		.reduce((sum, halt) => sum + lengthOf(halt) / MINUTE, 0);
@@ -72,7 +74,8 @@ const compare = (planned: PlannedTrip, track: Track, evidence: Evidence, at: Ins
 		return { own: Math.max(minutes + (awayKm / DEPOT_RUN_KMH) * 60, usual, others[0]!), others };
 	}
 	if (cameAt === null) {
-		if (!course.legs[index - 1]!.isBlind) return { own: minutes, others: betweenStops(planned, track, evidence) };
+		if (!course.legs[index - 1]!.isBlind)
+			return { own: minutes, others: betweenStops(planned, track, evidence) };
 		const leftMin = (progress.visits.at(-1)!.leftAt - departAt) / MINUTE;
 		const own = Math.max(leftMin, minutes - course.legs[index - 1]!.minutes);
 		return { own, others: trips.map(({ stops }) => stops[index - 1]!.left) };
@@ -91,7 +94,8 @@ const soonestArrivals = ({ course }: PlannedTrip, { trips, weights }: Evidence, 
 	const soonest = Array<number>(next + 1).fill(-Infinity);
 	course.legs.slice(next).forEach(({ from }, ahead) => {
 		const index = next + ahead;
-		const waitsUntil = trips.length > TRIPS_TO_A_HABIT ? from.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(from);
+		const waitsUntil =
+			trips.length > TRIPS_TO_A_HABIT ? from.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(from);
 		const halt = usual(({ stops }) => stops[index]!.left - stops[index]!.reached);
 		const left = Math.max(soonest[index]! + halt, from.kind === "drop" ? -Infinity : waitsUntil);
 		soonest.push(left + usual(({ stops }) => stops[index + 1]!.reached - stops[index]!.left));
@@ -143,9 +147,16 @@ export const arrivalForecast = (
 };
 
 /** The expected arrival at the next stop and each one after it, never out of order. */
-export const arrivalsAhead = (planned: PlannedTrip, track: Track, history: PastTrip[], at: Instant): Instant[] => {
+export const arrivalsAhead = (
+	planned: PlannedTrip,
+	track: Track,
+	history: PastTrip[],
+	at: Instant,
+): Instant[] => {
 	const forecast = arrivalForecast(planned, track, history, at);
 	const next = track.progress.visits.length;
 	let earliest = track.progress.visits.at(-1)?.leftAt ?? 0;
-	return planned.course.stops.slice(next).map((_, ahead) => (earliest = Math.max(earliest, forecast(next + ahead))));
+	return planned.course.stops
+		.slice(next)
+		.map((_, ahead) => (earliest = Math.max(earliest, forecast(next + ahead))));
 };

@@ -36,7 +36,8 @@ export const arrivalOf = ({ stops }: Course, { visits, approach, arrivedAt }: Pr
 	return stop.approximate || pinAt - arrivedAt > HELD_UP_FOR ? arrivedAt : pinAt;
 };
 
-export const hasArrived = (course: Course, progress: Progress): boolean => arrivalOf(course, progress) !== null;
+export const hasArrived = (course: Course, progress: Progress): boolean =>
+	arrivalOf(course, progress) !== null;
 
 /** The visits of a trip that has ended, with the stop at which it ended. */
 export const finalVisits = (course: Course, progress: Progress): Visit[] => {
@@ -49,7 +50,10 @@ export const finalVisits = (course: Course, progress: Progress): Visit[] => {
 	});
 	if (arrivedAt !== null) {
 		const left = course.stops.length - visits.length;
-		const [passedAt, isInGap] = [Math.min(arrivedAt, stood?.from ?? approach?.at ?? arrivedAt), approach?.inGap];
+		const [passedAt, isInGap] = [
+			Math.min(arrivedAt, stood?.from ?? approach?.at ?? arrivedAt),
+			approach?.inGap,
+		];
 		const between = Array.from({ length: left - 1 }, () => ending(passedAt, passedAt, true));
 		return [...visits, ...between, ending(arrivedAt, arrivedAt, progress.arrivedAt === null && !!isInGap)];
 	}

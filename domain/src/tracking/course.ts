@@ -61,7 +61,12 @@ const withRanges = (stop: PlannedStop, neighbours: (LatLng | undefined)[]): Cour
 	const nearestKm = Math.min(...neighbours.map((other) => (other ? greatCircleKm(stop, other) : Infinity)));
 	const radiusKm = clamp(nearestKm / 20, 0.15, 0.5);
 	if (stop.approximate) return { ...stop, radiusKm, passKm: APPROXIMATE_KM, haltKm: APPROXIMATE_KM };
-	return { ...stop, radiusKm, passKm: 2 * radiusKm, haltKm: clamp(nearestKm / 3, 2 * radiusKm, MISPLACED_KM) };
+	return {
+		...stop,
+		radiusKm,
+		passKm: 2 * radiusKm,
+		haltKm: clamp(nearestKm / 3, 2 * radiusKm, MISPLACED_KM),
+	};
 };
 
 /** The first stop's time is a departure, and any other's an arrival. */
@@ -111,5 +116,7 @@ export const placeOnLeg = (leg: Leg, point: LatLng, expectedKm?: number): PlaceO
 /** Where the point falls on the straight line through a leg's ends: below 0 before it, and above 1 beyond it. */
 export const straightShare = ({ from, to }: Leg, point: LatLng): number => {
 	const km = greatCircleKm(from, to);
-	return km === 0 ? 0 : (greatCircleKm(from, point) ** 2 + km ** 2 - greatCircleKm(point, to) ** 2) / (2 * km ** 2);
+	return km === 0
+		? 0
+		: (greatCircleKm(from, point) ** 2 + km ** 2 - greatCircleKm(point, to) ** 2) / (2 * km ** 2);
 };

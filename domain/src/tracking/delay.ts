@@ -28,7 +28,9 @@ const latestTimetableAt = ({ legs, stops }: Course, { visits, share }: Progress,
 	for (const leg of legs.slice(visits.length)) {
 		const isInTown = leg.from.approximate && greatCircleKm(leg.from, here) <= leg.from.passKm;
 		const onward = leg.isBlind ? 1 : straightShare(leg, here);
-		const isOnIt = legIn ? straight > 0.9 : placeOnLeg(leg, here).strayKm < greatCircleKm(stops[0]!, here) / 4;
+		const isOnIt = legIn
+			? straight > 0.9
+			: placeOnLeg(leg, here).strayKm < greatCircleKm(stops[0]!, here) / 4;
 		if (onward <= 0 || !(isOnIt || isInTown)) break;
 		latest = timetableAt(leg, Math.min(1, onward));
 		if (onward < 1) break;
@@ -56,7 +58,10 @@ const behindOnLeg = ({ course, departAt }: PlannedTrip, { progress, log }: Track
 	const lostDriving = behind - stood - (last.isUnseen ? 0 : leftLate);
 	// A bus that drives faster than its timetable shows that the timetable leaves room for a halt.
 	const room = share > 0.1 ? (-lostDriving * (1 - share)) / share : 0;
-	return Math.max(0, behind - clamp(lostDriving, 0, doubtOn(leg, share)) - clamp(room, 0, Math.min(stood, MEAL_MIN)));
+	return Math.max(
+		0,
+		behind - clamp(lostDriving, 0, doubtOn(leg, share)) - clamp(room, 0, Math.min(stood, MEAL_MIN)),
+	);
 };
 
 /** What both say: finished trips may excuse a delay or deny a lead, and never make one. */
@@ -64,7 +69,11 @@ const agreed = (own: number, forecast: number): number =>
 	own > 0 ? clamp(forecast, 0, own) : clamp(forecast, own, 0);
 
 /** The minutes that a running bus is behind its timetable, by its own positions. Negative when it is ahead. */
-export const ownDelay = (planned: PlannedTrip, track: Track, forecast: (index: number) => Instant): number => {
+export const ownDelay = (
+	planned: PlannedTrip,
+	track: Track,
+	forecast: (index: number) => Instant,
+): number => {
 	const { course, departAt } = planned;
 	const { progress } = track;
 	if (!progress.seen) return 0;
@@ -87,5 +96,8 @@ export const ownDelay = (planned: PlannedTrip, track: Track, forecast: (index: n
 	}
 	const came = minutes(cameToNextAt(course, progress) ?? halt!.from) - stop.offsetMin;
 	const standing = now - leavesAt(stop);
-	return Math.max(came, index < course.legs.length && standing > 0 ? agreed(standing, expected(index + 1)) : standing);
+	return Math.max(
+		came,
+		index < course.legs.length && standing > 0 ? agreed(standing, expected(index + 1)) : standing,
+	);
 };

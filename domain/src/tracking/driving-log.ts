@@ -13,7 +13,9 @@ import { lengthOf, timeOfVisit } from "./visits";
 const episodesOnTheWay = ({ course }: PlannedTrip, { progress, log }: Track): Episode[] => {
 	const leftAt = progress.visits[0]?.leftAt ?? Infinity;
 	const arrivedAt = finalVisits(course, progress)[course.legs.length]?.at ?? Infinity;
-	return episodesOf(log).filter(({ kind, from, to }) => kind !== "halt" || (from >= leftAt && to <= arrivedAt));
+	return episodesOf(log).filter(
+		({ kind, from, to }) => kind !== "halt" || (from >= leftAt && to <= arrivedAt),
+	);
 };
 
 export const figuresOf = (planned: PlannedTrip, track: Track): TripFigures => {
@@ -21,7 +23,9 @@ export const figuresOf = (planned: PlannedTrip, track: Track): TripFigures => {
 	const last = planned.course.legs.length;
 	const delayAt = (index: number, visits = progress.visits): number | null => {
 		const visit = visits[index];
-		return !visit || visit.isUnseen ? null : toMinutes(timeOfVisit(visit, index) - scheduledAt(planned, index));
+		return !visit || visit.isUnseen
+			? null
+			: toMinutes(timeOfVisit(visit, index) - scheduledAt(planned, index));
 	};
 	const halts = episodesOnTheWay(planned, track).filter(({ kind }) => kind === "halt");
 	return {

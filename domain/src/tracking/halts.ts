@@ -16,13 +16,18 @@ const MOVING_OFF_KMH = 40;
 
 /** The latest halt once the bus has been seen `here`. */
 export const haltAfter = ({ halt, anchor, seen }: Progress, here: Moment): Halt | null => {
-	if (halt && (halt.to === seen?.at || here.at - halt.to <= STRAYS_FOR) && greatCircleKm(halt, here) <= YARD_KM)
+	if (
+		halt &&
+		(halt.to === seen?.at || here.at - halt.to <= STRAYS_FOR) &&
+		greatCircleKm(halt, here) <= YARD_KM
+	)
 		return { ...halt, to: here.at };
 	if (!anchor || !seen || halt?.to === seen.at) return halt;
 	const km = greatCircleKm(anchor, here);
 	// A standing phone reports seldom, so a short halt may show only as a hop that took too long.
 	const to = km < DRIFT_KM ? here.at : Math.round(here.at - (km / MOVING_OFF_KMH) * HOUR);
-	const isHalt = to - anchor.at >= SHORTEST_HALT && (km < DRIFT_KM || (km <= MOVING_OFF_KM && isFresh(seen.at, here.at)));
+	const isHalt =
+		to - anchor.at >= SHORTEST_HALT && (km < DRIFT_KM || (km <= MOVING_OFF_KM && isFresh(seen.at, here.at)));
 	return isHalt ? { lat: anchor.lat, lng: anchor.lng, from: anchor.at, to } : halt;
 };
 
@@ -57,7 +62,9 @@ const withHalt = (planned: PlannedTrip, { visits }: Progress, halt: Halt): Visit
 		return { ...visit, at, leftAt: halt.to, isSkipped: false, isEstimated: false, isUnseen: false };
 	}
 	const isStillWaiting = visit.leftAt > halt.from && !isAt(planned.course.stops[index]!, halt);
-	return isStillWaiting || hasWaited(planned, index, visit.leftAt, halt) ? { ...visit, leftAt: halt.to } : null;
+	return isStillWaiting || hasWaited(planned, index, visit.leftAt, halt)
+		? { ...visit, leftAt: halt.to }
+		: null;
 };
 
 /** Counts a halt as the call at the next stop, or at the one just passed, if it is near enough and fits best. */
@@ -80,7 +87,8 @@ export const cameToNextAt = ({ stops }: Course, progress: Progress): Instant | n
 	const { approach, stood, visits } = progress;
 	const stop = stops[visits.length]!;
 	// Short of an exact pin, a halt that is over was only traffic, or else passing the stop will show it.
-	if (stood && isOffPin(stop, progress) && (stop.approximate || stood.to === progress.seen?.at)) return stood.from;
+	if (stood && isOffPin(stop, progress) && (stop.approximate || stood.to === progress.seen?.at))
+		return stood.from;
 	return hasReached(stop, approach) ? approach.at : null;
 };
 
@@ -88,6 +96,7 @@ export const cameToNextAt = ({ stops }: Course, progress: Progress): Instant | n
 export const isAtNextStop = ({ stops }: Course, progress: Progress): boolean => {
 	const stop = stops[progress.visits.length]!;
 	const halt = presentHalt(progress);
-	if (halt && greatCircleKm(stop, halt) <= stop.haltKm && (isOffPin(stop, progress) || isAt(stop, halt))) return true;
+	if (halt && greatCircleKm(stop, halt) <= stop.haltKm && (isOffPin(stop, progress) || isAt(stop, halt)))
+		return true;
 	return progress.seen !== null && hasReached(stop, progress.approach) && isAt(stop, progress.seen);
 };

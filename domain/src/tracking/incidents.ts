@@ -44,7 +44,11 @@ export const missedStopsOf = (planned: PlannedTrip, { progress }: Track): Missed
 		return [{ problem: visit.isSkipped ? "skipped_stop" : "left_early", index, at: visit.leftAt }];
 	});
 
-export const seatsAffected = ({ course }: PlannedTrip, seats: SeatsByStop, { problem, index }: MissedStop): number => {
+export const seatsAffected = (
+	{ course }: PlannedTrip,
+	seats: SeatsByStop,
+	{ problem, index }: MissedStop,
+): number => {
 	const { boarding = 0, alighting = 0 } = seats[course.stops[index]!.id] ?? {};
 	return problem === "left_early" ? boarding : boarding + alighting;
 };
@@ -66,9 +70,15 @@ const excessMin = (planned: PlannedTrip, learned: Learned, halt: Episode): numbe
 export type Incident = Episode & { problem: "speeding" | "off_route" | "long_halt" };
 
 /** The episodes that are problems, oldest first within each kind. */
-export const incidentsOf = (planned: PlannedTrip, { log }: Track, learned: Learned, longHaltMin: number): Incident[] =>
+export const incidentsOf = (
+	planned: PlannedTrip,
+	{ log }: Track,
+	learned: Learned,
+	longHaltMin: number,
+): Incident[] =>
 	episodesOf(log).flatMap((episode): Incident[] => {
 		if (episode.kind !== "halt") return [{ ...episode, problem: episode.kind }];
-		const isLong = lengthOf(episode) >= longHaltMin * MINUTE && excessMin(planned, learned, episode) >= longHaltMin;
+		const isLong =
+			lengthOf(episode) >= longHaltMin * MINUTE && excessMin(planned, learned, episode) >= longHaltMin;
 		return isLong ? [{ ...episode, problem: "long_halt" }] : [];
 	});

@@ -23,7 +23,8 @@ const isOnWay = ({ corners, gaps }: LearnedWay, point: LatLng): boolean =>
 	isOnRoad(corners, point) ||
 	gaps.some(
 		([from, to]) =>
-			greatCircleKm(from, point) + greatCircleKm(point, to) <= WINDING * greatCircleKm(from, to) + OFF_ROUTE_KM,
+			greatCircleKm(from, point) + greatCircleKm(point, to) <=
+			WINDING * greatCircleKm(from, to) + OFF_ROUTE_KM,
 	);
 
 /** A routing server's line turns off to an approximate pin, and the bus does not. */
@@ -36,10 +37,16 @@ const isOnLeg = ({ road, from, to }: Leg, ways: LearnedWay[], point: LatLng): bo
  * Whether a bus heading for stop `index` is far from every road that the route is known to use. Never while its
  * leg or the next is unknown, since the real road may bend anywhere.
  */
-export const isOffRoute = ({ legs }: Course, learned: LearnedRoads, index: number, point: LatLng): boolean => {
+export const isOffRoute = (
+	{ legs }: Course,
+	learned: LearnedRoads,
+	index: number,
+	point: LatLng,
+): boolean => {
 	const isKnown = (leg: number): boolean => !legs[leg] || legs[leg].road !== null || !!learned[leg]?.length;
 	const own = legs[index - 1];
-	if (!own || !isKnown(index - 1) || !isKnown(index) || isOnLeg(own, learned[index - 1] ?? [], point)) return false;
+	if (!own || !isKnown(index - 1) || !isKnown(index) || isOnLeg(own, learned[index - 1] ?? [], point))
+		return false;
 	return !legs.some((leg, other) => leg !== own && isOnLeg(leg, learned[other] ?? [], point));
 };
 

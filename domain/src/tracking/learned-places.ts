@@ -32,7 +32,8 @@ export const usualPlaces = (trips: Halt[][], withinKm: number): UsualPlace[] => 
 			// The difference of latitude is far cheaper, and rules out nearly every group.
 			const isNear = ({ centre }: { centre: LatLng }): boolean =>
 				Math.abs(centre.lat - spell.lat) * 110 <= withinKm && greatCircleKm(centre, spell) <= withinKm;
-			const { longest } = groups.find(isNear) ?? groups[groups.push({ centre: spell, longest: new Map() }) - 1]!;
+			const { longest } =
+				groups.find(isNear) ?? groups[groups.push({ centre: spell, longest: new Map() }) - 1]!;
 			const other = longest.get(trip);
 			if (!other || lengthOf(spell) > lengthOf(other)) longest.set(trip, spell);
 		}
@@ -70,7 +71,10 @@ export const realStopsOf = ({ stops }: Course, places: UsualPlace[]): MovedStop[
 				? []
 				: [...free].map((place) => ({ stop, place, misfit: misfitOf(stop, index, place) })),
 		)
-		.filter(({ stop, place, misfit }) => misfit < Infinity && (stop.approximate || greatCircleKm(stop, place) <= 2 * stop.haltKm))
+		.filter(
+			({ stop, place, misfit }) =>
+				misfit < Infinity && (stop.approximate || greatCircleKm(stop, place) <= 2 * stop.haltKm),
+		)
 		.sort((a, b) => a.misfit - b.misfit);
 	const chosen = new Map<CourseStop, UsualPlace>();
 	for (const { stop, place } of pairs) if (!chosen.has(stop) && free.delete(place)) chosen.set(stop, place);

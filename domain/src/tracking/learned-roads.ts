@@ -38,7 +38,10 @@ const between = (from: LatLng, to: LatLng, share: number): LatLng => ({
 
 /** The part of a trail within a span, with the fixes on either side. Null if most of it was not seen. */
 export const stretchOf = (fixes: Moment[], span: Span): Stretch | null => {
-	const first = Math.max(0, fixes.findLastIndex(({ at }) => at <= span.from));
+	const first = Math.max(
+		0,
+		fixes.findLastIndex(({ at }) => at <= span.from),
+	);
 	const last = fixes.findIndex(({ at }) => at >= span.to);
 	const cut = fixes.slice(first, last < 0 ? undefined : last + 1);
 	if (cut.length === 0) return null;
@@ -47,7 +50,12 @@ export const stretchOf = (fixes: Moment[], span: Span): Stretch | null => {
 	const points = [placeAt(span.from, cut), ...cut.slice(1, -1), placeAt(span.to, cut.slice(-2))];
 
 	const hops = points.slice(1).map((to, index) => greatCircleKm(points[index]!, to));
-	const usualKm = median(fixes.slice(1, 200).map((to, index) => greatCircleKm(fixes[index]!, to)).concat(0));
+	const usualKm = median(
+		fixes
+			.slice(1, 200)
+			.map((to, index) => greatCircleKm(fixes[index]!, to))
+			.concat(0),
+	);
 	const stretch: Stretch = { points, gaps: [], cells: new Set(), seenShare: 1 };
 	const km = hops.reduce((sum, hop) => sum + hop, 0);
 	hops.forEach((hop, index) => {
@@ -57,7 +65,8 @@ export const stretchOf = (fixes: Moment[], span: Span): Stretch | null => {
 			stretch.seenShare -= hop / km;
 			return;
 		}
-		for (let along = 0; along <= hop; along += SAMPLE_KM) stretch.cells.add(cellOf(between(from, to, along / hop || 0)));
+		for (let along = 0; along <= hop; along += SAMPLE_KM)
+			stretch.cells.add(cellOf(between(from, to, along / hop || 0)));
 	});
 	return stretch.seenShare >= 0.5 ? stretch : null;
 };
@@ -71,7 +80,10 @@ const widened = (stretches: (Stretch | null)[]): Set<number> => {
 
 const wayOf = ({ points, gaps }: Stretch): LearnedWay => {
 	const round = (value: number): number => Number(value.toFixed(5));
-	const line = thinRoadLine(points.map(({ lat, lng }) => [round(lng), round(lat)]), DRAWN_TO_METRES);
+	const line = thinRoadLine(
+		points.map(({ lat, lng }) => [round(lng), round(lat)]),
+		DRAWN_TO_METRES,
+	);
 	const corners = measureRoad(line.map(([lng, lat]) => ({ lat, lng })));
 	return { corners: corners.map((corner) => ({ ...corner, km: Number(corner.km.toFixed(3)) })), gaps };
 };
@@ -85,7 +97,8 @@ export const learnRoads = (
 	legCount: number,
 ): { roads: LearnedRoads; agreeing: number } => {
 	const crossings = new Map<number, number>();
-	for (const legs of trips) for (const cell of widened(legs)) crossings.set(cell, (crossings.get(cell) ?? 0) + 1);
+	for (const legs of trips)
+		for (const cell of widened(legs)) crossings.set(cell, (crossings.get(cell) ?? 0) + 1);
 
 	let agreeing = Infinity;
 	const roads = Array.from({ length: legCount }, (_, leg) => {

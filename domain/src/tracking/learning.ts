@@ -44,7 +44,9 @@ export interface FinishedTrail {
 
 export const silencesOf = (alerts: Alert[]): Halt[] =>
 	alerts.flatMap(({ problem, lat, lng, since, until }) =>
-		problem === "signal_lost" && lat !== null && lng !== null && until !== null ? { lat, lng, from: since, to: until } : [],
+		problem === "signal_lost" && lat !== null && lng !== null && until !== null
+			? { lat, lng, from: since, to: until }
+			: [],
 	);
 
 /** What one trail says. Its times are counted from its departure. */
@@ -75,25 +77,38 @@ export const lessonOf = (course: Course, { departAt, fixes: all, silences }: Fin
 			const [from, to] = [visits[index], visits[index + 1]];
 			return from && to && !from.isUnseen ? stretchOf(fixes, { from: from.leftAt, to: to.at }) : null;
 		}),
-		halts: [...halts.values()].map((halt) => ({ ...halt, from: halt.from - departAt, to: halt.to - departAt })),
+		halts: [...halts.values()].map((halt) => ({
+			...halt,
+			from: halt.from - departAt,
+			to: halt.to - departAt,
+		})),
 		silences: silences.filter((silence) => lengthOf(silence) <= LONGEST_DEAD_ZONE),
 	};
 };
 
 export const learn = (course: Course, lessons: Lesson[]): Learned => {
-	const { roads, agreeing } = learnRoads(lessons.map(({ legs }) => legs), course.legs.length);
+	const { roads, agreeing } = learnRoads(
+		lessons.map(({ legs }) => legs),
+		course.legs.length,
+	);
 	const longHalts = lessons.map(({ halts }) =>
 		halts
 			.map((halt) => ({ ...halt, from: Math.max(0, halt.from) }))
 			.filter((halt) => lengthOf(halt) >= SHORTEST_USUAL_HALT),
 	);
-	const haltingPlaces = usualPlaces(lessons.map(({ halts }) => halts), SAME_YARD_KM);
+	const haltingPlaces = usualPlaces(
+		lessons.map(({ halts }) => halts),
+		SAME_YARD_KM,
+	);
 	return {
 		tripCount: Math.min(agreeing, TRIPS_TO_LEARN_ROAD),
 		roads,
 		stops: realStopsOf(course, haltingPlaces),
 		halts: usualPlaces(longHalts, 2 * SAME_YARD_KM),
-		deadZones: usualPlaces(lessons.map(({ silences }) => silences), SAME_DEAD_ZONE_KM),
+		deadZones: usualPlaces(
+			lessons.map(({ silences }) => silences),
+			SAME_DEAD_ZONE_KM,
+		),
 	};
 };
 

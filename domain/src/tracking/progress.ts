@@ -75,7 +75,8 @@ const noteApproach = (course: Course, progress: Progress, hop: Hop): Approach | 
 	const index = progress.visits.length;
 	const [stop, leg] = [course.stops[index]!, course.legs[index - 1]];
 	// Once it has arrived and driven off, coming back to the terminus changes nothing.
-	if (index === course.legs.length && hasReached(stop, progress.approach) && !isAt(stop, hop.from)) return progress.approach;
+	if (index === course.legs.length && hasReached(stop, progress.approach) && !isAt(stop, hop.from))
+		return progress.approach;
 	const approach = approachAfter(progress.approach, stop, hop);
 	if (leg && hasReached(stop, approach) && isOnlyPassingBy(course, leg, progress, hop))
 		return progress.approach;

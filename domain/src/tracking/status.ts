@@ -86,7 +86,10 @@ const arrivedAtOf = ({ trip, course, track, now }: TrackedTrip): Instant | null 
 	if (!isOpen(trip.state)) return finalVisits(course, progress)[course.legs.length]?.at ?? null;
 	const { anchor, seen } = progress;
 	const hasGoneQuiet = anchor && seen && !isFresh(seen.at, now) && isStanding(track);
-	return arrivalOf(course, progress) ?? (hasGoneQuiet && isAtTheEnd(course, progress, seen, anchor.at) ? anchor.at : null);
+	return (
+		arrivalOf(course, progress) ??
+		(hasGoneQuiet && isAtTheEnd(course, progress, seen, anchor.at) ? anchor.at : null)
+	);
 };
 
 const motionOf = ({ trip, track, now }: TrackedTrip, arrivedAt: Instant | null): Motion => {
@@ -94,7 +97,8 @@ const motionOf = ({ trip, track, now }: TrackedTrip, arrivedAt: Instant | null):
 	if (trip.state === "scheduled") return "not_started";
 	const { latest } = track.filter;
 	if (!latest) return "no_position";
-	if (arrivedAt !== null && (track.progress.arrivedAt !== null || now - arrivedAt >= ARRIVES_AFTER)) return "arrived";
+	if (arrivedAt !== null && (track.progress.arrivedAt !== null || now - arrivedAt >= ARRIVES_AFTER))
+		return "arrived";
 	if (!isFresh(latest.at, now)) return "signal_lost";
 	const halt = presentHalt(track.progress);
 	return halt && lengthOf(halt) >= STOPPED_AFTER && isStanding(track) ? "stopped" : "moving";
@@ -141,8 +145,11 @@ const outlookOf = (tracked: TrackedTrip): Outlook => {
 	const nextAt = forecast(nextIndex);
 	const ahead = { nextIndex, nextAt, lastAt: Math.max(nextAt, forecast(course.legs.length)) };
 	const isOverdue = trip.state === "scheduled" && knownAt(tracked) === now && nextIndex === 0;
-	const delay = isOverdue ? Math.max(0, now - scheduledAt(planned, 0)) : ownDelay(planned, track, forecast) * MINUTE;
-	if (trip.state === "scheduled") return { ahead, delayMin: toMinutes(delay), incidents: [], missedStops: [] };
+	const delay = isOverdue
+		? Math.max(0, now - scheduledAt(planned, 0))
+		: ownDelay(planned, track, forecast) * MINUTE;
+	if (trip.state === "scheduled")
+		return { ahead, delayMin: toMinutes(delay), incidents: [], missedStops: [] };
 	return {
 		ahead,
 		delayMin: toMinutes(delay),
@@ -160,8 +167,12 @@ const outlookOf = (tracked: TrackedTrip): Outlook => {
 /** The delay is that at the last stop where the bus was seen. */
 const afterTheEnd = (tracked: TrackedTrip, arrivedAt: Instant | null): Outlook => {
 	const visits = finalVisits(tracked.course, tracked.track.progress);
-	const index = arrivedAt === null ? visits.findLastIndex((visit) => !visit.isUnseen) : tracked.course.legs.length;
-	const delay = index < 0 ? 0 : (arrivedAt ?? timeOfVisit(visits[index]!, index)) - scheduledAt(plannedOf(tracked), index);
+	const index =
+		arrivedAt === null ? visits.findLastIndex((visit) => !visit.isUnseen) : tracked.course.legs.length;
+	const delay =
+		index < 0
+			? 0
+			: (arrivedAt ?? timeOfVisit(visits[index]!, index)) - scheduledAt(plannedOf(tracked), index);
 	return { ahead: null, delayMin: toMinutes(delay), incidents: [], missedStops: [] };
 };
 
@@ -169,7 +180,8 @@ export const statusOf = (tracked: TrackedTrip): Status => {
 	const { trip, course, track, learned = NOTHING_LEARNED, now } = tracked;
 	const arrivedAt = arrivedAtOf(tracked);
 	const motion = motionOf(tracked, arrivedAt);
-	const outlook = isOpen(trip.state) && arrivedAt === null ? outlookOf(tracked) : afterTheEnd(tracked, arrivedAt);
+	const outlook =
+		isOpen(trip.state) && arrivedAt === null ? outlookOf(tracked) : afterTheEnd(tracked, arrivedAt);
 	const { totalKm, kmLeft } = distancesOf(course, learned.roads, track.progress);
 	const done = totalKm > 0 ? 1 - kmLeft / totalKm : track.progress.doneKm / course.lengthKm || 0;
 	// The office may start a trip whose bus has nothing to send positions with.

@@ -76,4 +76,5 @@ export const timeOfVisit = (visit: Pick<Visit, "at" | "leftAt">, index: number):
 export const lengthOf = ({ from, to }: Span): number => to - from;
 
 /** The halt that the bus was still making at its latest fix. */
-export const presentHalt = ({ halt, seen }: Progress): Halt | null => (halt && halt.to === seen?.at ? halt : null);
+export const presentHalt = ({ halt, seen }: Progress): Halt | null =>
+	halt && halt.to === seen?.at ? halt : null;

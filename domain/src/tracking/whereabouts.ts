@@ -40,14 +40,16 @@ export const distancesOf = (
 	return { totalKm: kmFrom(0), kmLeft: toNext + kmFrom(nextIndex) };
 };
 
-const inWords = (km: number): string => (km < 0.95 ? `${Math.max(1, Math.round(km * 10)) * 100} m` : `${Math.round(km)} km`);
+const inWords = (km: number): string =>
+	km < 0.95 ? `${Math.max(1, Math.round(km * 10)) * 100} m` : `${Math.round(km)} km`;
 
 /** "12 km before Hosur", "at Hosur" */
 export const describePlace = (course: Course, roads: LearnedRoads, where: Whereabouts): string => {
 	const { place, nextIndex } = where;
 	const [legIn, next] = [course.legs[nextIndex - 1], course.stops[nextIndex]!];
 	if (legIn?.isBlind) return `between ${legIn.from.name} and ${next.name}`;
-	if (!place) return legIn ? `${inWords(kmToNext(course, roads, where))} before ${next.name}` : `near ${next.name}`;
+	if (!place)
+		return legIn ? `${inWords(kmToNext(course, roads, where))} before ${next.name}` : `near ${next.name}`;
 	for (const stop of legIn ? [next, legIn.from] : [next]) {
 		if (greatCircleKm(stop, place) <= (stop.approximate ? stop.passKm : stop.radiusKm))
 			return `${stop.approximate ? "near" : "at"} ${stop.name}`;

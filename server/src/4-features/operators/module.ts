@@ -50,6 +50,8 @@ const update = route(operatorEndpoints.update, async ({ db, actor, body, now }) 
 		name: body.name,
 		baseCity: body.baseCity && towns().resolve(body.baseCity).name,
 		taxId: body.taxId === "" ? null : body.taxId,
+		speedLimitKmh: body.speedLimitKmh,
+		longHaltMin: body.longHaltMin,
 	};
 	return operatorView(
 		only(

@@ -18,7 +18,10 @@ export const forgetAlerts = async (db: Db, tripId: string): Promise<void> => {
 	await db.delete(tripAlerts).where(eq(tripAlerts.tripId, tripId));
 };
 
-const noticeOf = ({ tripId, operatorId, problem, key, since, text }: AlertRow, watched: WatchedTrip): NewNotice => ({
+const noticeOf = (
+	{ tripId, operatorId, problem, key, since, text }: AlertRow,
+	watched: WatchedTrip,
+): NewNotice => ({
 	...{ operatorId, tripId, kind: problem, key: `${problem}:${tripId}:${key}:${since}` },
 	message: `${watched.regNo} (${routeLabel(watched)}, ${formatClock(watched.trip.departAt)}) ${text}`,
 });
@@ -26,9 +29,14 @@ const noticeOf = ({ tripId, operatorId, problem, key, since, text }: AlertRow, w
 const isSame = (a: Alert, b: Alert): boolean => a.problem === b.problem && a.key === b.key;
 
 /** Stores the alerts that have begun or ended, and tells the office of those that have begun. */
-export const updateAlerts = async (database: Database, watched: WatchedTrip[], now: Instant): Promise<void> => {
+export const updateAlerts = async (
+	database: Database,
+	watched: WatchedTrip[],
+	now: Instant,
+): Promise<void> => {
 	const byId = new Map(watched.map((row) => [row.trip.id, { row, known: [] as AlertRow[] }]));
-	for (const alert of await readAlerts(database.db, [...byId.keys()])) byId.get(alert.tripId)!.known.push(alert);
+	for (const alert of await readAlerts(database.db, [...byId.keys()]))
+		byId.get(alert.tripId)!.known.push(alert);
 	const [begun, changed]: [AlertRow[], AlertRow[]] = [[], []];
 	for (const { row, known } of byId.values()) {
 		for (const alert of alertChanges(row.tracked, row.status, known)) {
@@ -40,7 +48,11 @@ export const updateAlerts = async (database: Database, watched: WatchedTrip[], n
 
 	await database.transaction(async (db) => {
 		for (const { tripId, problem, key, until, isRaised } of changed) {
-			const isThis = and(eq(tripAlerts.tripId, tripId), eq(tripAlerts.problem, problem), eq(tripAlerts.key, key));
+			const isThis = and(
+				eq(tripAlerts.tripId, tripId),
+				eq(tripAlerts.problem, problem),
+				eq(tripAlerts.key, key),
+			);
 			await db.update(tripAlerts).set({ until, isRaised }).where(isThis);
 		}
 		// Another process may have come first.
@@ -48,6 +60,10 @@ export const updateAlerts = async (database: Database, watched: WatchedTrip[], n
 		for (const slice of slicesOf(begun, 1000))
 			added.push(...(await db.insert(tripAlerts).values(slice).onConflictDoNothing().returning()));
 		const news = [...added, ...changed].filter(isNews);
-		await raiseNotices(db, news.map((alert) => noticeOf(alert, byId.get(alert.tripId)!.row)), now);
+		await raiseNotices(
+			db,
+			news.map((alert) => noticeOf(alert, byId.get(alert.tripId)!.row)),
+			now,
+		);
 	});
 };

@@ -29,7 +29,10 @@ const checkAll = async ({ database, clock }: Services): Promise<void> => {
 		.select({ one: sql`1` })
 		.from(trips)
 		.where(and(eq(trips.id, tripAlerts.tripId), isWatched(clock())));
-	await db.update(tripAlerts).set({ until: clock() }).where(and(isOpenAlert, not(exists(stillWatched))));
+	await db
+		.update(tripAlerts)
+		.set({ until: clock() })
+		.where(and(isOpenAlert, not(exists(stillWatched))));
 };
 
 /** Other jobs run this check first, and at start-up they all begin together. */

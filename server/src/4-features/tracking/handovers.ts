@@ -7,7 +7,12 @@ import { tripLog } from "../../1-records/tables/trip-log";
 import type { TrackRow } from "./queries";
 
 /** Leaves out what a driver's phone recorded after handing the trip over, and before taking it back. */
-export const fixesOfDriver = async (db: Db, trip: TrackRow["trip"], memberId: string, fixes: Fix[]): Promise<Fix[]> => {
+export const fixesOfDriver = async (
+	db: Db,
+	trip: TrackRow["trip"],
+	memberId: string,
+	fixes: Fix[],
+): Promise<Fix[]> => {
 	if (!trip.earlierDriverIds.includes(memberId)) return fixes;
 	const entries = await db
 		.select()
@@ -20,5 +25,8 @@ export const fixesOfDriver = async (db: Db, trip: TrackRow["trip"], memberId: st
 	// Release 0.2.0 kept no time for a handover. It was no later than the trip's last edit.
 	if (changes.length === 0 && trip.driverMemberId !== memberId)
 		changes.push({ at: (await readTrip(db, trip.id)).editedAt, isDriving: false });
-	return fixes.filter((fix) => changes.findLast(({ at, isDriving }) => (isDriving ? at <= fix.at : at < fix.at))?.isDriving ?? true);
+	return fixes.filter(
+		(fix) =>
+			changes.findLast(({ at, isDriving }) => (isDriving ? at <= fix.at : at < fix.at))?.isDriving ?? true,
+	);
 };

@@ -16,7 +16,13 @@ export const readHistory = async (
 ): Promise<PastTrip[]> => {
 	const course = await readCourse(db, planId);
 	const finished = await db
-		.select({ planId: tracks.planId, departAt: tracks.departAt, state: tracks.state, visits: tracks.visits, episodes: tracks.episodes })
+		.select({
+			planId: tracks.planId,
+			departAt: tracks.departAt,
+			state: tracks.state,
+			visits: tracks.visits,
+			episodes: tracks.episodes,
+		})
 		.from(tracks)
 		.innerJoin(trips, eq(trips.id, tracks.tripId))
 		.where(and(eq(tracks.routeId, routeId), eq(trips.state, "completed")))
@@ -40,7 +46,11 @@ const histories = new LRUCache<string, { history: PastTrip[]; readAt: Instant }>
 });
 
 /** What a trip learns from. It holds every trip that had finished when this one sent its first position. */
-export const historyFor = async (db: Db, { trip, firstHeardAt }: { trip: { routeId: string; planId: string }; firstHeardAt: Instant | null }, now: Instant): Promise<PastTrip[]> => {
+export const historyFor = async (
+	db: Db,
+	{ trip, firstHeardAt }: { trip: { routeId: string; planId: string }; firstHeardAt: Instant | null },
+	now: Instant,
+): Promise<PastTrip[]> => {
 	const kept = histories.get(trip.planId);
 	const isRecent = kept && Math.abs(now - kept.readAt) < KEPT_FOR && kept.readAt > (firstHeardAt ?? 0);
 	if (isRecent) return kept.history;

@@ -37,8 +37,7 @@ const applyAutomaticChange = async (
 		let latest = trip;
 		await changeTrip(db, trip.id, { now }, async (locked) => {
 			const [row] = await selectTracked(db).where(eq(trips.id, trip.id));
-			const set =
-				row && !wasStartUndone(row) && automaticChange(locked, trackOf(row.stored), now);
+			const set = row && !wasStartUndone(row) && automaticChange(locked, trackOf(row.stored), now);
 			latest = { ...locked, ...set };
 			return set ? { set } : undefined;
 		});
@@ -66,7 +65,8 @@ export const takeFixes = (
 			// A trip is judged by every trip that had finished when it sent its first position.
 			if (!row.stored && fixes.length > 0) row.learnedDigest = await saveLearned(db, row);
 			if (wasStartUndone(row)) await forgetAlerts(db, tripId);
-			const own = sender?.role === "driver" ? await fixesOfDriver(db, row.trip, sender.memberId, fixes) : fixes;
+			const own =
+				sender?.role === "driver" ? await fixesOfDriver(db, row.trip, sender.memberId, fixes) : fixes;
 			const outcome = await runStages(db, row, own, now);
 			if (outcome.write && !(await trackSaver(db)(outcome.write))) continue;
 			return { trip: await applyAutomaticChange(database, row.trip, outcome.track, now), outcome };

@@ -35,7 +35,10 @@ const kept = new LRUCache<string, Learned>({
 	sizeCalculation: ({ roads }) => roads.flat().reduce((sum, { corners }) => sum + corners.length, 20),
 });
 
-const readStored = async (db: Db, planId: string): Promise<{ digest: string; learned: Learned } | undefined> => {
+const readStored = async (
+	db: Db,
+	planId: string,
+): Promise<{ digest: string; learned: Learned } | undefined> => {
 	const [row] = await db.select().from(learnedRoads).where(eq(learnedRoads.planId, planId));
 	if (row) kept.set(row.digest, row.learned);
 	return row;
@@ -49,16 +52,28 @@ export const readLearned = async (db: Db, { trip, learnedDigest }: TrackRow): Pr
 
 const selectFinished = (db: Db, routeId: string) =>
 	db
-		.select({ tripId: tracks.tripId, departAt: tracks.departAt, discardedUpTo: tracks.discardedUpTo, updatedAt: tracks.updatedAt })
+		.select({
+			tripId: tracks.tripId,
+			departAt: tracks.departAt,
+			discardedUpTo: tracks.discardedUpTo,
+			updatedAt: tracks.updatedAt,
+		})
 		.from(tracks)
 		.innerJoin(trips, eq(trips.id, tracks.tripId))
 		.where(and(eq(tracks.routeId, routeId), eq(trips.state, "completed"), ne(tracks.trail, "removed")))
 		.orderBy(desc(tracks.departAt), tracks.tripId)
 		.limit(TRAILS_REMEMBERED);
 
-const learnFrom = async (db: Db, planId: string, finished: Awaited<ReturnType<typeof selectFinished>>): Promise<Learned> => {
+const learnFrom = async (
+	db: Db,
+	planId: string,
+	finished: Awaited<ReturnType<typeof selectFinished>>,
+): Promise<Learned> => {
 	const course = await readCourse(db, planId);
-	const alerts = await readAlerts(db, finished.map(({ tripId }) => tripId));
+	const alerts = await readAlerts(
+		db,
+		finished.map(({ tripId }) => tripId),
+	);
 	const lessons: Lesson[] = [];
 	await eachInTurn(finished, async ({ tripId, departAt, discardedUpTo }) => {
 		const silences = silencesOf(alerts.filter((alert) => alert.tripId === tripId));
@@ -78,7 +93,9 @@ export const latestLearned = async (
 ): Promise<{ digest: string; learned: Learned } | null> => {
 	const finished = await selectFinished(db, routeId);
 	if (finished.length === 0) return null;
-	const digest = createHash("sha1").update(JSON.stringify([planId, finished])).digest("base64");
+	const digest = createHash("sha1")
+		.update(JSON.stringify([planId, finished]))
+		.digest("base64");
 	return inTurn(planId, async () => {
 		if (!kept.has(digest)) await readStored(db, planId);
 		const learned = kept.get(digest) ?? (await learnFrom(db, planId, finished));

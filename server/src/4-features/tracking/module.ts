@@ -30,7 +30,11 @@ import { readFixes } from "./trails";
 import { learnedRoadView, liveView, progressView } from "./views";
 import { eachWatchedSlice, type WatchedTrip, watchTrips } from "./watch";
 
-const stopReasonOf = (trip: TrackRow["trip"], sender: MemberActor, isHeldBack: boolean): StopReason | undefined => {
+const stopReasonOf = (
+	trip: TrackRow["trip"],
+	sender: MemberActor,
+	isHeldBack: boolean,
+): StopReason | undefined => {
 	if (trip.state === "cancelled") return "cancelled";
 	if (sender.role === "driver" && trip.driverMemberId !== sender.memberId) return "handed_over";
 	if (trip.state === "completed") return "ended";
@@ -128,7 +132,10 @@ const learnedRoad = route(trackingEndpoints.learnedRoad, async ({ db, params }) 
 
 const learnedOffsets = route(trackingEndpoints.learnedOffsets, async ({ db, params }) => {
 	const { plan } = await readRoute(db, params.id);
-	return learnOffsets(await readCourse(db, plan.id), await readHistory(db, { routeId: params.id, planId: plan.id }));
+	return learnOffsets(
+		await readCourse(db, plan.id),
+		await readHistory(db, { routeId: params.id, planId: plan.id }),
+	);
 });
 
 export const trackingModule: Module = {

@@ -27,7 +27,10 @@ export const logOldTracks: Job = {
 			if (stored.trail !== "removed") return takeFixes(database, { tripId: stored.tripId, now: clock() });
 			const planned = { course: await readCourse(db, stored.planId), departAt: stored.departAt };
 			const { departureDelayMin, arrivalDelayMin } = figuresOf(planned, trackOf(stored));
-			return db.update(tracks).set({ hasLog: true, departureDelayMin, arrivalDelayMin }).where(eq(tripId, stored.tripId));
+			return db
+				.update(tracks)
+				.set({ hasLog: true, departureDelayMin, arrivalDelayMin })
+				.where(eq(tripId, stored.tripId));
 		});
 	},
 };

@@ -17,7 +17,9 @@ export const closedPickupCheck = async (
 	now: Instant,
 ): Promise<(trip: Trip, stop: Pickup) => boolean> => {
 	const rows = await selectTracked(db).where(hasIdAmong(tripIds));
-	const usable = new Map(rows.map((row) => [row.trip.id, wasStartUndone(row) || wasReplanned(row) ? null : row.stored]));
+	const usable = new Map(
+		rows.map((row) => [row.trip.id, wasStartUndone(row) || wasReplanned(row) ? null : row.stored]),
+	);
 	return (trip, stop) => hasPickupClosed(trip.departAt, stop, trackOf(usable.get(trip.id) ?? null), now);
 };
 

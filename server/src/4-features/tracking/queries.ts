@@ -42,7 +42,12 @@ export const trackedColumns = {
 };
 
 export const selectTracked = (db: Db) =>
-	db.select(trackedColumns).from(trips).innerJoin(operators, eq(operators.id, trips.operatorId)).leftJoin(tracks, eq(tracks.tripId, trips.id)).leftJoin(learnedRoads, eq(learnedRoads.planId, trips.planId));
+	db
+		.select(trackedColumns)
+		.from(trips)
+		.innerJoin(operators, eq(operators.id, trips.operatorId))
+		.leftJoin(tracks, eq(tracks.tripId, trips.id))
+		.leftJoin(learnedRoads, eq(learnedRoads.planId, trips.planId));
 export type TrackRow = Awaited<ReturnType<typeof selectTracked>>[number];
 export type StoredTrack = NonNullable<TrackRow["stored"]>;
 
@@ -65,7 +70,11 @@ export const trackOf = (stored: Pick<StoredTrack, "state" | "visits" | "episodes
 };
 
 /** The columns that `trackOf` reads. */
-export const columnsOf = ({ progress, log, ...track }: Track): Pick<StoredTrack, "state" | "visits" | "episodes"> => {
+export const columnsOf = ({
+	progress,
+	log,
+	...track
+}: Track): Pick<StoredTrack, "state" | "visits" | "episodes"> => {
 	const [{ visits, ...rest }, { ended, ...open }] = [progress, log];
 	return { state: { ...track, progress: rest, log: open }, visits, episodes: ended };
 };

@@ -5,7 +5,13 @@ import { and, eq, inArray, lt, not, type SQL } from "drizzle-orm";
 import type { Database, Db } from "../../platform/database/database";
 import type { Job } from "../../platform/runtime/jobs";
 import { eachInTurn, inSlices } from "../../platform/slices";
-import { hasLooseTrail, hasPackedTrail, positions, tracks, tripAlerts } from "../../1-records/tables/tracking";
+import {
+	hasLooseTrail,
+	hasPackedTrail,
+	positions,
+	tracks,
+	tripAlerts,
+} from "../../1-records/tables/tracking";
 import { isOpenTrip, trips } from "../../1-records/tables/trips";
 import { packTrail } from "./packing";
 import { columnsOf, trackOf } from "./queries";
@@ -23,7 +29,9 @@ const pack = async (db: Db, tripId: string): Promise<void> => {
 	const { version, discardedUpTo } = tracks;
 	const [track] = await db.select({ version, discardedUpTo }).from(tracks).where(eq(tracks.tripId, tripId));
 	if (!track) return;
-	const packed = await packTrail(await readFixes(db, tripId, { after: track.discardedUpTo ?? 0, withJumps: true }));
+	const packed = await packTrail(
+		await readFixes(db, tripId, { after: track.discardedUpTo ?? 0, withJumps: true }),
+	);
 	const written = await db
 		.update(tracks)
 		.set({ packed, version: track.version + 1 })
@@ -33,8 +41,16 @@ const pack = async (db: Db, tripId: string): Promise<void> => {
 
 	const isOfTrip = eq(positions.tripId, tripId);
 	await inSlices(async () => {
-		const slice = db.select({ at: positions.at }).from(positions).where(isOfTrip).orderBy(positions.at).limit(FIXES_PER_SLICE);
-		const deleted = await db.delete(positions).where(and(isOfTrip, inArray(positions.at, slice))).returning({ at: positions.at });
+		const slice = db
+			.select({ at: positions.at })
+			.from(positions)
+			.where(isOfTrip)
+			.orderBy(positions.at)
+			.limit(FIXES_PER_SLICE);
+		const deleted = await db
+			.delete(positions)
+			.where(and(isOfTrip, inArray(positions.at, slice)))
+			.returning({ at: positions.at });
 		return deleted.length === FIXES_PER_SLICE;
 	});
 	await db.update(tracks).set({ trail: "packed" }).where(eq(tracks.tripId, tripId));
@@ -44,11 +60,21 @@ const pack = async (db: Db, tripId: string): Promise<void> => {
 const removeTrails = (database: Database, which: SQL | undefined): Promise<boolean> =>
 	database.transaction(async (db) => {
 		const { tripId, version, state, visits, episodes } = tracks;
-		const expired = await db.select({ tripId, version, state, visits, episodes }).from(tracks).where(which).limit(SLICE).for("update");
+		const expired = await db
+			.select({ tripId, version, state, visits, episodes })
+			.from(tracks)
+			.where(which)
+			.limit(SLICE)
+			.for("update");
 		for (const stored of expired) {
 			await db
 				.update(tracks)
-				.set({ ...columnsOf(withoutPlaces(trackOf(stored))), trail: "removed", packed: null, version: stored.version + 1 })
+				.set({
+					...columnsOf(withoutPlaces(trackOf(stored))),
+					trail: "removed",
+					packed: null,
+					version: stored.version + 1,
+				})
 				.where(eq(tripId, stored.tripId));
 		}
 		const ids = expired.map((stored) => stored.tripId);

@@ -85,10 +85,17 @@ export const runStages = async (db: Db, row: TrackRow, sent: Fix[], now: Instant
 	const discardedUpTo = discardedUpToOf(row);
 	const from = countsFrom(row, discardedUpTo, now);
 	const isHeldBack = from === null;
-	const isClosed = isHeldBack || stored?.trail === "removed" || (stored?.state.fixCount ?? 0) >= MAX_FIXES_PER_TRIP;
+	const isClosed =
+		isHeldBack || stored?.trail === "removed" || (stored?.state.fixCount ?? 0) >= MAX_FIXES_PER_TRIP;
 	const valid = isClosed ? [] : sent.filter((fix) => fix.at >= from && isAdmissible(fix, trip, now));
 
-	const unchanged = (): Outcome => ({ accepted: 0, repeated: valid.length, track: trackOf(stored), isHeldBack, write: null });
+	const unchanged = (): Outcome => ({
+		accepted: 0,
+		repeated: valid.length,
+		track: trackOf(stored),
+		isHeldBack,
+		write: null,
+	});
 	if (valid.length === 0 && !isOutdated(row)) return unchanged();
 	const basis = await basisFor(db, row, Math.min(...valid.map(({ at }) => at)), discardedUpTo ?? 0);
 	const known = new Map(basis.since.map((fix) => [fix.at, fix]));

@@ -54,11 +54,19 @@ export const readFixes = async (
 	tripId: string,
 	{ after, withJumps = false, updatedSince = 0, limit = Number.MAX_SAFE_INTEGER }: TrailFilter,
 ): Promise<TrailFix[]> => {
-	const which = and(gte(positions.updatedAt, updatedSince), withJumps ? undefined : eq(positions.isJump, false));
+	const which = and(
+		gte(positions.updatedAt, updatedSince),
+		withJumps ? undefined : eq(positions.isJump, false),
+	);
 	const loose: TrailFix[] = [];
 	for (;;) {
 		const wanted = Math.min(FIXES_PER_SLICE, limit - loose.length);
-		const slice = await readLoose(db, tripId, and(which, gt(positions.at, loose.at(-1)?.at ?? after)), wanted);
+		const slice = await readLoose(
+			db,
+			tripId,
+			and(which, gt(positions.at, loose.at(-1)?.at ?? after)),
+			wanted,
+		);
 		loose.push(...slice);
 		if (slice.length < FIXES_PER_SLICE) break;
 		await giveWay();
@@ -66,8 +74,9 @@ export const readFixes = async (
 	// Asked last, since the trail may have been packed and its rows deleted meanwhile.
 	const packed = await readPacked(db, tripId);
 	return (
-		packed?.filter((fix) => fix.at > after && fix.updatedAt >= updatedSince && (withJumps || !fix.isJump)).slice(0, limit) ??
-		loose
+		packed
+			?.filter((fix) => fix.at > after && fix.updatedAt >= updatedSince && (withJumps || !fix.isJump))
+			.slice(0, limit) ?? loose
 	);
 };
 

@@ -1,6 +1,11 @@
 import { toIso, toIsoOrNull } from "@bus-console/domain/calendar";
 import type { Role } from "@bus-console/domain/contract/endpoint";
-import { type LearnedRoadView, type TripProgress, TRIPS_TO_LEARN_ROAD, type TripStatus } from "@bus-console/domain/contract/tracking";
+import {
+	type LearnedRoadView,
+	type TripProgress,
+	TRIPS_TO_LEARN_ROAD,
+	type TripStatus,
+} from "@bus-console/domain/contract/tracking";
 import { greatCircleKm, type LatLng } from "@bus-console/domain/geo";
 import { presentPlace } from "@bus-console/domain/tracking/alert-texts";
 import type { Course } from "@bus-console/domain/tracking/course";
@@ -9,14 +14,27 @@ import type { Learned } from "@bus-console/domain/tracking/learning";
 import type { LiveTrip } from "@bus-console/domain/tracking/live-list";
 import { timelineOf } from "@bus-console/domain/tracking/timeline";
 import { NO_PROGRESS } from "@bus-console/domain/tracking/visits";
-import { describePlace, distancesOf, drawRoads, whereaboutsOf } from "@bus-console/domain/tracking/whereabouts";
+import {
+	describePlace,
+	distancesOf,
+	drawRoads,
+	whereaboutsOf,
+} from "@bus-console/domain/tracking/whereabouts";
 
 import type { WatchedTrip } from "./watch";
 
 const toTenths = (km: number): number => Math.round(km * 10) / 10;
 
 const statusView = ({ trip, tracked, status }: WatchedTrip): TripStatus => {
-	const { ahead, overrun: _overrun, incidents: _incidents, missedStops, stoppedSince, arrivedAt, ...figures } = status;
+	const {
+		ahead,
+		overrun: _overrun,
+		incidents: _incidents,
+		missedStops,
+		stoppedSince,
+		arrivedAt,
+		...figures
+	} = status;
 	const place = presentPlace(tracked, status);
 	const stop = ahead && tracked.course.stops[ahead.nextIndex]!;
 	return {
@@ -69,14 +87,18 @@ export const progressView = (watched: WatchedTrip, learned: Learned, role: Role)
 		stops: timelineOf(tracked, status),
 		roadLine: role === "driver" ? null : (course.roadLine ?? roadLine),
 		otherRoads: role === "driver" ? [] : otherRoads,
-		roadLearnedFrom: (course.roadLine ?? roadLine) ? null : Math.min(learned.tripCount, TRIPS_TO_LEARN_ROAD - 1),
+		roadLearnedFrom:
+			(course.roadLine ?? roadLine) ? null : Math.min(learned.tripCount, TRIPS_TO_LEARN_ROAD - 1),
 		positionCount: track.fixCount,
 		drivenKm: toTenths(track.progress.drivenKm),
 		now: toIso(now),
 	};
 };
 
-export const learnedRoadView = (course: Course, { tripCount, roads, stops, halts }: Learned): LearnedRoadView => {
+export const learnedRoadView = (
+	course: Course,
+	{ tripCount, roads, stops, halts }: Learned,
+): LearnedRoadView => {
 	const drawn = drawRoads(roads);
 	const isAtAStop = (halt: LatLng): boolean =>
 		course.stops.some((stop) => greatCircleKm(stop, halt) <= stop.radiusKm) ||
@@ -92,6 +114,9 @@ export const learnedRoadView = (course: Course, { tripCount, roads, stops, halts
 		halts: halts
 			.filter((halt) => !isAtAStop(halt))
 			.sort((a, b) => a.offsetMin - b.offsetMin)
-			.map(({ offsetMin: _offsetMin, ...halt }) => ({ ...halt, place: describePlace(course, roads, whereaboutsOf(course, halt)) })),
+			.map(({ offsetMin: _offsetMin, ...halt }) => ({
+				...halt,
+				place: describePlace(course, roads, whereaboutsOf(course, halt)),
+			})),
 	};
 };

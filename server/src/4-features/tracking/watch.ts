@@ -90,11 +90,15 @@ const trackedOf = async (db: Db, row: NamedRow, now: Instant): Promise<TrackedTr
 /** Trips with how they are doing, from one row each. It writes nothing. */
 export const watchTrips = async (db: Db, which: SQL | undefined, now: Instant): Promise<WatchedTrip[]> => {
 	const rows: (NamedRow & { tracked: TrackedTrip })[] = [];
-	for (const row of await selectNamed(db, which)) rows.push({ ...row, tracked: await trackedOf(db, row, now) });
+	for (const row of await selectNamed(db, which))
+		rows.push({ ...row, tracked: await trackedOf(db, row, now) });
 	const seats = await readSeatsByStop(
 		db,
 		rows
-			.filter(({ trip, tracked }) => isOpen(trip.state) && missedStopsOf(plannedOf(tracked), tracked.track).length > 0)
+			.filter(
+				({ trip, tracked }) =>
+					isOpen(trip.state) && missedStopsOf(plannedOf(tracked), tracked.track).length > 0,
+			)
 			.map(({ trip }) => trip.id),
 	);
 	return rows.map((row) => ({ ...row, status: statusOf({ ...row.tracked, seats: seats.get(row.trip.id) }) }));
