@@ -1,4 +1,4 @@
-import { HOUR, type Instant, MINUTE } from "../calendar";
+import { HOUR, MINUTE } from "../calendar";
 import { greatCircleKm } from "../geo";
 import { arrivedAfter, hasArrived } from "./arriving";
 import { type Course, type Leg, OFF_ROAD_KM, placeOnLeg, type PlannedTrip, scheduledAt } from "./course";

@@ -62,8 +62,8 @@ test.each(releases)(
 		if (kind === "backup") await restoreBackup(database, backupOf(format));
 		const opened = Object.entries(await dumpTables(database.db)).map(([table, rows]) => [table, rows.length]);
 		// These two tables' rows are now part of the trips'.
-		const { trip_offers, trip_announcements, ...counts } = await countRowsIn(backupOf(format));
-		expect(Object.fromEntries(opened)).toMatchObject(counts);
+		const { trip_offers, trip_announcements, open_alerts, ...counts } = await countRowsIn(backupOf(format));
+		expect(Object.fromEntries(opened)).toMatchObject({ ...counts, trip_alerts: open_alerts });
 
 		const admin = await server.signIn("admin1@sample.example");
 		const route = (await admin.call(routeEndpoints.list)).items.find(
