@@ -3,10 +3,12 @@ import { clamp } from "../tracking/statistics";
 import { finalSeats, type Lead, soldAt } from "./curve";
 import type { Likeness, PastTrip } from "./history";
 import { centreOf, fitLines, type Pickup } from "./pickup";
-import { ascending, groupBy, quantile, sumOf, widened } from "./statistics";
+import { ascending, groupBy, meanOf, quantile, sumOf, widened } from "./statistics";
 
 /** Normal quantiles that leave 10% and 20% of outcomes on one side. */
 const [TENTH_BEYOND, FIFTH_BEYOND] = [1.2816, 0.8416];
+/** Parties make a few large pickups, which lift the mean about this far above the middle outcome. */
+const SKEW_SEATS = 0.45;
 
 export interface Forecast {
 	forecastSeats: number;
@@ -17,6 +19,31 @@ export interface Forecast {
 /** How far to trust an estimate: 1 when it stands well clear of its own noise, and 0 when noise explains it. */
 const trustIn = (square: number, noise: number): number => (square > noise ? 1 - noise / square : 0);
 
+/**
+ * A weekday rests on few trips, so the part of its difference from the other weekdays that chance explains is
+ * dropped: first in its total, and then in the share of that total that is still to come (James–Stein).
+ */
+const steadiedCentre = (own: Pickup[], groups: Pickup[][]): Pickup => {
+	const steadied = (valueOf: (trip: Pickup) => number): number => {
+		const means = groups.map((group) => meanOf(group, valueOf));
+		const overall = meanOf(means, (mean) => mean);
+		const between = sumOf(means, (mean) => (mean - overall) ** 2) / Math.max(1, groups.length - 3);
+		const within =
+			sumOf(groups, (group, index) => sumOf(group, (trip) => (valueOf(trip) - means[index]!) ** 2)) /
+			Math.max(
+				1,
+				sumOf(groups, (group) => group.length - 1),
+			);
+		return overall + (meanOf(own, valueOf) - overall) * trustIn(between, within / own.length);
+	};
+	const totalOf = ({ sold, pickup }: Pickup): number => sold + pickup;
+	const overall = centreOf(groups.map(centreOf));
+	const shareToCome = overall.pickup / Math.max(1, totalOf(overall));
+	const total = steadied(totalOf);
+	const pickup = shareToCome * total + steadied((trip) => trip.pickup - shareToCome * totalOf(trip));
+	return { sold: total - pickup, pickup };
+};
+
 /** The seats still to come for a trip that has `sold`, as a mean and a spread. `own` is one of the `groups`. */
 const expectPickup = (
 	sold: number,
@@ -24,22 +51,14 @@ const expectPickup = (
 	groups: Pickup[][],
 ): { mean: number; spread: number; freedom: number } => {
 	const { slope: fitted, variance, slopeVariance, freedom } = fitLines(groups);
-	const centres = groups.map(centreOf);
-	const [usual, overall] = [centreOf(own), centreOf(centres)];
+	const [usual, overall] = [steadiedCentre(own, groups), centreOf(groups.map(centreOf))];
 	// Between a fixed total, where every early seat is one fewer later, and pickup in proportion to seats sold.
 	const slope = clamp(
 		fitted * trustIn(fitted ** 2, slopeVariance),
 		-1,
 		Math.max(0, usual.pickup) / Math.max(1, usual.sold),
 	);
-
-	// A weekday rests on few trips, so the part of its difference from the others that chance explains is dropped.
-	const offsetOf = (centre: Pickup): number =>
-		centre.pickup - overall.pickup - slope * (centre.sold - overall.sold);
-	const betweenGroups = sumOf(centres, (centre) => offsetOf(centre) ** 2) / Math.max(1, centres.length - 3);
-	const offset = offsetOf(usual) * trustIn(betweenGroups, variance / own.length);
-
-	const mean = overall.pickup + slope * (sold - overall.sold) + offset;
+	const mean = usual.pickup + slope * (sold - usual.sold);
 	// The more seats are to come, the more their number varies.
 	const size = (Math.max(0, mean) + 1) / (Math.max(0, overall.pickup) + 1);
 	const spread = Math.sqrt(variance * (size + 1 / own.length) + slopeVariance * (sold - usual.sold) ** 2);
@@ -79,7 +98,7 @@ export const forecastOf = (
 	const within = (count: number, most: number): number =>
 		Math.min(seats, Math.max(floor, Math.min(most, count)));
 
-	const forecastSeats = within(Math.round(demand), ceiling(0.5));
+	const forecastSeats = within(Math.round(demand - Math.min(SKEW_SEATS, spread / 6)), ceiling(0.5));
 	const high = within(Math.floor(demand + widened(TENTH_BEYOND, freedom) * spread), seats);
 	// Nothing can finish above a full bus, so then all the misses lie below.
 	const below = widened(high === seats ? FIFTH_BEYOND : TENTH_BEYOND, freedom);
