@@ -65,7 +65,11 @@ export default tseslint.config(
 	},
 	{
 		files: ["server/src/**"],
-		ignores: [...tests, "server/src/3-trip-changes/**", "server/src/stand-in/sample/history.ts"],
+		ignores: [
+			...tests,
+			"server/src/3-trip-changes/**",
+			"server/src/stand-in/sample/{history,ended-offer}.ts",
+		],
 		rules: {
 			"no-restricted-syntax": [
 				"error",

@@ -1,6 +1,8 @@
+import { DAY, toIso } from "@bus-console/domain/calendar";
 import { offerEndpoints } from "@bus-console/domain/contract/offers";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
 
-import { LAST_MINUTE, offerCalls } from "../server/src/testing/offers";
+import { ADVANCE_BOOKING, LAST_MINUTE, offerCalls } from "../server/src/testing/offers";
 import { button, choose, expect, field, test, words } from "./fixtures";
 
 test("check 5: an offer made from a starting point is on at 27 of 40 seats, and pauses itself at 28", async ({
@@ -94,6 +96,7 @@ test("an offer is paused for one trip, edited, paused, duplicated and archived; 
 	await button(page, /Duplicate/).click();
 	await expect(field(page, "Discount")).toHaveValue("25");
 	await page.getByRole("radio", { name: "Flat" }).click();
+	await field(page, "Discount").fill("25");
 	await button(page, "Save offer").click();
 	await expect(button(page, "Pause")).toBeVisible();
 	await expect(words(page, "Every passenger gets ₹25 off")).toBeVisible();
@@ -109,4 +112,77 @@ test("an offer is paused for one trip, edited, paused, duplicated and archived; 
 	await expect(button(page, "Add offer")).toHaveCount(0);
 	await choose(page, "Type", "Last Minute");
 	await expect(words(page, "No offers match")).toBeVisible();
+});
+
+test("₹100 off never becomes 100% off, and an offer that halves a fare asks before it runs", async ({
+	page,
+	company,
+	open,
+}) => {
+	await company.addTrip();
+	await open(company.admin, "/offers/edit");
+	await field(page, "Name").fill("Sankranti");
+	await button(page, "Festival").click();
+	await expect(field(page, "Name")).toHaveValue("Sankranti");
+	await expect(field(page, "Discount")).toHaveValue("100");
+	await page.getByRole("radio", { name: "Percent" }).click();
+	await expect(field(page, "Discount")).toHaveValue("");
+
+	await field(page, "Discount").fill("60");
+	await button(page, "Save offer").click();
+	await expect(page.getByRole("dialog").last()).toContainText("₹1,000 becomes ₹400");
+	await button(page, "Go back").click();
+	await button(page, "Festival").click();
+	await expect(words(page, "Replace the discount that you typed?")).toBeVisible();
+	await button(page, "Cancel").click();
+	await expect(field(page, "Discount")).toHaveValue("60");
+	expect((await company.admin.call(offerEndpoints.list)).items).toEqual([]);
+
+	await page.getByRole("radio", { name: "Keep as a draft" }).click();
+	await button(page, "Save offer").click();
+	await button(page, "More actions").click();
+	await button(page, /Duplicate/).click();
+	await button(page, "Save offer").click();
+	await expect(page.getByRole("heading", { name: "Sankranti (copy)" })).toBeVisible();
+	await button(page, "Run this offer").click();
+	await button(page, "Run it anyway").click();
+	await expect(button(page, "Pause")).toBeVisible();
+});
+
+test("replays stay side by side, and an earlier one can be taken back", async ({ page, company, open }) => {
+	await company.sell(await company.addTrip(), 10);
+	await open(company.admin, "/offers/edit");
+	await button(page, "Empty seats tonight").click();
+	await expect(words(page, "Too little history to suggest thresholds")).toBeVisible();
+	await button(page, "Replay the last 30 days").click();
+	await expect(field(page, "Given away: ₹2,000")).toBeVisible();
+	await field(page, "Discount").fill("10");
+	await button(page, "Replay these terms too").click();
+	await expect(field(page, /^Given away/)).toHaveText(["₹2,000", "₹1,000"]);
+	await button(page, "Use the terms of replay 1").click();
+	await expect(field(page, "Discount")).toHaveValue("20");
+});
+
+test("an offer names its archived route, and a stopped Advance Booking is switched on again", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { addOffer, sell, cancel } = offerCalls(company.admin, Date.now());
+	const route = await company.addRoute({ destination: "Chennai" });
+	const stranded = await addOffer({ routeIds: [route.id] });
+	await company.admin.call(routeEndpoints.remove, { id: route.id });
+	await open(company.admin, `/offers/${stranded.id}`);
+	await expect(words(page, /^Covers nothing$/)).toBeVisible();
+	await button(page, "Edit offer").click();
+	await expect(button(page, /^Routes: Bengaluru – Chennai \(archived\)/)).toBeVisible();
+	await expect(words(page, "Bengaluru – Chennai is archived, so this offer covers nothing")).toBeVisible();
+
+	const trip = await company.addTrip({ departAt: toIso(Date.now() + 9 * DAY) });
+	await addOffer(ADVANCE_BOOKING);
+	await cancel(await sell(trip, 12));
+	await open(company.admin, `/trips/${trip.id}`);
+	await button(page, "Early bird").click();
+	await button(page, /Switch on again for this trip/).click();
+	await expect(words(page, "On: stops in 12 seats")).toBeVisible();
 });

@@ -20,6 +20,7 @@ const FOLDERS = [
 		"auth",
 		"operators",
 		"fares",
+		"pace",
 		"offers",
 		"tracking",
 		"trips",

@@ -41,6 +41,8 @@ const offerResultsSchema = z.object({
 	/** Of its confirmed bookings on finished trips. */
 	seatsDiscounted: z.number(),
 	discountGiven: z.number(),
+	/** Less what the next best offer would have given, which is what the extra seats must earn back. */
+	discountBeyondOthers: z.number(),
 	extraSeatsToBreakEven: z.number(),
 	comparison: comparisonSchema,
 });

@@ -2,33 +2,15 @@ import { z } from "zod";
 
 import { termProblems } from "../offers/problems";
 import { ADMIN, endpoint, OFFICE } from "./endpoint";
-import {
-	day,
-	editFields,
-	fare,
-	hasTwoDecimalsAtMost,
-	id,
-	instant,
-	queryFlag,
-	recordFields,
-	text,
-	weekdays,
-	wholeNumber,
-} from "./fields";
+import { day, editFields, id, instant, queryFlag, recordFields, text } from "./fields";
+import { OFFER_TYPES, termFields, type TermsInput, VALUE_KINDS } from "./offer-terms";
 import { listOf, pageOf, pageQuery } from "./paging";
 import { SEGMENTS } from "./pricing";
 
-export const OFFER_TYPES = ["flat", "percent", "last_minute", "advance_booking"] as const;
-export type OfferType = (typeof OFFER_TYPES)[number];
+export * from "./offer-terms";
 
 export const OFFER_STATUSES = ["active", "paused_auto", "paused", "draft", "expired"] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
-
-/** The part of an offer's status that a person chooses. */
-export const OFFER_SETTINGS = ["active", "paused", "draft"] as const;
-export type OfferSetting = (typeof OFFER_SETTINGS)[number];
-
-export const VALUE_KINDS = ["percent", "flat"] as const;
 
 export const SWITCH_CAUSES = [
 	"booking",
@@ -46,34 +28,7 @@ export const HAND_ACTIONS = ["paused", "resumed"] as const;
 export type HandAction = (typeof HAND_ACTIONS)[number];
 
 export const MAX_OPEN_OFFERS = 1000;
-export const MAX_WINDOW_HOURS = 365 * 24;
-export const MAX_BLACKOUT_DATES = 366;
 export const REPLAY_DAYS = 30;
-
-const sortedSet = (values: string[]): string[] => [...new Set(values)].sort();
-const threshold = wholeNumber(0, 100).nullish();
-
-const termFields = z.object({
-	type: z.enum(OFFER_TYPES),
-	value: z
-		.number({ error: "Enter the discount as a number" })
-		.positive("The discount must be more than 0")
-		.refine(hasTwoDecimalsAtMost, "Use at most two decimals"),
-	valueKind: z.enum(VALUE_KINDS).nullish(),
-	/** The most that a percentage takes off one seat. */
-	maxDiscount: fare.nullish(),
-	routeIds: z.array(id).max(2000).overwrite(sortedSet).optional(),
-	segment: z.enum(SEGMENTS).optional(),
-	validFrom: day,
-	validTo: day,
-	/** Empty means every day. */
-	weekdays: weekdays.optional(),
-	blackoutDates: z.array(day).max(MAX_BLACKOUT_DATES).overwrite(sortedSet).optional(),
-	windowHours: wholeNumber(1, MAX_WINDOW_HOURS).nullish(),
-	startOccPct: threshold,
-	stopOccPct: threshold,
-});
-export type TermsInput = z.infer<typeof termFields>;
 
 const checkTerms = (terms: TermsInput, context: z.RefinementCtx): void => {
 	for (const [field, message] of Object.entries(termProblems(terms)))
@@ -108,6 +63,7 @@ export const offerSchema = z.object({
 	validTo: day,
 	weekdays: z.array(z.number()),
 	blackoutDates: z.array(day),
+	skipFestivalDays: z.boolean(),
 	windowHours: z.number().nullable(),
 	startOccPct: z.number().nullable(),
 	stopOccPct: z.number().nullable(),
@@ -119,6 +75,8 @@ export const offerSchema = z.object({
 export type Offer = z.infer<typeof offerSchema>;
 
 export const offerDetailSchema = offerSchema.extend({
+	/** Those of `routeIds` that have been archived. With no other, the offer covers nothing. */
+	archivedRoutes: z.array(z.object({ id, label: z.string() })),
 	/** Null unless the offer is running and switches itself. */
 	switches: z.object({ tripsInWindow: z.number(), tripsOn: z.number() }).nullable(),
 	/** Totals of its confirmed bookings. */
@@ -144,6 +102,8 @@ const standingSchema = z.object({
 	state: z.enum(STANDING_STATES),
 	reason: z.string(),
 	isPausedForTrip: z.boolean(),
+	/** Resuming it for this trip would switch it on. */
+	isOnIfResumed: z.boolean(),
 	baseFare: z.number(),
 	offerFare: z.number(),
 	beatenBy: z.object({ id, name: z.string(), fare: z.number() }).nullable(),
@@ -165,21 +125,36 @@ export const offerSwitchSchema = z.object({
 	...tripFields,
 	isOn: z.boolean(),
 	cause: z.enum(SWITCH_CAUSES),
+	/** What an admin did for this trip, if the entry is theirs. */
+	action: z.enum(HAND_ACTIONS).nullable(),
 	at: instant,
 	updatedAt: instant,
 });
 export type OfferSwitch = z.infer<typeof offerSwitchSchema>;
 
+/** The whole offer was paused or archived, or resumed or first run. */
+const offerPauseSchema = offerSwitchSchema.pick({
+	id: true,
+	isOn: true,
+	action: true,
+	at: true,
+	updatedAt: true,
+});
+export type OfferPause = z.infer<typeof offerPauseSchema>;
+
 export const offerPreviewSchema = z.object({
 	tripsReached: z.number(),
-	tripsOn: z.number(),
-	/** The nearest of the trips reached, on which other offers were compared. */
+	/** The nearest of the trips reached. The next two are counted among these. */
 	tripsCompared: z.number(),
+	/** Where a passenger would get it now. */
+	tripsOn: z.number(),
 	tripsBeaten: z.number(),
 	/** The commonest size of bus among the trips reached. */
 	usualSeats: z.number().nullable(),
 	trips: z.array(offerTripSchema),
 	warnings: z.array(z.string()),
+	/** What looks like a slip, which the app asks about before the offer runs. */
+	cautions: z.array(z.string()),
 });
 export type OfferPreview = z.infer<typeof offerPreviewSchema>;
 
@@ -188,6 +163,9 @@ export const offerReplaySchema = z.object({
 	seatsDiscounted: z.number(),
 	discountGiven: z.number(),
 	extraSeatsToBreakEven: z.number(),
+	/** The finished trips that it would have been on for, and how full they finished as things were. */
+	tripsReached: z.number(),
+	finishedOccPct: z.number().nullable(),
 });
 export type OfferReplay = z.infer<typeof offerReplaySchema>;
 
@@ -269,17 +247,26 @@ export const offerEndpoints = {
 		query: pageQuery,
 		reply: pageOf(offerSwitchSchema),
 	}),
+	history: endpoint({
+		method: "GET",
+		path: "/offers/:id/history",
+		summary: "List an offer's switches with the pauses and resumes of the whole offer, newest first",
+		access: OFFICE,
+		query: pageQuery,
+		reply: pageOf(z.union([offerSwitchSchema, offerPauseSchema])),
+	}),
 	pauseForTrip: endpoint({
 		method: "POST",
 		path: "/offers/:id/trip-pause",
-		summary: "Pause or resume an offer for one trip",
+		summary:
+			"Pause or resume an offer for one trip. Resuming switches Advance Booking on again below its stop",
 		access: ADMIN,
 		body: z.object({ tripId: id, paused: z.boolean() }),
 	}),
 	ofTrip: endpoint({
 		method: "GET",
 		path: "/trips/:id/offers",
-		summary: "List the running offers that cover a trip, those in force first",
+		summary: "List the running and paused offers that cover a trip, those in force first",
 		access: OFFICE,
 		reply: listOf(tripOfferSchema),
 	}),

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { endpoint, OFFICE } from "./endpoint";
-import { day, id, instant, queryNumber } from "./fields";
+import { day, id, instant, optionalText, queryNumber } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 
 export const PLANNER_DAYS = 14;
@@ -63,6 +63,7 @@ const plannerRowSchema = z.object({
 	id,
 	origin: z.string(),
 	destination: z.string(),
+	nickname: z.string(),
 	/** Those on sale, in order of departure. */
 	trips: z.array(plannedTripSchema),
 });
@@ -83,6 +84,8 @@ export const paceEndpoints = {
 		access: OFFICE,
 		query: pageQuery.pick({ cursor: true }).extend({
 			limit: queryNumber(1, 100).default(10),
+			/** Part of a city's name or of the route's nickname. */
+			q: optionalText(80).optional(),
 			/** Today unless given. */
 			from: day.optional(),
 			days: queryNumber(1, PLANNER_DAYS).default(PLANNER_DAYS),

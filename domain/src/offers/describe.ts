@@ -1,10 +1,11 @@
 import { type Day, formatDay, WEEKDAY_NAMES } from "../calendar";
-import type { OfferStatus, OfferType, StandingView, SwitchCause } from "../contract/offers";
+import type { OfferDetail, OfferStatus, OfferType, StandingView, SwitchCause } from "../contract/offers";
 import type { Segment } from "../contract/pricing";
-import { formatPaise, formatRupees } from "../money";
+import { formatPaise, formatRupees, type Paise } from "../money";
 import { countOf } from "../words";
+import { discountedFare } from "./price";
 import { seatsAtStart, seatsAtStop } from "./switches";
-import type { Discount, Terms } from "./terms";
+import type { Discount, NamedTerms, Terms } from "./terms";
 
 export const OFFER_TYPE_LABELS: Record<OfferType, string> = {
 	flat: "Flat",
@@ -57,6 +58,16 @@ export const describeDiscount = (discount: Discount): string =>
 		? `${formatPaise(discount.amount)} off`
 		: `${discount.percent}% off${discount.cap === null ? "" : `, up to ${formatPaise(discount.cap)}`}`;
 
+/** The offer's line in a price. On a shorter ride a flat amount or a cap shrinks, so it says what is taken off. */
+export const describeOfferStep = (
+	{ name, discount }: Pick<NamedTerms, "name" | "discount">,
+	{ fare, wholeWay }: { fare: Paise; wholeWay: Paise },
+): string => {
+	const takenOff = fare - discountedFare(discount, fare, wholeWay);
+	const isScaled = takenOff !== fare - discountedFare(discount, fare);
+	return `${name}: ${describeDiscount(discount)}${isScaled ? ` the whole way, ${formatPaise(takenOff)} for this ride` : ""}`;
+};
+
 const describeSeason = (from: Day, to: Day): string => {
 	const last = formatDay(to, "d MMM yyyy");
 	if (from === to) return `on ${last}`;
@@ -74,15 +85,17 @@ const describeRoutes = (routeIds: string[], labelOf: (routeId: string) => string
 		: countOf(routeIds.length, "route");
 };
 
-const describeDays = ({ validFrom, validTo, weekdays, blackoutDates }: Terms): string => {
+const describeDays = ({ validFrom, validTo, weekdays, blackoutDates, skipFestivalDays }: Terms): string => {
 	const mondayFirst = [...weekdays].sort((a, b) => (a || 7) - (b || 7));
 	const onDays =
 		weekdays.length % 7 === 0 ? "" : `on ${listed(mondayFirst.map((day) => `${WEEKDAY_NAMES[day]}s`))} `;
 	const skipped = blackoutDates.filter((day) => validFrom <= day && day <= validTo);
-	const except =
-		skipped.length > 2
-			? countOf(skipped.length, "date")
-			: listed(skipped.map((day) => formatDay(day, "d MMM")));
+	const except = listed([
+		...(skipped.length > 2
+			? [countOf(skipped.length, "date")]
+			: skipped.map((day) => formatDay(day, "d MMM"))),
+		...(skipFestivalDays ? ["festival days"] : []),
+	]);
 	return `${onDays}${describeSeason(validFrom, validTo)}${except && ` except ${except}`}`;
 };
 
@@ -103,6 +116,21 @@ export const describeOffer = (
 	const discount = describeDiscount(terms.discount).replace(/, (up to .*)/, " ($1 a seat)");
 	const routes = describeRoutes(terms.routeIds, routeLabelOf);
 	return `${AUDIENCES[terms.segment]} ${discount} on ${routes}, for travel ${describeDays(terms)}${describeControl(terms)}.`;
+};
+
+/** What an offer's archived routes mean for it, if it has any. */
+export const describeArchivedRoutes = (
+	routeIds: string[],
+	archivedRoutes: OfferDetail["archivedRoutes"],
+): string | undefined => {
+	const labels = archivedRoutes.filter(({ id }) => routeIds.includes(id)).map(({ label }) => label);
+	if (labels.length === 0) return undefined;
+	const archived = labels.length > 2 ? `${labels.length} of its routes` : listed(labels);
+	const covered =
+		labels.length === routeIds.length
+			? "nothing. Choose another route, or archive the offer"
+			: "only its other routes";
+	return `${archived} ${labels.length === 1 ? "is" : "are"} archived, so this offer covers ${covered}.`;
 };
 
 /** Why passengers get another offer instead, if they do. */

@@ -9,7 +9,7 @@ import { whyNeverApplies } from "./preview";
 import { bestOffer, discountedFare } from "./price";
 import { NOTHING_REPLAYED, replayResult, replayTrip } from "./replay";
 import { standingOf } from "./standing";
-import { startingPoints } from "./starting-points";
+import { fillFrom, startingPoints } from "./starting-points";
 import { type OfferedTrip, seatsAtStart, seatsAtStop, stepSwitch } from "./switches";
 import { type NamedTerms, termsOf, termsView } from "./terms";
 
@@ -38,6 +38,9 @@ const trip = (fields: Partial<OfferedTrip> = {}): OfferedTrip => ({
 	seats: 40,
 	seatsSold: 0,
 	baseFare: 1000_00,
+	fareSetByHand: false,
+	demandSteps: [],
+	isFestival: false,
 	switches: {},
 	pausedOfferIds: [],
 	...fields,
@@ -147,7 +150,7 @@ describe("the price", () => {
 describe("the words", () => {
 	test.each([
 		[LAST_MINUTE, { seatsSold: 25, switches: { a: true } }, HOUR, "On: stops in 3 seats"],
-		[LAST_MINUTE, { seatsSold: 22 }, HOUR, "Waiting: 55% sold, starts at 40%"],
+		[LAST_MINUTE, { seatsSold: 22 }, HOUR, "Off: too full at 55% sold; it needs 40% or less"],
 		[LAST_MINUTE, { seatsSold: 29 }, HOUR, "Stopped: 72.5% sold, stops at 70%"],
 		[LAST_MINUTE, {}, 18 * HOUR, "Window opens in 6 h"],
 		[LAST_MINUTE, {}, 12 * HOUR + 1, "Window opens in 1 min"],
@@ -219,7 +222,7 @@ test("a replay follows bookings and cancellations in their order, and counts onl
 		cancelledAt: null,
 		seats,
 		segment: "all" as const,
-		baseFare: 1000_00,
+		wholeWay: 1000_00,
 		fare: 1000_00,
 		fareToBeat: 1000_00,
 		...fields,
@@ -234,12 +237,21 @@ test("a replay follows bookings and cancellations in their order, and counts onl
 	];
 	const nextYear = offer({ ...LAST_MINUTE, validFrom: "2028-01-01", validTo: "2028-01-31" });
 	expect(
-		replayResult(replayTrip(NOTHING_REPLAYED, nextYear, { ...trip(), bookings }, DEPART - 30 * DAY)),
+		replayResult(
+			replayTrip(
+				NOTHING_REPLAYED,
+				nextYear,
+				{ ...trip({ state: "completed" }), bookings },
+				DEPART - 30 * DAY,
+			),
+		),
 	).toEqual({
 		seatsSold: 21,
 		seatsDiscounted: 18,
 		discountGiven: 2600,
 		extraSeatsToBreakEven: 4,
+		tripsReached: 1,
+		finishedOccPct: 77.5,
 	});
 });
 
@@ -247,4 +259,25 @@ test("a tie is not called a defeat", () => {
 	const beatenBy = { id: "older", name: "Early bird", fare: 900 };
 	expect(describeRival({ beatenBy, offerFare: 950 })).toBe("Beaten by Early bird, at ₹900");
 	expect(describeRival({ beatenBy, offerFare: 900 })).toMatch(/^Early bird gives the same fare/);
+});
+
+test("a starting point keeps what was typed, and names what it cannot keep", () => {
+	const [tonight, , , festival] = startingPoints("2027-03-10");
+	const form = { ...SEASON, name: "Mine", type: "flat", value: 80 } as const;
+	const { filled, lost } = fillFrom(tonight!, form, ["name", "value", "validTo"]);
+	expect([{ ...form, ...filled }, lost]).toMatchObject([
+		{
+			name: "Mine",
+			type: "last_minute",
+			value: 80,
+			valueKind: "flat",
+			validTo: SEASON.validTo,
+			skipFestivalDays: true,
+		},
+		[],
+	]);
+	expect(fillFrom(festival!, { ...form, ...LAST_MINUTE }, ["name", "value", "stopOccPct"])).toMatchObject({
+		filled: { type: "flat", value: 100, stopOccPct: null },
+		lost: ["value", "stopOccPct"],
+	});
 });

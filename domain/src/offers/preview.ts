@@ -1,13 +1,14 @@
 import { addDays, dayOf, HOUR, type Instant } from "../calendar";
 import type { OfferPreview } from "../contract/offers";
-import { formatPaise } from "../money";
+import { fareOnSale } from "../fares/demand";
+import { formatPaise, type Paise } from "../money";
 import { countOf } from "../words";
 import { discountedFare, LOWEST_FARE } from "./price";
 import { rivalOf } from "./standing";
 import { isInForce, type OfferedTrip } from "./switches";
-import { covers, coversDay, expiresAt, type NamedTerms, placeInWindow, type Terms } from "./terms";
+import { coversDay, expiresAt, type NamedTerms, type Terms } from "./terms";
 
-const MOST_COMPARED = 500;
+export const MOST_COMPARED = 500;
 const MOST_SHOWN = 4;
 
 /** Why no trip, scheduled now or later, could ever get the offer. */
@@ -27,49 +28,62 @@ export const whyNeverApplies = (terms: Terms, now: Instant): string | undefined 
 	return "its weekdays and blackout dates leave no day of the season";
 };
 
-const commonest = (values: number[]): number | null => {
-	const counts = new Map<number, number>();
-	for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-	return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0] ?? null;
+/** The coming trips that a draft covers, and whose window has not closed. */
+export interface Reach<Trip> {
+	/** The first `MOST_COMPARED`, in order of departure. */
+	nearest: Trip[];
+	tripCount: number;
+	usualSeats: number | null;
+	/** The lowest whole-way fare of those trips, or of its routes while it has none. */
+	lowestFare: Paise | undefined;
+}
+
+const describeHalving = ({ discount }: Terms, lowestFare: Paise | undefined): string | undefined => {
+	if (lowestFare !== undefined && 2 * discountedFare(discount, lowestFare) <= lowestFare)
+		return `It takes half the fare or more: ${formatPaise(lowestFare)} becomes ${formatPaise(discountedFare(discount, lowestFare))}.`;
+	const halvesAnyFare = discount.kind === "percent" && discount.percent >= 50 && discount.cap === null;
+	return halvesAnyFare ? "It takes half the fare or more." : undefined;
 };
 
-/** Tries a draft on the coming trips, which are in order of departure, against the running `offers`. */
+/** Tries a draft on the trips that it reaches, against the running `offers`. */
 export const previewOffer = <Trip extends OfferedTrip>(
 	draft: NamedTerms,
 	offers: readonly NamedTerms[],
-	comingTrips: Trip[],
+	{ nearest, tripCount, usualSeats, lowestFare }: Reach<Trip>,
 	now: Instant,
 ): Omit<OfferPreview, "trips"> & { trips: Trip[] } => {
-	const reached = comingTrips.filter(
-		(trip) => covers(draft, trip) && placeInWindow(draft, trip.departAt, now) !== "late",
-	);
-	const compared = reached.slice(0, MOST_COMPARED);
-	const beaten = compared.filter((trip) => rivalOf(draft, offers, trip, now));
-	const floored = reached.filter((trip) => discountedFare(draft.discount, trip.baseFare) === LOWEST_FARE);
-	const on = reached.filter((trip) => isInForce(draft, trip, now));
+	const beaten = new Set(nearest.filter((trip) => rivalOf(draft, offers, trip, now)));
+	const floored = nearest.filter((trip) => discountedFare(draft.discount, fareOnSale(trip)) === LOWEST_FARE);
+	const on = nearest.filter((trip) => isInForce(draft, trip, now) && !beaten.has(trip));
 
-	const warnings: string[] = [];
-	const never = whyNeverApplies(draft, now);
-	if (never) warnings.push(`This offer can never apply: ${never}.`);
-	else if (reached.length === 0)
+	const why = whyNeverApplies(draft, now);
+	const never = why && `This offer can never apply: ${why}.`;
+	const halving = describeHalving(draft, lowestFare);
+	const warnings = never ? [never] : [];
+	if (draft.setting === "paused") warnings.push("It is paused, so nobody gets it until you resume it.");
+	if (tripCount === 0 && !never)
 		warnings.push("No coming trip matches yet. It will reach matching trips that you schedule later.");
-	else if (beaten.length === reached.length)
-		warnings.push("Another offer is as good or better on every trip that this one reaches.");
+	if (tripCount > 0 && beaten.size === nearest.length)
+		warnings.push(
+			`Another offer is as good or better on ${tripCount > nearest.length ? `the next ${nearest.length} trips` : "every trip"} that this one reaches.`,
+		);
 	if (floored.length > 0)
 		warnings.push(
-			`It takes the fare down to the ${formatPaise(LOWEST_FARE)} floor on ${countOf(floored.length, "trip")}.`,
+			`It takes the fare down to the ${formatPaise(LOWEST_FARE)} floor on ${tripCount > nearest.length ? "at least " : ""}${countOf(floored.length, "trip")}.`,
 		);
+	else if (halving) warnings.push(halving);
 
 	// One of each kind that deserves a look, then the nearest.
-	const shown = new Set([...floored.slice(0, 1), ...beaten.slice(0, 1), ...on.slice(0, 1)]);
-	for (const trip of reached) if (shown.size < MOST_SHOWN) shown.add(trip);
+	const shown = new Set([floored, [...beaten], on].flatMap((trips) => trips.slice(0, 1)));
+	for (const trip of nearest) if (shown.size < MOST_SHOWN) shown.add(trip);
 	return {
-		tripsReached: reached.length,
+		tripsReached: tripCount,
 		tripsOn: on.length,
-		tripsCompared: compared.length,
-		tripsBeaten: beaten.length,
-		usualSeats: commonest((reached.length > 0 ? reached : comingTrips).map((trip) => trip.seats)),
-		trips: reached.filter((trip) => shown.has(trip)),
+		tripsCompared: nearest.length,
+		tripsBeaten: beaten.size,
+		usualSeats,
+		trips: nearest.filter((trip) => shown.has(trip)),
 		warnings,
+		cautions: [never, halving].filter((caution) => caution !== undefined),
 	};
 };

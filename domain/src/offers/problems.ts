@@ -1,6 +1,6 @@
 import type { FieldErrors } from "../contract/errors";
 import { MAX_FARE } from "../contract/fields";
-import type { TermsInput } from "../contract/offers";
+import type { TermsInput } from "../contract/offer-terms";
 import { formatRupees } from "../money";
 import { switchesItself, valueKindOf } from "./terms";
 

@@ -1,11 +1,19 @@
 import { formatWait, type Instant } from "../calendar";
 import type { StandingState, StandingView } from "../contract/offers";
+import { fareOnSale } from "../fares/demand";
 import { toRupees } from "../money";
 import { occupancyPct } from "../occupancy";
 import { isOpen } from "../trips/lifecycle";
 import { countOf } from "../words";
 import { type AppliedOffer, bestOffer, discountedFare } from "./price";
-import { hasReachedStop, isSwitchedOn, type OfferedTrip, seatsAtStop } from "./switches";
+import {
+	hasReachedStop,
+	isInForce,
+	isSwitchedOn,
+	type OfferedTrip,
+	resumedOn,
+	seatsAtStop,
+} from "./switches";
 import { expiresAt, type NamedTerms, placeInWindow, windowEdge } from "./terms";
 
 const stateAndReason = (offer: NamedTerms, trip: OfferedTrip, now: Instant): [StandingState, string] => {
@@ -29,7 +37,7 @@ const stateAndReason = (offer: NamedTerms, trip: OfferedTrip, now: Instant): [St
 	if (hasReachedStop(offer, trip)) return ["stopped", `Stopped: ${sold}, stops at ${offer.stopOccPct}%`];
 	return offer.startOccPct === null
 		? ["stopped", `Stopped: it reached ${offer.stopOccPct}% earlier`]
-		: ["waiting", `Waiting: ${sold}, starts at ${offer.startOccPct}%`];
+		: ["waiting", `Off: too full at ${sold}; it needs ${offer.startOccPct}% or less`];
 };
 
 /**
@@ -44,9 +52,9 @@ export const rivalOf = (
 ): AppliedOffer | undefined => {
 	const at = offer.type === "last_minute" ? Math.max(now, windowEdge(offer, trip.departAt)) : now;
 	const others = offers.filter(({ id }) => id !== offer.id);
-	const rival = bestOffer(others, trip, { segment: offer.segment, fare: trip.baseFare }, at);
+	const rival = bestOffer(others, trip, { segment: offer.segment, fare: fareOnSale(trip) }, at);
 	if (!rival) return undefined;
-	const ownFare = discountedFare(offer.discount, trip.baseFare);
+	const ownFare = discountedFare(offer.discount, fareOnSale(trip));
 	const winsTies = offers.find(({ id }) => id === offer.id || id === rival.offer.id) === rival.offer;
 	return rival.fare < ownFare || (rival.fare === ownFare && winsTies) ? rival : undefined;
 };
@@ -64,8 +72,9 @@ export const standingOf = (
 		state,
 		reason,
 		isPausedForTrip: trip.pausedOfferIds.includes(offer.id),
-		baseFare: toRupees(trip.baseFare),
-		offerFare: toRupees(discountedFare(offer.discount, trip.baseFare)),
+		isOnIfResumed: state !== "on" && isInForce(offer, resumedOn(trip, offer), now),
+		baseFare: toRupees(fareOnSale(trip)),
+		offerFare: toRupees(discountedFare(offer.discount, fareOnSale(trip))),
 		beatenBy: rival ? { id: rival.offer.id, name: rival.offer.name, fare: toRupees(rival.fare) } : null,
 	};
 };

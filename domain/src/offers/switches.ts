@@ -88,6 +88,13 @@ export const isInForce = (offer: NamedTerms, trip: OfferedTrip, now: Instant): b
 	!trip.pausedOfferIds.includes(offer.id) &&
 	isSwitchedOn(offer, trip);
 
+/** Advance Booking may never come back by itself, so an admin who resumes it switches it on again, below its stop. */
+export const resumedOn = <Trip extends OfferedTrip>(trip: Trip, offer: NamedTerms): Trip => ({
+	...trip,
+	pausedOfferIds: trip.pausedOfferIds.filter((id) => id !== offer.id),
+	switches: offer.type === "advance_booking" ? { ...trip.switches, [switchKey(offer)]: true } : trip.switches,
+});
+
 /** A change of thresholds, window or routes starts every switch afresh. */
 export const resetsSwitches = (before: Terms, after: Terms): boolean =>
 	(["type", "windowHours", "startOccPct", "stopOccPct", "routeIds"] as const).some(
@@ -119,10 +126,10 @@ const isOffEverywhere = ({ tripsInWindow, tripsOn }: SwitchCount): boolean =>
 
 export const statusOf = (
 	offer: Pick<Terms, "validTo"> & { setting: OfferSetting },
-	count: SwitchCount | undefined,
+	count: SwitchCount | "no_routes" | undefined,
 	now: Instant,
 ): OfferStatus => {
 	if (now >= expiresAt(offer)) return "expired";
 	if (offer.setting !== "active") return offer.setting;
-	return count && isOffEverywhere(count) ? "paused_auto" : "active";
+	return count && (count === "no_routes" || isOffEverywhere(count)) ? "paused_auto" : "active";
 };

@@ -1,9 +1,9 @@
 import { DAY, type Day, HOUR, type Instant, startOfDay, weekdayOf } from "../calendar";
-import type { Offer, OfferSetting, OfferType, TermsInput } from "../contract/offers";
+import type { OfferSetting, OfferType, TermsInput } from "../contract/offer-terms";
 import type { Segment } from "../contract/pricing";
 import type { TripState } from "../contract/trips";
+import type { SteppedTrip } from "../fares/demand";
 import { type Paise, toPaise, toRupees } from "../money";
-import type { Load } from "../occupancy";
 
 export type Discount =
 	{ kind: "flat"; amount: Paise } | { kind: "percent"; percent: number; cap: Paise | null };
@@ -18,6 +18,7 @@ export interface Terms {
 	validTo: Day;
 	weekdays: number[];
 	blackoutDates: Day[];
+	skipFestivalDays: boolean;
 	windowHours: number | null;
 	startOccPct: number | null;
 	stopOccPct: number | null;
@@ -32,12 +33,12 @@ export interface NamedTerms extends Terms {
 }
 
 /** What the rules need to know of a trip. */
-export interface TripFacts extends Load {
+export interface TripFacts extends SteppedTrip {
 	routeId: string;
 	departAt: Instant;
 	travelDate: Day;
 	state: TripState;
-	baseFare: Paise;
+	isFestival: boolean;
 }
 
 export const switchesItself = ({ type }: { type: OfferType }): boolean =>
@@ -65,13 +66,16 @@ export const termsOf = (input: TermsInput): Terms => {
 		validTo: input.validTo,
 		weekdays: input.weekdays ?? [],
 		blackoutDates: input.blackoutDates ?? [],
+		skipFestivalDays: input.skipFestivalDays ?? false,
 		windowHours: automatic?.windowHours ?? null,
 		startOccPct: automatic?.startOccPct ?? null,
 		stopOccPct: automatic?.stopOccPct ?? null,
 	};
 };
 
-export const termsView = (terms: Terms): Pick<Offer, keyof TermsInput> => {
+type TermsView = Required<TermsInput> & { valueKind: Discount["kind"] };
+
+export const termsView = (terms: Terms): TermsView => {
 	const { discount } = terms;
 	return {
 		type: terms.type,
@@ -84,6 +88,7 @@ export const termsView = (terms: Terms): Pick<Offer, keyof TermsInput> => {
 		validTo: terms.validTo,
 		weekdays: terms.weekdays,
 		blackoutDates: terms.blackoutDates,
+		skipFestivalDays: terms.skipFestivalDays,
 		windowHours: terms.windowHours,
 		startOccPct: terms.startOccPct,
 		stopOccPct: terms.stopOccPct,
@@ -98,8 +103,13 @@ export const coversDay = (terms: Terms, travelDate: Day): boolean =>
 	(terms.weekdays.length === 0 || terms.weekdays.includes(weekdayOf(travelDate))) &&
 	!terms.blackoutDates.includes(travelDate);
 
-export const covers = (terms: Terms, trip: Pick<TripFacts, "routeId" | "travelDate">): boolean =>
-	(terms.routeIds.length === 0 || terms.routeIds.includes(trip.routeId)) && coversDay(terms, trip.travelDate);
+export const covers = (
+	terms: Terms,
+	trip: Pick<TripFacts, "routeId" | "travelDate" | "isFestival">,
+): boolean =>
+	(terms.routeIds.length === 0 || terms.routeIds.includes(trip.routeId)) &&
+	!(terms.skipFestivalDays && trip.isFestival) &&
+	coversDay(terms, trip.travelDate);
 
 export const suits = (terms: Terms, segment: Segment): boolean =>
 	terms.segment === "all" || terms.segment === segment;

@@ -17,6 +17,8 @@ interface PagedListProps<Item> {
 	empty: EmptyStateProps;
 	/** Search and filters. They scroll with the list. */
 	header?: ReactNode;
+	/** Takes the window's width, and keeps the header in view over its columns. */
+	isGrid?: boolean;
 	/** Told which items are on the screen, as that changes. */
 	onItemsSeen?(items: Item[]): void;
 }
@@ -40,6 +42,7 @@ export const PagedList = <Item extends { id: string }>({
 	desk: deskRows,
 	empty,
 	header,
+	isGrid,
 	onItemsSeen,
 }: PagedListProps<Item>): ReactElement => {
 	const { data, rows, failure, isFetching, hasMore, onRowShown, refetch } = query;
@@ -85,7 +88,7 @@ export const PagedList = <Item extends { id: string }>({
 			renderItem={({ item, index }) => renderRow(item, index)}
 			ListHeaderComponent={
 				<>
-					<Stack gap={8} style={Boolean(header || failure) && styles.item}>
+					<Stack gap={8} style={isGrid ? styles.gridHeader : Boolean(header || failure) && styles.item}>
 						{header}
 						<ReadFailure query={query} />
 					</Stack>
@@ -104,7 +107,8 @@ export const PagedList = <Item extends { id: string }>({
 			windowSize={9}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={desk ? wideColumn : contentColumn}
+			stickyHeaderIndices={isGrid ? [0] : undefined}
+			contentContainerStyle={[desk || isGrid ? wideColumn : contentColumn, isGrid && styles.grid]}
 			initialNumToRender={desk ? 20 : 10}
 		/>
 	);
@@ -112,5 +116,7 @@ export const PagedList = <Item extends { id: string }>({
 
 const themedStyles = createStyles({
 	item: { marginBottom: 12 },
+	grid: { paddingTop: 0 },
+	gridHeader: { paddingTop: 12, paddingBottom: 6, backgroundColor: "background-basic-color-2" },
 	blank: { borderRadius: RADIUS, backgroundColor: "tint-basic" },
 });

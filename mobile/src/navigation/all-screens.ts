@@ -11,6 +11,7 @@ import { liveScreens } from "@/scenes/live/screens";
 import { memberScreens } from "@/scenes/members/screens";
 import { noticeScreens } from "@/scenes/notices/screens";
 import { offerScreens } from "@/scenes/offers/screens";
+import { paceScreens } from "@/scenes/pace/screens";
 import { reportScreens } from "@/scenes/reports/screens";
 import { reviewScreens } from "@/scenes/reviews/screens";
 import { routeScreens } from "@/scenes/routes/screens";
@@ -25,6 +26,7 @@ export const ALL_SCREENS: ScreenEntry[] = [
 	tripScreens,
 	liveScreens,
 	offerScreens,
+	paceScreens,
 	routeScreens,
 	fareScreens,
 	busScreens,

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, Suspense } from "react";
 
 import { ModuleContext } from "@/components/rail.context";
+import { Loading } from "@/components/states.component";
 import { MODULES } from "@/scenes/shared/modules";
 
 import { FaultBoundary } from "./fault-boundary.component";
@@ -15,7 +16,9 @@ export const screenLayout = ({
 }): ReactElement => (
 	<ScreenCover>
 		<ModuleContext value={MODULES.some(({ name }) => name === route.name)}>
-			<FaultBoundary>{children}</FaultBoundary>
+			<FaultBoundary>
+				<Suspense fallback={<Loading />}>{children}</Suspense>
+			</FaultBoundary>
 		</ModuleContext>
 	</ScreenCover>
 );

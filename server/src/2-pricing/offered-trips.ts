@@ -2,15 +2,13 @@ import { type Instant, startOfDay } from "@bus-console/domain/calendar";
 import type { Page, PageQuery } from "@bus-console/domain/contract/paging";
 import type { OfferedTrip } from "@bus-console/domain/offers/switches";
 import { departuresInWindow, expiresAt, type Terms } from "@bus-console/domain/offers/terms";
-import { and, gte, lt, lte, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, inArray, lt, lte, sql, type SQL } from "drizzle-orm";
 
 import { type Db, only, rowsOf } from "../platform/database/database";
 import { ownedBy, type Tenant } from "../platform/database/tenancy";
 import { inSlices } from "../platform/slices";
 import { byDeparture, isOnRoutes } from "../1-records/queries/trips";
 import { isOpenTrip, trips } from "../1-records/tables/trips";
-
-const TRIPS_PER_READ = 1000;
 
 export type TripWithOffers = OfferedTrip & { id: string };
 
@@ -24,7 +22,8 @@ export const readOfferedTrips = async (
 		db,
 		sql`select json_agg(offered) as offered from (
 			select id, route_id as "routeId", round(date_part('epoch', depart_at) * 1000) as "departAt", travel_date as "travelDate",
-				state, seats, seats_sold as "seatsSold", base_fare as "baseFare", switches, paused_offer_ids as "pausedOfferIds"
+				state, seats, seats_sold as "seatsSold", base_fare as "baseFare", fare_set_by_hand as "fareSetByHand",
+				demand_steps as "demandSteps", is_festival as "isFestival", switches, paused_offer_ids as "pausedOfferIds"
 			from trips where ${which} order by depart_at, id limit ${limit ?? null}) offered`,
 	);
 	return only(rows).offered ?? [];
@@ -41,20 +40,20 @@ export const readOfferedPage = async (
 		(trip) => trip,
 	);
 
-/** The trips among `which` that pass `isWanted`, read a slice at a time until there are `enough`. */
+/** The trips among `which` that pass `isWanted`, read `perRead` at a time. */
 export const findOfferedTrips = async (
 	db: Db,
 	which: SQL | undefined,
 	isWanted: (trip: TripWithOffers) => boolean,
-	enough = Infinity,
+	perRead: number,
 ): Promise<TripWithOffers[]> => {
 	const wanted: TripWithOffers[] = [];
 	let cursor: string | undefined;
 	await inSlices(async () => {
-		const page = await readOfferedPage(db, which, { cursor, limit: Math.min(TRIPS_PER_READ, 4 * enough) });
+		const page = await readOfferedPage(db, which, { cursor, limit: perRead });
 		wanted.push(...page.items.filter(isWanted));
 		cursor = page.nextCursor ?? undefined;
-		return cursor !== undefined && wanted.length < enough;
+		return cursor !== undefined;
 	});
 	return wanted;
 };
@@ -62,12 +61,19 @@ export const findOfferedTrips = async (
 export const isOpenFrom = (tenant: Tenant, from: Instant): SQL | undefined =>
 	and(ownedBy(trips, tenant), isOpenTrip, gte(trips.departAt, from));
 
-/** Narrows what is read to the offer's season and routes. `covers` has the last word. */
-export const mayBeCovered = (terms: Terms): SQL | undefined =>
+/** `covers`, as SQL. */
+export const isCovered = (terms: Terms): SQL | undefined =>
 	and(
 		gte(trips.departAt, startOfDay(terms.validFrom)),
 		lt(trips.departAt, expiresAt(terms)),
 		terms.routeIds.length > 0 ? isOnRoutes(terms.routeIds) : undefined,
+		terms.weekdays.length > 0
+			? inArray(sql`date_part('dow', ${trips.travelDate})::int`, terms.weekdays)
+			: undefined,
+		terms.blackoutDates.length > 0
+			? sql`${trips.travelDate} <> all(${sql.param(terms.blackoutDates)}::date[])`
+			: undefined,
+		terms.skipFestivalDays ? eq(trips.isFestival, false) : undefined,
 	);
 
 export const hasWindowOpened = (terms: Terms, now: Instant): SQL | undefined => {

@@ -2,8 +2,9 @@ import type { Instant } from "@bus-console/domain/calendar";
 import type { Quote, TicketRequest } from "@bus-console/domain/contract/bookings";
 import type { PriceStep } from "@bus-console/domain/contract/pricing";
 import type { Stop } from "@bus-console/domain/contract/routes";
+import { fareOnSale } from "@bus-console/domain/fares/demand";
 import { type Paise, toRupees } from "@bus-console/domain/money";
-import { describeDiscount } from "@bus-console/domain/offers/describe";
+import { describeOfferStep } from "@bus-console/domain/offers/describe";
 import { bestOffer } from "@bus-console/domain/offers/price";
 import { allowsDrop, allowsPickup } from "@bus-console/domain/routes/stops";
 
@@ -22,6 +23,8 @@ export interface PricedTicket {
 	offerId: string | null;
 	offerName: string | null;
 	discount: Paise;
+	/** What the next best offer would have taken off instead. */
+	nextBestDiscount: Paise;
 	steps: PriceStep[];
 }
 
@@ -43,8 +46,9 @@ export const priceWith = async (
 ): Promise<PricedTicket> => {
 	const { from, to } = ticketStops(stops, request);
 	const full = await ticketFare(db, trip, { from, to });
-	const { offer, fare = full.fare } =
-		bestOffer(current, trip, { segment: request.segment, fare: full.fare }, now) ?? {};
+	const ticket = { segment: request.segment, fare: full.fare };
+	const { offer, fare = full.fare, nextBestFare = full.fare } = bestOffer(current, trip, ticket, now) ?? {};
+	const label = offer && describeOfferStep(offer, { fare: full.fare, wholeWay: fareOnSale(trip) });
 	return {
 		from,
 		to,
@@ -53,9 +57,8 @@ export const priceWith = async (
 		offerId: offer?.id ?? null,
 		offerName: offer?.name ?? null,
 		discount: (full.fare - fare) * request.seats,
-		steps: offer
-			? [...full.steps, { kind: "offer", label: `${offer.name}: ${describeDiscount(offer.discount)}`, fare }]
-			: full.steps,
+		nextBestDiscount: (full.fare - nextBestFare) * request.seats,
+		steps: label ? [...full.steps, { kind: "offer", label, fare }] : full.steps,
 	};
 };
 

@@ -16,7 +16,7 @@ import { earliestDay, loadTariffs, pricingOf } from "../2-pricing/tariffs";
 import { addToSalesTotals, type BookingChange, takingsByTrip, writeBookings } from "./bookings";
 import { raiseFullNotices } from "./full-notices";
 import { type LockedTrip, lockTrips } from "./locked-trips";
-import { recordFlips, stepOffersOn } from "./switches";
+import { type HandChange, recordFlips, stepOffersOn } from "./switches";
 import { writeLog } from "./write-log";
 import { type Rewrite, writeTrips } from "./write-trips";
 
@@ -26,7 +26,7 @@ type Fixed = "id" | "operatorId" | "routeId" | "seriesId" | "createdAt";
 export type TripFields = Partial<Omit<TripRow, Derived | Fixed>>;
 
 /** What to do to one trip. With nothing but `trip`, its offers are stepped and the channel is shown it again. */
-export interface TripChange extends BookingChange {
+export interface TripChange extends BookingChange, HandChange {
 	set?: TripFields;
 	/** Its route's fares have changed. A new bus, day or state needs no telling. */
 	reprice?: boolean;

@@ -1,5 +1,5 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import type { SwitchCause } from "@bus-console/domain/contract/offers";
+import type { HandAction, SwitchCause } from "@bus-console/domain/contract/offers";
 import { tripLabel } from "@bus-console/domain/contract/trips";
 import { occupancyPct } from "@bus-console/domain/occupancy";
 import { countOf } from "@bus-console/domain/words";
@@ -9,13 +9,14 @@ import type { Db } from "../platform/database/database";
 import { type NewNotice, raiseNotices } from "../1-records/queries/notices";
 import { readRouteNames } from "../1-records/queries/routes";
 import type { OfferRow } from "../1-records/tables/offers";
-import type { TripRow } from "../1-records/tables/trips";
+import type { TripWithOffers } from "../2-pricing/offered-trips";
 
 export interface Flip {
 	offer: OfferRow;
-	trip: TripRow;
+	trip: TripWithOffers;
 	isOn: boolean;
 	cause: SwitchCause;
+	action?: HandAction;
 }
 
 /** Whoever did these is looking at the result already. */
@@ -25,7 +26,6 @@ const QUIET_CAUSES: SwitchCause[] = ["offer_saved", "trip_created", "by_hand"];
 export const raiseFlipNotices = async (db: Db, flips: Flip[], now: Instant): Promise<void> => {
 	const groups = new Map<string, { first: Flip; count: number }>();
 	for (const flip of flips.filter(({ cause }) => !QUIET_CAUSES.includes(cause))) {
-		if (flip.offer.setting !== "active" || flip.trip.pausedOfferIds.includes(flip.offer.id)) continue;
 		const key = `${flip.offer.id} ${flip.isOn}`;
 		const { first = flip, count = 0 } = groups.get(key) ?? {};
 		groups.set(key, { first, count: count + 1 });

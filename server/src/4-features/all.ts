@@ -14,6 +14,7 @@ import { membersModule } from "./members/module";
 import { noticesModule } from "./notices/module";
 import { offersModule } from "./offers/module";
 import { operatorsModule } from "./operators/module";
+import { paceModule } from "./pace/module";
 import { photosModule } from "./photos/module";
 import { reportsModule } from "./reports/module";
 import { reviewsModule } from "./reviews/module";
@@ -39,6 +40,7 @@ export const modules: Module[] = [
 	noticesModule,
 	offersModule,
 	operatorsModule,
+	paceModule,
 	photosModule,
 	reportsModule,
 	reviewsModule,

@@ -26,12 +26,19 @@ const STATUS_TONES: Record<OfferStatus, Tone> = {
 	expired: "basic",
 };
 
-export const StatusTag = ({ offer }: { offer: OfferDetail }): ReactElement =>
-	offer.archived ? (
-		<Tag label="Archived" />
-	) : (
-		<Tag label={OFFER_STATUS_LABELS[offer.status]} tone={STATUS_TONES[offer.status]} />
+export const coversNothing = ({ routeIds, archivedRoutes }: OfferDetail): boolean =>
+	routeIds.length > 0 && archivedRoutes.length === routeIds.length;
+
+export const StatusTag = ({ offer }: { offer: OfferDetail }): ReactElement => {
+	if (offer.archived) return <Tag label="Archived" />;
+	const isStranded = offer.status === "paused_auto" && coversNothing(offer);
+	return (
+		<Tag
+			label={isStranded ? "Covers nothing" : OFFER_STATUS_LABELS[offer.status]}
+			tone={STATUS_TONES[offer.status]}
+		/>
 	);
+};
 
 export const OfferTags = ({ offer: { type, switches } }: { offer: OfferDetail }): ReactElement => (
 	<>

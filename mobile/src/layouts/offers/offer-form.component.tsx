@@ -9,7 +9,7 @@ import {
 } from "@bus-console/domain/offers/describe";
 import { thresholdOrderProblem } from "@bus-console/domain/offers/problems";
 import { switchesItself, valueKindOf } from "@bus-console/domain/offers/terms";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { type Control, useWatch } from "react-hook-form";
 
 import { Card } from "@/components/card.component";
@@ -23,6 +23,7 @@ import {
 import { DateField } from "@/components/form/date-field.component";
 import { NumberField } from "@/components/form/number-field.component";
 import { MultiSelectField } from "@/components/form/select-field.component";
+import { SwitchField } from "@/components/form/switch-field.component";
 import { TextField } from "@/components/form/text-field.component";
 import { Columns } from "@/components/stack.component";
 
@@ -40,7 +41,15 @@ const VALUE_KINDS = optionsOf({ percent: "Percent off", flat: "Rupees off" });
 const isPercentage = (value: number | null | undefined): value is number =>
 	Number.isInteger(value) && value! >= 0 && value! <= 100;
 
-const SwitchFields = ({ control, seats }: { control: Control<OfferInput>; seats: number }): ReactElement => {
+const ThresholdFields = ({
+	control,
+	seats,
+	suggestion,
+}: {
+	control: Control<OfferInput>;
+	seats: number;
+	suggestion: ReactNode;
+}): ReactElement => {
 	const [type, hours, start = null, stop] = useWatch({
 		control,
 		name: ["type", "windowHours", "startOccPct", "stopOccPct"],
@@ -52,6 +61,7 @@ const SwitchFields = ({ control, seats }: { control: Control<OfferInput>; seats:
 	const span = hours && hours > 0 ? describeHours(hours) : "this many hours";
 	return (
 		<Card title="When it switches">
+			{suggestion}
 			<NumberField
 				control={control}
 				name="windowHours"
@@ -91,7 +101,10 @@ interface OfferFormProps {
 	today: Day;
 	routeOptions: Option<string>[] | undefined;
 	preview: OfferPreview | undefined;
-	onTypeChange(type: OfferType): void;
+	/** These two sit with the thresholds. */
+	suggestion: ReactNode;
+	replays: ReactNode;
+	onKindChange(kind: Pick<OfferInput, "type" | "valueKind">): void;
 }
 
 /** Shows only the fields that the chosen type needs. */
@@ -100,7 +113,9 @@ export const OfferForm = ({
 	today,
 	routeOptions,
 	preview,
-	onTypeChange,
+	suggestion,
+	replays,
+	onKindChange,
 }: OfferFormProps): ReactElement => {
 	const [type, valueKind, validFrom] = useWatch({ control, name: ["type", "valueKind", "validFrom"] });
 	const isPercent = valueKindOf({ type, valueKind }) === "percent";
@@ -114,10 +129,15 @@ export const OfferForm = ({
 					hint={TYPE_HINTS[type]}
 					options={optionsOf(OFFER_TYPE_LABELS)}
 					value={type}
-					onChange={onTypeChange}
+					onChange={(chosen) => onKindChange({ type: chosen })}
 				/>
 				{switchesItself({ type }) && (
-					<ChoiceField control={control} name="valueKind" label="Kind of discount" options={VALUE_KINDS} />
+					<ChoiceChips
+						label="Kind of discount"
+						options={VALUE_KINDS}
+						value={valueKind}
+						onChange={(chosen) => onKindChange({ type, valueKind: chosen })}
+					/>
 				)}
 				<Columns minWidth={120}>
 					<NumberField
@@ -139,8 +159,13 @@ export const OfferForm = ({
 				</Columns>
 			</Card>
 			{switchesItself({ type }) && (
-				<SwitchFields control={control} seats={preview?.usualSeats ?? COMMON_SEATS} />
+				<ThresholdFields
+					control={control}
+					seats={preview?.usualSeats ?? COMMON_SEATS}
+					suggestion={suggestion}
+				/>
 			)}
+			{replays}
 			<Card title="Who gets it">
 				<MultiSelectField
 					control={control}
@@ -168,6 +193,12 @@ export const OfferForm = ({
 					/>
 				</Columns>
 				<WeekdaysField control={control} name="weekdays" label="Weekdays" hint="Choose none for every day" />
+				<SwitchField
+					control={control}
+					name="skipFestivalDays"
+					label="Skip festival days"
+					hint="Days that a dated fare rule makes dearer"
+				/>
 				<BlackoutField
 					control={control}
 					name="blackoutDates"

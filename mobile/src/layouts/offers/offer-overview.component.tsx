@@ -1,16 +1,18 @@
 import type { OfferDetail } from "@bus-console/domain/contract/offers";
 import { formatCount, formatRupees } from "@bus-console/domain/money";
+import { describeArchivedRoutes } from "@bus-console/domain/offers/describe";
 import type { ReactElement } from "react";
 
 import { type Action, Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
+import { ListRow } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { Row } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
 import { Figures } from "./figures.component";
 import { OccupancyBar } from "./occupancy-bar.component";
-import { OfferTags, StatusTag } from "./offer-card.component";
+import { coversNothing, OfferTags, StatusTag } from "./offer-card.component";
 
 interface OfferOverviewProps {
 	offer: OfferDetail;
@@ -19,6 +21,7 @@ interface OfferOverviewProps {
 	/** Pause, resume, run or restore. */
 	mainAction: Action | undefined;
 	onBookingsPress(): void;
+	onComparePress(): void;
 }
 
 export const OfferOverview = ({
@@ -26,8 +29,10 @@ export const OfferOverview = ({
 	seats,
 	mainAction,
 	onBookingsPress,
+	onComparePress,
 }: OfferOverviewProps): ReactElement => {
 	const { results, stopOccPct } = offer;
+	const archivedWarning = describeArchivedRoutes(offer.routeIds, offer.archivedRoutes);
 	return (
 		<>
 			<Card>
@@ -36,7 +41,8 @@ export const OfferOverview = ({
 					<OfferTags offer={offer} />
 				</Row>
 				<Text>{offer.summary}</Text>
-				{offer.status === "paused_auto" && (
+				{archivedWarning && <Notice tone="warning" message={archivedWarning} />}
+				{offer.status === "paused_auto" && !coversNothing(offer) && (
 					<Notice
 						tone="warning"
 						message="It is off on every trip in its window, and will switch on by itself for the next trip that qualifies."
@@ -69,6 +75,14 @@ export const OfferOverview = ({
 						"Discount given": formatRupees(Math.round(results.discount)),
 					}}
 				/>
+				{offer.status !== "draft" && (
+					<ListRow
+						icon="git-compare-outline"
+						label="Did it pay?"
+						detail="Compare its trips with like trips that did not have it"
+						onPress={onComparePress}
+					/>
+				)}
 			</Card>
 		</>
 	);

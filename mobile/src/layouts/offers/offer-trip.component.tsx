@@ -1,5 +1,5 @@
 import { formatInstant } from "@bus-console/domain/calendar";
-import type { OfferSwitch, OfferTrip } from "@bus-console/domain/contract/offers";
+import type { OfferPause, OfferSwitch, OfferTrip } from "@bus-console/domain/contract/offers";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { tripLabel } from "@bus-console/domain/contract/trips";
 import { SWITCH_CAUSE_LABELS } from "@bus-console/domain/offers/describe";
@@ -25,28 +25,43 @@ export const OfferTripRow = ({ trip }: { trip: OfferTrip }): ReactElement => (
 				{`${formatInstant(trip.departAt)} · ${describeLoad(trip)}`}
 			</Text>
 		</Stack>
-		<Meter percent={trip.occupancyPct} tone={trip.state === "on" ? "success" : "primary"} />
+		<Meter percent={trip.occupancyPct} tone={trip.state === "on" && !trip.beatenBy ? "success" : "primary"} />
 		<Standing standing={trip} />
 	</Stack>
 );
 
-export const SwitchCard = ({ entry, onPress }: { entry: OfferSwitch; onPress(): void }): ReactElement => (
+const HistoryTag = ({ entry }: { entry: OfferSwitch | OfferPause }): ReactElement => {
+	if (entry.action === "paused") return <Tag label="Paused" icon="pause-circle-outline" />;
+	if (entry.action === "resumed")
+		return <Tag label="Resumed" tone={entry.isOn ? "success" : "basic"} icon="play-circle-outline" />;
+	return entry.isOn ? (
+		<Tag label="Switched on" tone="success" icon="flash" />
+	) : (
+		<Tag label="Switched off" tone="warning" icon="stop-circle-outline" />
+	);
+};
+
+export const HistoryCard = ({
+	entry,
+	onTripPress,
+}: {
+	entry: OfferSwitch | OfferPause;
+	onTripPress(trip: OfferSwitch): void;
+}): ReactElement => (
 	<Card
 		title={formatInstant(entry.at)}
-		accessory={
-			entry.isOn ? (
-				<Tag label="Switched on" tone="success" icon="flash" />
-			) : (
-				<Tag label="Switched off" tone="warning" icon="stop-circle-outline" />
-			)
-		}
-		onPress={onPress}
+		accessory={<HistoryTag entry={entry} />}
+		onPress={"tripId" in entry ? () => onTripPress(entry) : undefined}
 	>
-		<Stack gap={0}>
-			<Text>{`${SWITCH_CAUSE_LABELS[entry.cause]}, at ${describeLoad(entry)}`}</Text>
-			<Text variant="caption" tone="hint">
-				{tripLabel(entry)}
-			</Text>
-		</Stack>
+		{"tripId" in entry ? (
+			<Stack gap={0}>
+				<Text>{`${SWITCH_CAUSE_LABELS[entry.cause]}, at ${describeLoad(entry)}${entry.action === "resumed" && !entry.isOn ? ". It stayed off" : ""}`}</Text>
+				<Text variant="caption" tone="hint">
+					{tripLabel(entry)}
+				</Text>
+			</Stack>
+		) : (
+			<Text>The whole offer, by hand</Text>
+		)}
 	</Card>
 );

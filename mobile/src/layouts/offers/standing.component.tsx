@@ -12,7 +12,7 @@ import type { Tone } from "@/components/theme";
 
 const LOOKS: Record<StandingState, { tone: Tone; icon: IconName }> = {
 	on: { tone: "success", icon: "flash" },
-	waiting: { tone: "warning", icon: "hourglass-outline" },
+	waiting: { tone: "warning", icon: "people-outline" },
 	stopped: { tone: "warning", icon: "stop-circle-outline" },
 	not_open: { tone: "basic", icon: "time-outline" },
 	closed: { tone: "basic", icon: "lock-closed-outline" },
@@ -27,7 +27,11 @@ export const Standing = ({ standing }: { standing: StandingView }): ReactElement
 	return (
 		<Stack gap={4}>
 			<Row wrap spread gap={6}>
-				<Tag label={reason} {...LOOKS[state]} />
+				{state === "on" && beatenBy ? (
+					<Tag label="Another offer applies" />
+				) : (
+					<Tag label={reason} {...LOOKS[state]} />
+				)}
 				<Row gap={4} accessible role="group" accessibilityLabel={`${before} becomes ${after}`}>
 					<Text variant="caption" tone="hint" style={isCharged && styles.struck}>
 						{before}

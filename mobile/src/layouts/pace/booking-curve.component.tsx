@@ -27,8 +27,10 @@ const Plot = ({ pace, width }: { pace: TripPace; width: number }): ReactElement 
 	const { curve, seats, forecastSeats, lowSeats, highSeats } = pace;
 	const color = useColors();
 	const hours = curve[0]!.hoursBefore;
-	const x = (hoursBefore: number): number => width - EDGE.right - (hoursBefore / hours) * (width - EDGE.left - EDGE.right);
-	const y = (count: number): number => HEIGHT - EDGE.bottom - (count / seats) * (HEIGHT - EDGE.top - EDGE.bottom);
+	const x = (hoursBefore: number): number =>
+		width - EDGE.right - (hoursBefore / hours) * (width - EDGE.left - EDGE.right);
+	const y = (count: number): number =>
+		HEIGHT - EDGE.bottom - (count / seats) * (HEIGHT - EDGE.top - EDGE.bottom);
 	const through = (points: CurvePoint[], field: Exclude<keyof CurvePoint, "hoursBefore">): string =>
 		points.map((point) => `${x(point.hoursBefore)},${y(point[field]!)}`).join(" ");
 	const soFar = curve.filter(({ sold }) => sold !== null);
@@ -38,24 +40,58 @@ const Plot = ({ pace, width }: { pace: TripPace; width: number }): ReactElement 
 	const lettering = { fill: color(USUAL), fontSize: 11, fontFamily: font("regular").fontFamily };
 	return (
 		<Svg width={width} height={HEIGHT}>
-			<Polygon points={`${through(curve, "usualHigh")} ${through([...curve].reverse(), "usualLow")}`} fill={color(BAND)} />
+			<Polygon
+				points={`${through(curve, "usualHigh")} ${through([...curve].reverse(), "usualLow")}`}
+				fill={color(BAND)}
+			/>
 			{[...new Set([0, Math.round(seats / 2), seats])].map((count) => (
 				<G key={count}>
-					<Line x1={x(hours)} x2={x(0)} y1={y(count)} y2={y(count)} stroke={color("border-control")} strokeWidth={0.4} />
+					<Line
+						x1={x(hours)}
+						x2={x(0)}
+						y1={y(count)}
+						y2={y(count)}
+						stroke={color("border-control")}
+						strokeWidth={0.4}
+					/>
 					<SvgText {...lettering} x={EDGE.left - 6} y={y(count) + 4} textAnchor="end">
 						{count}
 					</SvgText>
 				</G>
 			))}
 			{ticks.map((days) => (
-				<SvgText key={days} {...lettering} x={x(days * 24) + (days === 0 ? EDGE.right : 0)} y={HEIGHT - 5} textAnchor={days === 0 ? "end" : "middle"}>
+				<SvgText
+					key={days}
+					{...lettering}
+					x={x(days * 24) + (days === 0 ? EDGE.right : 0)}
+					y={HEIGHT - 5}
+					textAnchor={days === 0 ? "end" : "middle"}
+				>
 					{days === 0 ? "Departure" : countOf(days, "day")}
 				</SvgText>
 			))}
 			<Polyline points={through(curve, "usual")} fill="none" stroke={color(USUAL)} />
-			<Polygon points={`${now.x},${now.y} ${x(0)},${y(highSeats!)} ${x(0)},${y(lowSeats!)}`} fill={color(OWN)} opacity={0.15} />
-			<Line x1={now.x} y1={now.y} x2={x(0)} y2={y(forecastSeats!)} stroke={color(OWN)} strokeWidth={1.5} strokeDasharray="4 4" />
-			<Polyline points={through(soFar, "sold")} fill="none" stroke={color(OWN)} strokeWidth={2.5} strokeLinejoin="round" />
+			<Polygon
+				points={`${now.x},${now.y} ${x(0)},${y(highSeats!)} ${x(0)},${y(lowSeats!)}`}
+				fill={color(OWN)}
+				opacity={0.15}
+			/>
+			<Line
+				x1={now.x}
+				y1={now.y}
+				x2={x(0)}
+				y2={y(forecastSeats!)}
+				stroke={color(OWN)}
+				strokeWidth={1.5}
+				strokeDasharray="4 4"
+			/>
+			<Polyline
+				points={through(soFar, "sold")}
+				fill="none"
+				stroke={color(OWN)}
+				strokeWidth={2.5}
+				strokeLinejoin="round"
+			/>
 			<Circle cx={now.x} cy={now.y} r={4} fill={color(OWN)} />
 		</Svg>
 	);

@@ -40,7 +40,9 @@ export const PlannerDayCards = ({ row, onTripPress }: PlannerRowProps): ReactEle
 				<Row wrap gap={6}>
 					<PaceTag mark={trip.mark} />
 					{trip.isFestival && <Tag label="Festival day" icon="sparkles" />}
-					{describeOffersOn(trip) !== "" && <Tag label={describeOffersOn(trip)} tone="primary" icon="pricetag-outline" />}
+					{describeOffersOn(trip) !== "" && (
+						<Tag label={describeOffersOn(trip)} tone="primary" icon="pricetag-outline" />
+					)}
 				</Row>
 			</Card>
 		))}

@@ -28,7 +28,8 @@ const LEGEND: Record<string, Look> = {
 	"Festival day": FESTIVAL,
 };
 
-const Mark = ({ icon, tone }: Look): ReactElement | null => (icon ? <Icon name={icon} tone={tone} size={14} /> : null);
+const Mark = ({ icon, tone }: Look): ReactElement | null =>
+	icon ? <Icon name={icon} tone={tone} size={14} /> : null;
 
 /** The legend, and the days over their columns. */
 export const PlannerHeading = ({ days }: { days: Day[] }): ReactElement => {
@@ -109,7 +110,11 @@ export interface PlannerRowProps {
 }
 
 /** One route across the days. */
-export const PlannerGridRow = ({ row, days, onTripPress }: PlannerRowProps & { days: Day[] }): ReactElement => {
+export const PlannerGridRow = ({
+	row,
+	days,
+	onTripPress,
+}: PlannerRowProps & { days: Day[] }): ReactElement => {
 	const styles = useStyles(themedStyles);
 	const showsTime = new Set(row.trips.map(({ departAt }) => formatClock(departAt))).size > 1;
 	return (

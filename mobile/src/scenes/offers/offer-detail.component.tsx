@@ -1,6 +1,7 @@
 import {
 	type OfferDetail,
 	offerEndpoints,
+	type OfferPause,
 	type OfferSwitch,
 	type OfferTrip,
 } from "@bus-console/domain/contract/offers";
@@ -19,19 +20,21 @@ import { LoadedScreen, Screen } from "@/components/screen.component";
 import { confirm, showActions } from "@/components/sheet/prompts.component";
 
 import { OfferOverview } from "@/layouts/offers/offer-overview.component";
-import { OfferTripRow, SwitchCard } from "@/layouts/offers/offer-trip.component";
+import { HistoryCard, OfferTripRow } from "@/layouts/offers/offer-trip.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { usePagedQuery } from "@/store/use-paged-query";
 import { useQuery } from "@/store/use-query";
 
+import { confirmRunning } from "./confirm-running";
 import { useStandingActions } from "./use-standing-actions";
 
 const TABS = optionsOf({ trips: "Coming trips", history: "Switch history" });
 const KEPT_LIVE = { pollMs: 10_000 };
 
-const useMainAction = ({ id, status, archived }: OfferDetail): Action | undefined => {
+const useMainAction = (offer: OfferDetail): Action | undefined => {
+	const { id, status, archived } = offer;
 	const update = useMutation(offerEndpoints.update);
 	const change = (
 		label: string,
@@ -47,8 +50,15 @@ const useMainAction = ({ id, status, archived }: OfferDetail): Action | undefine
 	if (!useCan(offerEndpoints.update)) return undefined;
 	if (archived) return change("Restore", "arrow-undo-outline", { archived: false }, "Offer restored");
 	if (status === "expired") return undefined;
+	const run = change("Run this offer", "play-outline", { status: "active" }, "Offer is running");
 	if (status === "draft")
-		return change("Run this offer", "play-outline", { status: "active" }, "Offer is running");
+		return {
+			...run,
+			onPress: () =>
+				attempt(
+					async () => (await confirmRunning({ ...offer, offerId: id }, "Run it anyway")) && run.onPress(),
+				),
+		};
 	if (status === "paused") return change("Resume", "play-outline", { status: "active" }, "Offer resumed");
 	return change("Pause", "pause-outline", { status: "paused" }, "Offer paused");
 };
@@ -58,7 +68,7 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 	const navigation = useNavigation();
 	const [tab, setTab] = useState<"trips" | "history">("trips");
 	const trips = usePagedQuery(offerEndpoints.trips, { id }, tab === "trips" ? KEPT_LIVE : {});
-	const history = usePagedQuery(offerEndpoints.switches, tab === "history" ? { id } : null, KEPT_LIVE);
+	const history = usePagedQuery(offerEndpoints.history, tab === "history" ? { id } : null, KEPT_LIVE);
 	const archive = useMutation(offerEndpoints.archive);
 	const canEdit = useCan(offerEndpoints.update);
 	const mainAction = useMainAction(offer);
@@ -69,7 +79,7 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 	const onTripPress = (trip: OfferTrip): void =>
 		tripActions(
 			tripLabel(trip),
-			{ offerId: id, tripId: trip.tripId, isPaused: trip.isPausedForTrip },
+			{ offerId: id, tripId: trip.tripId, standing: trip },
 			{ label: "Open the trip", icon: "bus-outline", onPress: () => openTrip(trip) },
 		);
 	const onArchivePress = async (): Promise<void> => {
@@ -112,7 +122,7 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 				canEdit && { label: "More actions", icon: "ellipsis-horizontal", onPress: onMorePress },
 			]}
 		>
-			<PagedList<OfferTrip | OfferSwitch>
+			<PagedList<OfferTrip | OfferSwitch | OfferPause>
 				query={tab === "trips" ? trips : history}
 				header={
 					<>
@@ -121,13 +131,14 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 							seats={trips.data?.[0]?.seats ?? COMMON_SEATS}
 							mainAction={mainAction}
 							onBookingsPress={() => navigation.navigate("Bookings", { offerId: id })}
+							onComparePress={() => navigation.navigate("OfferResults", { id })}
 						/>
 						<FilterChips label="Show" options={TABS} value={tab} onChange={setTab} />
 					</>
 				}
 				renderItem={(item) =>
-					"cause" in item ? (
-						<SwitchCard entry={item} onPress={() => openTrip(item)} />
+					"at" in item ? (
+						<HistoryCard entry={item} onTripPress={openTrip} />
 					) : (
 						<Card onPress={() => onTripPress(item)}>
 							<OfferTripRow trip={item} />
@@ -145,8 +156,8 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 								icon: "swap-horizontal-outline",
 								title: "It has not switched yet",
 								message: switchesItself(offer)
-									? "Each switch is listed here with its time, occupancy and cause."
-									: "This type never switches itself. A pause for one trip is listed here.",
+									? "Each switch is listed here with its time, occupancy and cause, and so are pauses and resumes."
+									: "This type never switches itself. Pauses and resumes are listed here.",
 							}
 				}
 			/>
@@ -154,8 +165,9 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 	);
 };
 
-export const OfferDetailScene = ({ route }: SceneProps<"OfferDetail">): ReactElement => (
+const OfferDetailScene = ({ route }: SceneProps<"OfferDetail">): ReactElement => (
 	<LoadedScreen title="Offer" query={useQuery(offerEndpoints.read, { id: route.params.id }, KEPT_LIVE)}>
 		{(offer) => <OfferBoard key={offer.id} offer={offer} />}
 	</LoadedScreen>
 );
+export default OfferDetailScene;

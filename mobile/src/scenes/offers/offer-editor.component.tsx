@@ -1,17 +1,15 @@
 import { addDays, type Day, dayOf } from "@bus-console/domain/calendar";
 import {
-	type Offer,
+	type OfferDetail,
 	offerEndpoints,
 	type OfferInput,
 	offerInput,
 	type OfferTrial,
 	offerTrialInput,
-	type OfferType,
 } from "@bus-console/domain/contract/offers";
-
+import { describeArchivedRoutes } from "@bus-console/domain/offers/describe";
 import { thresholdOrderProblem } from "@bus-console/domain/offers/problems";
-
-import { switchesItself, termsOf, termsView, valueKindOf } from "@bus-console/domain/offers/terms";
+import { termsOf, termsView, valueKindOf } from "@bus-console/domain/offers/terms";
 import { type ReactElement, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -19,24 +17,25 @@ import { Card } from "@/components/card.component";
 import { ChoiceField, optionsOf } from "@/components/form/choice-field.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { useSettled } from "@/components/form/search-box.component";
-
+import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
-
 import { Text } from "@/components/text.component";
 import { FormWithPreview } from "@/layouts/offers/form-with-preview.component";
 import { OfferForm } from "@/layouts/offers/offer-form.component";
-
 import { StartingPoints } from "@/layouts/offers/starting-points.component";
 import type { SceneProps } from "@/scenes/shared/screens";
-import { useEditor } from "@/scenes/shared/use-editor";
+import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
 import { useRouteOptions } from "@/scenes/shared/use-options";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
-import { OfferTrialCards } from "./offer-trial-cards.component";
+import { confirmRunning } from "./confirm-running";
+import { PreviewCard } from "./preview-card.component";
+import { ReplayCard } from "./replay-card.component";
+import { SuggestedThresholds } from "./suggested-thresholds.component";
+import { NO_SWITCH, useOfferFilling } from "./use-offer-filling";
 
 const AFTER_SAVING = optionsOf({ active: "Run it", draft: "Keep as a draft" });
-const NO_SWITCH = { windowHours: null, startOccPct: null, stopOccPct: null };
 
 const blankOffer = (today: Day): Partial<OfferInput> => ({
 	name: "",
@@ -50,57 +49,61 @@ const blankOffer = (today: Day): Partial<OfferInput> => ({
 	validTo: addDays(today, 30),
 	weekdays: [],
 	blackoutDates: [],
+	skipFestivalDays: false,
 	...NO_SWITCH,
 	status: "active",
 });
 
 const valuesOf = (offer: OfferInput): OfferInput => ({ name: offer.name, ...termsView(termsOf(offer)) });
 
+const valuesOfCopy = (offer: OfferDetail): OfferInput => ({
+	...valuesOf(offer),
+	name: `${offer.name.slice(0, 73)} (copy)`,
+	status: offer.status === "draft" ? "draft" : "active",
+});
+
 interface OfferEditorProps extends Pick<SceneProps<"OfferEditor">, "navigation"> {
-	offer?: Offer;
-	copyOf?: Offer;
+	offer?: OfferDetail;
+	copyOf?: OfferDetail;
+	/** For a new offer that was opened from one route and day. */
+	scope?: Partial<OfferInput>;
 }
 
-const OfferEditor = ({ navigation, offer, copyOf }: OfferEditorProps): ReactElement => {
+const OfferEditor = ({ navigation, offer, copyOf, scope = {} }: OfferEditorProps): ReactElement => {
 	const [today] = useState(() => dayOf(Date.now()));
 	const [create, update] = [useMutation(offerEndpoints.create), useMutation(offerEndpoints.update)];
-	const routeOptions = useRouteOptions();
+	const archivedRoutes = (offer ?? copyOf)?.archivedRoutes ?? [];
+	const routeOptions = useRouteOptions()?.concat(
+		archivedRoutes.map(({ id, label }) => ({ value: id, label: `${label} (archived)` })),
+	);
 	const isUnpublished = !offer || (offer.status === "draft" && !offer.archived);
-	const editor = useEditor<OfferInput, OfferInput, Offer>({
+	const editor = useEditor<OfferInput, OfferInput, OfferDetail>({
 		schema: offerInput,
 		defaultValues: offer
 			? { ...valuesOf(offer), status: isUnpublished ? "draft" : undefined }
-			: {
-					...blankOffer(today),
-					...(copyOf && { ...valuesOf(copyOf), name: `${copyOf.name.slice(0, 73)} (copy)` }),
-				},
+			: { ...blankOffer(today), ...scope, ...(copyOf && valuesOfCopy(copyOf)) },
 		updatedAt: offer?.updatedAt,
 		savedMessage: ({ status }) => (status === "draft" ? "Draft saved" : "Offer saved"),
-		save: (body, version) =>
-			offer ? update({ id: offer.id, body: { ...body, ...version } }) : create({ body }),
+		save: async (body, version, changes) => {
+			const isRenaming = offer && Object.keys(changes).every((field) => field === "name");
+			const mayBeSlip = body.status !== "draft" && !isRenaming;
+			if (mayBeSlip && !(await confirmRunning({ ...body, offerId: offer?.id }, "Save anyway")))
+				throw NOT_SAVED;
+			return offer ? update({ id: offer.id, body: { ...changes, ...version } }) : create({ body });
+		},
 		onSaved: ({ id }) =>
 			offer ? navigation.popTo("OfferDetail", { id }) : navigation.replace("OfferDetail", { id }),
 	});
 	const { form, control } = editor;
 	const values = useWatch({ control }) as OfferInput;
+	const { fill, onKindChange, onStartingPointChoose } = useOfferFilling(form, scope);
 
-	const fill = (changes: Partial<OfferInput>): void => {
-		for (const [name, value] of Object.entries(changes))
-			form.setValue(name as keyof OfferInput, value, { shouldDirty: true });
-		if (form.formState.isSubmitted) void form.trigger();
-	};
-	// Fields that go out of view are emptied, so that a mistake in one cannot block the save.
-	const onTypeChange = (type: OfferType): void =>
-		fill({ type, valueKind: valueKindOf({ ...values, type }), ...(!switchesItself({ type }) && NO_SWITCH) });
-	const isFlat = valueKindOf(values) === "flat";
-	useEffect(() => {
-		if (isFlat) form.setValue("maxDiscount", null);
-	}, [form, isFlat]);
 	// These mistakes lie between two fields, so mending either one must clear the message.
 	const isMisordered = Boolean(thresholdOrderProblem(values.startOccPct, values.stopOccPct));
+	const valueKind = valueKindOf(values);
 	useEffect(() => {
 		if (form.formState.isSubmitted) void form.trigger();
-	}, [form, isMisordered, isFlat, values.validFrom]);
+	}, [form, isMisordered, valueKind, values.validFrom]);
 
 	const checked = offerTrialInput.safeParse({ ...values, offerId: offer?.id });
 	const trial = checked.data;
@@ -108,38 +111,43 @@ const OfferEditor = ({ navigation, offer, copyOf }: OfferEditorProps): ReactElem
 	const preview = useQuery(
 		offerEndpoints.preview,
 		settled ? { body: JSON.parse(settled) as OfferTrial } : null,
-		{
-			isFleeting: true,
-			keepPrevious: true,
-		},
+		{ isFleeting: true, keepPrevious: true },
 	);
-	const trialCards = trial ? (
-		<OfferTrialCards {...{ trial, preview, routeOptions }} running={isUnpublished ? undefined : offer} />
+	const previewCard = trial ? (
+		<PreviewCard
+			{...{ trial, preview, routeOptions }}
+			isDraft={values.status === "draft"}
+			running={isUnpublished ? undefined : offer}
+		/>
 	) : (
 		<Card title="Preview">
 			<Text tone="hint">{`${checked.error?.issues[0]?.message}. The preview then runs on your coming trips.`}</Text>
 		</Card>
 	);
+	const archivedWarning = describeArchivedRoutes(values.routeIds ?? [], archivedRoutes);
+	const warnings = archivedWarning ? [archivedWarning] : ((trial && preview.data?.warnings) ?? []);
 
 	return (
 		<Screen
 			title={offer ? "Edit offer" : "New offer"}
-			footer={<SaveBar editor={editor} label="Save offer" />}
+			footer={
+				<>
+					{warnings.length > 0 && !editor.problem && <Notice tone="warning" message={warnings.join(" ")} />}
+					<SaveBar editor={editor} label="Save offer" />
+				</>
+			}
 			body="fill"
 		>
-			<FormWithPreview preview={trialCards}>
-				{!offer && !copyOf && (
-					<StartingPoints
-						today={today}
-						onChoose={(point) => fill({ ...valuesOf(point), routeIds: values.routeIds })}
-					/>
-				)}
+			<FormWithPreview preview={previewCard}>
+				{!offer && !copyOf && <StartingPoints today={today} onChoose={onStartingPointChoose} />}
 				<OfferForm
 					control={control}
 					today={today}
 					routeOptions={routeOptions}
 					preview={trial && preview.data}
-					onTypeChange={onTypeChange}
+					suggestion={<SuggestedThresholds values={values} onUse={fill} />}
+					replays={<ReplayCard trial={trial} onUse={fill} />}
+					onKindChange={onKindChange}
 				/>
 				{isUnpublished && (
 					<Card>
@@ -151,11 +159,16 @@ const OfferEditor = ({ navigation, offer, copyOf }: OfferEditorProps): ReactElem
 	);
 };
 
-export const OfferEditorScene = ({ navigation, route }: SceneProps<"OfferEditor">): ReactElement => {
-	const { id, copyOf } = route.params ?? {};
+const OfferEditorScene = ({ navigation, route }: SceneProps<"OfferEditor">): ReactElement => {
+	const { id, copyOf, routeId, day } = route.params ?? {};
 	const source = id ?? copyOf;
 	const query = useQuery(offerEndpoints.read, source ? { id: source } : null, { fresh: true });
-	if (!source) return <OfferEditor navigation={navigation} />;
+	// The day was chosen, so it is not skipped even if it is a festival.
+	const scope =
+		routeId && day
+			? { routeIds: [routeId], validFrom: day, validTo: day, skipFestivalDays: false }
+			: undefined;
+	if (!source) return <OfferEditor navigation={navigation} scope={scope} />;
 	return (
 		<LoadedScreen title="Offer" query={query}>
 			{(offer) => (
@@ -164,3 +177,4 @@ export const OfferEditorScene = ({ navigation, route }: SceneProps<"OfferEditor"
 		</LoadedScreen>
 	);
 };
+export default OfferEditorScene;

@@ -38,7 +38,14 @@ export const OfferListScene = ({ navigation }: SceneProps<"Offers">): ReactEleme
 		} as const);
 
 	return (
-		<Screen title="Offers" body="fill" actions={[add]}>
+		<Screen
+			title="Offers"
+			body="fill"
+			actions={[
+				{ label: "Planner", icon: "trending-up-outline", onPress: () => navigation.navigate("Planner") },
+				add,
+			]}
+		>
 			<PagedList
 				query={offers}
 				header={

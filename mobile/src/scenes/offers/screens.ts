@@ -1,21 +1,27 @@
 import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
+import { lazy } from "react";
 
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
-import { OfferDetailScene } from "./offer-detail.component";
-import { OfferEditorScene } from "./offer-editor.component";
 import { OfferListScene } from "./offer-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		Offers: undefined;
 		OfferDetail: { id: string };
-		OfferEditor: { id?: string; copyOf?: string } | undefined;
+		OfferResults: { id: string };
+		/** With `routeId` and `day`, a new offer for just those. */
+		OfferEditor: { id?: string; copyOf?: string; routeId?: string; day?: string } | undefined;
 	}
 }
+
+const OfferEditorScene = lazy(() => import("./offer-editor.component"));
+const OfferDetailScene = lazy(() => import("./offer-detail.component"));
+const OfferResultsScene = lazy(() => import("./offer-results.component"));
 
 export const offerScreens: ScreenEntry[] = [
 	screen("Offers", "offers", OFFICE, OfferListScene),
 	screen("OfferEditor", "offers/edit/:id?", ADMIN, OfferEditorScene),
 	screen("OfferDetail", "offers/:id", OFFICE, OfferDetailScene),
+	screen("OfferResults", "offers/:id/results", OFFICE, OfferResultsScene),
 ];

@@ -44,7 +44,7 @@ export const TripOffersCard = ({ trip }: { trip: Pick<Trip, "id" | "state"> }): 
 									onPress={() =>
 										offerActions(
 											offer.name,
-											{ offerId: offer.id, tripId: trip.id, isPaused: offer.isPausedForTrip },
+											{ offerId: offer.id, tripId: trip.id, standing: offer },
 											{
 												label: "Open the offer",
 												icon: "pricetag-outline",

@@ -1,4 +1,4 @@
-import { offerEndpoints } from "@bus-console/domain/contract/offers";
+import { offerEndpoints, type StandingView } from "@bus-console/domain/contract/offers";
 
 import type { Action } from "@/components/button.component";
 import { attempt } from "@/components/flash.component";
@@ -9,27 +9,36 @@ import { useMutation } from "@/store/use-mutation";
 interface Pairing {
 	offerId: string;
 	tripId: string;
-	isPaused: boolean;
+	standing: StandingView;
 }
 
 /** What a press on one offer of one trip does. Those who cannot pause it go straight to `open`. */
 export const useStandingActions = (): ((title: string, pairing: Pairing, open: Action) => void) => {
 	const canPause = useCan(offerEndpoints.pauseForTrip);
 	const pauseForTrip = useMutation(offerEndpoints.pauseForTrip);
-	return (title, { offerId, tripId, isPaused }, open) => {
+	return (title, { offerId, tripId, standing: { isPausedForTrip, isOnIfResumed } }, open) => {
 		if (!canPause) return void open.onPress();
+		const send = (paused: boolean, done: string) => (): Promise<boolean> =>
+			attempt(() => pauseForTrip({ id: offerId, body: { tripId, paused } }), done);
+		const ofThisTrip = { detail: "The offer's other trips stay as they are", edits: true };
 		showActions(title, [
 			open,
-			{
-				label: isPaused ? "Resume for this trip" : "Pause for this trip",
-				detail: "The offer's other trips stay as they are",
-				icon: isPaused ? "play-circle-outline" : "pause-circle-outline",
-				edits: true,
-				onPress: () =>
-					attempt(
-						() => pauseForTrip({ id: offerId, body: { tripId, paused: !isPaused } }),
-						isPaused ? "Offer resumed for that trip" : "Offer paused for that trip",
-					),
+			(isPausedForTrip || isOnIfResumed) && {
+				...ofThisTrip,
+				label: isPausedForTrip ? "Resume for this trip" : "Switch on again for this trip",
+				icon: "play-circle-outline",
+				onPress: send(
+					false,
+					isOnIfResumed
+						? "The offer is on for that trip"
+						: "No longer paused for that trip, but it is not on now",
+				),
+			},
+			!isPausedForTrip && {
+				...ofThisTrip,
+				label: "Pause for this trip",
+				icon: "pause-circle-outline",
+				onPress: send(true, "Offer paused for that trip"),
 			},
 		]);
 	};

@@ -1,6 +1,11 @@
 import { addDays, type Day, dayOf, eachDay, formatDay } from "@bus-console/domain/calendar";
 import { offerEndpoints } from "@bus-console/domain/contract/offers";
-import { paceEndpoints, PLANNER_DAYS, type PlannedTrip, type PlannerRow } from "@bus-console/domain/contract/pace";
+import {
+	paceEndpoints,
+	PLANNER_DAYS,
+	type PlannedTrip,
+	type PlannerRow,
+} from "@bus-console/domain/contract/pace";
 import { tripLabel } from "@bus-console/domain/contract/trips";
 import { formatRupees } from "@bus-console/domain/money";
 import { describeOffersOn, describePace } from "@bus-console/domain/pace/describe";
@@ -49,7 +54,9 @@ const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 				icon: "cash-outline",
 				edits: isAdmin,
 				onPress: () =>
-					isAdmin ? navigation.navigate("FareRuleEditor", place) : navigation.navigate("RouteFares", { routeId: row.id }),
+					isAdmin
+						? navigation.navigate("FareRuleEditor", place)
+						: navigation.navigate("RouteFares", { routeId: row.id }),
 			},
 			isAdmin && {
 				label: "New offer for this route and day",
@@ -74,7 +81,10 @@ const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 						) : (
 							<FilterChips
 								label="Day"
-								options={days.map((value) => ({ value, label: value === today ? "Today" : formatDay(value, "EEE d") }))}
+								options={days.map((value) => ({
+									value,
+									label: value === today ? "Today" : formatDay(value, "EEE d"),
+								}))}
 								value={day}
 								onChange={setChosenDay}
 							/>
@@ -93,8 +103,11 @@ const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 						? { icon: "search-outline", title: "No route with trips on sale matches" }
 						: {
 								icon: "calendar-outline",
-								title: isWide ? `No trips on sale in the next ${PLANNER_DAYS} days` : "No trips on sale on this day",
-								message: "Each trip that you schedule appears here with its fare, seats sold, pace and offers.",
+								title: isWide
+									? `No trips on sale in the next ${PLANNER_DAYS} days`
+									: "No trips on sale on this day",
+								message:
+									"Each trip that you schedule appears here with its fare, seats sold, pace and offers.",
 								action: {
 									label: "Schedule a trip",
 									edits: true,

@@ -19,6 +19,7 @@ export const MODULES = [
 	{ name: "Trips", icon: "calendar-outline", roles: OFFICE },
 	{ name: "Live", icon: "navigate-outline", roles: OFFICE },
 	{ name: "Offers", icon: "pricetags-outline", roles: OFFICE },
+	{ name: "Planner", icon: "trending-up-outline", roles: OFFICE },
 	{ name: "Routes", icon: "git-branch-outline", roles: OFFICE },
 	{ name: "Buses", icon: "bus-outline", roles: OFFICE },
 	{ name: "Bookings", icon: "ticket-outline", roles: OFFICE },

@@ -17,6 +17,7 @@ import { OccupancyCard, TripSummary } from "@/layouts/trips/trip-summary.compone
 import { TripFareCard } from "@/scenes/fares/trip-fare-card.component";
 import { TripTrackingCard } from "@/scenes/live/trip-tracking-card.component";
 import { TripOffersCard } from "@/scenes/offers/trip-offers-card.component";
+import { TripPaceCard } from "@/scenes/pace/trip-pace-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
@@ -123,6 +124,7 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 					<TripSummary trip={trip} />
 					<OccupancyCard trip={trip} />
 					{hasStarted && <TripTrackingCard trip={trip} />}
+					<TripPaceCard trip={trip} />
 					<TripOffersCard trip={trip} />
 					<TripFareCard trip={trip} />
 				</>

@@ -56,6 +56,7 @@ const bookingFor = async (
 		quotedTotal: ticket.total,
 		offerId: ticket.offerId,
 		discount: ticket.discount,
+		nextBestDiscount: ticket.nextBestDiscount,
 		steps: ticket.steps,
 	};
 };

@@ -1,36 +1,23 @@
-import { toIso } from "@bus-console/domain/calendar";
 import { offerEndpoints, STANDING_STATES } from "@bus-console/domain/contract/offers";
-import { occupancyPct } from "@bus-console/domain/occupancy";
 import { standingOf } from "@bus-console/domain/offers/standing";
+import { isInForce, resumedOn } from "@bus-console/domain/offers/switches";
 import { covers } from "@bus-console/domain/offers/terms";
-import { and, eq } from "drizzle-orm";
+import { and } from "drizzle-orm";
 
-import { keyset } from "../../platform/database/keyset";
 import { referencedRows } from "../../platform/database/tenancy";
 import { invalid } from "../../platform/errors";
 import { route } from "../../platform/http/route";
-import { byDeparture, readTrip } from "../../1-records/queries/trips";
-import { offerSwitches } from "../../1-records/tables/offers";
-import { routePlans } from "../../1-records/tables/routes";
+import { readTrip } from "../../1-records/queries/trips";
 import { trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
-import { findOfferedTrips, isOpenFrom, mayBeCovered } from "../../2-pricing/offered-trips";
+import { isCovered, isOpenFrom, readOfferedPage } from "../../2-pricing/offered-trips";
 import { changeTrip } from "../../3-trip-changes/change-trips";
 import { readOffer } from "./queries";
 import { offerTripViews } from "./trip-views";
 
-const latestFirst = keyset<{ entry: { at: number; id: string } }>({
-	by: [offerSwitches.at, offerSwitches.id],
-	keyOf: ({ entry }) => [entry.at, entry.id],
-	updatedAt: offerSwitches.at,
-	descending: true,
-});
-
 const tripsOfOffer = route(offerEndpoints.trips, async ({ db, actor, params, query, now }) => {
 	const offer = await readOffer(db, params.id);
-	const which = and(isOpenFrom(actor, now), mayBeCovered(offer), byDeparture.where(query));
-	const covered = await findOfferedTrips(db, which, (trip) => covers(offer, trip), query.limit + 1);
-	const page = byDeparture.page(covered, query, (trip) => trip);
+	const page = await readOfferedPage(db, and(isOpenFrom(actor, now), isCovered(offer)), query);
 	return {
 		...page,
 		items: await offerTripViews(db, offer, await loadCurrentOffers(db, actor, now), page.items, now),
@@ -41,7 +28,7 @@ const offersOfTrip = route(offerEndpoints.ofTrip, async ({ db, actor, params, no
 	const trip = await readTrip(db, params.id);
 	const current = await loadCurrentOffers(db, actor, now);
 	const items = current
-		.filter((offer) => offer.setting === "active" && covers(offer, trip))
+		.filter((offer) => covers(offer, trip))
 		.map((offer) => ({
 			id: offer.id,
 			name: offer.name,
@@ -56,35 +43,6 @@ const offersOfTrip = route(offerEndpoints.ofTrip, async ({ db, actor, params, no
 	return { items };
 });
 
-const history = route(offerEndpoints.switches, async ({ db, params, query }) => {
-	const rows = await db
-		.select({
-			entry: offerSwitches,
-			origin: routePlans.origin,
-			destination: routePlans.destination,
-			departAt: trips.departAt,
-		})
-		.from(offerSwitches)
-		.innerJoin(trips, eq(trips.id, offerSwitches.tripId))
-		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
-		.where(and(eq(offerSwitches.offerId, params.id), latestFirst.where(query)))
-		.orderBy(...latestFirst.order)
-		.limit(query.limit + 1);
-	return latestFirst.page(
-		rows,
-		query,
-		({ entry: { operatorId, offerId, action, at, ...entry }, departAt, ...names }) => ({
-			...entry,
-			tripId: entry.tripId!,
-			...names,
-			departAt: toIso(departAt),
-			occupancyPct: occupancyPct(entry),
-			at: toIso(at),
-			updatedAt: toIso(at),
-		}),
-	);
-});
-
 const pauseForTrip = route(
 	offerEndpoints.pauseForTrip,
 	async ({ db, actor, params, body: { tripId, paused }, now }) => {
@@ -96,12 +54,14 @@ const pauseForTrip = route(
 		});
 		const offer = await readOffer(db, params.id);
 		await changeTrip(db, tripId, { now, cause: "by_hand" }, (trip) => {
-			if (trip.pausedOfferIds.includes(offer.id) === paused) return undefined;
-			if (paused && !covers(offer, trip)) throw invalid({ tripId: "This offer does not cover that trip" });
-			const others = trip.pausedOfferIds.filter((id) => id !== offer.id);
-			return { set: { pausedOfferIds: paused ? [...others, offer.id] : others } };
+			const isPaused = trip.pausedOfferIds.includes(offer.id);
+			if (paused && !isPaused && !covers(offer, trip))
+				throw invalid({ tripId: "This offer does not cover that trip" });
+			const wouldComeOn = !isInForce(offer, trip, now) && isInForce(offer, resumedOn(trip, offer), now);
+			const hasEffect = paused ? !isPaused : isPaused || wouldComeOn;
+			return hasEffect ? { byHand: { offer, action: paused ? "paused" : "resumed" } } : undefined;
 		});
 	},
 );
 
-export const boardRoutes = [tripsOfOffer, offersOfTrip, history, pauseForTrip];
+export const boardRoutes = [tripsOfOffer, offersOfTrip, pauseForTrip];

@@ -13,21 +13,25 @@ import { isOpenTripOfFleet, trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
 import { findOfferedTrips, isOpenFrom } from "../../2-pricing/offered-trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
+import { tripsSteppedAtOnce } from "../../3-trip-changes/switches";
 import { LONGEST_RUN } from "./save";
 import { readStatusCounts } from "./switch-counts";
 
+const TRIPS_PER_READ = 1000;
 const TRIPS_PER_SLICE = 100;
 
 /** The trips are found without locks, so a run that has nothing to change holds up no sale. */
 const stepTrips = async ({ database, clock }: Services, tenant: Tenant): Promise<void> => {
 	const now = clock();
 	const automatic = (await loadCurrentOffers(database.db, tenant, now)).filter(switchesItself);
+	const atOnce = tripsSteppedAtOnce(automatic);
 	const behind = await findOfferedTrips(
 		database.db,
 		and(ownedBy(trips, tenant), isOpenTripOfFleet, automatic.length > 0 ? undefined : ne(trips.switches, {})),
 		(trip) => !areSameSwitches(trip.switches, stepSwitches(automatic, trip, now)),
+		Math.min(TRIPS_PER_READ, 10 * atOnce),
 	);
-	await eachSlice(behind, TRIPS_PER_SLICE, (slice) =>
+	await eachSlice(behind, Math.min(TRIPS_PER_SLICE, atOnce), (slice) =>
 		database.transaction((db) => changeTrips(db, isAmong(slice), { now: clock() }, toEach())),
 	);
 };
@@ -40,10 +44,11 @@ const touchChangedStatuses = async ({ database, clock }: Services, tenant: Tenan
 		.from(offers)
 		.where(and(ownedBy(offers, tenant), mayStillChange));
 	const counts = await readStatusCounts(database.db, tenant, rows, now);
-	for (const row of rows) {
-		const status = statusOf(row, counts.get(row.id), now);
-		if (status === row.statusInFeed) continue;
-		await database.transaction(async (db) => {
+	const changed = rows
+		.map((row) => ({ row, status: statusOf(row, counts.get(row.id), now) }))
+		.filter(({ row, status }) => status !== row.statusInFeed);
+	await eachInTurn(changed, ({ row, status }) =>
+		database.transaction(async (db) => {
 			// A bus that left before midnight is still selling, and has just lost the offer.
 			if (status === "expired")
 				await changeTrips(
@@ -56,8 +61,8 @@ const touchChangedStatuses = async ({ database, clock }: Services, tenant: Tenan
 				.update(offers)
 				.set({ statusInFeed: status, ...touched(offers, now) })
 				.where(and(eq(offers.id, row.id), eq(offers.editedAt, row.editedAt)));
-		});
-	}
+		}),
+	);
 };
 
 export const stepOffers: Job = {

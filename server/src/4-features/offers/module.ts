@@ -12,9 +12,11 @@ import { type Call, route, type Route } from "../../platform/http/route";
 import { type OfferRow, offers } from "../../1-records/tables/offers";
 import { isUnexpired } from "../../2-pricing/current-offers";
 import { boardRoutes } from "./board";
+import { historyRoutes, pruneHistory } from "./history";
 import { stepOffers } from "./job";
 import { offerDetailViews, offerIdsWithStatus, readOffer } from "./queries";
 import { finishRefreshes, refreshTrips } from "./refresh";
+import { offerResultsRoute } from "./results";
 import { changeOffer, createOffer } from "./save";
 import { trialRoutes } from "./trials";
 
@@ -99,6 +101,16 @@ const archive = saving(offerEndpoints.archive, async ({ db, actor, params, now }
 });
 
 export const offersModule: Module = {
-	routes: [list, create, read, update, archive, ...trialRoutes, ...boardRoutes],
-	jobs: [stepOffers, finishRefreshes],
+	routes: [
+		list,
+		create,
+		read,
+		update,
+		archive,
+		offerResultsRoute,
+		...trialRoutes,
+		...boardRoutes,
+		...historyRoutes,
+	],
+	jobs: [stepOffers, finishRefreshes, pruneHistory],
 };

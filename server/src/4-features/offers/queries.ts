@@ -16,6 +16,7 @@ import { isAmong } from "../../1-records/queries/trips";
 import { offerResults, type OfferRow, offers } from "../../1-records/tables/offers";
 import { type CurrentOffers, loadCurrentOffers } from "../../2-pricing/current-offers";
 import { readOfferedTrips } from "../../2-pricing/offered-trips";
+import { readArchivedRoutes } from "./archived-routes";
 import { readStatusCounts, readSwitchCounts, type SwitchCounts } from "./switch-counts";
 
 export const readOffer = async (db: Db, id: string): Promise<OfferRow> =>
@@ -60,6 +61,7 @@ export const offerDetailViews = async (
 	now: Instant,
 ): Promise<OfferDetail[]> => {
 	const counts = await readSwitchCounts(db, tenant, rows, now);
+	const archived = await readArchivedRoutes(db, rows);
 	const totals = await db
 		.select()
 		.from(offerResults)
@@ -71,9 +73,13 @@ export const offerDetailViews = async (
 		);
 	return (await viewsWith(db, rows, counts, now)).map((view) => {
 		const { seats = 0, revenue = 0, discount = 0 } = totals.find(({ offerId }) => offerId === view.id) ?? {};
+		const count = counts.get(view.id);
 		return {
 			...view,
-			switches: counts.get(view.id) ?? null,
+			archivedRoutes: view.routeIds.flatMap((id) =>
+				archived.has(id) ? { id, label: archived.get(id)! } : [],
+			),
+			switches: typeof count === "object" ? count : null,
 			results: { seats, revenue: toRupees(revenue), discount: toRupees(discount) },
 		};
 	});

@@ -1,5 +1,5 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import { covers, type Terms } from "@bus-console/domain/offers/terms";
+import type { Terms } from "@bus-console/domain/offers/terms";
 import { and, eq, or, sql } from "drizzle-orm";
 
 import { newId } from "../../platform/database/columns";
@@ -11,8 +11,10 @@ import { eachInTurn, inSlices } from "../../platform/slices";
 import { isAmong } from "../../1-records/queries/trips";
 import { offerRefreshes } from "../../1-records/tables/offers";
 import { isOpenTripOfFleet, trips } from "../../1-records/tables/trips";
-import { hasWindowOpened, mayBeCovered, readOfferedPage } from "../../2-pricing/offered-trips";
+import { loadCurrentOffers } from "../../2-pricing/current-offers";
+import { hasWindowOpened, isCovered, readOfferedPage } from "../../2-pricing/offered-trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
+import { tripsSteppedAtOnce } from "../../3-trip-changes/switches";
 
 const TRIPS_PER_SLICE = 100;
 /** The channel is promised a saved offer's 500 soonest trips at once, however slow the machine. */
@@ -38,17 +40,16 @@ const refreshSlice = async (db: Db, tenant: Tenant, now: Instant): Promise<boole
 	const [refresh] = await db.select().from(offerRefreshes).where(ownedBy(offerRefreshes, tenant));
 	if (!refresh) return false;
 	// A trip that has left the window is included, since the channel may not have been told yet.
-	const mayBeReached = refresh.terms.map((terms) => and(mayBeCovered(terms), hasWindowOpened(terms, now)));
+	const isReached = refresh.terms.map((terms) => and(isCovered(terms), hasWindowOpened(terms, now)));
 	const { items, nextCursor } = await readOfferedPage(
 		db,
-		and(ownedBy(trips, tenant), isOpenTripOfFleet, or(...mayBeReached)),
+		and(ownedBy(trips, tenant), isOpenTripOfFleet, or(...isReached)),
 		{
 			cursor: refresh.cursor ?? undefined,
-			limit: TRIPS_PER_SLICE,
+			limit: Math.min(TRIPS_PER_SLICE, tripsSteppedAtOnce(await loadCurrentOffers(db, tenant, now))),
 		},
 	);
-	const reached = items.filter((trip) => refresh.terms.some((terms) => covers(terms, trip)));
-	await changeTrips(db, isAmong(reached), { now }, toEach());
+	await changeTrips(db, isAmong(items), { now }, toEach());
 
 	// A save made meanwhile has changed the id, and starts again from the soonest trip.
 	const isSame = and(ownedBy(offerRefreshes, tenant), eq(offerRefreshes.id, refresh.id));

@@ -20,6 +20,7 @@ import { conflict, invalid, validated } from "../../platform/errors";
 import { type OfferRow, offers } from "../../1-records/tables/offers";
 import { routes } from "../../1-records/tables/routes";
 import { isUnexpired, renewOffersVersion } from "../../2-pricing/current-offers";
+import { recordPause } from "./history";
 import { readOffer } from "./queries";
 import { queueRefresh } from "./refresh";
 
@@ -30,7 +31,7 @@ export const LONGEST_RUN = MAX_DURATION_MIN * MINUTE + DAY;
 export const requireOwnRoutes = async (
 	db: Db,
 	tenant: Tenant,
-	terms: Terms,
+	terms: Pick<Terms, "routeIds">,
 	before?: Terms,
 ): Promise<void> => {
 	await referencedRows(db, tenant, {
@@ -110,7 +111,7 @@ export const changeOffer = async (
 	const setting = isArchived && wanted === "active" ? "paused" : wanted;
 	// A draft or an archived offer is not stepped, so it must not find its old switches when it comes back.
 	const isReset = resetsSwitches(before, terms) || isArchived || setting === "draft";
-	return saveOffer(db, tenant, { before: termsOf(termsView(before)), terms, now }, () =>
+	const offer = await saveOffer(db, tenant, { before: termsOf(termsView(before)), terms, now }, () =>
 		db
 			.update(offers)
 			.set({
@@ -125,4 +126,6 @@ export const changeOffer = async (
 			.where(eq(offers.id, id))
 			.returning(),
 	);
+	if ((setting === "active") !== (before.setting === "active")) await recordPause(db, offer, now);
+	return offer;
 };

@@ -7,9 +7,10 @@ import { type Db, only, rowsOf } from "../../platform/database/database";
 import type { Tenant } from "../../platform/database/tenancy";
 import { eachSlice } from "../../platform/slices";
 import type { OfferRow } from "../../1-records/tables/offers";
-import { hasWindowOpened, isOpenFrom, mayBeCovered } from "../../2-pricing/offered-trips";
+import { hasWindowOpened, isCovered, isOpenFrom } from "../../2-pricing/offered-trips";
+import { readArchivedRoutes } from "./archived-routes";
 
-export type SwitchCounts = Map<string, SwitchCount>;
+export type SwitchCounts = Map<string, SwitchCount | "no_routes">;
 type TripGroup = Parameters<typeof countSwitches>[1][number];
 
 const OFFERS_PER_READ = 10;
@@ -20,15 +21,21 @@ const groupsOf = (tenant: Tenant, offer: OfferRow, now: Instant, limit: number |
 	const which = and(
 		isOpenFrom(tenant, departuresInWindow(offer, now).first),
 		hasWindowOpened(offer, now),
-		mayBeCovered(offer),
+		isCovered(offer),
 	);
-	const skipsDays = offer.weekdays.length + offer.blackoutDates.length > 0;
 	return sql`(select coalesce(json_agg(groups), '[]') from (
 		select count(*) as "tripCount", ${offer.routeIds[0] ?? ""}::text as "routeId", min(travel_date) as "travelDate",
 			round(date_part('epoch', min(depart_at)) * 1000) as "departAt", 'scheduled' as state, seats, seats_sold as "seatsSold",
 			switches, paused_offer_ids as "pausedOfferIds"
 		from (select * from trips where ${which} ${limit ? sql`order by depart_at limit ${limit}` : sql``}) trips
-		group by seats, seats_sold, switches, paused_offer_ids ${skipsDays ? sql`, travel_date` : sql``}) groups)`;
+		group by seats, seats_sold, switches, paused_offer_ids) groups)`;
+};
+
+/** The running offers whose routes have all been archived. */
+const readRouteless = async (db: Db, rows: readonly OfferRow[]): Promise<OfferRow[]> => {
+	const scoped = rows.filter(({ setting, routeIds }) => setting === "active" && routeIds.length > 0);
+	const archived = await readArchivedRoutes(db, scoped);
+	return scoped.filter(({ routeIds }) => routeIds.every((id) => archived.has(id)));
 };
 
 /** For the running, self-switching offers among `rows`. With `limit`, only each one's soonest trips count. */
@@ -53,6 +60,7 @@ export const readSwitchCounts = async (
 		);
 		slice.forEach((offer, index) => counts.set(offer.id, countSwitches(offer, groups[index] ?? [], now)));
 	});
+	for (const { id } of await readRouteless(db, rows)) counts.set(id, "no_routes");
 	return counts;
 };
 
@@ -64,6 +72,9 @@ export const readStatusCounts = async (
 	now: Instant,
 ): Promise<SwitchCounts> => {
 	const soonest = await readSwitchCounts(db, tenant, rows, now, TRIPS_TRIED_FIRST);
-	const unproven = rows.filter(({ id }) => soonest.get(id)?.tripsOn === 0);
+	const unproven = rows.filter(({ id }) => {
+		const count = soonest.get(id);
+		return typeof count === "object" && count.tripsOn === 0;
+	});
 	return new Map([...soonest, ...(await readSwitchCounts(db, tenant, unproven, now))]);
 };

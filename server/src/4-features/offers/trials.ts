@@ -1,21 +1,31 @@
+import { dayOf } from "@bus-console/domain/calendar";
+import { offerAdviceEndpoints } from "@bus-console/domain/contract/offer-advice";
 import { offerEndpoints, type OfferTrial } from "@bus-console/domain/contract/offers";
 import { previewOffer } from "@bus-console/domain/offers/preview";
+import { suggestThresholds } from "@bus-console/domain/offers/suggestion";
 import { resetsSwitches } from "@bus-console/domain/offers/switches";
 import { type NamedTerms, termsOf } from "@bus-console/domain/offers/terms";
+import { RECENT_DAYS } from "@bus-console/domain/pace/history";
+import { and, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
-import { referencedRows, type Tenant } from "../../platform/database/tenancy";
+import { ownedBy, referencedRows, type Tenant } from "../../platform/database/tenancy";
 import { route } from "../../platform/http/route";
+import { idsOf, isOnRoutes } from "../../1-records/queries/trips";
 import { offers } from "../../1-records/tables/offers";
+import { trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
-import { findOfferedTrips, isOpenFrom } from "../../2-pricing/offered-trips";
+import { isFinished, leftSince, readCurves } from "../pace/finished-trips";
+import { readReach } from "./reach";
 import { replayOffer } from "./replay";
 import { requireOwnRoutes } from "./save";
 import { offerTripViews } from "./trip-views";
 
 const SAVES_NOTHING = { ownTransaction: true };
+/** Beyond this, a suggestion rests on a fixed sample. */
+const MOST_TRIPS_LEARNED_FROM = 1000;
 
-/** The terms as the running offer that saving them would make. */
+/** The terms as the offer that saving them would make. */
 const draftOf = async (db: Db, tenant: Tenant, trial: OfferTrial): Promise<NamedTerms> => {
 	const [saved] = await referencedRows(db, tenant, {
 		table: offers,
@@ -26,7 +36,9 @@ const draftOf = async (db: Db, tenant: Tenant, trial: OfferTrial): Promise<Named
 	const terms = termsOf(trial);
 	await requireOwnRoutes(db, tenant, terms, saved);
 	const resets = saved ? saved.resets + Number(resetsSwitches(saved, terms)) : 0;
-	return { ...terms, id: saved?.id ?? "draft", name: "", setting: "active", resets };
+	// Saving leaves a paused offer paused. A draft is shown as it would run.
+	const setting = saved?.setting === "paused" ? "paused" : "active";
+	return { ...terms, id: saved?.id ?? "draft", name: "", setting, resets };
 };
 
 const preview = route(
@@ -34,8 +46,7 @@ const preview = route(
 	async ({ db, actor, body, now }) => {
 		const draft = await draftOf(db, actor, body);
 		const current = await loadCurrentOffers(db, actor, now);
-		const coming = await findOfferedTrips(db, isOpenFrom(actor, now), () => true);
-		const result = previewOffer(draft, current, coming, now);
+		const result = previewOffer(draft, current, await readReach(db, actor, draft, now), now);
 		return { ...result, trips: await offerTripViews(db, draft, current, result.trips, now) };
 	},
 	SAVES_NOTHING,
@@ -50,4 +61,26 @@ const replay = route(
 	SAVES_NOTHING,
 );
 
-export const trialRoutes = [preview, replay];
+const suggest = route(
+	offerAdviceEndpoints.suggest,
+	async ({ db, actor, body: { type, routeIds }, now }) => {
+		await requireOwnRoutes(db, actor, { routeIds });
+		const sample = await db
+			.select({ id: trips.id })
+			.from(trips)
+			.where(
+				and(
+					ownedBy(trips, actor),
+					routeIds.length > 0 ? isOnRoutes(routeIds) : undefined,
+					isFinished,
+					leftSince(dayOf(now), RECENT_DAYS),
+				),
+			)
+			.orderBy(sql`hashtext(${trips.id}::text)`)
+			.limit(MOST_TRIPS_LEARNED_FROM);
+		return suggestThresholds(type, await readCurves(db, idsOf(sample)));
+	},
+	SAVES_NOTHING,
+);
+
+export const trialRoutes = [preview, replay, suggest];

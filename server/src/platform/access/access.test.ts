@@ -28,7 +28,7 @@ const FOR_DRIVERS =
 	/^(GET \/trips(\/:id(\/(progress|positions|trail))?)?|POST \/trips\/:id\/(start|end|positions))$/;
 const FOR_STAFF = new RegExp(
 	[
-		String.raw`^GET /(dashboard|operator$|drivers|buses|routes|stops|(bulk-)?fare-|offers|bookings|positions|trips)`,
+		String.raw`^GET /(dashboard|operator$|drivers|buses|routes|stops|(bulk-)?fare-|offers|planner|bookings|positions|trips)`,
 		String.raw`^(POST|PATCH) /trips(?!/:id/bookings)`,
 		String.raw`^POST /bookings/:id/cancel`,
 		String.raw`^\w+ /(reviews|notice)`,
