@@ -33,7 +33,9 @@ export const keepingRoomIn = (folder: string) =>
 		for await (const chunk of chunks) {
 			const { freeBytes, state } = roomIn(folder);
 			if (state !== "ok" && freeBytes < RESERVE_BYTES + 8 * MB)
-				throw new StartError(`The disk of ${folder} has too little free space for a backup.`);
+				throw new StartError(
+					`The backup ran out of disk space, with ${formatBytes(freeBytes)} left. Free some, or use another disk.`,
+				);
 			yield chunk;
 		}
 	};

@@ -1,5 +1,6 @@
 import { memberEndpoints, ROLE_LABELS } from "@bus-console/domain/contract/members";
 import { operatorEndpoints, operatorInput } from "@bus-console/domain/contract/operator";
+import { systemEndpoints } from "@bus-console/domain/contract/system";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
@@ -15,6 +16,7 @@ import { useEraseAccount } from "@/scenes/shared/use-erase-account";
 import { signOut } from "@/store/session";
 import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
+import { useQuery } from "@/store/use-query";
 
 export const CreateCompanyScene = (): ReactElement => {
 	const { email, invitations } = useAccount();
@@ -27,16 +29,20 @@ export const CreateCompanyScene = (): ReactElement => {
 		// The account is read again after any save, and then opens the Dashboard.
 		onSaved: () => {},
 	});
+	const isInvited = invitations.length > 0;
+	const isSignUpOpen = useQuery(systemEndpoints.settings, {}).data?.isSignUpOpen ?? true;
+	const [title, hint] = isSignUpOpen
+		? ["Create company", "To join a company instead, ask its admin to invite this address."]
+		: [
+				"Ask for an invitation",
+				"This server takes no new companies. Ask your company's admin to invite this address, then sign in again.",
+			];
 	return (
 		<WelcomeFrame
-			title={invitations.length > 0 ? "Choose your company" : "Create company"}
-			message={
-				invitations.length > 0
-					? `Signed in as ${email}`
-					: `Signed in as ${email}. To join a company instead, ask its admin to invite this address.`
-			}
+			title={isInvited ? "Choose your company" : title}
+			message={isInvited ? `Signed in as ${email}` : `Signed in as ${email}. ${hint}`}
 		>
-			{invitations.length > 0 && (
+			{isInvited && (
 				<Card title="You are invited to">
 					{invitations.map(({ id, companyName, role }) => (
 						<ListRow
@@ -49,9 +55,13 @@ export const CreateCompanyScene = (): ReactElement => {
 					))}
 				</Card>
 			)}
-			{invitations.length > 0 && <Text variant="strong">Or create your own</Text>}
-			<CompanyFields control={editor.control} />
-			<SaveBar editor={editor} label="Create company" />
+			{isSignUpOpen && (
+				<>
+					{isInvited && <Text variant="strong">Or create your own</Text>}
+					<CompanyFields control={editor.control} />
+					<SaveBar editor={editor} label="Create company" />
+				</>
+			)}
 			<Button appearance="ghost" size="small" label="Sign out" onPress={signOut} />
 			<Button
 				appearance="ghost"

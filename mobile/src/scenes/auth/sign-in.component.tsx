@@ -47,10 +47,12 @@ const SampleFleetCard = (): ReactElement => {
 const EmailStep = ({
 	email,
 	isStandIn,
+	isSignUpOpen,
 	onSent,
 }: {
 	email: string;
 	isStandIn: boolean;
+	isSignUpOpen: boolean;
 	onSent(email: string): void;
 }): ReactElement => {
 	const editor = useEditor({
@@ -61,7 +63,12 @@ const EmailStep = ({
 		onSaved: onSent,
 	});
 	return (
-		<WelcomeFrame title="Bus Console" message="Sign in, or start a new company, with your email.">
+		<WelcomeFrame
+			title="Bus Console"
+			message={
+				isSignUpOpen ? "Sign in, or start a new company, with your email." : "Sign in with your email."
+			}
+		>
 			<TextField
 				control={editor.control}
 				name="email"
@@ -146,6 +153,7 @@ export const SignInScene = (): ReactElement => {
 		<EmailStep
 			email={email}
 			isStandIn={settings?.isStandIn ?? false}
+			isSignUpOpen={settings?.isSignUpOpen ?? true}
 			onSent={(sentTo) => setStep({ email: sentTo, isSent: true })}
 		/>
 	);

@@ -1,3 +1,4 @@
+import { MINUTE } from "@bus-console/domain/calendar";
 import { memberEndpoints, ROLE_LABELS } from "@bus-console/domain/contract/members";
 import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { useNavigation } from "@react-navigation/native";
@@ -16,15 +17,22 @@ import { useQuery } from "@/store/use-query";
 import { InvitationCards } from "./invitation-cards.component";
 import { useLeaveCompany } from "./use-leave-company";
 
-/** The top of every role's home: the demo's label, the company just joined, invitations, and a pending deletion. */
+/** The top of every role's home: the server's warnings, the demo's label, the company just joined, invitations, and a pending deletion. */
 export const CompanyNotices = (): ReactElement => {
 	const navigation = useNavigation();
 	const { company, member, justJoined } = useAccount();
 	const settings = useQuery(systemEndpoints.settings, {}).data;
+	const warnings = useQuery(systemEndpoints.warnings, member?.role === "admin" ? {} : null, {
+		isFleeting: true,
+		pollMs: 5 * MINUTE,
+	}).data?.warnings;
 	const acknowledge = useMutation(memberEndpoints.acknowledge);
 	const leave = useLeaveCompany();
 	return (
 		<>
+			{warnings?.map((warning) => (
+				<Notice key={warning} tone="danger" message={warning} />
+			))}
 			{settings?.isStandIn && (
 				<Notice
 					tone="warning"

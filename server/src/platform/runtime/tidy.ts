@@ -14,8 +14,9 @@ const isUncounted = sql`last_analyze is null`;
 export const tidyEmbeddedDatabase: Job = {
 	name: "tidy-embedded-database",
 	cron: "*/10 * * * *",
-	run: async ({ database: { db, kind } }) => {
-		if (kind !== "embedded") return;
+	run: async ({ database: { db, kind }, storage }) => {
+		// A checkpoint that cannot write would end the server, which can still be read.
+		if (kind !== "embedded" || storage.isFull()) return;
 		await db.execute(sql`select pg_stat_force_next_flush()`);
 		const tables = await rowsOf<{ name: string; needsVacuum: boolean; needsAnalysis: boolean }>(
 			db,
