@@ -204,6 +204,29 @@ test("a class fare joins another admin's edit, and a day typed as 1800 costs ₹
 	expect(await fareNow()).toBe(1550);
 });
 
+test("one Friday's fare leaves the weekend rule and the other Fridays alone", async ({
+	page,
+	company,
+	open,
+}) => {
+	const { admin } = company;
+	const friday = comingFriday();
+	const { id, routeId } = await company.addTrip({ departAt: overnightOn(friday) });
+	const later = await company.addTrip({ routeId, departAt: overnightOn(addDays(friday, 7)) });
+	const weekend = { name: "Weekend", kind: "weekday", weekdays: [5], adjustment: "add_percent", value: 20 };
+	await admin.call(fareRuleEndpoints.create, { body: { ...weekend, routeIds: [routeId] } });
+	await open(admin, `/routes/${routeId}/fares`);
+	await showMonthOf(page, friday);
+	await button(page, calendarDay(friday, "₹1,200, 0% sold, changed fare")).click();
+	await button(page, "Change this day's fare").click();
+	await field(page, "Fare for the whole way").fill("1800");
+	await page.keyboard.press("Enter");
+	await button(page, "Save fare").click();
+	await expect(words(page, "Fare saved")).toBeVisible();
+	const trips = await Promise.all([id, later.id].map((id) => admin.call(tripEndpoints.read, { id })));
+	expect(trips.map(({ baseFare }) => baseFare)).toEqual([1800, 1200]);
+});
+
 test("the calendar shows no fare for a day without a trip, lists fares that do not fit, and changes a hand-set one", async ({
 	page,
 	company,

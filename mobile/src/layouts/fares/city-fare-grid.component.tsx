@@ -13,7 +13,7 @@ import { MAX_FARE } from "@bus-console/domain/contract/fields";
 import { formatRupees, toPaise } from "@bus-console/domain/money";
 import type { Input } from "@ui-kitten/components";
 import { type ReactElement, useMemo, useRef, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 
 import { NumberBox } from "@/components/form/number-field.component";
 import { SelectBox } from "@/components/form/select-field.component";
@@ -21,8 +21,9 @@ import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
 const GAP = 6;
-const NAME_WIDTH = 78;
-const BOX_WIDTH = { least: 78, most: 132 };
+/** About that of a letter in a label, for making room for the longest name. */
+const LETTER_WIDTH = 7.2;
+const BOX_WIDTH = { least: 72, most: 132 };
 /** Beyond this many boxes, one boarding city is shown at a time. */
 const MOST_BOXES = 66;
 
@@ -34,6 +35,8 @@ interface CityFareGridProps {
 	/** Without it the fares are only shown. */
 	onChange?(fares: CityFareEdit[]): void;
 }
+
+const headingOf = ({ from, to }: CityRide): string => (to === from ? `Within ${to}` : `To ${to}`);
 
 const unique = (names: string[]): string[] => [...new Set(names)];
 
@@ -59,7 +62,17 @@ export const CityFareGrid = ({
 	const isTooMany = rides.length > MOST_BOXES;
 	const shownCity = pickups.find((city) => city === chosenCity) ?? (pickups[0] as string);
 	const shown = isTooMany ? rides.filter(({ from }) => from === shownCity) : rides;
-	const isTable = !isTooMany && (NAME_WIDTH + drops.length * (BOX_WIDTH.least + GAP)) * fontScale <= width;
+	const widthFor = (names: string[]): number =>
+		Math.max(BOX_WIDTH.least, ...names.map((name) => name.length * LETTER_WIDTH)) * fontScale;
+	const nameWidth = widthFor(pickups);
+	const columnStyle = (to: string): ViewStyle => ({
+		flexBasis: widthFor([to]),
+		flexGrow: 1,
+		minWidth: 0,
+		maxWidth: Math.max(BOX_WIDTH.most, widthFor([to])),
+	});
+	const tableWidth = drops.reduce((sum, to) => sum + GAP + widthFor([to]), nameWidth);
+	const isTable = !isTooMany && tableWidth <= width;
 
 	const byRide = faresByRide(fares);
 	const keys = shown.map(cityRideKey);
@@ -91,7 +104,7 @@ export const CityFareGrid = ({
 				ref={(box) => void boxes.current.set(key, box)}
 				label={`Fare from ${ride.from} to ${ride.to}`}
 				hideLabel
-				prefix={isTable && drops.length > 2 && width < 480 ? undefined : "₹"}
+				prefix={isTable && width - tableWidth < 16 * drops.length ? undefined : "₹"}
 				inputMode="numeric"
 				selectTextOnFocus
 				returnKeyType={next ? "next" : "done"}
@@ -109,22 +122,22 @@ export const CityFareGrid = ({
 	const table = (
 		<>
 			<Row gap={GAP} aria-hidden style={styles.heads}>
-				<Text variant="caption" tone="hint" style={styles.name}>
-					From ↓ To →
+				<Text variant="caption" tone="hint" style={{ width: nameWidth }}>
+					From / To
 				</Text>
 				{drops.map((to) => (
-					<Text key={to} variant="label" style={styles.column}>
+					<Text key={to} variant="label" style={columnStyle(to)}>
 						{to}
 					</Text>
 				))}
 			</Row>
 			{pickups.map((from) => (
 				<Row key={from} gap={GAP} style={styles.row}>
-					<Text variant="label" style={[styles.name, styles.rowName]}>
+					<Text variant="label" style={[styles.rowName, { width: nameWidth }]}>
 						{from}
 					</Text>
 					{drops.map((to) => (
-						<View key={to} style={styles.column}>
+						<View key={to} style={columnStyle(to)}>
 							{isShown({ from, to }) && cell({ from, to })}
 						</View>
 					))}
@@ -145,13 +158,20 @@ export const CityFareGrid = ({
 			) : (
 				<Text variant="strong">{`From ${from}`}</Text>
 			)}
-			<Row wrap style={styles.heads}>
+			<Row wrap style={styles.row}>
 				{drops
 					.filter((to) => isShown({ from, to }))
 					.map((to) => (
-						<Stack key={to} gap={2} style={{ width: 100 * fontScale }}>
+						<Stack
+							key={to}
+							gap={2}
+							style={{
+								width: Math.max(100 * fontScale, widthFor([headingOf({ from, to })])),
+								maxWidth: "100%",
+							}}
+						>
 							<Text variant="label" tone="hint">
-								{to === from ? `Within ${to}` : `To ${to}`}
+								{headingOf({ from, to })}
 							</Text>
 							{cell({ from, to })}
 						</Stack>
@@ -178,9 +198,7 @@ export const CityFareGrid = ({
 const styles = StyleSheet.create({
 	heads: { alignItems: "flex-end" },
 	row: { alignItems: "flex-start" },
-	name: { flexBasis: NAME_WIDTH, flexGrow: 0.5, maxWidth: 140 },
 	rowName: { paddingTop: 14 },
-	column: { flexBasis: BOX_WIDTH.least, flexGrow: 1, maxWidth: BOX_WIDTH.most },
 	fixed: { minHeight: 48, justifyContent: "center" },
 	group: { marginBottom: 8 },
 });

@@ -1,4 +1,5 @@
 import type { RideMoveView } from "@bus-console/domain/contract/ride-fare-schemas";
+import { cityRideLabel } from "@bus-console/domain/fares/cities";
 import { formatRupees } from "@bus-console/domain/money";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -18,7 +19,7 @@ export interface Move {
 	after: number | null;
 }
 
-export const namedMove = (ride: RideMoveView): Move => ({ ...ride, label: `${ride.from} – ${ride.to}` });
+export const namedMove = (ride: RideMoveView): Move => ({ ...ride, label: cityRideLabel(ride) });
 
 export const isCheaper = ({ before, after }: Pick<Move, "before" | "after">): boolean =>
 	after !== null && after < before;

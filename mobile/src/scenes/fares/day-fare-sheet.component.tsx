@@ -41,7 +41,7 @@ export const DayFareSheet = ({
 	const ruleFor = (rupees: number): ReturnType<typeof ruleForDayFare> =>
 		ruleForDayFare(tariffOfView(fares), sale, toPaise(rupees));
 	// A day that has a rule to itself is changed by editing that rule, not by piling another on it.
-	const ownRule = fares.rules.find(({ id, from, to }) => id === ruleId && from === to);
+	const ownRule = fares.rules.find(({ id, from, to }) => id === ruleId && from === day && to === day);
 
 	const editor = useEditor({
 		schema: formSchema,
