@@ -22,6 +22,7 @@ import { routesModule } from "./routes/module";
 import { systemModule } from "./system/module";
 import { trackingModule } from "./tracking/module";
 import { tripsModule } from "./trips/module";
+import { namingEditors } from "./writes/editors";
 import { writesModule } from "./writes/module";
 
 export const modules: Module[] = [
@@ -49,4 +50,4 @@ export const modules: Module[] = [
 	trackingModule,
 	tripsModule,
 	writesModule,
-];
+].map((module) => ({ ...module, routes: module.routes.map(namingEditors) }));

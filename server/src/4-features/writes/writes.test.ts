@@ -5,6 +5,8 @@ import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { fareEndpoints } from "@bus-console/domain/contract/fares";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { removalEndpoints } from "@bus-console/domain/contract/removals";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
@@ -82,6 +84,27 @@ describe("settling a key", () => {
 				await admin.call(busEndpoints.update, { id, body: { name } }, { "idempotency-key": "same" }),
 			).toMatchObject({ name });
 	});
+});
+
+test("a stale edit, and its preview, name those who edited since it was opened", async () => {
+	const [asha, ravi, earlier] = [
+		await company.addMember("admin"),
+		await company.addMember("admin"),
+		await company.addMember("admin"),
+	];
+	await admin.call(memberEndpoints.update, { id: asha.member.id, body: { name: "Asha" } });
+	const { id } = await company.addRoute();
+	const { updatedAt } = await earlier.call(routeEndpoints.update, { id, body: { nickname: "Night" } });
+	server.clock.now += MINUTE;
+	await asha.call(routeEndpoints.update, { id, body: { nickname: "Day" } });
+	server.clock.now += MINUTE;
+	await ravi.call(fareEndpoints.update, { id, body: { fare: 1200 } });
+
+	for (const endpoint of [routeEndpoints.update, routeEndpoints.preview])
+		expect((await admin.attempt(endpoint, { id, body: { fare: 1100, updatedAt } })).body).toMatchObject({
+			code: "stale_edit",
+			editedBy: `Asha and ${ravi.member.email}`,
+		});
 });
 
 test("a used sign-in code works again only for the client that used it, and only for its ten minutes", async () => {
