@@ -1,13 +1,30 @@
 import { z } from "zod";
 
+import { seatLabelOf } from "../passengers/seats";
 import { MAX_SEATS } from "./buses";
 import { ADMIN, endpoint, OFFICE } from "./endpoint";
-import { id, instant, queryNumber, recordFields, rupees, wholeNumber } from "./fields";
-import { pageOf, pageQuery } from "./paging";
+import {
+	day,
+	optionalText,
+	phone,
+	text,
+	id,
+	instant,
+	queryNumber,
+	recordFields,
+	rupees,
+	wholeNumber,
+} from "./fields";
+import { listOf, pageOf, pageQuery } from "./paging";
 import { priceStepSchema, SEGMENTS } from "./pricing";
 
 export const BOOKING_CHANNELS = ["marketplace", "counter"] as const;
 export const BOOKING_STATUSES = ["confirmed", "cancelled"] as const;
+
+export const CHANNEL_LABELS = { marketplace: "Marketplace", counter: "Counter" };
+
+export const PAYMENTS = ["cash", "upi", "card", "on_boarding"] as const;
+export type Payment = (typeof PAYMENTS)[number];
 
 const ticketFields = {
 	segment: z.enum(SEGMENTS).default("all"),
@@ -34,11 +51,25 @@ export const saleInput = z.object({
 	seats: wholeNumber(1, MAX_SEATS),
 	farePaid: rupees(0).optional(),
 	expectedTotal: rupees(0).optional(),
+	passengerName: optionalText(80).nullish(),
+	passengerPhone: phone.nullish(),
+	seatNumbers: z
+		.array(text(20).overwrite(seatLabelOf).max(8, "A seat number has at most 8 characters"))
+		.max(MAX_SEATS)
+		.nullish()
+		.describe("Labels such as L4, compared without case or spaces. 409 seat_taken if one is held"),
 });
 export type Sale = z.infer<typeof saleInput>;
 
+export const counterSaleInput = saleInput.extend({ payment: z.enum(PAYMENTS).nullish() });
+
 export const bookingSchema = z.object({
 	...recordFields,
+	ticketNo: z.string(),
+	passengerName: z.string().nullable().describe("Erased, with the phone, 90 days after the trip"),
+	passengerPhone: z.string().nullable().describe("With its country code, such as +919876543210"),
+	seatNumbers: z.array(z.string()),
+	payment: z.enum(PAYMENTS).nullable(),
 	tripId: id,
 	origin: z.string(),
 	destination: z.string(),
@@ -73,7 +104,17 @@ const bookingFilter = pageQuery.extend({
 	offerId: id.optional(),
 	channel: z.enum(BOOKING_CHANNELS).optional(),
 	status: z.enum(BOOKING_STATUSES).optional(),
+	q: optionalText(200).optional().describe("A ticket number, name, phone or marketplace reference"),
+	date: day.optional().describe("The travel date"),
+	routeId: id.optional(),
+	soldByMemberId: id.optional(),
+	marketplace: optionalText(80).optional().describe("A marketplace's name"),
 });
+export type BookingFilter = z.infer<typeof bookingFilter>;
+
+/** A member, or without `memberId` a marketplace. */
+const sellerSchema = z.object({ name: z.string(), memberId: id.nullable() });
+export type Seller = z.infer<typeof sellerSchema>;
 
 export const bookingEndpoints = {
 	list: endpoint({
@@ -83,6 +124,13 @@ export const bookingEndpoints = {
 		access: OFFICE,
 		query: bookingFilter,
 		reply: pageOf(bookingSchema),
+	}),
+	sellers: endpoint({
+		method: "GET",
+		path: "/sellers",
+		summary: "List the members who have sold, and the marketplaces",
+		access: OFFICE,
+		reply: listOf(sellerSchema),
 	}),
 	read: endpoint({
 		method: "GET",
@@ -104,7 +152,8 @@ export const bookingEndpoints = {
 		path: "/trips/:id/bookings",
 		summary: "Record a counter sale",
 		access: ADMIN,
-		body: saleInput,
+		alsoForSellers: true,
+		body: counterSaleInput,
 		reply: bookingSchema,
 		status: 201,
 	}),

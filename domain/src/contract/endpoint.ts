@@ -17,6 +17,8 @@ export interface Endpoint {
 	path: string;
 	summary: string;
 	access: Access;
+	/** Also for a staff member whom an admin lets sell. */
+	alsoForSellers?: true;
 	query?: z.ZodType;
 	body?: z.ZodType;
 	/** For a body that is not JSON. */
@@ -50,5 +52,10 @@ export const fillPath = (path: string, params: object): string =>
 		encodeURIComponent((params as Record<string, string>)[name] ?? ""),
 	);
 
-export const mayCall = (role: Role, { access }: Endpoint): boolean =>
-	typeof access === "string" ? access !== "channel" : access.includes(role);
+export const mayCall = (
+	{ role, canSell }: { role: Role; canSell: boolean },
+	{ access, alsoForSellers }: Pick<Endpoint, "access" | "alsoForSellers">,
+): boolean =>
+	typeof access === "string"
+		? access !== "channel"
+		: access.includes(role) || (role === "staff" && canSell && alsoForSellers === true);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { formatCount, formatRupees } from "../money";
+import { phoneNumberOf } from "../passengers/phone";
 
 const EXPECTED: Record<string, string> = {
 	string: "Enter text",
@@ -60,6 +61,14 @@ export const email = z
 	.toLowerCase()
 	.max(254)
 	.regex(z.regexes.email, "Enter an email address, such as name@example.com");
+
+/** Kept with its country code. It may be empty. */
+export const phone = optionalText(40)
+	.overwrite((typed) => phoneNumberOf(typed) ?? typed)
+	.refine(
+		(value) => value === "" || phoneNumberOf(value) !== undefined,
+		"Enter 10 digits, or + and the country code first",
+	);
 
 export const wholeNumber = (min: number, max: number): z.ZodNumber => {
 	const error = `Enter a whole number from ${formatCount(min)} to ${formatCount(max)}`;

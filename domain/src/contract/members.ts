@@ -8,7 +8,12 @@ export const INVITATION_DAYS = 14;
 export const MEMBER_STATUSES = ["invited", "active", "removed"] as const;
 export const ROLE_LABELS: Record<Role, string> = { admin: "Admin", staff: "Staff", driver: "Driver" };
 
-export const memberInput = z.object({ email, role: z.enum(ROLES), name: optionalText(80).optional() });
+export const memberInput = z.object({
+	email,
+	role: z.enum(ROLES),
+	name: optionalText(80).optional(),
+	canSell: z.boolean().optional().describe("Lets a staff member sell at the counter, at the quoted price"),
+});
 
 export const memberSchema = z.object({
 	...recordFields,
@@ -17,6 +22,7 @@ export const memberSchema = z.object({
 	email: z.string(),
 	name: z.string(),
 	role: z.enum(ROLES),
+	canSell: z.boolean(),
 	status: z.enum(MEMBER_STATUSES),
 	invitationExpiresAt: instant.nullable(),
 });

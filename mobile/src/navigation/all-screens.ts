@@ -7,6 +7,7 @@ import { driverScreens } from "@/scenes/driver/screens";
 import { fareScreens } from "@/scenes/fares/screens";
 import { homeScreens } from "@/scenes/home/screens";
 import { insightScreens } from "@/scenes/insights/screens";
+import { invoiceScreens } from "@/scenes/invoices/screens";
 import { liveScreens } from "@/scenes/live/screens";
 import { memberScreens } from "@/scenes/members/screens";
 import { noticeScreens } from "@/scenes/notices/screens";
@@ -34,6 +35,7 @@ export const ALL_SCREENS: ScreenEntry[] = [
 	reviewScreens,
 	insightScreens,
 	reportScreens,
+	invoiceScreens,
 	campaignScreens,
 	noticeScreens,
 	settingsScreens,
@@ -49,6 +51,7 @@ export const STACK_SCREENS = ALL_SCREENS.filter((entry) => !TAB_SCREENS.includes
 export const SECTION_OWNERS: Record<string, string> = {
 	fares: "routes",
 	members: "settings",
+	invoices: "settings",
 	"channel-keys": "settings",
 };
 

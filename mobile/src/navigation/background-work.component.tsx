@@ -1,3 +1,4 @@
+import { useTickSending } from "@/scenes/bookings/use-ticks";
 import { useTripSharing } from "@/scenes/driver/use-trip-sharing";
 import { useNoticeFlashes } from "@/scenes/notices/use-notice-flashes";
 
@@ -5,5 +6,6 @@ import { useNoticeFlashes } from "@/scenes/notices/use-notice-flashes";
 export const BackgroundWork = (): null => {
 	useNoticeFlashes();
 	useTripSharing();
+	useTickSending();
 	return null;
 };

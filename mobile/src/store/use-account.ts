@@ -14,5 +14,5 @@ export const useAccount = (): Account => {
 /** Whether to offer an action. The contract that answers is the one that the server enforces. */
 export const useCan = (endpoint: Endpoint): boolean => {
 	const { member } = useAccount();
-	return member !== null && mayCall(member.role, endpoint);
+	return member !== null && mayCall(member, endpoint);
 };

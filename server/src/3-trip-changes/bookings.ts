@@ -1,5 +1,8 @@
+import { randomInt } from "node:crypto";
+
 import { dayOf, type Instant } from "@bus-console/domain/calendar";
 import type { Paise } from "@bus-console/domain/money";
+import { TICKET_NUMBERS } from "@bus-console/domain/passengers/ticket";
 import { and, eq, sql } from "drizzle-orm";
 
 import { type Db, uuidArray } from "../platform/database/database";
@@ -7,7 +10,10 @@ import { created, touched } from "../platform/database/records";
 import { type BookingRow, bookings } from "../1-records/tables/bookings";
 import type { LockedTrip } from "./locked-trips";
 
-export type NewBooking = Omit<typeof bookings.$inferInsert, "operatorId" | "tripId" | `${string}At`>;
+export type NewBooking = Omit<
+	typeof bookings.$inferInsert,
+	"operatorId" | "tripId" | "ticketNo" | `${string}At`
+>;
 
 export interface BookingChange {
 	trip: LockedTrip;
@@ -22,15 +28,31 @@ export interface BookingMove {
 	sign: 1 | -1;
 }
 
+/** The number is random, so it tells a marketplace nothing of other sales. One that is taken is drawn again. */
+const insertSale = async (db: Db, trip: LockedTrip, sale: NewBooking, now: Instant): Promise<BookingRow> => {
+	const ticketNo = String(TICKET_NUMBERS.first + randomInt(TICKET_NUMBERS.count));
+	const [booking] = await db
+		.insert(bookings)
+		.values({
+			...sale,
+			...created(now),
+			ticketNo,
+			operatorId: trip.operatorId,
+			tripId: trip.id,
+			bookedAt: now,
+		})
+		.onConflictDoNothing({ target: [bookings.operatorId, bookings.ticketNo] })
+		.returning();
+	return booking ?? insertSale(db, trip, sale, now);
+};
+
 export const writeBookings = async (
 	db: Db,
 	changes: BookingChange[],
 	now: Instant,
 ): Promise<BookingMove[]> => {
-	const sales = changes.flatMap(({ trip, sell }) =>
-		sell ? { ...sell, ...created(now), operatorId: trip.operatorId, tripId: trip.id, bookedAt: now } : [],
-	);
-	const sold = sales.length > 0 ? await db.insert(bookings).values(sales).returning() : [];
+	const sold: BookingRow[] = [];
+	for (const { trip, sell } of changes) if (sell) sold.push(await insertSale(db, trip, sell, now));
 
 	const emptied = changes.flatMap(({ trip, cancel }) => (cancel === "all" ? trip.id : []));
 	const named = changes.flatMap(({ cancel }) => (typeof cancel === "object" ? cancel.id : []));

@@ -1,9 +1,9 @@
 import { formatInstant } from "@bus-console/domain/calendar";
-import type { Booking } from "@bus-console/domain/contract/bookings";
+import { type Booking, CHANNEL_LABELS } from "@bus-console/domain/contract/bookings";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { formatRupees } from "@bus-console/domain/money";
 import { SEGMENT_LABELS } from "@bus-console/domain/offers/describe";
-import { countOf } from "@bus-console/domain/words";
+import { formatTicketNo, seatsInWords } from "@bus-console/domain/passengers/ticket";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/card.component";
@@ -11,15 +11,11 @@ import { Tag } from "@/components/chip.component";
 import { Row } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
-export const CHANNEL_LABELS: Record<Booking["channel"], string> = {
-	marketplace: "Marketplace",
-	counter: "Counter",
-};
-
 export const BookingTags = ({ booking }: { booking: Booking }): ReactElement => (
 	<Row wrap gap={6}>
 		{booking.status === "cancelled" && <Tag label="Cancelled" tone="danger" />}
-		<Tag label={countOf(booking.seats, "seat")} tone="primary" />
+		<Tag label={seatsInWords(booking)} tone="primary" />
+		{booking.payment === "on_boarding" && <Tag label="Pays on boarding" tone="warning" />}
 		<Tag label={(booking.channel === "marketplace" && booking.soldBy) || CHANNEL_LABELS[booking.channel]} />
 		{booking.segment !== "all" && <Tag label={SEGMENT_LABELS[booking.segment]} />}
 		{booking.discount > 0 && (
@@ -47,6 +43,9 @@ export const BookingCard = ({ booking, isInTrip, onPress }: BookingCardProps): R
 			}
 			onPress={onPress}
 		>
+			<Text>
+				{[booking.passengerName, `Ticket ${formatTicketNo(booking.ticketNo)}`].filter(Boolean).join(" · ")}
+			</Text>
 			<Text variant="caption" tone="hint">
 				{`${isInTrip ? "" : `${stops}\nLeaves ${formatInstant(booking.departAt)}\n`}Booked ${formatInstant(booking.bookedAt)}`}
 			</Text>

@@ -1,4 +1,4 @@
-import type { saleInput } from "@bus-console/domain/contract/bookings";
+import type { Payment, saleInput } from "@bus-console/domain/contract/bookings";
 import type { Stop } from "@bus-console/domain/contract/routes";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import { seatsLeft } from "@bus-console/domain/occupancy";
@@ -19,7 +19,13 @@ import { SelectBox, SelectField } from "@/components/form/select-field.component
 import { Columns, Row, Stack } from "@/components/stack.component";
 
 type Ticket = Pick<z.input<typeof saleInput>, "seats" | "segment" | "fromStopId" | "toStopId">;
-export type SaleValues = Ticket & { farePaid?: number | null };
+export type SaleValues = Ticket & {
+	farePaid?: number | null;
+	passengerName: string;
+	passengerPhone: string;
+	seatNumbers: string;
+	payment: Payment;
+};
 
 interface TicketFieldsProps<Output> {
 	control: Control<SaleValues, unknown, Output>;

@@ -2,6 +2,7 @@ import type { TripDetail } from "@bus-console/domain/contract/trips";
 import { clockAtStop } from "@bus-console/domain/routes/typed-time";
 import type { ReactElement } from "react";
 
+import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
 import { Tag } from "@/components/chip.component";
 import { Row, Stack } from "@/components/stack.component";
@@ -9,13 +10,17 @@ import { Text } from "@/components/text.component";
 import { TimelineRow } from "@/components/timeline-row.component";
 
 /** The stops with their times, and how many seats get on and off at each. */
-export const BoardingCard = ({ trip: { stops, departAt } }: { trip: TripDetail }): ReactElement => (
+export const BoardingCard = ({
+	trip: { stops, departAt },
+	onListPress,
+}: {
+	trip: TripDetail;
+	onListPress(): void;
+}): ReactElement => (
 	<Card
 		title="Who boards where"
 		accessory={
-			<Text variant="caption" tone="hint">
-				In seats
-			</Text>
+			<Button label="Boarding list" icon="people-outline" appearance="ghost" onPress={onListPress} />
 		}
 	>
 		<Stack gap={0}>

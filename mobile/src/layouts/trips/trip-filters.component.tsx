@@ -1,14 +1,12 @@
-import { addDays, type Day, formatDay, monthOf } from "@bus-console/domain/calendar";
+import { addDays, type Day } from "@bus-console/domain/calendar";
 import { TRIP_STATE_LABELS, type TripState } from "@bus-console/domain/contract/trips";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { MonthCalendar } from "@/components/calendar/month-calendar.component";
-import { Chip } from "@/components/chip.component";
+import { DayChip } from "@/components/calendar/day-chip.component";
 import { FilterChips, type Option, optionsOf } from "@/components/form/choice-field.component";
 import { SelectBox } from "@/components/form/select-field.component";
 import { ListFilters } from "@/components/list-filters.component";
-import { Sheet } from "@/components/sheet/sheet.component";
 import { Columns, Row, Stack } from "@/components/stack.component";
 
 export interface TripChoice {
@@ -38,19 +36,12 @@ const STATES = [{ value: undefined, label: "All" }, ...optionsOf(TRIP_STATE_LABE
 
 export const TripFilters = ({ choice, today, options, onChange }: TripFiltersProps): ReactElement => {
 	const { date, from, state } = choice;
-	const [calendarMonth, setCalendarMonth] = useState<string>();
 	const days = [
 		{ value: undefined, label: state ? "Any day" : "Upcoming" },
 		{ value: today, label: "Today" },
 		{ value: addDays(today, 1), label: "Tomorrow" },
 	];
 	const otherDay = from ?? (days.some(({ value }) => value === date) ? undefined : date);
-	const named = (day: Day, pattern?: string): string => `${from ? "From " : ""}${formatDay(day, pattern)}`;
-
-	const onDayPress = (day: Day): void => {
-		setCalendarMonth(undefined);
-		onChange({ date: day, from: undefined });
-	};
 
 	return (
 		<Stack gap={0}>
@@ -64,12 +55,11 @@ export const TripFilters = ({ choice, today, options, onChange }: TripFiltersPro
 							onChange={(value) => onChange({ date: value, from: undefined })}
 						/>
 					</Stack>
-					<Chip
-						icon="calendar-outline"
-						label={otherDay ? named(otherDay, "d MMM") : "Date"}
-						accessibilityLabel={otherDay ? `Choose a date: ${named(otherDay)}` : "Choose a date"}
-						isSelected={otherDay !== undefined}
-						onPress={() => setCalendarMonth(monthOf(date ?? from ?? today))}
+					<DayChip
+						name="Show trips leaving on"
+						prefix={from ? "From " : ""}
+						value={otherDay}
+						onChange={(day) => onChange({ date: day, from: undefined })}
 					/>
 				</Row>
 				<FilterChips<TripState | undefined>
@@ -96,16 +86,6 @@ export const TripFilters = ({ choice, today, options, onChange }: TripFiltersPro
 					)}
 				</Columns>
 			</Stack>
-			{calendarMonth && (
-				<Sheet title="Show trips leaving on" onClose={() => setCalendarMonth(undefined)}>
-					<MonthCalendar
-						month={calendarMonth}
-						onMonthChange={setCalendarMonth}
-						selectedDays={date ? [date] : []}
-						onDayPress={onDayPress}
-					/>
-				</Sheet>
-			)}
 		</Stack>
 	);
 };

@@ -1,8 +1,13 @@
 import { formatInstant } from "@bus-console/domain/calendar";
 import { type Booking, bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { routeLabel } from "@bus-console/domain/contract/routes";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { formatRupees } from "@bus-console/domain/money";
+import { formatPhone } from "@bus-console/domain/passengers/phone";
+import { formatTicketNo, PAYMENT_LABELS } from "@bus-console/domain/passengers/ticket";
+import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
+import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
@@ -18,8 +23,12 @@ import type { SceneProps } from "@/scenes/shared/screens";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
+import { TicketButtons } from "./ticket-buttons.component";
+
 export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDetail">): ReactElement => {
 	const query = useQuery(bookingEndpoints.read, { id: route.params.id });
+	const tripId = query.data?.tripId;
+	const trip = useQuery(tripEndpoints.read, tripId ? { id: tripId } : null).data;
 	const cancel = useMutation(bookingEndpoints.cancel);
 
 	const onCancelPress = async ({ id, seats, farePaid }: Booking): Promise<void> => {
@@ -36,16 +45,22 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 	return (
 		<LoadedScreen title="Booking" query={query}>
 			{(booking) => {
-				const { offerId } = booking;
+				const { offerId, passengerPhone } = booking;
 				return (
-					<Screen title="Booking">
+					<Screen
+						title="Booking"
+						footer={booking.status === "confirmed" && <TicketButtons booking={booking} />}
+					>
 						<Card title={routeLabel(booking)}>
 							<BookingTags booking={booking} />
+							<Fact label="Ticket" value={formatTicketNo(booking.ticketNo)} isTotal />
+							{booking.passengerName && <Fact label="Passenger" value={booking.passengerName} />}
 							<Fact label="Leaves" value={formatInstant(booking.departAt)} />
 							<Fact label="Boarding" value={booking.fromStopName} />
 							<Fact label="Drop" value={booking.toStopName} />
 							<Fact label="Booked" value={formatInstant(booking.bookedAt)} />
 							{booking.soldBy && <Fact label="Sold by" value={booking.soldBy} />}
+							{booking.payment && <Fact label="Paid by" value={PAYMENT_LABELS[booking.payment]} />}
 							{booking.cancelledAt && <Fact label="Cancelled" value={formatInstant(booking.cancelledAt)} />}
 							{booking.externalRef && <Fact label="Reference" value={booking.externalRef} />}
 						</Card>
@@ -56,6 +71,13 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 							/>
 						</Card>
 						<Card>
+							{passengerPhone && (
+								<ListRow
+									label={`Call ${formatPhone(passengerPhone)}`}
+									icon="call-outline"
+									onPress={() => attempt(() => openURL(`tel:${passengerPhone}`))}
+								/>
+							)}
 							<ListRow
 								label="Open the trip"
 								icon="bus-outline"
@@ -70,6 +92,8 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 							)}
 						</Card>
 						{booking.status === "confirmed" &&
+							trip &&
+							isOpen(trip.state) &&
 							(booking.channel === "counter" ? (
 								<Button
 									label="Cancel sale"

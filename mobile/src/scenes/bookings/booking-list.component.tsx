@@ -1,33 +1,33 @@
 import { type Booking, bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { type ReactElement, useState } from "react";
 
-import { FilterChips } from "@/components/form/choice-field.component";
+import { useSettled } from "@/components/form/search-box.component";
 import { Notice } from "@/components/notice.component";
 import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
-import { BookingCard, CHANNEL_LABELS } from "@/layouts/bookings/booking-card.component";
+import { BookingCard } from "@/layouts/bookings/booking-card.component";
+import { BOOKING_COLUMNS } from "@/layouts/bookings/booking-columns";
+import { type BookingChoice, BookingFilters } from "@/layouts/bookings/booking-filters.component";
 import type { SceneProps } from "@/scenes/shared/screens";
+import { useRouteOptions } from "@/scenes/shared/use-options";
 import { useCan } from "@/store/use-account";
 import { usePagedQuery } from "@/store/use-paged-query";
-
-type Filter = Partial<Pick<Booking, "channel" | "status">>;
-
-const EVERY_BOOKING: Filter = {};
-const FILTERS: { value: Filter; label: string }[] = [
-	{ value: EVERY_BOOKING, label: "All" },
-	{ value: { channel: "marketplace" }, label: CHANNEL_LABELS.marketplace },
-	{ value: { channel: "counter" }, label: CHANNEL_LABELS.counter },
-	{ value: { status: "cancelled" }, label: "Cancelled" },
-];
+import { useQuery } from "@/store/use-query";
 
 export const BookingListScene = ({ navigation, route }: SceneProps<"Bookings">): ReactElement => {
 	const { tripId, offerId } = route.params ?? {};
-	const [filter, setFilter] = useState(EVERY_BOOKING);
+	const [choice, setChoice] = useState<BookingChoice>({ search: "" });
+	const { kind, date, routeId, seller } = choice;
+	const q = useSettled(choice.search.trim()) || undefined;
+	const soldBy =
+		seller && (seller.memberId ? { soldByMemberId: seller.memberId } : { marketplace: seller.name });
 	const bookings = usePagedQuery(
 		bookingEndpoints.list,
-		{ query: { ...filter, tripId, offerId } },
+		{ query: { ...kind, ...soldBy, q, date, routeId, tripId, offerId } },
 		{ pollMs: 30_000 },
 	);
+	const [routes, sellers] = [useRouteOptions(), useQuery(bookingEndpoints.sellers, {}).data?.items];
+	const open = ({ id }: Booking): void => navigation.navigate("BookingDetail", { id });
 	const sell =
 		useCan(bookingEndpoints.sell) &&
 		({
@@ -56,24 +56,31 @@ export const BookingListScene = ({ navigation, route }: SceneProps<"Bookings">):
 								}}
 							/>
 						)}
-						<FilterChips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+						<BookingFilters
+							choice={choice}
+							routes={routes}
+							sellers={sellers}
+							onChange={(change) => setChoice({ ...choice, ...change })}
+						/>
 					</>
 				}
-				renderItem={(booking) => (
-					<BookingCard
-						booking={booking}
-						onPress={() => navigation.navigate("BookingDetail", { id: booking.id })}
-					/>
-				)}
+				desk={{ columns: BOOKING_COLUMNS, onPress: open }}
+				renderItem={(booking) => <BookingCard booking={booking} onPress={() => open(booking)} />}
 				empty={
-					filter === EVERY_BOOKING
+					!Object.values(choice).some(Boolean)
 						? {
 								icon: "ticket-outline",
 								title: "No bookings yet",
 								message: "Marketplace bookings and counter sales appear here as they are made.",
 								action: sell,
 							}
-						: { icon: "search-outline", title: "No bookings match" }
+						: {
+								icon: "search-outline",
+								title: "No bookings match",
+								message:
+									q &&
+									"Try the whole ticket number, the start of a name, or a phone number's last four digits.",
+							}
 				}
 			/>
 		</Screen>

@@ -1,12 +1,19 @@
-import { type Booking, bookingEndpoints, type Quote, saleInput } from "@bus-console/domain/contract/bookings";
+import {
+	type Booking,
+	bookingEndpoints,
+	counterSaleInput,
+	type Quote,
+} from "@bus-console/domain/contract/bookings";
 import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { formatRupees } from "@bus-console/domain/money";
+import { splitSeatLabels } from "@bus-console/domain/passengers/seats";
+import { formatTicketNo } from "@bus-console/domain/passengers/ticket";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import type { z } from "zod";
+import { z } from "zod";
 
 import { Card } from "@/components/card.component";
 import { NumberField } from "@/components/form/number-field.component";
@@ -17,6 +24,7 @@ import { LoadedScreen, Screen } from "@/components/screen.component";
 
 import { EmptyState, Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
+import { PassengerFields } from "@/layouts/bookings/passenger-fields.component";
 import { PriceSteps } from "@/layouts/bookings/price-steps.component";
 import { type SaleValues, TicketFields } from "@/layouts/bookings/sale-form.component";
 import { TripLoad } from "@/layouts/bookings/trip-load.component";
@@ -24,31 +32,49 @@ import type { SceneProps } from "@/scenes/shared/screens";
 import { useEditor } from "@/scenes/shared/use-editor";
 import type { Loadable } from "@/services/loadable";
 
+import { useAccount, useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
 import { useSale } from "./use-sale";
 
-const ticketSchema = saleInput.omit({ farePaid: true, expectedTotal: true });
-const formSchema = ticketSchema.extend({ farePaid: saleInput.shape.farePaid.nullable() });
+const { shape } = counterSaleInput;
+const ticketSchema = counterSaleInput.pick({ seats: true, segment: true, fromStopId: true, toStopId: true });
+const formSchema = counterSaleInput.omit({ expectedTotal: true }).extend({
+	farePaid: shape.farePaid.nullable(),
+	seatNumbers: z.string().transform(splitSeatLabels),
+});
+
+type Ride = SceneProps<"CounterSale">["route"]["params"];
 
 const REFRESH_MS = 30_000;
 
-const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
+const CounterSale = ({ trip, ride }: { trip: TripDetail; ride: Ride }): ReactElement => {
 	const navigation = useNavigation();
 	const sell = useSale(trip.id);
+	const maySetPrice = useAccount().member?.role === "admin";
+	const stopOr = (wanted: string | undefined, end: number): string | undefined =>
+		(trip.stops.find(({ id }) => id === wanted) ?? trip.stops.at(end))?.id;
 	const editor = useEditor({
 		schema: formSchema as z.ZodType<z.output<typeof formSchema>, SaleValues>,
 		defaultValues: {
 			seats: 1,
 			segment: "all",
-			fromStopId: trip.stops[0]?.id,
-			toStopId: trip.stops.at(-1)?.id,
+			fromStopId: stopOr(ride.fromStopId, 0),
+			toStopId: stopOr(ride.toStopId, -1),
 			farePaid: null,
+			passengerName: "",
+			passengerPhone: "",
+			seatNumbers: "",
+			payment: "cash",
 		},
-		savedMessage: ({ seats, farePaid }: { seats: number; farePaid: number }) =>
-			`Sold ${countOf(seats, "seat")} for ${formatRupees(farePaid)}`,
-		onSaved: () =>
-			navigation.canGoBack() ? navigation.goBack() : navigation.navigate("TripDetail", { id: trip.id }),
+		savedMessage: ({ seats, farePaid, ticketNo }: Booking) =>
+			`Sold ${countOf(seats, "seat")} for ${formatRupees(farePaid)}. Ticket ${formatTicketNo(ticketNo)}`,
+		onSaved: ({ id, passengerName, passengerPhone }: Booking) => {
+			// A named passenger is usually handed or sent the ticket next.
+			if (passengerName ?? passengerPhone) navigation.dispatch(StackActions.replace("BookingDetail", { id }));
+			else if (navigation.canGoBack()) navigation.goBack();
+			else navigation.navigate("TripDetail", { id: trip.id });
+		},
 		save: ({ farePaid, ...sold }): Promise<Booking> =>
 			sell({ ...sold, farePaid: farePaid ?? undefined }, quote),
 	});
@@ -62,6 +88,7 @@ const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
 		},
 	);
 	const priced = ticket && quote.data;
+	const typedFare = shape.farePaid.safeParse(useWatch({ control: editor.control, name: "farePaid" })).data;
 
 	return (
 		<Screen
@@ -75,13 +102,22 @@ const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
 							aria-live="polite"
 						>{`Best offer: ${priced.offerName} saves ${formatRupees(priced.discount)}`}</Text>
 					)}
-					<Fact label="Total" value={priced ? formatRupees(priced.total) : "–"} isTotal />
+					{priced && typedFare !== undefined && typedFare !== priced.total ? (
+						<Fact
+							label={`To record, in place of ${formatRupees(priced.total)}`}
+							value={formatRupees(typedFare)}
+							isTotal
+						/>
+					) : (
+						<Fact label="Total" value={priced ? formatRupees(priced.total) : "–"} isTotal />
+					)}
 					<SaveBar editor={editor} label="Sell" />
 				</>
 			}
 		>
 			<TripLoad trip={trip} />
 			<TicketFields control={editor.control} trip={trip} />
+			<PassengerFields control={editor.control} />
 			<Card title="Why this fare?">
 				{!ticket ? (
 					<Text tone="hint">Enter the number of seats to see the price.</Text>
@@ -92,36 +128,52 @@ const CounterSale = ({ trip }: { trip: TripDetail }): ReactElement => {
 						{({ steps, total }) => <PriceSteps steps={steps} ticket={{ seats: ticket.seats, total }} />}
 					</Loaded>
 				)}
-				<NumberField
-					control={editor.control}
-					name="farePaid"
-					label="Fare paid"
-					prefix="₹"
-					placeholder={priced ? String(priced.total) : undefined}
-					hint="For all the seats. Leave it empty if the passenger pays the total."
-				/>
+				{maySetPrice && (
+					<NumberField
+						control={editor.control}
+						name="farePaid"
+						label="Fare paid"
+						prefix="₹"
+						placeholder={priced ? String(priced.total) : undefined}
+						hint="For all the seats. Leave it empty if the passenger pays the total."
+					/>
+				)}
 			</Card>
 		</Screen>
 	);
 };
 
-export const CounterSaleScene = ({ route }: SceneProps<"CounterSale">): ReactElement => (
-	<LoadedScreen
-		title="Counter sale"
-		query={useQuery(tripEndpoints.read, { id: route.params.tripId }, { pollMs: REFRESH_MS })}
-	>
-		{(trip) =>
-			isOpen(trip.state) ? (
-				<CounterSale key={trip.id} trip={trip} />
-			) : (
-				<Screen title="Counter sale">
-					<EmptyState
-						icon="lock-closed-outline"
-						title="Sales are closed"
-						message={`This trip is ${trip.state}.`}
-					/>
-				</Screen>
-			)
-		}
-	</LoadedScreen>
-);
+const whyClosed = (
+	trip: TripDetail,
+	maySell: boolean,
+	isDeleting: boolean,
+): { title: string; message: string } | undefined => {
+	if (!maySell)
+		return { title: "You cannot sell yet", message: "An admin can allow it in Settings, under Members." };
+	if (isDeleting) return { title: "Sales have stopped", message: "The company's deletion is pending." };
+	return isOpen(trip.state)
+		? undefined
+		: { title: "Sales are closed", message: `This trip is ${trip.state}.` };
+};
+
+export const CounterSaleScene = ({ route: { params } }: SceneProps<"CounterSale">): ReactElement => {
+	const maySell = useCan(bookingEndpoints.sell);
+	const isDeleting = Boolean(useAccount().company?.deletionRequestedAt);
+	return (
+		<LoadedScreen
+			title="Counter sale"
+			query={useQuery(tripEndpoints.read, { id: params.tripId }, { pollMs: REFRESH_MS })}
+		>
+			{(trip) => {
+				const closed = whyClosed(trip, maySell, isDeleting);
+				return closed ? (
+					<Screen title="Counter sale">
+						<EmptyState icon="lock-closed-outline" {...closed} />
+					</Screen>
+				) : (
+					<CounterSale key={trip.id} trip={trip} ride={params} />
+				);
+			}}
+		</LoadedScreen>
+	);
+};

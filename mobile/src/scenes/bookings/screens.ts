@@ -1,7 +1,8 @@
-import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
+import { EVERY_ROLE, OFFICE } from "@bus-console/domain/contract/endpoint";
 
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
+import { BoardingListScene } from "./boarding-list.component";
 import { BookingDetailScene } from "./booking-detail.component";
 import { BookingListScene } from "./booking-list.component";
 import { CounterSaleScene } from "./counter-sale.component";
@@ -10,12 +11,14 @@ declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		Bookings: { tripId?: string; offerId?: string } | undefined;
 		BookingDetail: { id: string };
-		CounterSale: { tripId: string };
+		CounterSale: { tripId: string; fromStopId?: string; toStopId?: string };
+		BoardingList: { tripId: string };
 	}
 }
 
 export const bookingScreens: ScreenEntry[] = [
 	screen("Bookings", "bookings", OFFICE, BookingListScene),
 	screen("BookingDetail", "bookings/:id", OFFICE, BookingDetailScene),
-	screen("CounterSale", "trips/:tripId/sell", ADMIN, CounterSaleScene),
+	screen("CounterSale", "trips/:tripId/sell", OFFICE, CounterSaleScene),
+	screen("BoardingList", "trips/:tripId/boarding", EVERY_ROLE, BoardingListScene),
 ];

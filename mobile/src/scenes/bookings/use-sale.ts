@@ -2,9 +2,11 @@ import {
 	type Booking,
 	bookingEndpoints,
 	type Quote,
-	type saleInput,
+	type counterSaleInput,
 } from "@bus-console/domain/contract/bookings";
 import { formatRupees } from "@bus-console/domain/money";
+import { isFarFromTotal } from "@bus-console/domain/passengers/ticket";
+import { countOf } from "@bus-console/domain/words";
 import type { z } from "zod";
 
 import { confirm } from "@/components/sheet/prompts.component";
@@ -14,7 +16,7 @@ import { asFailure } from "@/services/api-failure";
 import type { Loadable } from "@/services/loadable";
 import { useMutation } from "@/store/use-mutation";
 
-type Sale = Omit<z.output<typeof saleInput>, "expectedTotal">;
+type Sale = Omit<z.output<typeof counterSaleInput>, "expectedTotal">;
 
 const confirmNewPrice = (
 	was: number,
@@ -28,13 +30,24 @@ const confirmNewPrice = (
 		cancelLabel: "Not now",
 	});
 
+const confirmFarOff = (paid: number, total: number, seats: number): Promise<boolean> =>
+	confirm({
+		title: `Record ${formatRupees(paid)} for ${countOf(seats, "seat")}?`,
+		message: `The total is ${formatRupees(total)}. Fare paid is for all the seats together.`,
+		confirmLabel: `Record ${formatRupees(paid)}`,
+		cancelLabel: "Change it",
+	});
+
 /** Sells at the price of `quote`, and asks first if that has moved. */
 export const useSale = (id: string): ((sale: Sale, quote: Loadable<Quote>) => Promise<Booking>) => {
 	const sell = useMutation(bookingEndpoints.sell);
 	return async (sale, quote) => {
-		const { farePaid, ...ticket } = sale;
+		const { farePaid, seats, segment, fromStopId, toStopId } = sale;
+		const ticket = { seats, segment, fromStopId, toStopId };
 		let expectedTotal: number = (quote.data ?? (await callApi(bookingEndpoints.quote, { id, query: ticket })))
 			.total;
+		const isFarOff = farePaid !== undefined && isFarFromTotal(farePaid, expectedTotal);
+		if (isFarOff && !(await confirmFarOff(farePaid, expectedTotal, seats))) throw NOT_SAVED;
 		for (;;) {
 			try {
 				return await sell({ id, body: { ...sale, expectedTotal } });

@@ -15,6 +15,7 @@ import { Card } from "@/components/card.component";
 import { flash } from "@/components/flash.component";
 import { ChoiceField, optionsOf } from "@/components/form/choice-field.component";
 import { SaveBar } from "@/components/form/save-bar.component";
+import { SwitchField } from "@/components/form/switch-field.component";
 import { TextField } from "@/components/form/text-field.component";
 import { Fact } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
@@ -46,7 +47,12 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 	const [isRemoving, setIsRemoving] = useState(false);
 	const editor = useEditor({
 		schema: memberInput,
-		defaultValues: { email: member?.email ?? "", name: member?.name ?? "", role: member?.role ?? "driver" },
+		defaultValues: {
+			email: member?.email ?? "",
+			name: member?.name ?? "",
+			role: member?.role ?? "driver",
+			canSell: member?.canSell ?? false,
+		},
 		updatedAt: member?.updatedAt,
 		savedMessage: (saved: Member): string => (member ? "Member saved" : invitedMessage(saved, role)),
 		save: async (body, version) => {
@@ -109,6 +115,14 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 					options={optionsOf(ROLE_LABELS)}
 					hint={ROLE_HINTS[role]}
 				/>
+				{role === "staff" && (
+					<SwitchField
+						control={control}
+						name="canSell"
+						label="Can sell at the counter"
+						hint="At the quoted price only"
+					/>
+				)}
 			</Card>
 			{member?.status === "invited" && (
 				<Button

@@ -16,7 +16,7 @@ export const useNoticeFlashes = (): void => {
 	const navigation = useNavigation();
 	const openNotice = useOpenNotice();
 	const { member } = useAccount();
-	const readerId = member && mayCall(member.role, noticeEndpoints.list) ? member.id : null;
+	const readerId = member && mayCall(member, noticeEndpoints.list) ? member.id : null;
 
 	const show = useEffectEvent((arrived: Notice[]) => {
 		const newest = arrived.at(-1);

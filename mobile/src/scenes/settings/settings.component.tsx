@@ -36,6 +36,12 @@ export const SettingsScene = ({ navigation }: SceneProps<"Settings">): ReactElem
 						detail="Let a marketplace sell your seats"
 						onPress={() => navigation.navigate("ChannelKeys")}
 					/>
+					<ListRow
+						icon="receipt-outline"
+						label="Invoices"
+						detail="Each month's campaign spend and commission"
+						onPress={() => navigation.navigate("Invoices")}
+					/>
 				</Card>
 			)}
 			<Card>

@@ -129,7 +129,10 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 					<TripFareCard trip={trip} />
 				</>
 				<>
-					<BoardingCard trip={trip} />
+					<BoardingCard
+						trip={trip}
+						onListPress={() => navigation.navigate("BoardingList", { tripId: trip.id })}
+					/>
 					<TripBookings tripId={trip.id} pollMs={POLL_MS} />
 					{!hasStarted && trip.state !== "cancelled" && <TripTrackingCard trip={trip} />}
 					<TripChangesCard tripId={trip.id} />

@@ -9,6 +9,7 @@ import { recordView } from "../../platform/database/records";
 import { found } from "../../platform/errors";
 import { bookings } from "../tables/bookings";
 import { members } from "../tables/members";
+import { isBookingsPassenger, passengers } from "../tables/passengers";
 import { routePlans } from "../tables/routes";
 import { trips } from "../tables/trips";
 import { memberName } from "./members";
@@ -21,10 +22,13 @@ export const selectBookings = (db: Db) =>
 			destination: routePlans.destination,
 			departAt: trips.departAt,
 			memberName,
+			passengerName: passengers.name,
+			passengerPhone: passengers.phone,
 		})
 		.from(bookings)
 		.innerJoin(trips, eq(trips.id, bookings.tripId))
 		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
+		.leftJoin(passengers, isBookingsPassenger)
 		.leftJoin(members, eq(members.id, bookings.soldByMemberId));
 export type NamedBooking = Awaited<ReturnType<typeof selectBookings>>[number];
 
@@ -37,8 +41,15 @@ export const bookingView = ({
 	destination,
 	departAt,
 	memberName,
+	passengerName,
+	passengerPhone,
 }: NamedBooking): Booking => ({
 	...recordView(booking),
+	ticketNo: booking.ticketNo,
+	passengerName,
+	passengerPhone,
+	seatNumbers: booking.seatNumbers,
+	payment: booking.payment,
 	tripId: booking.tripId,
 	origin,
 	destination,

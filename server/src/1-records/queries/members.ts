@@ -19,6 +19,7 @@ export const memberView = (row: MemberRow): Member => ({
 	email: row.email,
 	name: row.name,
 	role: row.role,
+	canSell: row.canSell,
 	status: row.status,
 	invitationExpiresAt: toIsoOrNull(row.invitationExpiresAt),
 });

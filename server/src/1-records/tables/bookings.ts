@@ -1,4 +1,4 @@
-import { BOOKING_CHANNELS, BOOKING_STATUSES } from "@bus-console/domain/contract/bookings";
+import { BOOKING_CHANNELS, BOOKING_STATUSES, PAYMENTS } from "@bus-console/domain/contract/bookings";
 import { type PriceStep, SEGMENTS } from "@bus-console/domain/contract/pricing";
 import { sql } from "drizzle-orm";
 import {
@@ -26,8 +26,11 @@ export const bookings = pgTable(
 		tripId: uuid()
 			.notNull()
 			.references(() => trips.id),
+		ticketNo: text().notNull(),
 		externalRef: text(),
 		seats: integer().notNull(),
+		seatNumbers: text().array().notNull().default([]),
+		payment: text({ enum: PAYMENTS }),
 		segment: text({ enum: SEGMENTS }).notNull(),
 		channel: text({ enum: BOOKING_CHANNELS }).notNull(),
 		marketplace: marketplaceColumn(),
@@ -56,6 +59,10 @@ export const bookings = pgTable(
 		index().on(table.operatorId, table.bookedAt, table.id),
 		index().on(table.operatorId, table.updatedAt),
 		index().on(table.tripId),
+		uniqueIndex().on(table.operatorId, table.ticketNo),
+		index()
+			.on(table.soldByMemberId, table.bookedAt, table.id)
+			.where(sql`sold_by_member_id is not null`),
 		index().on(table.operatorId, table.changeId, table.id),
 		index()
 			.on(table.offerId, table.bookedAt, table.id)

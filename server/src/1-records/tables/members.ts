@@ -17,6 +17,8 @@ export const members = pgTable(
 		role: text({ enum: ROLES }).notNull(),
 		status: text({ enum: MEMBER_STATUSES }).notNull(),
 		invitationExpiresAt: instant(),
+		/** Counts only for staff. */
+		canSell: boolean().notNull().default(false),
 		justJoined: boolean().notNull().default(false),
 	},
 	(table) => [

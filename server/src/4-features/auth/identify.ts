@@ -21,7 +21,12 @@ export const identifierOf = (services: Services): AccessRules["identify"] => {
 			tokenHash: sessions.tokenHash,
 			userId: users.id,
 			email: users.email,
-			member: { memberId: members.id, operatorId: members.operatorId, role: members.role },
+			member: {
+				memberId: members.id,
+				operatorId: members.operatorId,
+				role: members.role,
+				canSell: members.canSell,
+			},
 		})
 		.from(sessions)
 		.innerJoin(users, eq(users.id, sessions.userId))

@@ -1,46 +1,19 @@
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { formatPaise } from "@bus-console/domain/money";
 import { and, eq } from "drizzle-orm";
 
-import { keyset } from "../../platform/database/keyset";
 import { ownedBy } from "../../platform/database/tenancy";
-import { conflict, found } from "../../platform/errors";
+import { conflict, forbidden, found } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
-import {
-	bookingView,
-	type NamedBooking,
-	readBooking,
-	selectBookings,
-} from "../../1-records/queries/bookings";
-import { bookings } from "../../1-records/tables/bookings";
+import { bookingView, readBooking } from "../../1-records/queries/bookings";
 import { trips } from "../../1-records/tables/trips";
 import { priceTicket, quoteView } from "../../2-pricing/quote";
+import { boardingRoutes } from "./boarding";
 import { cancelBooking } from "./cancel";
+import { erasePassengers } from "./erase-passengers";
+import { listBookings, listSellers } from "./list";
 import { recordSale } from "./sell";
-
-const newestFirst = keyset<NamedBooking>({
-	by: [bookings.bookedAt, bookings.id],
-	keyOf: ({ booking }) => [booking.bookedAt, booking.id],
-	updatedAt: bookings.updatedAt,
-	descending: true,
-});
-
-const list = route(bookingEndpoints.list, async ({ db, actor, query }) => {
-	const rows = await selectBookings(db)
-		.where(
-			and(
-				ownedBy(bookings, actor),
-				query.tripId ? eq(bookings.tripId, query.tripId) : undefined,
-				query.offerId ? eq(bookings.offerId, query.offerId) : undefined,
-				query.channel ? eq(bookings.channel, query.channel) : undefined,
-				query.status ? eq(bookings.status, query.status) : undefined,
-				newestFirst.where(query),
-			),
-		)
-		.orderBy(...newestFirst.order)
-		.limit(query.limit + 1);
-	return newestFirst.page(rows, query, bookingView);
-});
 
 const read = route(bookingEndpoints.read, ({ db, params }) => readBooking(db, params.id));
 
@@ -59,8 +32,14 @@ const quote = route(
 );
 
 const sell = route(bookingEndpoints.sell, async ({ db, actor, params, body, now }) => {
-	const seller = { channel: "counter", soldByMemberId: actor.memberId } as const;
-	return bookingView(await recordSale(db, { tripId: params.id, sale: body, seller, now }));
+	const seller = { channel: "counter", soldByMemberId: actor.memberId, payment: body.payment } as const;
+	const sold = await recordSale(db, { tripId: params.id, sale: body, seller, now });
+	// The refusal rolls the sale back.
+	if (actor.role !== "admin" && sold.booking.farePaid !== sold.booking.quotedTotal)
+		throw forbidden(
+			`Not allowed: only an admin can sell at another price than ${formatPaise(sold.booking.quotedTotal)}.`,
+		);
+	return bookingView(sold);
 });
 
 const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
@@ -73,4 +52,7 @@ const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
 	return cancelBooking(db, booking, now);
 });
 
-export const bookingsModule: Module = { routes: [list, read, quote, sell, cancel] };
+export const bookingsModule: Module = {
+	routes: [listBookings, listSellers, read, quote, sell, cancel, ...boardingRoutes],
+	jobs: [erasePassengers],
+};

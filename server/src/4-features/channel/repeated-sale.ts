@@ -4,7 +4,12 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import type { BookingRow } from "../../1-records/tables/bookings";
+import { passengers } from "../../1-records/tables/passengers";
 import { routePlans } from "../../1-records/tables/routes";
+
+/** One that is missing differs from nothing, since it may have been erased. */
+const differ = (kept: string | null | undefined, sent: string | null | undefined): boolean =>
+	Boolean(kept && sent && kept !== sent);
 
 /**
  * Whether `sale` is the one that made `first`. `expectedTotal` is left out, since a retry may have quoted again.
@@ -23,9 +28,13 @@ export const isSameSale = async (
 		})
 		.from(routePlans)
 		.where(eq(routePlans.routeId, routeId));
+	const [passenger] = await db.select().from(passengers).where(eq(passengers.bookingId, first.id));
 	return (
 		first.tripId === sale.tripId &&
 		first.seats === sale.seats &&
+		String(first.seatNumbers.toSorted()) === String((sale.seatNumbers ?? []).toSorted()) &&
+		!differ(passenger?.name, sale.passengerName) &&
+		!differ(passenger?.phone, sale.passengerPhone) &&
 		first.segment === sale.segment &&
 		first.farePaid === (sale.farePaid === undefined ? first.quotedTotal : toPaise(sale.farePaid)) &&
 		ends.some(

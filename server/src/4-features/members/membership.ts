@@ -77,7 +77,13 @@ export const unassignDriver = async (
 export const markRemoved = async (db: Db, member: MemberRow, now: Instant): Promise<void> => {
 	await db
 		.update(members)
-		.set({ status: "removed", userId: null, invitationExpiresAt: null, ...edited(members, now) })
+		.set({
+			status: "removed",
+			canSell: false,
+			userId: null,
+			invitationExpiresAt: null,
+			...edited(members, now),
+		})
 		.where(eq(members.id, member.id));
 };
 

@@ -25,10 +25,10 @@ const rivalChannel = await channelClientFor(server, rival.operator.id);
 const OPEN = /^(GET \/(health|time|settings|photos\/:photoId)|POST \/auth\/(code|verify))$/;
 const PERSONAL = /^(\w+ \/me\b.*|POST \/auth\/sign-out|POST \/operator|GET \/cities)$/;
 const FOR_DRIVERS =
-	/^(GET \/trips(\/:id(\/(progress|positions|trail))?)?|POST \/trips\/:id\/(start|end|positions))$/;
+	/^(GET \/trips(\/:id(\/(progress|positions|trail|boarding))?)?|POST \/trips\/:id\/(start|end|positions|boarding))$/;
 const FOR_STAFF = new RegExp(
 	[
-		String.raw`^GET /(dashboard|operator$|drivers|buses|routes|stops|(bulk-)?fare-|offers|planner|bookings|positions|trips)`,
+		String.raw`^GET /(dashboard|operator$|drivers|buses|routes|stops|(bulk-)?fare-|offers|planner|bookings|sellers|positions|trips)`,
 		String.raw`^(POST|PATCH) /trips(?!/:id/bookings)`,
 		String.raw`^POST /bookings/:id/cancel`,
 		String.raw`^\w+ /(reviews|notice)`,

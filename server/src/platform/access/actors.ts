@@ -15,6 +15,7 @@ export interface MemberActor extends Person {
 	memberId: string;
 	operatorId: string;
 	role: Role;
+	canSell: boolean;
 }
 
 export interface ChannelActor {

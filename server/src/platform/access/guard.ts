@@ -1,4 +1,4 @@
-import type { Access, Endpoint } from "@bus-console/domain/contract/endpoint";
+import { type Endpoint, mayCall } from "@bus-console/domain/contract/endpoint";
 import { id } from "@bus-console/domain/contract/fields";
 import type { SQL } from "drizzle-orm";
 
@@ -7,10 +7,11 @@ import { forbidden, notFound, unauthorized } from "../errors";
 import type { Actor } from "./actors";
 import { requireReachable, tableOfPath } from "./reach";
 
-const isAllowed = (actor: Actor, access: Exclude<Access, "public">): boolean => {
+const isAllowed = (actor: Actor, endpoint: Endpoint): boolean => {
+	const { access } = endpoint;
 	if (access === "channel") return actor.kind === "channel";
 	if (access === "user") return actor.kind !== "channel";
-	return actor.kind === "member" && access.includes(actor.role);
+	return actor.kind === "member" && mayCall(actor, endpoint);
 };
 
 const normaliseIds = (params: Record<string, string>): void => {
@@ -35,10 +36,11 @@ type Guard = (
 
 /** The one place that decides who may make a call, and on whose records. */
 export const guardFor = (
-	{ endpoint: { access, path }, ownTenancyCheck }: { endpoint: Endpoint; ownTenancyCheck?: boolean },
+	{ endpoint, ownTenancyCheck }: { endpoint: Endpoint; ownTenancyCheck?: boolean },
 	db: Db,
 	{ identify, limitOn }: AccessRules,
 ): Guard => {
+	const { access, path } = endpoint;
 	const table = tableOfPath(path);
 	if (!access?.length) throw new Error(`${path} declares no access rule`);
 	if (table && (access === "public" || access === "user"))
@@ -48,7 +50,7 @@ export const guardFor = (
 		if (access === "public") return void normaliseIds(params);
 		const actor = await identify(authorization);
 		if (!actor) throw unauthorized();
-		if (!isAllowed(actor, access)) throw forbidden();
+		if (!isAllowed(actor, endpoint)) throw forbidden();
 		normaliseIds(params);
 		if (table && params.id && actor.kind !== "user" && !ownTenancyCheck) {
 			await requireReachable(db, { table, id: params.id, limit: limitOn(table, actor) }, actor);

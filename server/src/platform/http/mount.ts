@@ -19,10 +19,10 @@ declare module "fastify" {
 	}
 }
 
-const describeAccess = ({ access }: Endpoint): string =>
+const describeAccess = ({ access, alsoForSellers }: Endpoint): string =>
 	typeof access === "string"
 		? { public: "Open to anyone.", user: "For any signed-in person.", channel: "For a channel key." }[access]
-		: `For these roles: ${access.join(", ")}.`;
+		: `For these roles: ${access.join(", ")}${alsoForSellers ? ", and staff with canSell" : ""}.`;
 
 /** Read only by the OpenAPI document. */
 const documentationOf = (endpoint: Endpoint): FastifySchema => {

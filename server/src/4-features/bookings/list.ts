@@ -1,0 +1,92 @@
+import { bookingEndpoints, type BookingFilter } from "@bus-console/domain/contract/bookings";
+import { marketplaceOf } from "@bus-console/domain/contract/channel-keys";
+import { keysWanted } from "@bus-console/domain/passengers/search";
+import { ticketNoOf } from "@bus-console/domain/passengers/ticket";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { and, arrayContains, eq, exists, inArray, or, type SQL, sql } from "drizzle-orm";
+
+import { type Keyset, keyset } from "../../platform/database/keyset";
+import { ownedBy, type Tenant } from "../../platform/database/tenancy";
+import { route } from "../../platform/http/route";
+import { bookingView, type NamedBooking, selectBookings } from "../../1-records/queries/bookings";
+import { memberName } from "../../1-records/queries/members";
+import { departsIn } from "../../1-records/queries/trip-sums";
+import { bookings } from "../../1-records/tables/bookings";
+import { channelKeys } from "../../1-records/tables/channel-keys";
+import { members } from "../../1-records/tables/members";
+import { passengers } from "../../1-records/tables/passengers";
+import { trips } from "../../1-records/tables/trips";
+
+const newestBy = (by: PgColumn[]): Keyset<NamedBooking> =>
+	keyset({
+		by,
+		keyOf: ({ booking }) => [booking.bookedAt, booking.id],
+		updatedAt: bookings.updatedAt,
+		descending: true,
+	});
+
+const newestFirst = newestBy([bookings.bookedAt, bookings.id]);
+/** The same order, by columns that let a common name be read from the passengers' own index. */
+const newestPassengerFirst = newestBy([passengers.bookedAt, passengers.bookingId]);
+
+const filterOf = (tenant: Tenant, query: BookingFilter): SQL | undefined =>
+	and(
+		ownedBy(bookings, tenant),
+		query.tripId ? eq(bookings.tripId, query.tripId) : undefined,
+		query.offerId ? eq(bookings.offerId, query.offerId) : undefined,
+		query.channel && eq(bookings.channel, query.channel),
+		query.status && eq(bookings.status, query.status),
+		query.routeId ? eq(trips.routeId, query.routeId) : undefined,
+		query.date ? and(ownedBy(trips, tenant), departsIn({ from: query.date, to: query.date })) : undefined,
+		query.soldByMemberId ? eq(bookings.soldByMemberId, query.soldByMemberId) : undefined,
+		query.marketplace ? eq(bookings.marketplace, marketplaceOf(query.marketplace)) : undefined,
+	);
+
+/** Each way to match has an index of its own, so each is a query of its own. */
+const matchesOf = (tenant: Tenant, typed: string): [SQL | undefined, Keyset<NamedBooking>][] => {
+	const [ticketNo, keys] = [ticketNoOf(typed), keysWanted(typed)];
+	const references = [typed, typed.toUpperCase(), typed.toLowerCase()];
+	const byNumber = or(
+		ticketNo ? eq(bookings.ticketNo, ticketNo) : undefined,
+		inArray(bookings.externalRef, references),
+	);
+	const byPassenger =
+		keys.length > 0
+			? and(ownedBy(passengers, tenant), arrayContains(passengers.searchKeys, keys))
+			: sql`false`;
+	return [
+		[byNumber, newestFirst],
+		[byPassenger, newestPassengerFirst],
+	];
+};
+
+export const listBookings = route(bookingEndpoints.list, async ({ db, actor, query }) => {
+	const rows = new Map<string, NamedBooking>();
+	for (const [matches, newest] of query.q ? matchesOf(actor, query.q) : [[undefined, newestFirst] as const]) {
+		const page = await selectBookings(db)
+			.where(and(filterOf(actor, query), matches, newest.where(query)))
+			.orderBy(...newest.order)
+			.limit(query.limit + 1);
+		for (const row of page) rows.set(row.booking.id, row);
+	}
+	const merged = [...rows.values()].sort(
+		({ booking: a }, { booking: b }) => b.bookedAt - a.bookedAt || (a.id < b.id ? 1 : -1),
+	);
+	return newestFirst.page(merged, query, bookingView);
+});
+
+export const listSellers = route(bookingEndpoints.sellers, async ({ db, actor }) => {
+	const hasSold = db.select().from(bookings).where(eq(bookings.soldByMemberId, members.id));
+	const people = await db
+		.select({ name: sql<string>`${memberName}`, memberId: members.id })
+		.from(members)
+		.where(and(ownedBy(members, actor), exists(hasSold)))
+		.orderBy(memberName);
+	const keys = await db
+		.select({ name: channelKeys.name })
+		.from(channelKeys)
+		.where(ownedBy(channelKeys, actor))
+		.orderBy(channelKeys.id);
+	const marketplaces = new Map(keys.map(({ name }) => [marketplaceOf(name), { name, memberId: null }]));
+	return { items: [...people, ...marketplaces.values()] };
+});
