@@ -35,6 +35,7 @@ const FOLDERS = [
 		"reports",
 		"dashboard",
 		"deletion",
+		"clock",
 		"system",
 		"writes",
 	].map((feature) => `4-features/${feature}`),

@@ -5,6 +5,7 @@ import { busesModule } from "./buses/module";
 import { campaignsModule } from "./campaigns/module";
 import { channelModule } from "./channel/module";
 import { citiesModule } from "./cities/module";
+import { clockModule } from "./clock/module";
 import { dashboardModule } from "./dashboard/module";
 import { deletionModule } from "./deletion/module";
 import { faresModule } from "./fares/module";
@@ -32,6 +33,7 @@ export const modules: Module[] = [
 	campaignsModule,
 	channelModule,
 	citiesModule,
+	clockModule,
 	dashboardModule,
 	deletionModule,
 	faresModule,

@@ -10,7 +10,7 @@ import { eachInTurn } from "../../platform/slices";
 import { type InvoiceRow, invoices } from "../../1-records/tables/invoices";
 import { type OperatorRow, operators } from "../../1-records/tables/operators";
 import { checkTrips } from "../tracking/check-trips";
-import { campaignSpendIn, marketplaceSalesIn } from "./usage";
+import { marketplaceSalesIn, unbilledCampaignSpend } from "./usage";
 
 /** Lets the clicks and trips of a month's last moments be saved before it is billed. */
 const SETTLING_TIME = 10 * MINUTE;
@@ -35,7 +35,8 @@ const draftInvoice = async (
 	// A credit that the month's sales do not cover comes out as the next invoice's difference, if there is to be one.
 	const marketplaceSales = isFinal ? balance : Math.max(0, balance);
 	const rates = { commissionPct: config.COMMISSION_PCT, gstPct: config.GST_PCT };
-	const bill = billFor({ campaignSpend: await campaignSpendIn(db, tenant, period), marketplaceSales }, rates);
+	const campaignSpend = await unbilledCampaignSpend(db, tenant, isFinal ? undefined : period);
+	const bill = billFor({ campaignSpend, marketplaceSales }, rates);
 	return {
 		...tenant,
 		...created(now),

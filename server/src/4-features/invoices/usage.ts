@@ -1,11 +1,12 @@
 import { addMonths, monthRange, startOfDay } from "@bus-console/domain/calendar";
 import type { Paise } from "@bus-console/domain/money";
-import { and, between, gte, lt, sql } from "drizzle-orm";
+import { and, gte, lt, lte, sql, sum } from "drizzle-orm";
 
 import { type Db, only } from "../../platform/database/database";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { isCompleted, sumTrips } from "../../1-records/queries/trip-sums";
 import { campaignTxns } from "../../1-records/tables/campaigns";
+import { invoices } from "../../1-records/tables/invoices";
 import { trips } from "../../1-records/tables/trips";
 
 /** Trips are indexed by departure. One completes by itself within about two weeks of it, so this is ample. */
@@ -34,11 +35,20 @@ export const marketplaceSalesIn = async (db: Db, tenant: Tenant, period: string)
 	return sums?.sales ?? 0;
 };
 
-export const campaignSpendIn = async (db: Db, tenant: Tenant, period: string): Promise<Paise> => {
-	const { from, to } = monthRange(period);
-	const rows = await db
-		.select({ spend: sql<number>`coalesce(sum(${campaignTxns.amount}), 0)::float8` })
+/** The spend up to the end of `lastPeriod`, or all of it, that no invoice has billed. So an early invoice loses none. */
+export const unbilledCampaignSpend = async (db: Db, tenant: Tenant, lastPeriod?: string): Promise<Paise> => {
+	const spent = await db
+		.select({ total: sum(campaignTxns.amount).mapWith(Number) })
 		.from(campaignTxns)
-		.where(and(ownedBy(campaignTxns, tenant), between(campaignTxns.date, from, to)));
-	return only(rows).spend;
+		.where(
+			and(
+				ownedBy(campaignTxns, tenant),
+				lastPeriod ? lte(campaignTxns.date, monthRange(lastPeriod).to) : undefined,
+			),
+		);
+	const billed = await db
+		.select({ total: sum(invoices.campaignSpend).mapWith(Number) })
+		.from(invoices)
+		.where(ownedBy(invoices, tenant));
+	return (only(spent).total ?? 0) - (only(billed).total ?? 0);
 };

@@ -10,6 +10,7 @@ import type { Db } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { prune } from "../../platform/database/prune";
 import { route } from "../../platform/http/route";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import { type OfferRow, offerSwitches } from "../../1-records/tables/offers";
 import { routePlans } from "../../1-records/tables/routes";
@@ -107,8 +108,10 @@ export const recordPause = async (db: Db, offer: OfferRow, now: Instant): Promis
 export const pruneHistory: Job = {
 	name: "prune-offer-history",
 	cron: "40 3 * * *",
-	run: async ({ database: { db }, clock }) => {
-		const daysAgo = (days: number): SQL => sql`${toIso(clock() - days * DAY)}::timestamptz`;
+	run: async (services) => {
+		const { db } = services.database;
+		const now = await trustedTime(services);
+		const daysAgo = (days: number): SQL => sql`${toIso(now - days * DAY)}::timestamptz`;
 		const cutOff = daysAgo(WHOLE_HISTORY_DAYS);
 		const isOldOff = sql`not is_on and at < ${cutOff} and (select depart_at < ${cutOff} from trips where trips.id = trip_id)`;
 		// A trip's first switch on never comes after a switch off, so those that do can go.

@@ -3,6 +3,7 @@ import { withoutPlaces } from "@bus-console/domain/tracking/track";
 import { and, eq, inArray, lt, not, type SQL } from "drizzle-orm";
 
 import type { Database, Db } from "../../platform/database/database";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import { eachInTurn, inSlices } from "../../platform/slices";
 import {
@@ -85,7 +86,8 @@ const removeTrails = (database: Database, which: SQL | undefined): Promise<boole
 export const tidyTrails: Job = {
 	name: "tidy-trails",
 	cron: "7,37 * * * *",
-	run: async ({ database, clock, config }) => {
+	run: async (services) => {
+		const { database, clock, config } = services;
 		const { db } = database;
 		const now = clock();
 		const ended = await db
@@ -95,7 +97,10 @@ export const tidyTrails: Job = {
 			.where(and(hasLooseTrail, not(isOpenTrip), lt(tracks.updatedAt, now - QUIET_BEFORE_PACKING)));
 		await eachInTurn(ended, ({ tripId }) => pack(db, tripId));
 
-		const isExpired = and(hasPackedTrail, lt(tracks.departAt, now - config.TRAIL_DAYS * DAY));
+		const isExpired = and(
+			hasPackedTrail,
+			lt(tracks.departAt, (await trustedTime(services)) - config.TRAIL_DAYS * DAY),
+		);
 		await inSlices(() => removeTrails(database, isExpired));
 	},
 };

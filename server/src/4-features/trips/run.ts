@@ -32,7 +32,7 @@ const busOf = async (db: Db, trip: TripRow): Promise<BusRow> =>
  * A trip that is scheduled again takes the edits that its route, bus and driver had while it was not.
  * It keeps its old cities and stops if the new ones would strand a passenger.
  */
-const latestEdits = async (db: Db, trip: LockedTrip): Promise<TripFields> => {
+export const latestEdits = async (db: Db, trip: LockedTrip): Promise<TripFields> => {
 	const [own, { plan: latest }] = [await readPlan(db, trip.planId), await readRoute(db, trip.routeId)];
 	const sold = await readTickets(db, trip.id);
 	const strands =

@@ -9,6 +9,7 @@ import { prune } from "../../platform/database/prune";
 import { ownedBy } from "../../platform/database/tenancy";
 import { ApiError } from "../../platform/errors";
 import type { Call, Route } from "../../platform/http/route";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
 import { members } from "../../1-records/tables/members";
 import { recordEdits } from "../../1-records/tables/record-edits";
@@ -73,5 +74,10 @@ export const namingEditors = (route: Route): Route => {
 export const forgetOldEditors: Job = {
 	name: "forget-record-edits",
 	cron: "19 3 * * *",
-	run: ({ database: { db }, clock }) => prune(db, recordEdits, lt(recordEdits.editedAt, clock() - 7 * DAY)),
+	run: async (services) =>
+		prune(
+			services.database.db,
+			recordEdits,
+			lt(recordEdits.editedAt, (await trustedTime(services)) - 7 * DAY),
+		),
 };
