@@ -2,6 +2,7 @@ import { dirname, relative, resolve, sep } from "node:path";
 
 /** Every folder of the server, lowest first. A file may import only from its own folder and those before it. */
 const FOLDERS = [
+	"migration-steps",
 	"platform",
 	"platform/database",
 	"platform/backup",
@@ -14,6 +15,7 @@ const FOLDERS = [
 	"3-trip-changes",
 	...[
 		"cities",
+		"places",
 		"photos",
 		"notices",
 		"members",

@@ -62,7 +62,7 @@ export const routeFields = z.object({
 	usualDeparture: z.iso
 		.time({ precision: -1, error: "Enter a time, such as 21:30" })
 		.nullish()
-		.describe("HH:mm in IST. Only for showing the stops' clock times"),
+		.describe("HH:mm in IST. The first stop's clock time, and a new trip's departure"),
 	distanceKm: z.number({ error: "Enter the distance in km" }).positive().max(MAX_DISTANCE_KM),
 	durationMin: wholeNumber(1, MAX_DURATION_MIN),
 	fare,
@@ -75,7 +75,14 @@ export const routeInput = routeFields.superRefine((route, context) => {
 });
 export type RouteInput = z.infer<typeof routeInput>;
 
-const routeChanges = routeFields.partial().extend({ archived: z.boolean().optional(), ...editFields });
+const routeChanges = routeFields.partial().extend({
+	archived: z.boolean().optional(),
+	moveTrips: z
+		.boolean()
+		.optional()
+		.describe("With a new `usualDeparture`: move the trips that the preview's `move` counts"),
+	...editFields,
+});
 export type RouteChanges = z.infer<typeof routeChanges>;
 
 export const routeSchema = z.object({
@@ -104,10 +111,32 @@ export type RouteDetail = z.infer<typeof routeDetailSchema>;
 /** Two trips that would need one bus or driver at once. */
 const clashes = z.array(z.looseObject({ tripId: id, otherTripId: id, message: z.string() }));
 
+const tripMoveSchema = z.object({
+	trips: z.number(),
+	shiftMin: z.number(),
+	from: z.string().nullable().describe("Their departure as HH:mm, if they share one"),
+	staying: z.number().describe("The other scheduled trips"),
+});
+export type TripMove = z.infer<typeof tripMoveSchema>;
+
+const affectedBookingSchema = z.object({
+	id,
+	tripId: id,
+	departAt: z.string(),
+	seats: z.number(),
+	externalRef: z.string().nullable(),
+	pickup: z.string().nullable().describe("What changes there, in words"),
+	drop: z.string().nullable(),
+});
+
 const routeImpactSchema = z.object({
 	trips: z.number().describe("The scheduled trips that the change reaches"),
 	seatsSold: z.number().describe("The seats sold on those trips"),
 	seatsWithChangedPickup: z.number().describe("Those of them whose pickup gets another time or place"),
+	seatsWithChangedDrop: z.number(),
+	bookings: z.array(affectedBookingSchema).describe("The soonest 500 bookings with such a change"),
+	bookingCount: z.number(),
+	move: tripMoveSchema.nullable().describe("The trips that `moveTrips` would move to the new departure"),
 	changesFare: z.boolean(),
 	fareChanges: z
 		.array(rideMoveSchema)

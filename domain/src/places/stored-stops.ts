@@ -7,7 +7,8 @@ import type { Town, TownIndex } from "../towns";
 /** How far from a city's centre a stop that is said to be in it, or to begin a route from it, may lie. */
 export const NEAR_CITY_KM = 70;
 
-const townNamed = (towns: TownIndex, stop: LatLng & { city?: string }): Town | undefined =>
+/** The town that a stop's city names, if the stop is near it. */
+export const townNamed = (towns: TownIndex, stop: LatLng & { city?: string }): Town | undefined =>
 	towns.namesakes(stop.city ?? "").find((town) => greatCircleKm(town, stop) < NEAR_CITY_KM);
 
 /** A stop's city in the town list's spelling. One that was left empty comes from its place, and the route's `ends` come first. */

@@ -1,10 +1,12 @@
 import { z } from "zod";
 
 import { fieldErrorsOf, type FieldErrors } from "../contract/errors";
-import { MAX_DURATION_MIN, routeFields, stopInput, stopList } from "../contract/routes";
+import { MAX_DURATION_MIN, MAX_HALT_MIN, routeFields, stopInput, stopList } from "../contract/routes";
+import { type CityFareEdit, cityFareProblems } from "../fares/cities";
 import { type DraftStop, isPlaced } from "./draft";
 import { placeWarnings, type PlaceWarning } from "./place-warnings";
 import { stopOrderProblems } from "./stops";
+import { MINUTES_A_DAY } from "./typed-time";
 
 export interface StopNote {
 	/** A gap or a fault prevents saving. A doubt is only pointed out. */
@@ -16,13 +18,15 @@ const typedMinutes = (min: number, error: string): z.ZodNumber =>
 	z.number({ error }).int().min(min, error).max(MAX_DURATION_MIN, "A route takes at most a week");
 
 const HOW_TO_TYPE = "such as 90, 1:30 or 1h 30m";
+const ENTER_DURATION = `Press Calculate, or enter a time ${HOW_TO_TYPE}`;
 
-const stopForm = stopInput.pick({ name: true, landmark: true }).extend({
-	lat: z.number({ error: "Choose a town or a stop, drop a pin, or paste coordinates" }),
-	offsetMin: typedMinutes(0, `Enter a time ${HOW_TO_TYPE}`).nullable(),
+const stopForm = stopInput.pick({ name: true, landmark: true, city: true }).extend({
+	// A clock time before the departure is pointed out as a slip, or moves the departure.
+	offsetMin: typedMinutes(-MINUTES_A_DAY, `Enter a time ${HOW_TO_TYPE}`).nullable(),
+	haltMin: typedMinutes(0, "Enter minutes, such as 20").max(MAX_HALT_MIN, "A halt is at most 12 hours"),
 });
 
-/** What is wrong with one stop's own fields. Its time may be left for Calculate. */
+/** What is wrong with one stop's own fields. Its place and its time may be left to be worked out. */
 export const stopFieldErrors = (stop: DraftStop): FieldErrors => {
 	const { error } = stopForm.safeParse(stop);
 	return error ? fieldErrorsOf(error) : {};
@@ -35,7 +39,7 @@ const blockingNotes = (stops: readonly DraftStop[]): StopNote[][] => {
 		const own: (StopNote | false)[] = [
 			!!name && { kind: "fault", message: stop.name ? `The name: ${name.toLowerCase()}` : "Needs a name" },
 			!!landmark && { kind: "fault", message: `The landmark: ${landmark.toLowerCase()}` },
-			!isPlaced(stop) && { kind: "no_place", message: "Needs a place" },
+			!isPlaced(stop) && { kind: "no_place", message: "Its place has not been looked up yet" },
 			stop.offsetMin === null && { kind: "no_time", message: "Needs a time. Type one, or press Calculate" },
 		];
 		return own.filter((note) => note !== false);
@@ -70,14 +74,21 @@ export const routeForm = routeFields
 	.extend({
 		fare: z.custom<number | null>().pipe(routeFields.shape.fare),
 		stops: draftStops,
-		distanceKm: z.custom<number | null>().pipe(routeFields.shape.distanceKm),
-		durationMin: z
-			.custom<number | null>()
-			.pipe(typedMinutes(1, `Press Calculate, or enter a time ${HOW_TO_TYPE}`)),
+		cityFares: z.custom<CityFareEdit[]>(),
+		distanceKm: z.custom<number | null>().pipe(routeFields.shape.distanceKm.nullable()),
+		durationMin: z.custom<number | null>().pipe(typedMinutes(1, ENTER_DURATION).nullable()),
 	})
-	.superRefine((route, context) => {
-		for (const problem of stopOrderProblems(route))
-			if (problem.path[0] === "durationMin") context.addIssue({ code: "custom", ...problem });
+	// Saving estimates these two, so their absence is the problem only once all else is right.
+	.superRefine(({ stops, fare, cityFares, distanceKm, durationMin }, context) => {
+		const report = (field: string, message: string): void =>
+			context.addIssue({ code: "custom", path: [field], message });
+		if (context.issues.length > 0) return;
+		const [fareProblem] = cityFareProblems(stops, cityFares, fare);
+		if (fareProblem) report("cityFares", fareProblem);
+		if (distanceKm === null) report("distanceKm", "Enter the distance in km");
+		if (durationMin === null) return report("durationMin", ENTER_DURATION);
+		for (const { path, message } of stopOrderProblems({ stops, durationMin }))
+			if (path[0] === "durationMin") report("durationMin", message);
 	});
 export type RouteFormInput = z.input<typeof routeForm>;
 export type RouteFormOutput = z.output<typeof routeForm>;

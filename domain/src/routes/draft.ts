@@ -1,9 +1,7 @@
-import type { StopKind } from "../contract/routes";
-import type { Estimate, ImportedStop, Place } from "../contract/stops";
-import type { LatLng } from "../geo";
-import { proposeOffsets } from "./estimate";
-import { recogniseStops } from "./identity";
-import { usualKind } from "./stops";
+import type { Place } from "../contract/stops";
+import { greatCircleKm, type LatLng } from "../geo";
+import { CITY_MOVE_KM, kindInCity, leavesAt, type StopKind } from "./stops";
+import { clockAt, EXAMPLE_DEPARTURE } from "./typed-time";
 
 export type RouteEnd = "origin" | "destination";
 
@@ -15,7 +13,19 @@ export interface DraftStop {
 	lng: number | null;
 	kind: StopKind;
 	offsetMin: number | null;
+	haltMin: number;
 	landmark: string;
+	/** Empty until it has been worked out. */
+	city: string;
+	approximate: boolean;
+	/** Its place was only guessed from its neighbours, and is guessed again when they change. */
+	isGuess?: boolean;
+	/** Its city was given, so a guess stays within it. */
+	hasOwnCity?: boolean;
+	/** A doubtful match of its name. */
+	suggestion?: Place;
+	/** Nobody has chosen its kind, which follows its city. */
+	hasUsualKind?: boolean;
 	/** Its time came from Calculate, which may therefore change it again. */
 	isProposed?: boolean;
 	/** It was made from the choice of a city, and nobody has edited it. */
@@ -24,6 +34,10 @@ export interface DraftStop {
 
 /** The parts of a route that change together. */
 export interface Draft {
+	origin: string;
+	destination: string;
+	/** HH:mm at the first stop. */
+	usualDeparture?: string | null;
 	stops: DraftStop[];
 	distanceKm: number | null;
 	durationMin: number | null;
@@ -32,24 +46,41 @@ export interface Draft {
 export const isPlaced = <Stop extends Pick<DraftStop, "lat" | "lng">>(stop: Stop): stop is Stop & LatLng =>
 	stop.lat !== null && stop.lng !== null;
 
-const timesOf = (stops: readonly DraftStop[]): number[] => stops.flatMap((stop) => stop.offsetMin ?? []);
-
-/** The nearest times on either side of a stop at `index`, among the other stops. */
-export const timesAround = (
+/** The nearest stops with a time on either side of a stop at `index`, among the other stops. */
+export const timedAround = (
 	others: readonly DraftStop[],
 	index: number,
-): { before: number; after: number } => ({
-	before: timesOf(others.slice(0, index)).at(-1) ?? 0,
-	after: timesOf(others.slice(index))[0] ?? Infinity,
-});
+): Record<"before" | "after", (DraftStop & { offsetMin: number }) | undefined> => {
+	const isTimed = (stop: DraftStop): stop is DraftStop & { offsetMin: number } => stop.offsetMin !== null;
+	return { before: others.slice(0, index).filter(isTimed).at(-1), after: others.slice(index).find(isTimed) };
+};
+
+/** The first stop's time is the departure. A new first time moves the departure, and no other stop's clock time. */
+const fromFirstStop = (draft: Draft, stops: DraftStop[]): Draft & { startMin: number } => {
+	const [first, was] = [stops[0], draft.stops[0]];
+	const isAsBefore = first?.id === was?.id && first?.offsetMin === was?.offsetMin;
+	if (!first || first.offsetMin === null || isAsBefore) return { ...draft, stops, startMin: 0 };
+	const startMin = leavesAt({ ...first, offsetMin: first.offsetMin });
+	return {
+		...draft,
+		startMin,
+		usualDeparture:
+			startMin === 0 ? draft.usualDeparture : clockAt(draft.usualDeparture ?? EXAMPLE_DEPARTURE, startMin),
+		stops: stops.map((stop, index) =>
+			index === 0
+				? { ...stop, offsetMin: 0, haltMin: 0 }
+				: { ...stop, offsetMin: stop.offsetMin === null ? null : stop.offsetMin - startMin },
+		),
+	};
+};
 
 /** The duration follows the last stop, unless it was set longer by hand. */
 export const withStops = (draft: Draft, stops: DraftStop[]): Draft => {
-	const lastOffset = stops.at(-1)?.offsetMin;
-	const follows = draft.durationMin === null || draft.durationMin === draft.stops.at(-1)?.offsetMin;
-	const setByHand = follows ? null : draft.durationMin;
-	const durationMin = lastOffset ? Math.max(lastOffset, setByHand ?? 0) : setByHand;
-	return { ...draft, stops, durationMin };
+	const { startMin, ...next } = fromFirstStop(draft, stops);
+	const lastOffset = next.stops.at(-1)?.offsetMin;
+	const follows = draft.durationMin === draft.stops.at(-1)?.offsetMin;
+	const setByHand = follows || draft.durationMin === null ? null : draft.durationMin - startMin;
+	return { ...next, durationMin: lastOffset ? Math.max(lastOffset, setByHand ?? 0) : setByHand };
 };
 
 export const blankStop = (id: string, index: number): DraftStop => ({
@@ -59,7 +90,11 @@ export const blankStop = (id: string, index: number): DraftStop => ({
 	lng: null,
 	kind: index === 0 ? "pickup" : "both",
 	offsetMin: index === 0 ? 0 : null,
+	haltMin: 0,
 	landmark: "",
+	city: "",
+	approximate: true,
+	hasUsualKind: true,
 });
 
 /** Where a new stop goes: at the end, but ahead of a final drop. */
@@ -75,7 +110,7 @@ export const putStop = (
 ): DraftStop[] => {
 	const others = stops.filter(({ id }) => id !== stop.id);
 	const shifted = (later: DraftStop): DraftStop =>
-		later.offsetMin === null ? later : { ...later, offsetMin: Math.max(0, later.offsetMin + shiftMin) };
+		later.offsetMin === null ? later : { ...later, offsetMin: later.offsetMin + shiftMin };
 	return [...others.slice(0, index), stop, ...others.slice(index).map(shifted)];
 };
 
@@ -91,109 +126,43 @@ export const swapWithNext = (stops: readonly DraftStop[], index: number): DraftS
 export const withCityStop = (
 	stops: readonly DraftStop[],
 	end: RouteEnd,
-	{ id, name, lat, lng }: LatLng & { id: string; name: string },
+	{ id, name, lat, lng }: Pick<DraftStop, "id" | "name" | "lat" | "lng">,
 ): DraftStop[] => {
+	const place = { name, lat, lng, city: name, isGuess: undefined, standsFor: end };
 	const standing = stops.find((stop) => stop.standsFor === end);
-	if (standing) return stops.map((stop) => (stop === standing ? { ...stop, name, lat, lng } : stop));
+	if (standing) return stops.map((stop) => (stop === standing ? { ...stop, ...place } : stop));
 	if (stops.some((stop) => !stop.standsFor)) return [...stops];
-	const place = { name, lat, lng, standsFor: end };
 	return end === "origin"
 		? [{ ...blankStop(id, 0), ...place }, ...stops]
 		: [...stops, { ...blankStop(id, 1), ...place, kind: "drop" }];
 };
 
-/** Every stop is placed, and only figures that an estimate gives are missing. */
-export const lacksOnlyFigures = ({ stops, distanceKm, durationMin }: Draft): boolean =>
-	stops.length >= 2 &&
-	stops.every(isPlaced) &&
-	[distanceKm, durationMin, ...stops.map((stop) => stop.offsetMin)].includes(null);
-
-/** Fills what is empty or was calculated before. What a person entered stays. */
-export const withEstimate = (draft: Draft, estimate: Estimate, previous?: Estimate): Draft => {
-	const fixed = draft.stops.map((stop) => (stop.isProposed ? null : stop.offsetMin));
-	const offsets = proposeOffsets(
-		fixed,
-		estimate.legs.map((leg) => leg.durationMin),
-	);
-	const stops = draft.stops.map((stop, index) =>
-		fixed[index] === null ? { ...stop, offsetMin: offsets[index] ?? 0, isProposed: true } : stop,
-	);
-	const isDistanceByHand = draft.distanceKm && draft.distanceKm !== previous?.distanceKm;
+/** A stop at a place that a person chose. Its city is worked out again unless it only moved a little. */
+export const movedTo = (
+	stop: DraftStop,
+	place: LatLng & Partial<Pick<DraftStop, "city" | "approximate">>,
+): DraftStop => {
+	const isNear = isPlaced(stop) && !stop.isGuess && greatCircleKm(stop, place) <= CITY_MOVE_KM;
 	return {
-		stops,
-		distanceKm: isDistanceByHand ? draft.distanceKm : estimate.distanceKm,
-		durationMin: withStops(draft, stops).durationMin || estimate.durationMin,
+		...stop,
+		lat: place.lat,
+		lng: place.lng,
+		city: isNear && stop.city ? stop.city : (place.city ?? ""),
+		approximate: place.approximate ?? false,
+		isGuess: undefined,
+		suggestion: undefined,
 	};
 };
 
-/** The estimate in place of everything that was entered by hand. */
-export const withOnlyEstimate = ({ stops }: Draft, estimate: Estimate): Draft =>
-	withEstimate(
-		{ stops: stops.map((stop) => ({ ...stop, offsetMin: null })), distanceKm: null, durationMin: null },
-		estimate,
-	);
+export const atPlace = (stop: DraftStop, place: Place): DraftStop => ({
+	...movedTo(stop, { ...place, approximate: place.source === "town" }),
+	landmark: stop.landmark || place.landmark,
+});
 
-/** Stops may differ by the minute that rounding from the other end gives a return. */
-export const hasSameFigures = (one: Draft, other: Draft): boolean =>
-	one.distanceKm === other.distanceKm &&
-	one.durationMin === other.durationMin &&
-	one.stops.every(
-		(stop, index) => Math.abs((stop.offsetMin ?? 0) - (other.stops[index]?.offsetMin ?? 0)) <= 1,
-	);
-
-/** How many of the draft's stops would lose their own kind to a table that gives only the usual ones. */
-export const kindsLeftOut = (current: readonly DraftStop[], rows: readonly ImportedStop[]): number => {
-	if (rows.some((row, index) => row.kind !== usualKind(index, rows.length))) return 0;
-	return recogniseStops(current, rows).filter(
-		(known, index) => rows[index]?.kind === "both" && known && !known.standsFor && known.kind !== "both",
-	).length;
-};
-
-/** A table's stops in place of the draft's. One that the draft already has keeps its id, and whatever its row leaves out. */
-export const withImportedStops = (
-	current: readonly DraftStop[],
-	rows: readonly ImportedStop[],
-	{ newId, usesSuggestions, keepsKinds }: { newId(): string; usesSuggestions: boolean; keepsKinds: boolean },
-): DraftStop[] => {
-	const matches = recogniseStops(current, rows);
-	const hasTimes = rows.some((row) => row.offsetMin !== null);
-	const hasKinds = !keepsKinds || kindsLeftOut(current, rows) === 0;
-	return rows.map((row, index) => {
-		const known = matches[index];
-		const sources: (DraftStop | ImportedStop | Place | undefined)[] = [
-			row,
-			known,
-			usesSuggestions ? row.suggestion : undefined,
-		];
-		const place = sources.find((source) => source && isPlaced(source));
-		return {
-			id: known?.id ?? newId(),
-			name: row.name,
-			lat: place?.lat ?? null,
-			lng: place?.lng ?? null,
-			kind: hasKinds || row.kind !== "both" || !known || known.standsFor ? row.kind : known.kind,
-			offsetMin: hasTimes ? row.offsetMin : (known?.offsetMin ?? null),
-			isProposed: !hasTimes && known?.isProposed,
-			landmark: row.landmark || known?.landmark || place?.landmark || "",
-		};
-	});
-};
-
-/** Takes the offsets that finished trips really ran. A stop that is new since then keeps its share of its leg. */
-export const withLearnedOffsets = (
-	stops: readonly DraftStop[],
-	learned: readonly { stopId: string; learnedOffsetMin: number }[],
-): DraftStop[] => {
-	const byId = new Map(learned.map((stop) => [stop.stopId, stop.learnedOffsetMin]));
-	let reached = 0;
-	const planned = stops.map((stop) => (reached = Math.max(reached, stop.offsetMin ?? 0)));
-	const offsets = proposeOffsets(
-		stops.map((stop) => byId.get(stop.id) ?? null),
-		planned.slice(1).map((offset, index) => offset - (planned[index] ?? 0)),
-	);
+/** Gives the kind of its city to each stop whose kind nobody has chosen. */
+export const withUsualKinds = (stops: readonly DraftStop[]): DraftStop[] => {
+	const cities = stops.map(({ city }) => city);
 	return stops.map((stop, index) =>
-		byId.has(stop.id) || stop.offsetMin !== null
-			? { ...stop, offsetMin: offsets[index] ?? null, isProposed: false }
-			: stop,
+		stop.hasUsualKind ? { ...stop, kind: kindInCity(cities, index) } : stop,
 	);
 };

@@ -8,12 +8,14 @@ export interface PlaceWarning {
 	message: string;
 }
 
-type Placed = LatLng & { index: number; offsetMin: number | null };
+type Placed = LatLng & { index: number; offsetMin: number | null; approximate?: boolean };
 
 /** A smaller detour is an ordinary call at a town beside the highway. */
 export const MIN_DETOUR_KM = 40;
 const MIN_FAST_LEG_KM = 20;
 const IMPOSSIBLE_KMH = 110;
+/** How far an approximate stop may be from its true place in a large city. */
+const APPROXIMATE_KM = 30;
 const LOOP_ENDS_KM = 5;
 
 /** India and the neighbours that its buses reach. */
@@ -47,13 +49,18 @@ const worstDetour = (way: readonly Placed[]): { stop: Placed; extraKm: number } 
 
 /** The stops that look misplaced, in order. These are warnings: an odd route can still be saved. */
 export const placeWarnings = (
-	stops: readonly { lat: number | null; lng: number | null; offsetMin: number | null }[],
+	stops: readonly {
+		lat: number | null;
+		lng: number | null;
+		offsetMin: number | null;
+		approximate?: boolean;
+	}[],
 ): PlaceWarning[] => {
 	const warnings: PlaceWarning[] = [];
 	let way: Placed[] = [];
-	stops.forEach(({ lat, lng, offsetMin }, index) => {
+	stops.forEach(({ lat, lng, offsetMin, approximate }, index) => {
 		if (lat === null || lng === null) return;
-		if (isInRegion({ lat, lng })) way.push({ lat, lng, offsetMin, index });
+		if (isInRegion({ lat, lng })) way.push({ lat, lng, offsetMin, approximate, index });
 		else if (isInRegion({ lat: lng, lng: lat }))
 			warnings.push({ index, kind: "swapped", message: "Latitude and longitude look swapped" });
 		else warnings.push({ index, kind: "abroad", message: "This place is far outside India" });
@@ -71,7 +78,8 @@ export const placeWarnings = (
 		const previous = way[at - 1];
 		if (!previous || previous.offsetMin === null || stop.offsetMin === null) return;
 		const [distance, minutes] = [greatCircleKm(previous, stop), stop.offsetMin - previous.offsetMin];
-		if (minutes < 0 || distance < Math.max(MIN_FAST_LEG_KM, (IMPOSSIBLE_KMH * minutes) / 60)) return;
+		const slack = stop.approximate || previous.approximate ? APPROXIMATE_KM : 0;
+		if (minutes < 0 || distance - slack < Math.max(MIN_FAST_LEG_KM, (IMPOSSIBLE_KMH * minutes) / 60)) return;
 		const message = `${km(distance)} from the stop before, in only ${formatDuration(minutes)}`;
 		warnings.push({ index: stop.index, kind: "too_fast", message });
 	});

@@ -1,3 +1,4 @@
+import { formatClock, type Instant, MINUTE } from "../calendar";
 import type { Stop } from "../contract/routes";
 import { greatCircleKm } from "../geo";
 import { countOf, foldName } from "../words";
@@ -21,8 +22,6 @@ const changesOf = (before: readonly Stop[], after: readonly Stop[]): Map<string,
 	const afterById = new Map(after.map((stop) => [stop.id, stop]));
 	return new Map(before.map((stop) => [stop.id, { before: stop, after: afterById.get(stop.id) }]));
 };
-
-const seatsIn = (pairs: readonly SoldPair[]): number => pairs.reduce((sum, pair) => sum + pair.seats, 0);
 
 const isReplaced = (before: Stop, after: Stop): boolean =>
 	foldName(before.name) !== foldName(after.name) && greatCircleKm(before, after) > REPLACED_KM;
@@ -54,21 +53,25 @@ export const soldStopRefusals = (
 	);
 };
 
-/** The sold seats whose passengers must be told: their pickup has a new time or place. */
-export const seatsWithChangedPickup = (
+/** What a passenger must be told about one end of a ticket, if anything. `shiftMin` is how far the trip itself moves. */
+export const describeStopChanges = (
 	before: readonly Stop[],
 	after: readonly Stop[],
-	sold: readonly SoldPair[],
-): number => {
+): ((stopId: string, departAt: Instant, shiftMin: number) => string | undefined) => {
 	const changes = changesOf(before, after);
-	return seatsIn(
-		sold.filter(({ fromStopId }) => {
-			const change = changes.get(fromStopId);
-			return (
-				change?.after &&
-				(change.after.offsetMin !== change.before.offsetMin ||
-					greatCircleKm(change.before, change.after) > MOVED_KM)
-			);
-		}),
-	);
+	return (stopId, departAt, shiftMin) => {
+		const { before: was, after: now } = changes.get(stopId) ?? {};
+		if (!was || !now) return undefined;
+		const [from, to] = [was.offsetMin, now.offsetMin + shiftMin].map((offsetMin) =>
+			formatClock(departAt + offsetMin * MINUTE),
+		);
+		const km = greatCircleKm(was, now);
+		const said = [
+			was.offsetMin !== now.offsetMin + shiftMin &&
+				`${to}${from === to ? " on another day" : `, was ${from}`}`,
+			// An approximate stop that gets its true place has not moved.
+			km > MOVED_KM && !(was.approximate && was.name === now.name) && `moved by ${km.toFixed(1)} km`,
+		].filter(Boolean);
+		return said.length > 0 ? `${now.name} ${said.join(" and ")}` : undefined;
+	};
 };

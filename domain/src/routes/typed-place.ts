@@ -8,7 +8,10 @@ const PAIR = String.raw`${NUMBER},[ +]*${NUMBER}`;
 
 /** Most exact first: a place's own pin comes before the centre of the view. */
 const LINK_PATTERNS = [
-	String.raw`!3d${NUMBER}!4d${NUMBER}`,
+	// A link keeps the pins of earlier searches, ahead of its own.
+	String.raw`^.*!3d${NUMBER}!4d${NUMBER}`,
+	// Directions end at their last waypoint.
+	String.raw`/dir/(?:[^@]*/)?${PAIR}/?(?:@|data=|\?|$)`,
 	String.raw`[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
 	String.raw`[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${PAIR}`,
 	String.raw`/(?:place|search)/${PAIR}`,
@@ -17,6 +20,9 @@ const LINK_PATTERNS = [
 	String.raw`/@${PAIR}`,
 	String.raw`#map=[\d.]+/${NUMBER}/${NUMBER}`,
 ].map((pattern) => new RegExp(pattern, "i"));
+
+/** Such as 7J4VWJF8+2X, or the short WJF8+2X that a phone's map shows before a town's name. */
+export const PLUS_CODE = /\b(?:[2-9CFGHJMPQRVWX]{2}){2,4}\+[2-9CFGHJMPQRVWX]{2,3}\b/i;
 
 const DEGREES =
 	/^([+-]?\d{1,3}(?:[.,]\d+)?)(?:°(?:(\d{1,2}(?:\.\d+)?)['′’](?:(\d{1,2}(?:\.\d+)?)(?:["″”]|''))?)?)?([nsew])?$/i;

@@ -1,6 +1,10 @@
-import { formatClockFrom, instantOn, MINUTE } from "../calendar";
+import { formatClock, formatClockFrom, instantOn, MINUTE } from "../calendar";
 
 export const MINUTES_A_DAY = 24 * 60;
+/** A clock that falls back by less than this is a slip, not a wait until the next day. */
+export const SLIP_MINUTES = 6 * 60;
+/** For clock times, until a route has a departure of its own. */
+export const EXAMPLE_DEPARTURE = "21:00";
 
 const UNITS = /^(?:(\d+)d(?:ays?)?)?(?:(\d+(?:\.\d+)?)h(?:rs?|ours?)?)?(?:(\d+)(?:m(?:ins?|inutes?)?)?)?$/;
 
@@ -64,8 +68,27 @@ export const clockAfter = (departure: string, offsetMin: number): string => {
 	return formatClockFrom(departAt, departAt + offsetMin * MINUTE);
 };
 
-/** The first offset, from `earliest` on, at which the clock shows `clock`. Both clocks are HH:mm. */
-export const offsetAtClock = (departure: string, clock: string, earliest: number): number => {
-	const sameDay = (instantOn(ANY_DAY, clock) - instantOn(ANY_DAY, departure)) / MINUTE;
-	return sameDay + Math.ceil((earliest - sameDay) / MINUTES_A_DAY) * MINUTES_A_DAY;
+/** HH:mm at `offsetMin` from a departure, before or after it, on whichever day. */
+export const clockAt = (departure: string, offsetMin: number): string =>
+	formatClock(instantOn(ANY_DAY, departure) + offsetMin * MINUTE);
+
+/** Minutes from one time of day to another, the shorter way round the clock. Both are HH:mm. */
+export const minutesBetweenClocks = (from: string, to: string): number => {
+	const sameDay = (instantOn(ANY_DAY, to) - instantOn(ANY_DAY, from)) / MINUTE;
+	return sameDay - Math.round(sameDay / MINUTES_A_DAY) * MINUTES_A_DAY;
+};
+
+/**
+ * The offset at which the clock shows `clock`, after the stop before at `earliest`. A time a little before that
+ * stays before it, to be pointed out. On a route that runs for days, it keeps to the day of `current`.
+ */
+export const offsetAtClock = (
+	departure: string,
+	clock: string,
+	earliest: number,
+	current = earliest,
+): number => {
+	const apart = minutesBetweenClocks(departure, clock);
+	const firstDay = Math.ceil((earliest - SLIP_MINUTES - apart) / MINUTES_A_DAY);
+	return apart + Math.max(firstDay, Math.round((current - apart) / MINUTES_A_DAY)) * MINUTES_A_DAY;
 };

@@ -17,6 +17,7 @@ import { offersModule } from "./offers/module";
 import { operatorsModule } from "./operators/module";
 import { paceModule } from "./pace/module";
 import { photosModule } from "./photos/module";
+import { placesModule } from "./places/module";
 import { reportsModule } from "./reports/module";
 import { reviewsModule } from "./reviews/module";
 import { routesModule } from "./routes/module";
@@ -48,6 +49,7 @@ export const modules: Module[] = [
 	reportsModule,
 	reviewsModule,
 	routesModule,
+	placesModule,
 	systemModule,
 	trackingModule,
 	tripsModule,

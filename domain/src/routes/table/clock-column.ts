@@ -1,7 +1,5 @@
-import { MINUTES_A_DAY, parseClock, type TypedClock } from "../typed-time";
+import { MINUTES_A_DAY, parseClock, SLIP_MINUTES, type TypedClock } from "../typed-time";
 
-/** A clock that falls back by less than this is a slip, not a wait until the next day. */
-const SLIP_MINUTES = 6 * 60;
 const NOON = 12 * 60;
 /** A "12:15 pm" this soon after the stop before midnight was meant as am. */
 const NEAR_MINUTES = 3 * 60;

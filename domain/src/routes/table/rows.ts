@@ -1,55 +1,32 @@
 import Papa from "papaparse";
 
+import type { Column, TableColumn } from "../../contract/stops";
 import { parseClock } from "../typed-time";
-import { type Column, findColumns, kindHeadedBy } from "./headers";
+import { cleaned, type TableRow } from "./cells";
+import { type ColumnMap, guessColumns, isValue } from "./columns";
+import { columnsHintedBy, findColumns, kindHeadedBy } from "./headers";
 import { readPlainList } from "./plain-list";
 
-export interface TableRow {
-	/** Its row in the spreadsheet, from 1. */
-	row: number;
-	cells: Partial<Record<Column, string>>;
-}
-
-const SEPARATORS = [",", ";", "\t", "|"];
+const SEPARATORS = ["\t", ",", ";", "|"];
 const MAX_TITLE_ROWS = 30;
 const MAX_COLUMNS = 200;
-/** What timetables put where there is nothing to say. */
-const NO_VALUE = /^([-–—]+|n\/?a|#n\/a|nil|null|none|nan|source|destination|starts?|ends?)$/i;
+const MAX_SHOWN = 60;
 /** Headers that, further down a plain list, are the name of a stop. */
 const COMMON_STOP = /^\s*(bus stop|station|town|city|halt)\s*$/i;
-const TEXT_COLUMNS: Column[] = ["name", "landmark", "route", "routeName"];
-/** The ten digits of each Indian script begin at the same place in its block. */
-const INDIAN_DIGIT = /(?=\p{Nd})[\u0966-\u0d6f]/gu;
 
-const cleaned = (column: Column, cell = ""): string => {
-	const text = cell
-		.replace(/[\u200b\ufeff]/g, "")
-		.replace(/\s+/g, " ")
-		.trim()
-		// An export's apostrophe, which keeps text from running as a formula.
-		.replace(/^'(?=[=+\-@])/, "")
-		.normalize("NFC");
-	if (TEXT_COLUMNS.includes(column)) return text;
-	return text.replace(NO_VALUE, "").replace(INDIAN_DIGIT, (digit) => String((digit.charCodeAt(0) % 16) - 6));
-};
-
-/** Each line, the header first, by the columns that the header names. */
-const rowsOf = (lines: string[][], firstRow: number): TableRow[] => {
-	const columns = [...findColumns(lines[0] ?? [])];
-	return lines.map((line, index) => ({
+const rowsOf = (lines: string[][], columns: ColumnMap, firstRow: number): TableRow[] =>
+	lines.map((line, index) => ({
 		row: firstRow + index,
-		cells: Object.fromEntries(columns.map(([column, at]) => [column, cleaned(column, line[at])])),
+		cells: Object.fromEntries([...columns].map(([column, at]) => [column, cleaned(column, line[at])])),
 	}));
-};
 
-/** Dropping points that are listed beside the boarding points are moved under them. */
-const stacked = (lines: string[][], firstRow: number): TableRow[] => {
-	const kinds = lines[0]?.map(kindHeadedBy) ?? [];
+/** The position at which dropping points begin, if they are listed beside the boarding points. */
+const dropsBeside = (headers: readonly string[]): number | undefined => {
+	const kinds = headers.map(kindHeadedBy);
 	const [pickupsAt, dropsAt] = [kinds.indexOf("pickup"), kinds.indexOf("drop")];
-	const rows = rowsOf(lines, firstRow);
-	if (dropsAt <= pickupsAt || kindHeadedBy(rows[0]?.cells.name) !== "pickup") return rows;
-	const halves = [lines.map((line) => line.slice(0, dropsAt)), lines.map((line) => line.slice(dropsAt))];
-	return halves.flatMap((half) => rowsOf(half, firstRow));
+	return pickupsAt >= 0 && dropsAt > pickupsAt && findColumns(headers).get("name") === pickupsAt
+		? dropsAt
+		: undefined;
 };
 
 const headingOf = ({ cells }: TableRow): string | undefined =>
@@ -77,37 +54,112 @@ const underHeader = (rows: TableRow[], header: TableRow | undefined): TableRow[]
 	return withKindsFromHeadings(rows).filter(({ row }) => !repeats.has(row));
 };
 
+interface Layout {
+	delimiter: string;
+	/** The line of the header, or of the first stop in a table that has none. */
+	at: number;
+	hasHeader: boolean;
+	cellCount: number;
+}
+
+const filledIn = (cells: readonly string[] = []): number => cells.filter((cell) => cell.trim()).length;
+
+/** The line that names the most columns. */
+const findHeader = (tops: { delimiter: string; lines: string[][] }[]): Layout | undefined =>
+	tops
+		.flatMap(({ delimiter, lines }) =>
+			lines.flatMap((cells, at) => {
+				const found = findColumns(cells);
+				if (cells.some(isValue) || (at > 0 && COMMON_STOP.test(cells.join("")))) return [];
+				if (!found.has("name") && (found.size === 0 || filledIn(cells) < 2)) return [];
+				const hinted =
+					filledIn(cells) > 1 ? cells.filter((cell) => columnsHintedBy(cell).length > 0).length : 0;
+				return {
+					delimiter,
+					at,
+					hasHeader: true,
+					cellCount: cells.length,
+					score: Math.max(found.size, hinted) + found.size / 100,
+				};
+			}),
+		)
+		.sort((a, b) => b.score - a.score)[0];
+
+/** For headers that are all unknown, or missing: the separator that splits most lines, and the line above the first stop. */
+const findBody = (tops: { delimiter: string; lines: string[][] }[]): Layout | undefined => {
+	const splitCount = (lines: string[][]): number => lines.filter((cells) => filledIn(cells) > 1).length;
+	const [best] = tops
+		.filter(({ lines }) => splitCount(lines) > 1)
+		.sort((a, b) => splitCount(b.lines) - splitCount(a.lines));
+	if (!best) return undefined;
+	const { delimiter, lines } = best;
+	const top = lines.findIndex((cells) => filledIn(cells) > 1);
+	const [first = [], ...rest] = lines.slice(top);
+	const hasHeader =
+		!first.some(isValue) &&
+		(rest.some((cells) => filledIn(cells) > 1 && cells.some(isValue)) ||
+			first.every((cell) => columnsHintedBy(cell).length > 0));
+	return { delimiter, at: top, hasHeader, cellCount: first.length };
+};
+
+export interface Table {
+	rows: TableRow[];
+	columns: TableColumn[];
+}
+
+/** `chosen` says what each column holds, in place of the guess. */
+const readTable = (lines: string[][], { at, hasHeader }: Layout, chosen?: (Column | "")[]): Table => {
+	const [headers, body] = hasHeader ? [lines[at] ?? [], lines.slice(at + 1)] : [[], lines.slice(at)];
+	const width = Math.max(headers.length, ...body.slice(0, MAX_TITLE_ROWS).map((line) => line.length));
+	// Dropping points that are listed beside the boarding points are read as a second table, under them.
+	const cut = dropsBeside(headers);
+	const spans =
+		cut === undefined
+			? [[0, width]]
+			: [
+					[0, cut],
+					[cut, width],
+				];
+	const readAs: (Column | null)[] = Array(width).fill(null);
+	const rows = spans.flatMap(([from = 0, to]) => {
+		const part = (line: string[]): string[] => line.slice(from, to);
+		const columns: ColumnMap = chosen
+			? new Map(chosen.slice(from, to).flatMap((column, index) => (column ? [[column, index] as const] : [])))
+			: guessColumns(part(headers), body.slice(0, 2 * MAX_TITLE_ROWS).map(part));
+		for (const [column, index] of columns) readAs[from + index] = column;
+		return rowsOf(lines.slice(at).map(part), columns, at + 1);
+	});
+	const columns = readAs.map((column, index) => ({
+		header: cleaned("name", headers[index]).slice(0, MAX_SHOWN),
+		example: cleaned("name", body.find((line) => cleaned("time", line[index]))?.[index]).slice(0, MAX_SHOWN),
+		readAs: column,
+	}));
+	return { rows: underHeader(rows, hasHeader ? rows[0] : undefined), columns };
+};
+
 /** The rows of a table, whose header may follow a title and use any usual separator, or of a plain list. */
-export const readRows = (text: string): TableRow[] | { row: number | null; problem: string } => {
+export const readRows = (
+	text: string,
+	chosen?: (Column | "")[],
+): Table | { row: number | null; problem: string } => {
 	const lines = text.replace(/\r\n?/g, "\n");
 	const parse = (delimiter: string, preview = 0): Papa.ParseResult<string[]> => {
 		const result = Papa.parse<string[]>(lines, { delimiter, preview });
 		return { ...result, data: result.data.map((cells) => cells.slice(0, MAX_COLUMNS)) };
 	};
-	const [header] = SEPARATORS.flatMap((delimiter) =>
-		parse(delimiter, MAX_TITLE_ROWS).data.map((cells, at) => ({
-			delimiter,
-			at,
-			found: findColumns(cells),
-			cellCount: cells.length,
-			isStop:
-				cells.some((cell) => parseClock(cell) || /\d\.\d{3}/.test(cell)) ||
-				(at > 0 && COMMON_STOP.test(cells.join(""))),
-		})),
-	)
-		.filter(({ found, isStop }) => found.has("name") && !isStop)
-		.sort((a, b) => b.found.size - a.found.size);
+	const tops = SEPARATORS.map((delimiter) => ({ delimiter, lines: parse(delimiter, MAX_TITLE_ROWS).data }));
+	const header = findHeader(tops);
 
 	// A lone "Boarding points" or "Stops" may just as well head a plain list.
-	const list = (header?.cellCount ?? 1) === 1 && readPlainList(lines.split("\n"), header?.at);
-	if (list) return underHeader(list, header && list[0]);
-	if (!header) {
-		const problem =
-			'No column is headed "name" or "stop". Put a row of headers above the stops, such as: name, lat, lng, time.';
-		return { row: null, problem };
-	}
+	const isLone = (header?.cellCount ?? 1) === 1;
+	const body = isLone ? findBody(tops) : undefined;
+	const list = isLone && !body?.hasHeader && readPlainList(lines.split("\n"), header?.at);
+	if (list) return { rows: underHeader(list, header && list[0]), columns: [] };
+	const layout = body ?? header;
+	if (!layout)
+		return { row: null, problem: "No stops were found. Put one stop on each line, such as: Majestic 21:30" };
 
-	const { data, errors } = parse(header.delimiter);
+	const { data, errors } = parse(layout.delimiter);
 	const unclosed = errors.find((error) => error.type === "Quotes");
 	if (unclosed) {
 		return {
@@ -115,6 +167,5 @@ export const readRows = (text: string): TableRow[] | { row: number | null; probl
 			problem: 'A quotation mark (") is not closed where its cell ends.',
 		};
 	}
-	const rows = stacked(data.slice(header.at), header.at + 1);
-	return underHeader(rows, rows[0]);
+	return readTable(data, layout, chosen);
 };

@@ -40,6 +40,8 @@ export const CityBox = ({
 		return () => void (isCurrent = false);
 	}, [q]);
 
+	// Once the form has filled the box itself, the typing is over.
+	const shown = props.value === search ? towns : [];
 	const onTextChange = (text: string): void => {
 		isChoosing.current = true;
 		setSearch(text);
@@ -62,9 +64,9 @@ export const CityBox = ({
 				maxLength={100}
 				{...props}
 				onChange={onTextChange}
-				onSubmitEditing={() => towns[0] && onTownPress(towns[0])}
+				onSubmitEditing={() => shown[0] && onTownPress(shown[0])}
 			/>
-			{towns.map((town) => (
+			{shown.map((town) => (
 				<ListRow
 					key={`${town.lat},${town.lng}`}
 					icon="return-down-forward-outline"

@@ -38,6 +38,8 @@ export interface MapViewProps {
 	onMarkerDrag?(id: string, point: LatLng): void;
 	/** Nothing scrolls around the map, so the mouse wheel may zoom it without a click first. */
 	fillsScreen?: boolean;
+	/** On the web, names the city bus stops once zoomed in. Only for office members. */
+	namesCityStops?: boolean;
 	/** The height of a sheet that covers the foot of the map. */
 	coveredHeight?: number;
 	/** Must give the map a height, or `flex`. */

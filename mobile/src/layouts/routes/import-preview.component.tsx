@@ -1,5 +1,5 @@
 import type { StopTable } from "@bus-console/domain/contract/stops";
-import { type DraftStop, isPlaced } from "@bus-console/domain/routes/draft";
+import type { DraftStop } from "@bus-console/domain/routes/draft";
 import type { StopNote } from "@bus-console/domain/routes/draft-checks";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
@@ -31,41 +31,42 @@ export const TableRoutes = ({
 	</Stack>
 );
 
-const notesOf = ({ stops: rows, problems }: StopTable, stops: readonly DraftStop[]): StopNote[][] =>
-	rows.map((row, index) => {
-		const wasPlacedByName = !isPlaced(row) && isPlaced(stops[index] ?? row);
-		return problems
-			.filter((problem) => problem.row === row.row && !(wasPlacedByName && problem.field === "place"))
+const notesOf = ({ stops: rows, problems }: StopTable): StopNote[][] =>
+	rows.map((row) =>
+		problems
+			.filter((problem) => problem.row === row.row)
 			.map(({ field, message }) => ({
 				kind: field === "place" ? "doubt" : "fault",
 				message: `Row ${row.row}: ${message}`,
-			}));
-	});
+			})),
+	);
 
-/** `stops` are the table's rows as they would enter the editor. */
+interface ImportPreviewProps {
+	table: StopTable;
+	/** The table's rows as they would enter the editor. */
+	stops: readonly DraftStop[];
+	departure: string | null | undefined;
+	onSuggestionPress(id: string): void;
+}
+
 export const ImportPreview = ({
 	table,
 	stops,
 	departure,
-}: {
-	table: StopTable;
-	stops: readonly DraftStop[];
-	departure: string | null | undefined;
-}): ReactElement => {
-	const notes = notesOf(table, stops);
+	onSuggestionPress,
+}: ImportPreviewProps): ReactElement => {
+	const notes = notesOf(table);
 	const flawed = notes.filter((own) => own.length > 0).length;
-	const found = `Found ${countOf(stops.length, "stop")}.`;
+	const rough = stops.filter((stop) => stop.approximate).length;
+	const message = [
+		`Found ${countOf(stops.length, "stop")}.`,
+		rough > 0 && `${countOf(rough, "is", "are")} approximate, which does not hold up saving.`,
+		flawed > 0 && `${countOf(flawed, "row needs", "rows need")} attention, which can wait for the editor.`,
+	];
 	return (
 		<>
-			{flawed === 0 ? (
-				<Notice tone="success" message={found} />
-			) : (
-				<Notice
-					tone="warning"
-					message={`${found} ${countOf(flawed, "row needs", "rows need")} attention, which can wait for the editor.`}
-				/>
-			)}
-			<StopTimeline stops={stops} departure={table.departure ?? departure} notes={notes} />
+			<Notice tone={flawed === 0 ? "success" : "warning"} message={message.filter(Boolean).join(" ")} />
+			<StopTimeline {...{ stops, notes, onSuggestionPress }} departure={table.departure ?? departure} />
 		</>
 	);
 };

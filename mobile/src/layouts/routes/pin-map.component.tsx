@@ -1,5 +1,6 @@
 import type { LatLng } from "@bus-console/domain/geo";
-import { type DraftStop, isPlaced } from "@bus-console/domain/routes/draft";
+import type { DraftStop } from "@bus-console/domain/routes/draft";
+import { placedAround } from "@bus-console/domain/routes/way";
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -21,7 +22,7 @@ interface PinMapProps {
 }
 
 export const PinMap = ({
-	stop: { id, lat, lng },
+	stop: { id, lat, lng, kind },
 	others,
 	index,
 	fitKey,
@@ -31,15 +32,17 @@ export const PinMap = ({
 		const markers = stopMarkers(others);
 		const pins =
 			lat === null || lng === null ? [] : [{ id, lat, lng, label: "This stop", kind: "pin" as const }];
-		const neighbours = [others.slice(0, index).filter(isPlaced).at(-1), others.slice(index).find(isPlaced)];
-		const fitTo = pins.length > 0 ? pins : neighbours.filter((stop) => stop !== undefined);
+		// With no place yet, a drop is likeliest in the next stop's city, and any other in that of the one before.
+		const neighbours = placedAround(others, index);
+		const fitTo = pins.length > 0 ? pins : kind === "drop" ? neighbours.slice(-1) : neighbours.slice(0, 1);
 		return { markers: [...markers, ...pins], lines: [wayLine(markers)], fitTo };
-	}, [id, lat, lng, others, index]);
+	}, [id, lat, lng, kind, others, index]);
 	return (
 		<Stack gap={4}>
 			<MapView
 				{...view}
 				fitKey={fitKey}
+				namesCityStops
 				onMapPress={onPin}
 				onMarkerDrag={(_id, point) => onPin(point)}
 				style={styles.map}

@@ -5,8 +5,14 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/list-row.component";
 
-export const describePlace = ({ source, detail }: Place): string =>
-	source === "stop" ? `Your stop on ${detail}` : `Town in ${detail}`;
+const SOURCE_WORDS: Record<Place["source"], string> = {
+	stop: "Your stop on",
+	city_stop: "Bus stop in",
+	town: "Town in",
+	plus_code: "Plus code in",
+};
+
+export const describePlace = ({ source, detail }: Place): string => `${SOURCE_WORDS[source]} ${detail}`;
 
 export const PlaceSuggestions = ({
 	places,
@@ -21,7 +27,7 @@ export const PlaceSuggestions = ({
 		{places.map((place) => (
 			<ListRow
 				key={`${place.name} ${place.lat} ${place.lng}`}
-				icon={place.source === "stop" ? "bus-outline" : "business-outline"}
+				icon={place.source === "town" ? "business-outline" : "bus-outline"}
 				label={place.name}
 				detail={`${describePlace(place)}${isOnTheWay(stops, place) ? "" : " · off this route's way"}`}
 				accessory={null}

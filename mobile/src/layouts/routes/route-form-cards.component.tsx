@@ -1,4 +1,3 @@
-import { formatDuration } from "@bus-console/domain/calendar";
 import type { TownMatch } from "@bus-console/domain/contract/cities";
 import type { Estimate } from "@bus-console/domain/contract/stops";
 import type { RouteEnd } from "@bus-console/domain/routes/draft";
@@ -72,11 +71,10 @@ export interface Calculation {
 	estimate: Estimate | undefined;
 	/** Stops were added, removed or moved since the figures were worked out. */
 	isOutdated: boolean;
-	/** Entries by hand were kept that differ from the estimate. */
-	keptHandEdits: boolean;
 	problem: string | undefined;
 	calculate(): Promise<void>;
-	overwriteHandEdits(): void;
+	/** Puts the estimate's distance in place of a typed one. */
+	takeDistance(): void;
 }
 
 export const DistanceCard = ({
@@ -86,7 +84,8 @@ export const DistanceCard = ({
 	control: RouteControl;
 	calculation: Calculation;
 }): ReactElement => {
-	const { estimate, isOutdated, keptHandEdits, problem, calculate, overwriteHandEdits } = calculation;
+	const { estimate, isOutdated, problem, calculate, takeDistance } = calculation;
+	const distanceKm = useWatch({ control, name: "distanceKm" });
 	return (
 		<Card title="Distance and time">
 			<Button appearance="outline" icon="calculator-outline" label="Calculate" edits onPress={calculate} />
@@ -96,12 +95,12 @@ export const DistanceCard = ({
 				<DurationField control={control} name="durationMin" label="Duration" />
 			</Columns>
 			{isOutdated && !problem && (
-				<Notice message="The stops have changed. Calculate again to bring these up to date." />
+				<Notice message="The stops have changed. Estimated figures are renewed by Calculate, and typed ones stay." />
 			)}
-			{estimate && keptHandEdits && (
+			{estimate && Boolean(distanceKm) && distanceKm !== estimate.distanceKm && (
 				<Notice
-					message={`Your own entries were kept. Calculate alone gives ${estimate.distanceKm} km in ${formatDuration(estimate.durationMin)}.`}
-					action={{ label: "Use that", onPress: overwriteHandEdits }}
+					message={`Your own distance was kept. Calculate gives ${estimate.distanceKm} km.`}
+					action={{ label: "Use that", onPress: takeDistance }}
 				/>
 			)}
 			<Text variant="caption" tone="hint">

@@ -51,6 +51,7 @@ export const RouteMap = memo(function RouteMap({
 				lines={lines}
 				fitKey={extentOf(markers)}
 				fillsScreen={isWide}
+				namesCityStops
 				onMarkerPress={onStopPress}
 				onMapPress={isWide ? onPointPress : undefined}
 				style={[styles.fill, !isWide && styles.rounded]}

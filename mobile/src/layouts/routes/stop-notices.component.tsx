@@ -1,4 +1,4 @@
-import { type DraftStop, isPlaced } from "@bus-console/domain/routes/draft";
+import type { DraftStop } from "@bus-console/domain/routes/draft";
 import { swappedBack } from "@bus-console/domain/routes/place-warnings";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
@@ -24,17 +24,17 @@ export const StopNotices = ({
 	onStopPress,
 	onSwapBackPress,
 }: StopNoticesProps): ReactElement => {
-	const unplaced = stops.filter((stop) => !isPlaced(stop));
-	const [firstUnplaced] = unplaced;
+	// The first and last stops of a new route are only its cities, which is no news.
+	const rough = stops.filter((stop) => stop.approximate && !stop.standsFor);
+	const [firstRough] = rough;
 	const untimedCount = stops.filter((stop) => stop.offsetMin === null).length;
 	const swappedCount = stops.filter((stop) => swappedBack(stop) !== stop).length;
 	return (
 		<>
-			{firstUnplaced && (
+			{firstRough && (
 				<Notice
-					tone="warning"
-					message={`${countOf(unplaced.length, "stop needs", "stops need")} a place.`}
-					action={{ label: "Place them", onPress: () => onStopPress(firstUnplaced.id) }}
+					message={`${countOf(rough.length, "stop is", "stops are")} approximate. You can save and sell now, and pin ${rough.length === 1 ? "it" : "them"} later.`}
+					action={{ label: "Pin now", onPress: () => onStopPress(firstRough.id) }}
 				/>
 			)}
 			{swappedCount > 0 && (
@@ -44,7 +44,7 @@ export const StopNotices = ({
 					action={{ label: "Swap back", onPress: onSwapBackPress }}
 				/>
 			)}
-			{untimedCount > 0 && !firstUnplaced && stops.length >= LONG_ROUTE && (
+			{untimedCount > 0 && stops.length >= LONG_ROUTE && (
 				<Notice
 					tone={calculation.problem ? "warning" : "primary"}
 					message={calculation.problem ?? `${countOf(untimedCount, "stop has", "stops have")} no time yet.`}

@@ -2,20 +2,17 @@ import { formatDuration } from "@bus-console/domain/calendar";
 import { STOP_KIND_LABELS, type StopKind } from "@bus-console/domain/contract/routes";
 import type { DraftStop } from "@bus-console/domain/routes/draft";
 import type { StopNote } from "@bus-console/domain/routes/draft-checks";
-import { clockAfter } from "@bus-console/domain/routes/typed-time";
+import { clockAfter, EXAMPLE_DEPARTURE } from "@bus-console/domain/routes/typed-time";
 import { createContext, memo, type ReactElement, useContext, useDeferredValue } from "react";
 import { shallowEqual } from "react-redux";
 import { StyleSheet, View } from "react-native";
 
-import { IconButton } from "@/components/button.component";
+import { Button, IconButton } from "@/components/button.component";
 import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { TOUCH_SIZE } from "@/components/theme";
 import { TimelineRow } from "@/components/timeline-row.component";
 import { Touchable } from "@/components/touchable.component";
-
-/** For clock times, until a route has a departure of its own. */
-export const EXAMPLE_DEPARTURE = "21:00";
 
 const KIND_WORDS: Record<StopKind, string> = { ...STOP_KIND_LABELS, both: "Pickup and drop" };
 
@@ -29,10 +26,15 @@ const ClockTime = ({ offsetMin }: { offsetMin: number }): ReactElement => (
 interface StopActions {
 	onStopPress?(id: string): void;
 	onStopMenuPress?(id: string): void;
+	/** Takes the doubtful place that the stop is offered. */
+	onSuggestionPress?(id: string): void;
 }
 
 interface StopRowProps
-	extends StopActions, Pick<DraftStop, "id" | "name" | "kind" | "offsetMin" | "landmark"> {
+	extends
+		StopActions,
+		Pick<DraftStop, "id" | "name" | "kind" | "offsetMin" | "haltMin" | "landmark" | "city" | "approximate"> {
+	offered: string | undefined;
 	isFirst: boolean;
 	isLast: boolean;
 	notes: readonly StopNote[];
@@ -40,8 +42,15 @@ interface StopRowProps
 
 const StopRow = memo(
 	function StopRow(props: StopRowProps): ReactElement {
-		const { id, kind, offsetMin, landmark, notes, onStopPress, onStopMenuPress } = props;
+		const { id, kind, offsetMin, haltMin, landmark, city, notes, offered } = props;
+		const { onStopPress, onStopMenuPress, onSuggestionPress } = props;
 		const name = props.name || "Unnamed stop";
+		const facts = [
+			KIND_WORDS[kind],
+			city !== name && city,
+			haltMin > 0 && `${formatDuration(haltMin)} halt`,
+			landmark,
+		];
 		const Frame = onStopPress ? Touchable : View;
 		return (
 			<TimelineRow isFirst={props.isFirst} isLast={props.isLast}>
@@ -51,7 +60,12 @@ const StopRow = memo(
 							<Stack grow gap={0}>
 								<Text>{name}</Text>
 								<Text variant="caption" tone="hint">
-									{landmark ? `${KIND_WORDS[kind]} · ${landmark}` : KIND_WORDS[kind]}
+									{facts.filter(Boolean).join(" · ")}
+									{props.approximate && (
+										<Text variant="caption" tone="warning">
+											{" · Approximate"}
+										</Text>
+									)}
 								</Text>
 							</Stack>
 							<View style={styles.times}>
@@ -77,6 +91,17 @@ const StopRow = memo(
 						</View>
 					)}
 				</Row>
+				{offered && onSuggestionPress && (
+					<Row>
+						<Button
+							appearance="ghost"
+							size="small"
+							icon="location-outline"
+							label={`Place at ${offered}`}
+							onPress={() => onSuggestionPress(id)}
+						/>
+					</Row>
+				)}
 			</TimelineRow>
 		);
 	},
@@ -95,13 +120,17 @@ interface StopTimelineProps extends StopActions {
 export const StopTimeline = ({ stops, departure, notes, ...actions }: StopTimelineProps): ReactElement => (
 	<DepartureContext value={useDeferredValue(departure ?? EXAMPLE_DEPARTURE)}>
 		<View testID="stop-timeline">
-			{stops.map(({ id, name, kind, offsetMin, landmark }, index) => (
+			{stops.map(({ id, name, kind, offsetMin, haltMin, landmark, city, approximate, suggestion }, index) => (
 				<StopRow
 					key={id}
-					{...{ id, name, kind, offsetMin, landmark, ...actions }}
+					{...{ id, name, kind, offsetMin, haltMin, landmark, city, approximate, ...actions }}
+					offered={
+						suggestion &&
+						(suggestion.city === city ? suggestion.name : `${suggestion.name}, ${suggestion.city}`)
+					}
 					isFirst={index === 0}
 					isLast={index === stops.length - 1}
-					notes={notes?.[index]?.filter((note) => note.kind !== "no_time") ?? []}
+					notes={notes?.[index]?.filter((note) => note.kind === "fault" || note.kind === "doubt") ?? []}
 				/>
 			))}
 		</View>

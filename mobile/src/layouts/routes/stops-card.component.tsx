@@ -27,6 +27,7 @@ interface StopsCardProps {
 	onImportPress(): void;
 	onStopPress(id: string): void;
 	onStopMenuPress(id: string): void;
+	onSuggestionPress(id: string): void;
 }
 
 export const StopsCard = (props: StopsCardProps): ReactElement => {
@@ -39,7 +40,8 @@ export const StopsCard = (props: StopsCardProps): ReactElement => {
 				map
 			) : (
 				<Text tone="hint">
-					Choose the cities to get a first and last stop, or import a list or a spreadsheet.
+					Import your boarding list: names and times are enough. Or choose the cities, and add stops one by
+					one.
 				</Text>
 			)}
 			<Columns minWidth={130} gap={8}>
@@ -70,7 +72,7 @@ export const StopsCard = (props: StopsCardProps): ReactElement => {
 				<>
 					<TimeBox
 						label="Usual departure"
-						hint="For the clock times below. A new trip starts with it."
+						hint="The first stop's time. Changing it here moves every stop."
 						value={field.value}
 						error={fieldState.error?.message}
 						onChange={field.onChange}

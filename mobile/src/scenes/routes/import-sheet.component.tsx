@@ -1,150 +1,172 @@
-import { MAX_TABLE_BYTES, stopEndpoints, type StopTable } from "@bus-console/domain/contract/stops";
-import { type DraftStop, kindsLeftOut, withImportedStops } from "@bus-console/domain/routes/draft";
+import {
+	type Column,
+	MAX_TABLE_BYTES,
+	stopEndpoints,
+	type StopTable,
+} from "@bus-console/domain/contract/stops";
+import { atPlace, type Draft, type DraftStop } from "@bus-console/domain/routes/draft";
+import { withImportedStops } from "@bus-console/domain/routes/draft-import";
 import { countOf } from "@bus-console/domain/words";
 import { randomUUID } from "expo-crypto";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 
 import { Button } from "@/components/button.component";
-import { SwitchRow } from "@/components/form/switch-field.component";
 import { TextBox } from "@/components/form/text-field.component";
+import { ListRow } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { Sheet } from "@/components/sheet/sheet.component";
 import { Columns } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
+import { ImportColumns } from "@/layouts/routes/import-columns.component";
 import { ImportPreview, TableRoutes } from "@/layouts/routes/import-preview.component";
+import { confirmDiscard } from "@/scenes/shared/use-leave-guard";
 import { callApi } from "@/services/api-client.service";
 import { asFailure } from "@/services/api-failure";
-import { pickTextFile } from "@/services/pick-text-file.service";
+import { pickTableFile } from "@/services/pick-table-file.service";
 
 const TITLE = "Import stops";
 const EXAMPLE = "Majestic 21:30\nAnantapur 01:25\nKurnool 03:55";
 
 interface ImportSheetProps {
-	current: readonly DraftStop[];
-	departure: string | null | undefined;
-	/** `departure` is the table's first clock time, if it has clock times. */
-	onImport(stops: DraftStop[], departure: string | null): void;
+	draft: Draft;
+	onImport(stops: DraftStop[], table: StopTable): void;
 	onClose(): void;
 }
 
-/** Three steps: give a table, choose a route if it holds several, and check the rows. */
-export const ImportSheet = ({ current, departure, onImport, onClose }: ImportSheetProps): ReactElement => {
+/** A table's text, and what the user has said about it. */
+interface Source {
+	text: string;
+	route?: string;
+	columns?: string;
+}
+
+/** Give a table, choose a sheet or a route if it holds several, and check the columns and rows. */
+export const ImportSheet = ({ draft, onImport, onClose }: ImportSheetProps): ReactElement => {
 	const [pasted, setPasted] = useState("");
-	const [read, setRead] = useState<{ text: string; table: StopTable }>();
+	const [sheets, setSheets] = useState<{ name: string; text: string }[]>([]);
+	const [read, setRead] = useState<{ source: Source; table: StopTable; stops: DraftStop[] }>();
 	const [problem, setProblem] = useState<string>();
-	const [usesSuggestions, setUsesSuggestions] = useState(true);
-	const [keepsKinds, setKeepsKinds] = useState(true);
-	const table = read?.table;
-	const stops = useMemo(
-		() => withImportedStops(current, table?.stops ?? [], { newId: randomUUID, usesSuggestions, keepsKinds }),
-		[current, table, usesSuggestions, keepsKinds],
-	);
+	const lastAsked = useRef<Source>(undefined);
 
-	const load = async (source: () => Promise<string | undefined>, route?: string): Promise<void> => {
+	const showingFailure = (work: Promise<void>): Promise<void> => {
 		setProblem(undefined);
-		try {
-			const text = await source();
-			if (text === undefined) return;
-			const answer = await callApi(stopEndpoints.parse, { query: { route }, body: text });
-			const [refusal] = answer.problems;
-			const isChoice = route === undefined && answer.routes.length > 1;
-			if (answer.stops.length > 0 || isChoice) setRead({ text, table: answer });
-			else setProblem(`${refusal?.row ? `Row ${refusal.row}: ` : ""}${refusal?.message}`);
-		} catch (error) {
-			setProblem(asFailure(error).message);
-		}
+		return work.catch((error: unknown) => {
+			const { message, fields = {} } = asFailure(error);
+			setProblem(Object.values(fields)[0] ?? message);
+		});
 	};
-	const onFilePress = (): Promise<void> => load(async () => (await pickTextFile(MAX_TABLE_BYTES))?.text);
-	const onBackPress = (): void =>
-		setRead(
-			read && stops.length > 0 && read.table.routes.length > 1
-				? { ...read, table: { ...read.table, stops: [] } }
-				: undefined,
-		);
-	const back = (
-		<Button appearance="outline" label="Back" accessibilityLabel="Previous step" onPress={onBackPress} />
-	);
-	const notice = problem && <Notice tone="danger" message={problem} />;
+	const parse = async (source: Source): Promise<void> => {
+		lastAsked.current = source;
+		const { text, ...choices } = source;
+		const query = { ...choices, origin: draft.origin, destination: draft.destination };
+		const table = await callApi(stopEndpoints.parse, { query, body: text });
+		if (lastAsked.current !== source) return;
+		const [refusal] = table.problems;
+		const isChoice = source.route === undefined && table.routes.length > 1;
+		if (table.stops.length === 0 && !isChoice)
+			setProblem(`${refusal?.row ? `Row ${refusal.row}: ` : ""}${refusal?.message}`);
+		if (table.stops.length > 0 || isChoice || table.columns.length > 0)
+			setRead({ source, table, stops: withImportedStops(draft.stops, table.stops, randomUUID) });
+	};
+	const load = (source: Source): Promise<void> => showingFailure(parse(source));
+	const openFile = async (): Promise<void> => {
+		const file = await pickTableFile(MAX_TABLE_BYTES);
+		if (!file) return;
+		const tables =
+			"text" in file
+				? [file]
+				: (await callApi(stopEndpoints.workbook, { body: { file: file.base64 } })).items;
+		setSheets(tables.length > 1 ? tables : []);
+		if (tables.length <= 1) await parse({ text: tables[0]?.text ?? "" });
+	};
 
+	const notice = problem && <Notice tone="danger" message={problem} />;
+	const close = async (): Promise<unknown> => (pasted.trim() === "" || (await confirmDiscard())) && onClose();
 	if (!read) {
 		return (
 			<Sheet
 				title={TITLE}
-				onClose={onClose}
+				onClose={close}
 				footer={
-					<Button label="Preview" disabled={pasted.trim() === ""} onPress={() => load(async () => pasted)} />
+					<Button label="Preview" disabled={pasted.trim() === ""} onPress={() => load({ text: pasted })} />
 				}
 			>
-				<Button appearance="outline" icon="document-outline" label="Open a CSV file" onPress={onFilePress} />
 				<TextBox
-					label="Or paste a list, or cells from a spreadsheet"
-					hint="One stop a line, with its time if you know it. Under a row of headers, kind, lat, lng and landmark are read too."
+					label="Paste a list, or cells from a spreadsheet"
+					hint="One stop a line, with its time if you know it. Names are enough: places are looked up."
 					placeholder={EXAMPLE}
 					multiline
+					autoFocus
 					autoCorrect={false}
 					autoCapitalize="none"
 					numberOfLines={6}
 					value={pasted}
 					onChange={setPasted}
 				/>
+				<Button
+					appearance="outline"
+					icon="document-outline"
+					label="Open an Excel or CSV file"
+					onPress={() => showingFailure(openFile())}
+				/>
+				{sheets.length > 0 && (
+					<Text>{`This file has ${sheets.length} sheets. Which one holds the stops?`}</Text>
+				)}
+				{sheets.map(({ name, text }) => (
+					<ListRow key={name} icon="grid-outline" label={name} onPress={() => load({ text })} />
+				))}
 				{notice}
 			</Sheet>
 		);
 	}
-	if (stops.length === 0) {
-		return (
-			<Sheet
-				title={TITLE}
-				onClose={onClose}
-				footer={
-					<>
-						{notice}
-						{back}
-					</>
-				}
-			>
-				<TableRoutes routes={read.table.routes} onRoutePress={(key) => load(async () => read.text, key)} />
-			</Sheet>
-		);
-	}
-	const kindCount = kindsLeftOut(current, read.table.stops);
-	const suggested = read.table.stops.filter((row) => row.suggestion).length;
+
+	const { source, table, stops } = read;
+	const onBackPress = (): unknown => {
+		setProblem(undefined);
+		return source.route === undefined ? setRead(undefined) : load({ ...source, route: undefined });
+	};
+	const onColumnsChange = (columns: (Column | null)[]): Promise<void> =>
+		load({ ...source, columns: columns.join() });
+	const onSuggestionPress = (id: string): void =>
+		setRead({
+			...read,
+			stops: stops.map((stop) => (stop.id === id && stop.suggestion ? atPlace(stop, stop.suggestion) : stop)),
+		});
 	return (
 		<Sheet
 			title={TITLE}
-			onClose={onClose}
+			onClose={close}
 			footer={
-				<Columns minWidth={120}>
-					{back}
-					<Button
-						label={`Use ${countOf(stops.length, "stop")}`}
-						onPress={() => onImport(stops, read.table.departure)}
-					/>
-				</Columns>
+				<>
+					{notice}
+					<Columns minWidth={120}>
+						<Button
+							appearance="outline"
+							label="Back"
+							accessibilityLabel="Previous step"
+							onPress={onBackPress}
+						/>
+						{stops.length > 0 && (
+							<Button label={`Use ${countOf(stops.length, "stop")}`} onPress={() => onImport(stops, table)} />
+						)}
+					</Columns>
+				</>
 			}
 		>
-			{current.some((stop) => !stop.standsFor) && (
+			{table.columns.length > 0 && (
+				<ImportColumns columns={table.columns} isNeeded={Boolean(problem)} onChange={onColumnsChange} />
+			)}
+			{stops.length === 0 && table.routes.length > 1 && (
+				<TableRoutes routes={table.routes} onRoutePress={(route) => load({ ...source, route })} />
+			)}
+			{stops.length > 0 && draft.stops.some((stop) => !stop.standsFor) && (
 				<Text tone="hint">
 					These take the place of the route's stops. A stop that it already has keeps its bookings and fares.
 				</Text>
 			)}
-			{suggested > 0 && (
-				<SwitchRow
-					label={`Place ${countOf(suggested, "stop")} by name`}
-					hint="From your other routes, or at the centre of the town"
-					value={usesSuggestions}
-					onChange={setUsesSuggestions}
-				/>
+			{stops.length > 0 && (
+				<ImportPreview {...{ table, stops, onSuggestionPress }} departure={draft.usualDeparture} />
 			)}
-			{kindCount > 0 && (
-				<SwitchRow
-					label={`Keep ${countOf(kindCount, "stop")} as pickup or drop only`}
-					hint="Otherwise they allow both"
-					value={keepsKinds}
-					onChange={setKeepsKinds}
-				/>
-			)}
-			<ImportPreview table={read.table} stops={stops} departure={departure} />
 		</Sheet>
 	);
 };

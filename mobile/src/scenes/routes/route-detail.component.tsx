@@ -1,5 +1,6 @@
 import { type RouteDetail, routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
 import { formatRupees } from "@bus-console/domain/money";
+import { EXAMPLE_DEPARTURE } from "@bus-console/domain/routes/typed-time";
 import { type ReactElement, useState } from "react";
 
 import { Card } from "@/components/card.component";
@@ -12,7 +13,7 @@ import { showActions } from "@/components/sheet/prompts.component";
 import { Text } from "@/components/text.component";
 import { RouteTags } from "@/layouts/routes/route-card.component";
 import { CardsWithMap, RouteMap } from "@/layouts/routes/route-map.component";
-import { EXAMPLE_DEPARTURE, StopTimeline } from "@/layouts/routes/stop-timeline.component";
+import { StopTimeline } from "@/layouts/routes/stop-timeline.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";

@@ -1,14 +1,11 @@
 import { type RouteDetail, routeEndpoints } from "@bus-console/domain/contract/routes";
+import type { StopTable } from "@bus-console/domain/contract/stops";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
-import {
-	type DraftStop,
-	lacksOnlyFigures,
-	nextStopIndex,
-	withCityStop,
-	withLearnedOffsets,
-} from "@bus-console/domain/routes/draft";
+import { type DraftStop, nextStopIndex, withCityStop, withStops } from "@bus-console/domain/routes/draft";
 import { routeForm, type RouteFormInput, stopNotes } from "@bus-console/domain/routes/draft-checks";
+import { withLearnedOffsets } from "@bus-console/domain/routes/draft-figures";
 import { swappedBack } from "@bus-console/domain/routes/place-warnings";
+import { EXAMPLE_DEPARTURE } from "@bus-console/domain/routes/typed-time";
 import { countOf } from "@bus-console/domain/words";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
@@ -17,11 +14,11 @@ import { cityText } from "@/components/form/city-field.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
+import { CityFaresCard } from "@/layouts/routes/city-fares-card.component";
 import { LearnedTimes } from "@/layouts/routes/learned-times.component";
 import { CitiesCard, DistanceCard } from "@/layouts/routes/route-form-cards.component";
 import { CardsWithMap, RouteMap } from "@/layouts/routes/route-map.component";
 import { StopNotices } from "@/layouts/routes/stop-notices.component";
-import { EXAMPLE_DEPARTURE } from "@/layouts/routes/stop-timeline.component";
 import { StopsCard } from "@/layouts/routes/stops-card.component";
 import { useFareReview } from "@/scenes/fares/use-fare-review";
 import type { SceneProps } from "@/scenes/shared/screens";
@@ -32,6 +29,8 @@ import { ImportSheet } from "./import-sheet.component";
 import { newStopAt, type OpenStop, StopSheet } from "./stop-sheet.component";
 import { useCalculation } from "./use-calculation";
 import { useDraft } from "./use-draft";
+import { useImpactQuestion } from "./use-impact-question";
+import { useLocating } from "./use-locating";
 import { useRouteSaving } from "./use-route-saving";
 import { useStopMenu } from "./use-stop-menu";
 
@@ -41,7 +40,8 @@ const formValuesOf = (route: RouteDetail | undefined): RouteFormInput => ({
 	fare: route?.fare ?? null,
 	nickname: route?.nickname ?? "",
 	usualDeparture: route?.usualDeparture ?? EXAMPLE_DEPARTURE,
-	stops: route?.stops ?? [],
+	stops: route?.stops.map(({ order: _order, ...stop }) => stop) ?? [],
+	cityFares: [],
 	distanceKm: route?.distanceKm ?? null,
 	durationMin: route?.durationMin ?? null,
 });
@@ -53,23 +53,25 @@ interface RouteEditorProps {
 
 const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 	const fareReview = useFareReview();
-	const save = useRouteSaving(route, fareReview);
-	const [savesEstimated, setSavesEstimated] = useState(0);
+	const impactQuestion = useImpactQuestion();
+	const save = useRouteSaving(route, fareReview, impactQuestion);
+	const [completed, setCompleted] = useState<{ wasEstimated: boolean }>();
+	const [isCompleting, setIsCompleting] = useState(false);
 	const editor = useEditor({
 		schema: routeForm,
 		defaultValues: formValuesOf(route),
 		updatedAt: route?.updatedAt,
 		savedMessage: (): string =>
-			savesEstimated > 0 && calculation.estimate
-				? "Route saved, with the missing figures estimated"
-				: "Route saved",
-		save: (values, version): Promise<RouteDetail> => save(values, calculation.roadLine, version),
+			completed?.wasEstimated ? "Route saved, with the missing figures estimated" : "Route saved",
+		save: (values, version, changed): Promise<RouteDetail> =>
+			save(values, calculation.roadLine, version, changed),
 		onSaved: route ? undefined : ({ id }) => navigation.replace("RouteDetail", { id }),
 	});
 	const { control, form } = editor;
 	const { stops, error, changes, notice, undo } = useDraft(form);
 	const { changeStops } = changes;
-	const calculation = useCalculation(stops, changes, route);
+	const locating = useLocating(stops, changes, route);
+	const calculation = useCalculation(stops, changes, locating, route);
 	const learned = useQuery(trackingEndpoints.learnedOffsets, route ? { id: route.id } : null, {
 		isFleeting: true,
 	}).data;
@@ -79,19 +81,42 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 	const closeSheet = (): void => setSheet(undefined);
 
 	// Saves a render after the estimate, which brings the road line with it.
-	const onEstimated = useEffectEvent(editor.submit);
+	const onCompleted = useEffectEvent(editor.submit);
 	useEffect(() => {
-		if (savesEstimated > 0) void onEstimated();
-	}, [savesEstimated]);
+		if (completed) void onCompleted();
+	}, [completed]);
 	const submit = async (): Promise<void> => {
-		if (!lacksOnlyFigures(changes.read())) return editor.submit();
-		await calculation.calculate();
-		setSavesEstimated((count) => count + 1);
+		if (isCompleting || editor.isSaving) return;
+		setIsCompleting(true);
+		setCompleted({ wasEstimated: await calculation.complete() });
+		setIsCompleting(false);
 	};
+	// A figure or a place is missing only because working it out failed, so that is what to say.
+	const { errors } = form.formState;
+	const isIncomplete = errors.stops ?? errors.distanceKm ?? errors.durationMin;
+	const problem =
+		editor.problem && isIncomplete && calculation.problem
+			? { message: `Not saved. ${calculation.problem}`, canRetry: false }
+			: editor.problem;
 
-	const onImport = (imported: DraftStop[], departure: string | null): void => {
-		changeStops(() => imported, `Imported ${countOf(imported.length, "stop")}`);
-		if (departure) form.setValue("usualDeparture", departure, { shouldDirty: true });
+	const onAddPress = (): void => {
+		locating.takeTypedCities();
+		setSheet(newStopAt(nextStopIndex(changes.read().stops)));
+	};
+	const onImport = (imported: DraftStop[], { departure, origin, destination }: StopTable): void => {
+		changes.change(
+			(draft) => {
+				const next = withStops(draft, imported);
+				return {
+					...next,
+					usualDeparture: departure ?? next.usualDeparture,
+					origin: draft.origin || (origin ? cityText(origin.name, origin.state) : ""),
+					destination:
+						draft.destination || (destination ? cityText(destination.name, destination.state) : ""),
+				};
+			},
+			`Imported ${countOf(imported.length, "stop")}`,
+		);
 		closeSheet();
 	};
 
@@ -107,7 +132,10 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 					{notice && undo && (
 						<Notice tone="basic" message={notice} action={{ label: "Undo", onPress: undo }} />
 					)}
-					<SaveBar editor={{ ...editor, submit }} label="Save route" />
+					<SaveBar
+						editor={{ ...editor, submit, problem, isSaving: editor.isSaving || isCompleting }}
+						label="Save route"
+					/>
 				</>
 			}
 		>
@@ -129,16 +157,23 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 								changeStops((now) => withCityStop(now, end, { ...town, id: randomUUID() }))
 							}
 						/>
+						{!route && <CityFaresCard control={control} stops={stops} />}
 						<StopsCard
 							{...{ control, stops, notes, error, map, ...menu }}
-							onAddPress={() => setSheet(newStopAt(nextStopIndex(stops)))}
+							onAddPress={onAddPress}
 							onImportPress={() => setSheet("import")}
 						>
 							<StopNotices
 								stops={stops}
 								calculation={calculation}
 								onStopPress={menu.onStopPress}
-								onSwapBackPress={() => changeStops((now) => now.map(swappedBack))}
+								onSwapBackPress={() =>
+									changeStops((now) =>
+										now.map((stop) =>
+											swappedBack(stop) === stop ? stop : { ...swappedBack(stop), city: "" },
+										),
+									)
+								}
 							/>
 							{learned && (
 								<LearnedTimes
@@ -157,14 +192,7 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 					</>
 				)}
 			</CardsWithMap>
-			{sheet === "import" && (
-				<ImportSheet
-					current={stops}
-					departure={form.getValues("usualDeparture")}
-					onImport={onImport}
-					onClose={closeSheet}
-				/>
-			)}
+			{sheet === "import" && <ImportSheet draft={changes.read()} onImport={onImport} onClose={closeSheet} />}
 			{typeof sheet === "object" && (
 				<StopSheet
 					first={sheet}
@@ -175,14 +203,12 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 				/>
 			)}
 			{fareReview.sheet}
+			{impactQuestion.sheet}
 		</Screen>
 	);
 };
 
-export const RouteEditorScene = ({
-	route: { params },
-	navigation,
-}: SceneProps<"RouteEditor">): ReactElement => {
+const RouteEditorScene = ({ route: { params }, navigation }: SceneProps<"RouteEditor">): ReactElement => {
 	const id = params?.id;
 	const query = useQuery(routeEndpoints.read, id ? { id } : null, { fresh: true });
 	if (!id) return <RouteEditor navigation={navigation} />;
@@ -192,3 +218,5 @@ export const RouteEditorScene = ({
 		</LoadedScreen>
 	);
 };
+
+export default RouteEditorScene;

@@ -1,9 +1,9 @@
 import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
+import { lazy } from "react";
 
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
 import { RouteDetailScene } from "./route-detail.component";
-import { RouteEditorScene } from "./route-editor.component";
 import { RouteListScene } from "./route-list.component";
 
 declare module "@/scenes/shared/screens" {
@@ -13,6 +13,8 @@ declare module "@/scenes/shared/screens" {
 		RouteEditor: { id?: string } | undefined;
 	}
 }
+
+const RouteEditorScene = lazy(() => import("./route-editor.component"));
 
 export const routeScreens: ScreenEntry[] = [
 	screen("Routes", "routes", OFFICE, RouteListScene),

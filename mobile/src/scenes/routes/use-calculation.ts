@@ -1,15 +1,9 @@
 import type { RouteDetail } from "@bus-console/domain/contract/routes";
 import { type Estimate, stopEndpoints } from "@bus-console/domain/contract/stops";
 import type { RoadLine } from "@bus-console/domain/geo";
-import {
-	type DraftStop,
-	hasSameFigures,
-	isPlaced,
-	withEstimate,
-	withOnlyEstimate,
-} from "@bus-console/domain/routes/draft";
+import { type DraftStop, isPlaced } from "@bus-console/domain/routes/draft";
+import { lacksFigures, withEstimate, withSavedProposals } from "@bus-console/domain/routes/draft-figures";
 import { wayOf } from "@bus-console/domain/routes/stops";
-import { countOf } from "@bus-console/domain/words";
 import { useMemo, useState } from "react";
 
 import type { Calculation } from "@/layouts/routes/route-form-cards.component";
@@ -17,46 +11,83 @@ import { callApi } from "@/services/api-client.service";
 import { asFailure } from "@/services/api-failure";
 
 import type { DraftChanges } from "./use-draft";
+import type { Locating } from "./use-locating";
+
+interface RouteCalculation extends Calculation {
+	roadLine: RoadLine | null;
+	/** Before a save: places the stops, fills missing figures and renews estimated ones. True if it filled any. */
+	complete(): Promise<boolean>;
+}
+
+const estimateFor = (stops: readonly DraftStop[]): Promise<Estimate> =>
+	callApi(stopEndpoints.estimate, {
+		body: { stops: stops.filter(isPlaced).map(({ lat, lng }) => ({ lat, lng })) },
+	});
 
 /** Everything here is tied to the places of the stops, and lapses when one of them moves. */
 export const useCalculation = (
 	stops: readonly DraftStop[],
-	{ read, change }: DraftChanges,
+	{ read, change, amend }: DraftChanges,
+	{ locate }: Locating,
 	saved: RouteDetail | undefined,
-): Calculation & { roadLine: RoadLine | null } => {
+): RouteCalculation => {
 	const way = useMemo(() => wayOf(stops), [stops]);
-	const [opened] = useState(() => saved && { way: wayOf(saved.stops), roadLine: saved.roadLine });
+	const savedWay = useMemo(() => saved && wayOf(saved.stops), [saved]);
 	const [last, setLast] = useState<{ way: string; estimate: Estimate }>();
 	const [failure, setFailure] = useState<{ way: string; message: string }>();
 	const estimate = last?.way === way ? last.estimate : undefined;
-	const isAsOpened = opened?.way === way;
 
-	const calculate = async (): Promise<void> => {
-		const places = stops.filter(isPlaced).map(({ lat, lng }) => ({ lat, lng }));
-		const unplaced = stops.length - places.length;
-		const fail = (message: string): void => setFailure({ way, message });
-		if (stops.length < 2) return fail("Add at least two stops first.");
-		if (unplaced > 0) return fail(`${countOf(unplaced, "stop needs", "stops need")} a place first.`);
+	const run = async (isForSave: boolean): Promise<boolean> => {
+		const fail = (message: string): false => {
+			setFailure({ way: wayOf(read().stops), message });
+			return false;
+		};
+		setFailure(undefined);
 		try {
-			const answer = await callApi(stopEndpoints.estimate, { body: { stops: places } });
-			if (wayOf(read().stops) !== way) return;
-			change((draft) => withEstimate(draft, answer, last?.estimate));
-			setLast({ way, estimate: answer });
-			setFailure(undefined);
+			const unknownEnd = await locate();
+			const draft = read();
+			const [wayNow, isLacking] = [wayOf(draft.stops), lacksFigures(draft)];
+			const estimatedWay = last?.way ?? savedWay;
+			if (isForSave && !isLacking && (estimatedWay ?? wayNow) === wayNow) return false;
+			if (draft.stops.length < 2)
+				return !isForSave && fail("Choose the cities, or add at least two stops, first.");
+			if (unknownEnd)
+				return fail(
+					`${unknownEnd} is not on our map, so nothing can be estimated. Give that stop a place, or type the distance and times.`,
+				);
+
+			// What the saved stops would be estimated at tells an estimate from a typed figure.
+			const [answer, ofSaved] = await Promise.all([
+				estimateFor(draft.stops),
+				saved && !last && wayNow !== savedWay ? estimateFor(saved.stops).catch(() => undefined) : undefined,
+			]);
+			if (wayOf(read().stops) !== wayNow) return false;
+			(isForSave ? amend : change)((now) =>
+				withEstimate(
+					saved && ofSaved && !isForSave ? withSavedProposals(now, saved.stops, ofSaved) : now,
+					answer,
+					last?.estimate ?? ofSaved,
+				),
+			);
+			setLast({ way: wayNow, estimate: answer });
+			return isLacking;
 		} catch (error) {
-			fail(`${asFailure(error).message} Enter the distance and times by hand, or try again.`);
+			const advice = read().stops.every(isPlaced)
+				? " Enter the distance and times by hand, or try again."
+				: "";
+			return fail(`${asFailure(error).message}${advice}`);
 		}
 	};
 
 	return {
 		estimate,
-		roadLine: estimate?.roadLine ?? (isAsOpened ? opened.roadLine : null),
-		isOutdated: Boolean(last ?? opened) && !estimate && !isAsOpened,
-		keptHandEdits: estimate !== undefined && !hasSameFigures(read(), withOnlyEstimate(read(), estimate)),
+		roadLine: estimate?.roadLine ?? (savedWay === way ? (saved?.roadLine ?? null) : null),
+		isOutdated: Boolean(last ?? saved) && !estimate && savedWay !== way,
 		problem: failure?.way === way ? failure.message : undefined,
-		calculate,
-		overwriteHandEdits: () =>
+		calculate: async () => void (await run(false)),
+		complete: () => run(true),
+		takeDistance: () =>
 			estimate &&
-			change((draft) => withOnlyEstimate(draft, estimate), "Your distance and times were replaced"),
+			change((draft) => ({ ...draft, distanceKm: estimate.distanceKm }), "Your distance was replaced"),
 	};
 };

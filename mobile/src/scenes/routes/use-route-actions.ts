@@ -42,7 +42,7 @@ export const useRouteActions = (
 		exportStops: () =>
 			attempt(async () => {
 				const { toCsv } = await import("@bus-console/domain/csv");
-				const text = toCsv(stopRows(route.stops));
+				const text = toCsv(stopRows(route));
 				await shareFile({
 					name: `${route.origin}-${route.destination}-stops.csv`,
 					text,

@@ -1,17 +1,24 @@
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
-import { type RouteDetail, routeEndpoints, routeInput } from "@bus-console/domain/contract/routes";
+import {
+	type RouteChanges,
+	type RouteDetail,
+	routeFields,
+	routeEndpoints,
+	routeInput,
+} from "@bus-console/domain/contract/routes";
+import { cityFaresToSave } from "@bus-console/domain/fares/cities";
 import type { RoadLine } from "@bus-console/domain/geo";
 import { describeStop, type RouteFormOutput } from "@bus-console/domain/routes/draft-checks";
-import { describeImpact } from "@bus-console/domain/routes/impact";
 import { placeWarnings } from "@bus-console/domain/routes/place-warnings";
 import { countOf } from "@bus-console/domain/words";
 
-import { cityText } from "@/components/form/city-field.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import type { FareReview } from "@/scenes/fares/use-fare-review";
 import { NOT_SAVED } from "@/scenes/shared/use-editor";
 import { callApi } from "@/services/api-client.service";
 import { useMutation } from "@/store/use-mutation";
+
+import type { ImpactQuestion } from "./use-impact-question";
 
 const WARNINGS_SHOWN = 5;
 
@@ -19,12 +26,8 @@ type Save = (
 	values: RouteFormOutput,
 	roadLine: RoadLine | null,
 	version: { updatedAt?: string },
+	changes: Partial<RouteFormOutput>,
 ) => Promise<RouteDetail>;
-
-const goOnIfConfirmed = async (title: string, paragraphs: string[], confirmLabel: string): Promise<void> => {
-	const question = { title, message: paragraphs.join("\n\n"), confirmLabel, cancelLabel: "Keep editing" };
-	if (!(await confirm(question))) throw NOT_SAVED;
-};
 
 /** Asks about stops that look misplaced, except those that were already saved that way. */
 const confirmPlaces = async ({ stops }: RouteFormOutput, saved: RouteDetail | undefined): Promise<void> => {
@@ -36,40 +39,49 @@ const confirmPlaces = async ({ stops }: RouteFormOutput, saved: RouteDetail | un
 	);
 	if (warnings.length === 0) return;
 	const lines = warnings.slice(0, WARNINGS_SHOWN).map((warning) => describeStop(stops, warning));
-	await goOnIfConfirmed(
-		`${countOf(warnings.length, "stop looks", "stops look")} misplaced`,
-		lines,
-		"Save anyway",
-	);
+	const isSure = await confirm({
+		title: `${countOf(warnings.length, "stop looks", "stops look")} misplaced`,
+		message: lines.join("\n\n"),
+		confirmLabel: "Save anyway",
+		cancelLabel: "Keep editing",
+	});
+	if (!isSure) throw NOT_SAVED;
 };
 
 /** Saves a new or changed route, first saying what looks wrong and what the change touches. */
-export const useRouteSaving = (saved: RouteDetail | undefined, review: FareReview): Save => {
+export const useRouteSaving = (
+	saved: RouteDetail | undefined,
+	review: FareReview,
+	question: ImpactQuestion,
+): Save => {
 	const [create, update] = [useMutation(routeEndpoints.create), useMutation(routeEndpoints.update)];
-	return async (values, roadLine, version) => {
+	return async (values, roadLine, version, changes) => {
 		await confirmPlaces(values, saved);
-		const input = routeInput.parse({ ...values, roadLine });
-		if (!saved) return create({ body: input });
+		if (!saved) {
+			const cityFares = cityFaresToSave(values.stops, values.cityFares);
+			return create({
+				body: { ...routeInput.parse({ ...values, roadLine, cityFares: undefined }), cityFares },
+			});
+		}
 
-		// A city that was left alone keeps its name and state apart, even if the list of towns lacks it.
-		const { origin, originState, destination, destinationState } = saved;
-		const body = {
-			...input,
-			...(input.origin === cityText(origin, originState) && { origin, originState }),
-			...(input.destination === cityText(destination, destinationState) && { destination, destinationState }),
+		const { id } = saved;
+		const isNewRoad = roadLine !== null && roadLine !== saved.roadLine;
+		const body: RouteChanges = {
+			...routeFields.partial().parse(changes),
+			...(isNewRoad && { roadLine }),
 			...version,
 		};
-		const impact = await callApi(routeEndpoints.preview, { id: saved.id, body });
-		if (input.fare < saved.fare) {
-			const question = { title: "Lower the standard fare?", confirmLabel: "Lower the fare" };
-			await review.beforeSaving(
-				fareEndpoints.previewUpdate,
-				{ id: saved.id, body: { fare: input.fare } },
-				question,
-			);
+		const staying = await callApi(routeEndpoints.preview, { id, body });
+		const moving = staying.move
+			? await callApi(routeEndpoints.preview, { id, body: { ...body, moveTrips: true } })
+			: undefined;
+		if (values.fare < saved.fare) {
+			const lowering = { title: "Lower the standard fare?", confirmLabel: "Lower the fare" };
+			await review.beforeSaving(fareEndpoints.previewUpdate, { id, body: { fare: values.fare } }, lowering);
 		}
-		if (impact.trips > 0)
-			await goOnIfConfirmed("Change the scheduled trips?", describeImpact(impact), "Save changes");
-		return update({ id: saved.id, body });
+		const needsAsking = staying.trips > 0 || moving || staying.fareChanges.length > 0;
+		const answer = needsAsking ? await question.ask({ staying, moving }) : {};
+		if (!answer) throw NOT_SAVED;
+		return update({ id, body: { ...body, ...answer } });
 	};
 };

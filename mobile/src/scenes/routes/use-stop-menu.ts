@@ -1,6 +1,6 @@
 import { MAX_STOPS } from "@bus-console/domain/contract/routes";
 import type { LatLng } from "@bus-console/domain/geo";
-import { nextStopIndex, swapWithNext } from "@bus-console/domain/routes/draft";
+import { atPlace, movedTo, nextStopIndex, swapWithNext } from "@bus-console/domain/routes/draft";
 import { roundedPlace } from "@bus-console/domain/routes/typed-place";
 import { nearestGap } from "@bus-console/domain/routes/way";
 import { useMemo } from "react";
@@ -13,6 +13,7 @@ import type { DraftChanges } from "./use-draft";
 interface StopMenu {
 	onStopPress(id: string): void;
 	onStopMenuPress(id: string): void;
+	onSuggestionPress(id: string): void;
 	onPointPress(point: LatLng): void;
 }
 
@@ -26,11 +27,15 @@ export const useStopMenu = ({ read, changeStops }: DraftChanges, open: (stop: Op
 		};
 		return {
 			onStopPress: (id) => open(find(id)),
+			onSuggestionPress: (id) =>
+				changeStops((stops) =>
+					stops.map((stop) => (stop.id === id && stop.suggestion ? atPlace(stop, stop.suggestion) : stop)),
+				),
 			onPointPress: (point) => {
 				const { stops } = read();
 				const { stop, index } = newStopAt(nearestGap(stops, point)?.index ?? nextStopIndex(stops));
 				if (stops.length < MAX_STOPS)
-					open({ stop: { ...stop, ...roundedPlace(point) }, index, isFromMap: true });
+					open({ stop: movedTo(stop, roundedPlace(point)), index, isFromMap: true });
 			},
 			onStopMenuPress: (id) => {
 				const { stop, index, count } = find(id);

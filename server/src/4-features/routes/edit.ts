@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import type { Instant } from "@bus-console/domain/calendar";
+import { type Instant, MINUTE } from "@bus-console/domain/calendar";
 import {
 	type RouteChanges,
 	type RouteImpact,
@@ -8,12 +8,9 @@ import {
 	routeLabel,
 } from "@bus-console/domain/contract/routes";
 import type { Clash } from "@bus-console/domain/contract/trips";
-import {
-	seatsWithChangedPickup,
-	type SoldPair,
-	soldStopRefusals,
-} from "@bus-console/domain/routes/sold-stops";
+import { type SoldPair, soldStopRefusals } from "@bus-console/domain/routes/sold-stops";
 import { wayOf } from "@bus-console/domain/routes/stops";
+import { tripsToMove } from "@bus-console/domain/routes/trip-move";
 import { countOf } from "@bus-console/domain/words";
 import { and, eq, sql } from "drizzle-orm";
 
@@ -32,6 +29,7 @@ import { type LockedTrip, lockTrips } from "../../3-trip-changes/locked-trips";
 import { isScheduled } from "../fares/change";
 import { onStandardFareSet, onStopsChanged, previewStopsChange } from "../fares/route-fares";
 import { clashesWithDuration } from "../trips/clashes";
+import { readAffectedBookings } from "./affected-bookings";
 import { insertPlan, planColumns, type PlanColumns, routeColumns, type RouteColumns } from "./create";
 
 const REFUSALS_SHOWN = 3;
@@ -44,7 +42,9 @@ interface CheckedEdit {
 	plan: PlanColumns | undefined;
 	changesFare: boolean;
 	scheduled: LockedTrip[];
-	sold: SoldPair[];
+	move: RouteImpact["move"];
+	/** The minutes by which trips move with the departure, by id. Empty unless that was asked for. */
+	shifts: Map<string, number>;
 }
 
 const readSoldPairs = (db: Db, scheduled: TripRow[]): Promise<SoldPair[]> =>
@@ -95,6 +95,7 @@ const checkEdit = async (
 	actor: MemberActor,
 	id: string,
 	changes: RouteChanges,
+	now: Instant,
 ): Promise<CheckedEdit> => {
 	await lockOperator(db, actor);
 	const before = await readRoute(db, id);
@@ -120,13 +121,17 @@ const checkEdit = async (
 		const reasons = refusals.slice(0, REFUSALS_SHOWN).join(" ");
 		throw conflict("stop_in_use", `${reasons} Undo that change, or cancel those bookings first.`);
 	}
+	const timetable = { usualDeparture: route.usualDeparture, stops: (plan ?? before.plan).stops };
+	const following = tripsToMove(routeView(before), timetable, scheduled, now);
+	const moved = changes.moveTrips ? following : undefined;
 	return {
 		before,
 		route,
 		plan,
 		changesFare: route.fare !== before.route.fare,
 		scheduled,
-		sold,
+		move: following?.move ?? null,
+		shifts: new Map(moved?.trips.map((trip) => [trip.id, moved.move.shiftMin])),
 	};
 };
 
@@ -134,15 +139,26 @@ export const previewEdit = async (
 	db: Db,
 	actor: MemberActor,
 	{ id, changes }: { id: string; changes: RouteChanges },
+	now: Instant,
 ): Promise<RouteImpact> => {
-	const { before, route, plan, changesFare, scheduled, sold } = await checkEdit(db, actor, id, changes);
+	const { before, route, plan, changesFare, scheduled, move, shifts } = await checkEdit(
+		db,
+		actor,
+		id,
+		changes,
+		now,
+	);
+	const { stops, durationMin } = plan ?? before.plan;
 	const { nickname } = before.plan;
 	const isMoreThanRenamed = plan && !isDeepStrictEqual({ ...before.plan, ...plan, nickname }, before.plan);
-	const reached = scheduled.filter((trip) => isMoreThanRenamed || (changesFare && !trip.fareSetByHand));
+	const reached = scheduled.filter(
+		(trip) => isMoreThanRenamed || shifts.has(trip.id) || (changesFare && !trip.fareSetByHand),
+	);
 	return {
 		trips: reached.length,
 		seatsSold: reached.reduce((sum, trip) => sum + trip.seatsSold, 0),
-		seatsWithChangedPickup: plan ? seatsWithChangedPickup(before.plan.stops, plan.stops, sold) : 0,
+		...(await readAffectedBookings(db, reached, { before: before.plan.stops, after: stops, shifts })),
+		move,
 		changesFare,
 		fareChanges: plan
 			? await previewStopsChange(
@@ -152,7 +168,7 @@ export const previewEdit = async (
 					{ stops: plan.stops, standard: route.fare },
 				)
 			: [],
-		clashes: plan ? await clashesWithDuration(db, id, plan.durationMin) : [],
+		clashes: plan || shifts.size > 0 ? await clashesWithDuration(db, id, durationMin, shifts) : [],
 	};
 };
 
@@ -162,8 +178,8 @@ export const editRoute = async (
 	{ id, changes }: { id: string; changes: RouteChanges },
 	now: Instant,
 ): Promise<RouteWithPlan & { clashes: Clash[] }> => {
-	const edit = await checkEdit(db, actor, id, changes);
-	const { before } = edit;
+	const edit = await checkEdit(db, actor, id, changes, now);
+	const { before, shifts } = edit;
 	const plan = edit.plan ? await insertPlan(db, before.route, edit.plan) : before.plan;
 	const route = only(
 		await db
@@ -172,10 +188,17 @@ export const editRoute = async (
 			.where(eq(routes.id, id))
 			.returning(),
 	);
-	const clashes = edit.plan ? await clashesWithDuration(db, id, plan.durationMin) : [];
-	if (edit.plan)
-		await changeTrips(db, isAmong(edit.scheduled), { now }, (scheduled) =>
-			scheduled.map((trip) => ({ trip, set: planOnTrip(plan, trip.departAt) })),
+	const reached = edit.scheduled.filter((trip) => edit.plan || shifts.has(trip.id));
+	const clashes = reached.length > 0 ? await clashesWithDuration(db, id, plan.durationMin, shifts) : [];
+	// A move is in each trip's log, and makes a form that still shows the old time stale.
+	const context =
+		shifts.size > 0 ? ({ now, cause: "time_change", by: actor.memberId, isEdit: true } as const) : { now };
+	if (reached.length > 0)
+		await changeTrips(db, isAmong(reached), context, (scheduled) =>
+			scheduled.map((trip) => {
+				const departAt = trip.departAt + (shifts.get(trip.id) ?? 0) * MINUTE;
+				return { trip, set: { departAt, ...planOnTrip(plan, departAt) } };
+			}),
 		);
 	await onStandardFareSet(db, actor, { routeId: id, before: before.route.fare, after: route.fare }, now);
 	if (edit.plan)

@@ -1,7 +1,7 @@
 import { removalEndpoints } from "@bus-console/domain/contract/removals";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { stopEndpoints } from "@bus-console/domain/contract/stops";
-import { importStops } from "@bus-console/domain/routes/table/import";
+import { cityKey } from "@bus-console/domain/towns";
 import { and, eq, ilike, or, type SQL, sql } from "drizzle-orm";
 
 import { containing } from "../../platform/database/database";
@@ -20,7 +20,6 @@ import { towns } from "../../1-records/queries/towns";
 import { routePlans, routes } from "../../1-records/tables/routes";
 import { copyRoute, createRoute } from "./create";
 import { editRoute, previewEdit } from "./edit";
-import { searchPlaces, withSuggestions } from "./places";
 import { removalOfRoute, removeRoute } from "./remove";
 import { estimateRoute } from "./routing";
 
@@ -35,7 +34,7 @@ const mentions = (word: string): SQL | undefined => {
 	const [pattern, town] = [containing(word), towns().find(word)];
 	return or(
 		...[routes.origin, routes.destination, routes.nickname].map((column) => ilike(column, pattern)),
-		town && or(eq(routes.origin, town.name), eq(routes.destination, town.name)),
+		town && sql`${cityKey(town)} = any(string_to_array(${routes.routeKey}, '>'))`,
 		sql`exists (select from jsonb_array_elements(${routePlans.stops}) stop where stop->>'name' ilike ${pattern})`,
 	);
 };
@@ -69,8 +68,8 @@ const update = route(routeEndpoints.update, async ({ db, actor, params: { id }, 
 	return { ...(await routeDetail(db, stored)), clashes };
 });
 
-const preview = route(routeEndpoints.preview, ({ db, actor, params: { id }, body }) =>
-	previewEdit(db, actor, { id, changes: body }),
+const preview = route(routeEndpoints.preview, ({ db, actor, params: { id }, body, now }) =>
+	previewEdit(db, actor, { id, changes: body }, now),
 );
 
 const duplicate = route(routeEndpoints.duplicate, async ({ db, actor, params: { id }, now }) =>
@@ -95,29 +94,6 @@ const estimate = route(
 	{ ownTransaction: true },
 );
 
-const parse = route(
-	stopEndpoints.parse,
-	({ db, actor, query, body }) => withSuggestions(db, actor, importStops(body, query.route)),
-	{ ownTransaction: true },
-);
-
-const places = route(stopEndpoints.places, async ({ db, actor, query }) => ({
-	items: await searchPlaces(db, actor, query.q),
-}));
-
 export const routesModule: Module = {
-	routes: [
-		list,
-		create,
-		read,
-		update,
-		preview,
-		duplicate,
-		makeReturn,
-		removal,
-		remove,
-		estimate,
-		parse,
-		places,
-	],
+	routes: [list, create, read, update, preview, duplicate, makeReturn, removal, remove, estimate],
 };

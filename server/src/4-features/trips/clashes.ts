@@ -74,10 +74,18 @@ export const refuseOverlaps = async (
 	});
 };
 
-/** The overlaps that a route's scheduled trips do not have now, and would have if they took `durationMin`. */
-export const clashesWithDuration = async (db: Db, routeId: string, durationMin: number): Promise<Clash[]> => {
+/** The overlaps that a route's scheduled trips do not have now, and would have if they took `durationMin`. `shifts` moves some, by id. */
+export const clashesWithDuration = async (
+	db: Db,
+	routeId: string,
+	durationMin: number,
+	shifts: ReadonlyMap<string, number> = new Map(),
+): Promise<Clash[]> => {
 	const scheduled = await openDuties(db, and(eq(trips.routeId, routeId), eq(trips.state, "scheduled")));
-	const stretched = scheduled.map((duty) => ({ ...duty, arriveAt: duty.departAt + durationMin * MINUTE }));
+	const stretched = scheduled.map((duty) => {
+		const departAt = duty.departAt + (shifts.get(duty.id) ?? 0) * MINUTE;
+		return { ...duty, departAt, arriveAt: departAt + durationMin * MINUTE };
+	});
 	const byId = new Map(scheduled.map((duty) => [duty.id, duty]));
 	const asSaved = (duty: Duty): Duty => byId.get(duty.id) ?? duty;
 	return findOverlaps(stretched, await neighboursOf(db, stretched))

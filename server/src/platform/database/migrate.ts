@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
+import { MIGRATION_STEPS } from "../../migration-steps/all";
 import { MIGRATIONS_DIR } from "../paths";
 import { StartError } from "../start-error";
 import { type Database, type Db, lockNamed, only, rowsOf } from "./database";
@@ -14,11 +15,6 @@ export const FORMAT_VERSION = migrations.length;
 export const OUR_TABLES = migrations
 	.flatMap((migration) => migration.sql)
 	.flatMap((statement) => /^\s*CREATE TABLE "(\w+)"/.exec(statement)?.[1] ?? []);
-
-/** What SQL alone cannot work out. A migration names one in a comment, and an empty database needs none. */
-const CODE_STEPS: Record<string, (db: Db) => Promise<void>> = {
-	stop_cities: async (db) => (await import("./stop-cities-step")).stopCitiesStep(db),
-};
 
 export const refuseNewerFormat = (version: number): void => {
 	if (version <= FORMAT_VERSION) return;
@@ -50,7 +46,7 @@ export const migrateTo = async (db: Db, target: number): Promise<void> => {
 	for (const [index, migration] of migrations.slice(version, target).entries()) {
 		for (const statement of migration.sql) {
 			const step = /-- code step: (\w+)/.exec(statement)?.[1];
-			if (step && version > 0) await CODE_STEPS[step]!(db);
+			if (step && version > 0) await MIGRATION_STEPS[step]!((query) => rowsOf(db, query));
 			await db.execute(sql.raw(statement));
 		}
 		await db.execute(sql`insert into format_versions values (${version + index + 1})`);

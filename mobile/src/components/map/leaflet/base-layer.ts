@@ -1,4 +1,5 @@
 import towns from "@bus-console/domain/data/india-towns.json";
+import { todaysName } from "@bus-console/domain/places/renamed-towns";
 import type { Town } from "@bus-console/domain/towns";
 import { type Coords, CRS, GridLayer, latLng, type Point } from "leaflet";
 
@@ -34,8 +35,8 @@ for (const ring of coastline.rings) {
 }
 
 const TOWNS = (towns as Town[])
-	.map(({ name, population, lat, lng }) => ({
-		name,
+	.map(({ name, state, population, lat, lng }) => ({
+		name: todaysName({ name, state }),
 		population,
 		at: project(lat, lng),
 		radius:

@@ -23,6 +23,7 @@ import { FIT_PADDING, LINE_LOOKS, type MapPalette, useMapPalette } from "../map-
 import type { MapLine, MapViewProps } from "../map-props";
 import { useView } from "../use-view";
 import { BaseLayer } from "./base-layer";
+import { useCityStopNames } from "./city-stop-names";
 import { type MarkerEvents, MarkerLayer } from "./marker-layer";
 
 const MAX_FIT_ZOOM = 13;
@@ -153,6 +154,7 @@ const LeafletMap = (props: MapViewProps): ReactElement => {
 		return () => void base?.remove();
 	}, [map, hasSize, palette]);
 	useTiles(map);
+	useCityStopNames(props.namesCityStops && hasSize ? map : undefined);
 	useLines(map, props.lines ?? NO_LINES, palette);
 	useEffect(() => markerLayer?.show(markers, canDrag), [markerLayer, markers, canDrag]);
 	useEffect(() => void container.current?.classList.toggle("map-placing", canPlace), [canPlace]);

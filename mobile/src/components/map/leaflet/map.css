@@ -107,3 +107,20 @@
 .map-marker:not(:hover) .map-name[data-side="none"] {
 	display: none;
 }
+
+.map-city-stop {
+	border-radius: 50%;
+	background: var(--town);
+}
+
+.map-city-stop span {
+	position: absolute;
+	top: -5px;
+	left: 9px;
+	color: var(--town);
+	font: 11px/16px var(--font);
+	white-space: nowrap;
+	text-shadow:
+		0 0 3px var(--land),
+		0 0 3px var(--land);
+}
