@@ -56,7 +56,6 @@ const RENAMED: Record<string, Record<string, string>> = {
 		Poonamalle: "Poonamallee",
 	},
 	Telangana: {
-		Badepalli: "Jadcherla",
 		Suriapet: "Suryapet",
 		Kottagudem: "Kothagudem",
 		Kamareddi: "Kamareddy",

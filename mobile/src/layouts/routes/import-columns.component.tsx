@@ -55,7 +55,7 @@ export const ImportColumns = ({ columns, isNeeded, onChange }: ImportColumnsProp
 			{isOpen && (
 				<Columns minWidth={150}>
 					{shown.map(({ index, name, example, readAs }) => (
-						<SelectBox
+						<SelectBox<Column | "passedOver">
 							key={index}
 							label={name}
 							hint={example}
