@@ -25,7 +25,7 @@ test("a cell of the planner opens its trip, its day's fare, and a new offer for 
 	await expect(words(page, "Too little history for a forecast")).toBeVisible();
 	await button(page, "Back").click();
 	await choose(/Change this day's fare/);
-	await expect(page.getByRole("heading", { name: "Fare rule" })).toBeVisible();
+	await expect(page.getByRole("heading", { name: "New rule" })).toBeVisible();
 	await button(page, "Back").click();
 	await choose(/New offer for this route and day/);
 	await button(page, "Festival").click();

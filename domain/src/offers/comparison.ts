@@ -2,7 +2,7 @@ import { DAY, type Instant } from "../calendar";
 import type { Comparison } from "../contract/offer-advice";
 import { finalSeats, type Lead, soldAt } from "../pace/curve";
 import { FEWEST_COMPARABLE, type FinishedTrip, likenessOf } from "../pace/history";
-import { centreOf, fitLines, type Pickup } from "../pace/pickup";
+import { fitLines, groupOf, type Pickup } from "../pace/pickup";
 import { ascending, groupBy, meanOf, quantile, sumOf, widened } from "../pace/statistics";
 
 /** With fewer trips than this that had the offer, no range is given. */
@@ -68,10 +68,10 @@ const matchTrip = (trip: TripWithOffer, without: readonly FinishedTrip[]) => {
 	const groups = pickupsAt(alike, lead, isByWeekday);
 	const own = groups.get(isByWeekday ? trip.weekday : 0);
 	if (!own || alike.length - groups.size < FEWEST_COMPARABLE - 1) return [];
-	const lines = fitLines([...groups.values()]);
+	const lines = fitLines([...groups.values()].map(groupOf));
 	const furthest = ascending(own.map(gapOf))[NEAREST - 1] ?? Infinity;
 	const nearest = own.filter((other) => gapOf(other) <= furthest);
-	const centre = centreOf(nearest);
+	const centre = groupOf(nearest);
 	const gap = soldThen - centre.sold;
 	return {
 		lead,
@@ -86,9 +86,9 @@ const matchTrip = (trip: TripWithOffer, without: readonly FinishedTrip[]) => {
 const surprisesAt = (without: readonly FinishedTrip[], lead: Lead): Surprise[] => {
 	const ordinary = without.filter(({ isFestival }) => !isFestival);
 	const groups = [...pickupsAt(ordinary, lead, true).values()].filter((group) => group.length > 1);
-	const { slope } = fitLines(groups);
+	const { slope } = fitLines(groups.map(groupOf));
 	return groups.flatMap((group) => {
-		const centre = centreOf(group);
+		const centre = groupOf(group);
 		return group.map(({ trip, sold, pickup }) => ({
 			week: Math.floor(trip.departAt / WEEK),
 			seats: pickup - centre.pickup - slope * (sold - centre.sold),

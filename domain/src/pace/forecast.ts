@@ -2,8 +2,16 @@ import type { Load } from "../occupancy";
 import { clamp } from "../tracking/statistics";
 import { finalSeats, type Lead, soldAt } from "./curve";
 import type { Likeness, PastTrip } from "./history";
-import { centreOf, fitLines, type Pickup } from "./pickup";
-import { ascending, groupBy, meanOf, quantile, sumOf, widened } from "./statistics";
+import {
+	addToGroup,
+	emptyGroup,
+	fitLines,
+	groupOf,
+	type Pickup,
+	type PickupGroup,
+	varianceWithin,
+} from "./pickup";
+import { ascending, meanOf, quantile, sumOf, widened } from "./statistics";
 
 /** Normal quantiles that leave 10% and 20% of outcomes on one side. */
 const [TENTH_BEYOND, FIFTH_BEYOND] = [1.2816, 0.8416];
@@ -23,35 +31,33 @@ const trustIn = (square: number, noise: number): number => (square > noise ? 1 -
  * A weekday rests on few trips, so the part of its difference from the other weekdays that chance explains is
  * dropped: first in its total, and then in the share of that total that is still to come (James–Stein).
  */
-const steadiedCentre = (own: Pickup[], groups: Pickup[][]): Pickup => {
-	const steadied = (valueOf: (trip: Pickup) => number): number => {
-		const means = groups.map((group) => meanOf(group, valueOf));
-		const overall = meanOf(means, (mean) => mean);
-		const between = sumOf(means, (mean) => (mean - overall) ** 2) / Math.max(1, groups.length - 3);
-		const within =
-			sumOf(groups, (group, index) => sumOf(group, (trip) => (valueOf(trip) - means[index]!) ** 2)) /
-			Math.max(
-				1,
-				sumOf(groups, (group) => group.length - 1),
-			);
-		return overall + (meanOf(own, valueOf) - overall) * trustIn(between, within / own.length);
+const steadiedCentre = (own: PickupGroup, groups: PickupGroup[]): Pickup => {
+	const freedom = Math.max(
+		1,
+		sumOf(groups, ({ count }) => count - 1),
+	);
+	const steadied = (ofSold: number, ofPickup: number): number => {
+		const meanIn = ({ sold, pickup }: Pickup): number => ofSold * sold + ofPickup * pickup;
+		const overall = meanOf(groups, meanIn);
+		const between = sumOf(groups, (group) => (meanIn(group) - overall) ** 2) / Math.max(1, groups.length - 3);
+		const noise = varianceWithin(groups, ofSold, ofPickup, freedom) / own.count;
+		return overall + (meanIn(own) - overall) * trustIn(between, noise);
 	};
-	const totalOf = ({ sold, pickup }: Pickup): number => sold + pickup;
-	const overall = centreOf(groups.map(centreOf));
-	const shareToCome = overall.pickup / Math.max(1, totalOf(overall));
-	const total = steadied(totalOf);
-	const pickup = shareToCome * total + steadied((trip) => trip.pickup - shareToCome * totalOf(trip));
+	const overall = groupOf(groups);
+	const shareToCome = overall.pickup / Math.max(1, overall.sold + overall.pickup);
+	const total = steadied(1, 1);
+	const pickup = shareToCome * total + steadied(-shareToCome, 1 - shareToCome);
 	return { sold: total - pickup, pickup };
 };
 
 /** The seats still to come for a trip that has `sold`, as a mean and a spread. `own` is one of the `groups`. */
 const expectPickup = (
 	sold: number,
-	own: Pickup[],
-	groups: Pickup[][],
+	own: PickupGroup,
+	groups: PickupGroup[],
 ): { mean: number; spread: number; freedom: number } => {
 	const { slope: fitted, variance, slopeVariance, freedom } = fitLines(groups);
-	const [usual, overall] = [steadiedCentre(own, groups), centreOf(groups.map(centreOf))];
+	const [usual, overall] = [steadiedCentre(own, groups), groupOf(groups)];
 	// Between a fixed total, where every early seat is one fewer later, and pickup in proportion to seats sold.
 	const slope = clamp(
 		fitted * trustIn(fitted ** 2, slopeVariance),
@@ -61,7 +67,7 @@ const expectPickup = (
 	const mean = usual.pickup + slope * (sold - usual.sold);
 	// The more seats are to come, the more their number varies.
 	const size = (Math.max(0, mean) + 1) / (Math.max(0, overall.pickup) + 1);
-	const spread = Math.sqrt(variance * (size + 1 / own.length) + slopeVariance * (sold - usual.sold) ** 2);
+	const spread = Math.sqrt(variance * (size + 1 / own.count) + slopeVariance * (sold - usual.sold) ** 2);
 	return { mean, spread, freedom };
 };
 
@@ -77,15 +83,16 @@ export const forecastOf = (
 	// A bus that was full already says nothing about what was still to come, unless every bus was.
 	const hadRoom = ({ fullFrom }: PastTrip): boolean => fullFrom === undefined || fullFrom < lead;
 	const telling = comparable.filter(hadRoom).length > 1 ? pool.filter(hadRoom) : pool;
-	const groups = groupBy(
-		telling.map(({ curve, demand, weekday }) => {
-			const sold = soldAt(curve, lead);
-			return { sold, pickup: demand - sold, group: isByWeekday ? weekday : 0 };
-		}),
-		({ group }) => group,
-	);
-	const own = groups.get(isByWeekday ? comparable[0]!.weekday : 0)!;
-	const { mean, spread, freedom } = expectPickup(seatsSold, own, [...groups.values()]);
+	const groups: PickupGroup[] = [];
+	const own = (groups[isByWeekday ? comparable[0]!.weekday : 0] = emptyGroup());
+	let mostGivenBack = 0;
+	for (const { curve, demand, weekday } of telling) {
+		const group = (groups[isByWeekday ? weekday : 0] ??= emptyGroup());
+		const sold = soldAt(curve, lead);
+		addToGroup(group, sold, demand - sold);
+		if (group === own) mostGivenBack = Math.max(mostGivenBack, Math.ceil(sold - demand));
+	}
+	const { mean, spread, freedom } = expectPickup(seatsSold, own, groups.filter(Boolean));
 	const demand = seatsSold + mean;
 
 	// Late cancellations leave even a sold-out bus short, and take any bus below what it has sold.
@@ -94,7 +101,7 @@ export const forecastOf = (
 	);
 	const ceiling = (share: number): number =>
 		seats - (shortfalls.length > 0 ? Math.round(quantile(shortfalls, share)) : 0);
-	const floor = Math.max(0, seatsSold + Math.min(0, ...own.map(({ pickup }) => Math.floor(pickup))));
+	const floor = Math.max(0, seatsSold - mostGivenBack);
 	const within = (count: number, most: number): number =>
 		Math.min(seats, Math.max(floor, Math.min(most, count)));
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR, type Instant } from "../calendar";
+import { DAY, HOUR, type Instant, SECOND } from "../calendar";
 import { type Curve, finalSeats, fullFrom, type Lead, soldAt } from "./curve";
 import { sumOf } from "./statistics";
 
@@ -8,7 +8,7 @@ export const RECENT_DAYS = 12 * 7;
 /** Festival days are few, so they reach back to last year's. */
 export const RECENT_FESTIVAL_DAYS = 400;
 
-const SAME_SERVICE_WITHIN = 2 * HOUR;
+const SAME_SERVICE_WITHIN = 2 * HOUR + SECOND;
 
 /** What makes two trips of a route alike. */
 export interface Departure {
@@ -51,8 +51,8 @@ export const withDemand = (finished: readonly FinishedTrip[]): PastTrip[] => {
 };
 
 const leavesAtSameTime = (one: Departure, other: Departure): boolean => {
-	const apart = Math.abs(one.departAt - other.departAt) % DAY;
-	return Math.min(apart, DAY - apart) <= SAME_SERVICE_WITHIN;
+	const daysApart = (one.departAt - other.departAt) / DAY;
+	return Math.abs(daysApart - Math.round(daysApart)) * DAY <= SAME_SERVICE_WITHIN;
 };
 
 export interface Likeness<Trip> {

@@ -1,5 +1,5 @@
-export const sumOf = <Item>(items: readonly Item[], valueOf: (item: Item, index: number) => number): number =>
-	items.reduce((sum, item, index) => sum + valueOf(item, index), 0);
+export const sumOf = <Item>(items: readonly Item[], valueOf: (item: Item) => number): number =>
+	items.reduce((sum, item) => sum + valueOf(item), 0);
 
 export const meanOf = <Item>(items: readonly Item[], valueOf: (item: Item) => number): number =>
 	sumOf(items, valueOf) / items.length;

@@ -22,8 +22,13 @@ import type { Rewrite } from "./write-trips";
 /** One transaction steps about this many switches at most, since each may add a row to the history. */
 const SWITCHES_AT_ONCE = 1000;
 
-export const tripsSteppedAtOnce = (current: CurrentOffers): number =>
-	Math.ceil(SWITCHES_AT_ONCE / current.filter(switchesItself).length);
+export const tripsSteppedAtOnce = (current: CurrentOffers): number => {
+	const automatic = current.filter(switchesItself);
+	const onRoute = new Map<string, number>();
+	for (const id of automatic.flatMap(({ routeIds }) => routeIds)) onRoute.set(id, (onRoute.get(id) ?? 0) + 1);
+	const onEveryRoute = automatic.filter(({ routeIds }) => routeIds.length === 0).length;
+	return Math.ceil(SWITCHES_AT_ONCE / (onEveryRoute + Math.max(0, ...onRoute.values())));
+};
 
 export interface HandChange {
 	/** An admin pauses or resumes an offer for this trip. */
@@ -53,7 +58,7 @@ export const stepOffersOn = (
 ): Flip[] => {
 	const automatic = current.filter(switchesItself);
 	const due =
-		rewrites.length > tripsSteppedAtOnce(automatic)
+		rewrites.length > 1 && rewrites.length > tripsSteppedAtOnce(automatic)
 			? rewrites.filter((rewrite) => !canWait(rewrite))
 			: rewrites;
 	return due.flatMap(({ trip, after, byHand }): Flip[] => {

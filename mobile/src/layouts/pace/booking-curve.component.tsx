@@ -12,7 +12,7 @@ const HEIGHT = 170;
 const EDGE = { top: 8, right: 10, bottom: 22, left: 26 };
 const DAYS_A_TICK = [1, 2, 7, 14, 28, 56, 112, 224];
 const MOST_TICKS = 4;
-const [OWN, USUAL, BAND] = ["text-primary-color", "text-hint-color", "border-basic-color-3"];
+const [OWN, USUAL, BAND] = ["text-primary-color", "text-hint-color", "color-primary-transparent-300"];
 
 const Key = ({ label, token, height }: { label: string; token: string; height: number }): ReactElement => (
 	<Row gap={6}>

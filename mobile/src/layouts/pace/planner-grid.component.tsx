@@ -3,6 +3,7 @@ import type { PlannedTrip, PlannerRow } from "@bus-console/domain/contract/pace"
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { formatRupees } from "@bus-console/domain/money";
 import { describeOffersOn, PACE_LABELS } from "@bus-console/domain/pace/describe";
+import { groupBy } from "@bus-console/domain/pace/statistics";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -116,12 +117,13 @@ export const PlannerGridRow = ({
 	onTripPress,
 }: PlannerRowProps & { days: Day[] }): ReactElement => {
 	const styles = useStyles(themedStyles);
-	const showsTime = new Set(row.trips.map(({ departAt }) => formatClock(departAt))).size > 1;
+	const byTime = groupBy(row.trips, ({ departAt }) => formatClock(departAt));
+	const [usualTime] = [...byTime].sort(([, a], [, b]) => b.length - a.length)[0] ?? [];
 	return (
 		<Stack gap={4}>
 			<Row>
 				<Text variant="strong">{routeLabel(row)}</Text>
-				{!showsTime && row.trips[0] && <Text tone="hint">{formatClock(row.trips[0].departAt)}</Text>}
+				<Text tone="hint">{usualTime}</Text>
 			</Row>
 			<View style={styles.days}>
 				{days.map((day) => (
@@ -129,7 +131,12 @@ export const PlannerGridRow = ({
 						{row.trips
 							.filter(({ travelDate }) => travelDate === day)
 							.map((trip) => (
-								<Cell key={trip.id} {...{ row, trip, showsTime }} onPress={() => onTripPress(trip)} />
+								<Cell
+									key={trip.id}
+									{...{ row, trip }}
+									showsTime={formatClock(trip.departAt) !== usualTime}
+									onPress={() => onTripPress(trip)}
+								/>
 							))}
 					</View>
 				))}

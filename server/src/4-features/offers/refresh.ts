@@ -17,7 +17,7 @@ import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
 import { tripsSteppedAtOnce } from "../../3-trip-changes/switches";
 
 const TRIPS_PER_SLICE = 100;
-/** The channel is promised a saved offer's 500 soonest trips at once, however slow the machine. */
+/** However slow the machine. That is the 500 soonest trips, unless over ten self-switching offers share a route. */
 const LEAST_SLICES = 5;
 
 /** Commits with the save, so a crash loses nothing. Prices never wait for the refresh. */

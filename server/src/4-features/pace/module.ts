@@ -15,14 +15,14 @@ import { found } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { eachSlice } from "../../platform/slices";
-import { idsOf, isOnRoutes } from "../../1-records/queries/trips";
+import { idsOf, isOnRoutes, isScheduledTrip } from "../../1-records/queries/trips";
 import { routes } from "../../1-records/tables/routes";
-import { isOpenTrip, trips } from "../../1-records/tables/trips";
+import { trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
 import { readOfferedTrips } from "../../2-pricing/offered-trips";
 import { loadHistories, salesColumn } from "./finished-trips";
 
-const ROUTES_PER_SLICE = 20;
+const ROUTES_PER_SLICE = 50;
 
 const paceOfTrip = route(paceEndpoints.ofTrip, async ({ db, params, now }) => {
 	const { routeId, departAt, travelDate, isFestival, state, seats, seatsSold } = trips;
@@ -54,7 +54,7 @@ const byCities = keyset<Omit<PlannerRow, "trips">>({
 const planner = route(paceEndpoints.planner, async ({ db, actor, query, now }) => {
 	const from = query.from ?? dayOf(now);
 	const isOnSale = and(
-		isOpenTrip,
+		isScheduledTrip,
 		gte(trips.departAt, startOfDay(from)),
 		lt(trips.departAt, startOfDay(addDays(from, query.days))),
 	);
