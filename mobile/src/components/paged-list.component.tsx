@@ -1,9 +1,20 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import { formatCount } from "@bus-console/domain/money";
+import {
+	type ReactElement,
+	type ReactNode,
+	useCallback,
+	useContext,
+	useEffect,
+	useRef,
+	useState,
+} from "react";
 import { FlatList, View, type ViewToken } from "react-native";
 
 import type { Paged } from "@/services/loadable";
 
 import { type DeskRows, DeskHeader, DeskRow } from "./desk-rows.component";
+import { Notice } from "./notice.component";
+import { OfflineContext } from "./offline.context";
 import { contentColumn, wideColumn } from "./screen.component";
 import { Stack } from "./stack.component";
 import { canShow, EmptyState, type EmptyStateProps, Loading, ReadFailure } from "./states.component";
@@ -31,6 +42,14 @@ const ROWS_KEYED_BY_ID = 20;
 
 /** A failure is said here too, since the top of the list is out of view. */
 const NextPage = ({ query }: { query: Paged<unknown> }): ReactElement | null => {
+	const isOffline = useContext(OfflineContext);
+	if (isOffline && query.data)
+		return (
+			<Notice
+				icon="cloud-offline-outline"
+				message={`Only these ${formatCount(query.data.length)} are saved on this device. The rest need a connection.`}
+			/>
+		);
 	if (!query.failure) return <Loading />;
 	return canShow(query.data, query.failure) ? <ReadFailure query={query} /> : null;
 };

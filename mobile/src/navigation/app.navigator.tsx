@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
+import { SalesStoppedContext } from "@/components/sales-stopped.context";
 import { Screen } from "@/components/screen.component";
 import { Loaded } from "@/components/states.component";
 import { CreateCompanyScene } from "@/scenes/auth/create-company.component";
@@ -43,11 +44,13 @@ const SignedIn = (): ReactElement => {
 	const { member } = account;
 	return (
 		<AccountContext value={account}>
-			{member ? (
-				<CompanyNavigator key={member.id + member.role} role={member.role} />
-			) : (
-				<Entrance scene={CreateCompanyScene} />
-			)}
+			<SalesStoppedContext value={Boolean(account.company?.deletionRequestedAt)}>
+				{member ? (
+					<CompanyNavigator key={member.id + member.role} role={member.role} />
+				) : (
+					<Entrance scene={CreateCompanyScene} />
+				)}
+			</SalesStoppedContext>
 		</AccountContext>
 	);
 };

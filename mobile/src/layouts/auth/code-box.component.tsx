@@ -1,6 +1,6 @@
 import { CODE_LENGTH } from "@bus-console/domain/contract/auth";
-import type { ReactElement } from "react";
-import { OtpInput } from "react-native-otp-entry";
+import { type ReactElement, useRef } from "react";
+import { OtpInput, type OtpInputRef } from "react-native-otp-entry";
 
 import { FieldFrame } from "@/components/form/field.component";
 import { font } from "@/components/text.component";
@@ -16,14 +16,21 @@ export const CodeBox = ({
 	onFilled(): void;
 }): ReactElement => {
 	const styles = useStyles(themedStyles);
+	const input = useRef<OtpInputRef>(null);
 	return (
 		<FieldFrame label="Sign-in code" hideLabel error={error}>
 			<OtpInput
+				ref={input}
 				numberOfDigits={CODE_LENGTH}
 				focusColor={useColors()("text-primary-color")}
 				onTextChange={onChange}
 				onFilled={onFilled}
-				textInputProps={{ accessibilityLabel: "Sign-in code" }}
+				textInputProps={{
+					accessibilityLabel: "Sign-in code",
+					// A pasted code may hold spaces, which would count against the length.
+					maxLength: undefined,
+					onChangeText: (typed) => input.current?.setValue(typed.replace(/\D/g, "")),
+				}}
 				theme={{ pinCodeContainerStyle: styles.digit, pinCodeTextStyle: styles.text }}
 			/>
 		</FieldFrame>

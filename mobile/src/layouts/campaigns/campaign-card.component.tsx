@@ -2,11 +2,12 @@ import { type Day, formatDay } from "@bus-console/domain/calendar";
 import type { Campaign } from "@bus-console/domain/contract/campaigns";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { formatCount, formatRupees } from "@bus-console/domain/money";
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 
 import { Card } from "@/components/card.component";
 import { Tag } from "@/components/chip.component";
 import { Meter } from "@/components/meter.component";
+import { SALES_STOPPED, SalesStoppedContext } from "@/components/sales-stopped.context";
 import { Columns, Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import type { Tone } from "@/components/theme";
@@ -45,6 +46,7 @@ const Total = ({ label, value }: { label: string; value: string }): ReactElement
 export const CampaignCard = ({ campaign, today, onPress }: CampaignCardProps): ReactElement => {
 	const { status, from, to, spendToday, dailyBudget } = campaign;
 	const isSpent = spendToday >= dailyBudget;
+	const isStopped = useContext(SalesStoppedContext) && status === "live";
 	return (
 		<Card onPress={onPress}>
 			{!onPress && <BannerPreview imageId={campaign.imageId} headline={campaign.headline} />}
@@ -52,7 +54,7 @@ export const CampaignCard = ({ campaign, today, onPress }: CampaignCardProps): R
 				<Stack grow>
 					<Text variant="strong">{onPress ? campaign.headline : routeLabel(campaign)}</Text>
 				</Stack>
-				<Tag {...tagOf(campaign, today)} />
+				<Tag {...(isStopped ? SALES_STOPPED : tagOf(campaign, today))} />
 			</Row>
 			<Text variant="caption" tone="hint">
 				{onPress ? `${routeLabel(campaign)}\n` : ""}
@@ -63,7 +65,7 @@ export const CampaignCard = ({ campaign, today, onPress }: CampaignCardProps): R
 				<Total label="Clicks" value={formatCount(campaign.clicks)} />
 				<Total label="Spend" value={formatRupees(campaign.spend)} />
 			</Columns>
-			{status === "live" && from <= today && (
+			{status === "live" && from <= today && !isStopped && (
 				<Stack gap={4}>
 					<Meter percent={(spendToday / dailyBudget) * 100} tone={isSpent ? "warning" : "primary"} />
 					<Text variant="caption" tone="hint">

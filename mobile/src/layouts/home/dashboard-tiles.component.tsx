@@ -1,10 +1,11 @@
 import type { Dashboard } from "@bus-console/domain/contract/dashboard";
 import { formatCount, formatRupees } from "@bus-console/domain/money";
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/card.component";
 import { Icon, type IconName } from "@/components/icon.component";
+import { SALES_STOPPED, SalesStoppedContext } from "@/components/sales-stopped.context";
 import { Columns, Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { useIsWide } from "@/components/theme";
@@ -72,6 +73,7 @@ export const DashboardTiles = ({
 	onTilePress(name: TileName): void;
 }): ReactElement => {
 	const isWide = useIsWide();
+	const areSalesStopped = useContext(SalesStoppedContext);
 	return (
 		<Columns minWidth={isWide ? 200 : 140}>
 			{TILES.map(({ name, label, note, icon, format }) => {
@@ -93,7 +95,7 @@ export const DashboardTiles = ({
 								{figure}
 							</Text>
 							<Text variant="caption" tone="hint">
-								{note}
+								{areSalesStopped && name === "runningOffers" ? SALES_STOPPED.label : note}
 							</Text>
 						</Stack>
 					</Card>

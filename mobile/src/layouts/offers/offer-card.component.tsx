@@ -2,11 +2,12 @@ import type { OfferDetail, OfferStatus, OfferType } from "@bus-console/domain/co
 import { formatRupees } from "@bus-console/domain/money";
 import { OFFER_STATUS_LABELS, OFFER_TYPE_LABELS } from "@bus-console/domain/offers/describe";
 import { countOf } from "@bus-console/domain/words";
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 
 import { Card } from "@/components/card.component";
 import { Tag } from "@/components/chip.component";
 import type { IconName } from "@/components/icon.component";
+import { SALES_STOPPED, SalesStoppedContext } from "@/components/sales-stopped.context";
 import { Row } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import type { Tone } from "@/components/theme";
@@ -30,7 +31,9 @@ export const coversNothing = ({ routeIds, archivedRoutes }: OfferDetail): boolea
 	routeIds.length > 0 && archivedRoutes.length === routeIds.length;
 
 export const StatusTag = ({ offer }: { offer: OfferDetail }): ReactElement => {
+	const areSalesStopped = useContext(SalesStoppedContext);
 	if (offer.archived) return <Tag label="Archived" />;
+	if (areSalesStopped && offer.status === "active") return <Tag {...SALES_STOPPED} />;
 	const isStranded = offer.status === "paused_auto" && coversNothing(offer);
 	return (
 		<Tag
@@ -43,7 +46,7 @@ export const StatusTag = ({ offer }: { offer: OfferDetail }): ReactElement => {
 export const OfferTags = ({ offer: { type, switches } }: { offer: OfferDetail }): ReactElement => (
 	<>
 		<Tag label={OFFER_TYPE_LABELS[type]} icon={TYPE_ICONS[type]} />
-		{switches && (
+		{!useContext(SalesStoppedContext) && switches && (
 			<Tag
 				label={
 					switches.tripsInWindow === 0

@@ -6,6 +6,7 @@ import { attempt } from "@/components/flash.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
+import { EmptyState } from "@/components/states.component";
 import { BusFacts } from "@/layouts/buses/bus-facts.component";
 import { BusForm } from "@/layouts/buses/bus-form.component";
 import type { SceneProps } from "@/scenes/shared/screens";
@@ -44,9 +45,10 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 				: create({ body }),
 	});
 
-	const onRestorePress = async ({ id }: Bus): Promise<void> => {
-		if (await attempt(() => update({ id, body: { active: true } }), "Bus restored")) editor.leave();
-	};
+	// The form stays open, with whatever has been typed in it.
+	const onRestorePress = ({ id }: Bus): Promise<boolean> =>
+		attempt(() => update({ id, body: { active: true } }), "Bus restored");
+
 	const remove = useRemoval({
 		noun: "Bus",
 		preview: removalEndpoints.bus,
@@ -90,7 +92,13 @@ export const BusEditorScene = ({ route }: SceneProps<"BusEditor">): ReactElement
 	const id = route.params?.id;
 	const canEdit = useCan(busEndpoints.update);
 	const query = useQuery(busEndpoints.read, id ? { id } : null, { fresh: canEdit });
-	if (!id) return <BusEditor />;
+	if (!id && canEdit) return <BusEditor />;
+	if (!id)
+		return (
+			<Screen title="New bus">
+				<EmptyState icon="lock-closed-outline" title="Not allowed" message="Only an admin can add a bus." />
+			</Screen>
+		);
 	return (
 		<LoadedScreen title="Bus" query={query}>
 			{(bus) =>

@@ -5,10 +5,11 @@ import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/tri
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { isMissedTrip, isOpen } from "@bus-console/domain/trips/lifecycle";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 
 import { Button } from "@/components/button.component";
 import { Notice } from "@/components/notice.component";
+import { SALES_STOPPED, SalesStoppedContext } from "@/components/sales-stopped.context";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { showActions } from "@/components/sheet/prompts.component";
 import { Columns, Row, SideBySide } from "@/components/stack.component";
@@ -32,6 +33,7 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 	const navigation = useNavigation();
 	const { start, end, undoStart, reopen, cancel, reachSheet } = useTripActions(trip);
 	const maySell = useCan(bookingEndpoints.sell) && isOpen(trip.state);
+	const areSalesStopped = useContext(SalesStoppedContext);
 	// Until the bus moves, selling matters more than the map.
 	const hasStarted = trip.startedAt !== null;
 	const nextStep = start || end || reopen;
@@ -93,9 +95,9 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 						<Button {...nextStep} appearance={maySell || reopen ? "outline" : "filled"} />
 						{maySell && (
 							<Button
-								label="Sell seats"
+								label={areSalesStopped ? SALES_STOPPED.label : "Sell seats"}
 								edits
-								disabled={seatsLeft(trip) === 0}
+								disabled={areSalesStopped || seatsLeft(trip) === 0}
 								onPress={() => navigation.navigate("CounterSale", { tripId: trip.id })}
 							/>
 						)}

@@ -4,7 +4,7 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { seedSample } from "../../stand-in/sample/seed";
 import { dumpTables, mentioning } from "../../testing/table-dump";
@@ -103,4 +103,22 @@ test("a driver's request erases their account and keeps the company's trips", as
 		driverName: "Former member",
 	});
 	expect((await admin.attempt(deletionEndpoints.eraseAccount)).body.code).toBe("last_admin");
+});
+
+test("the admins are mailed the final invoice before their addresses go, also after a mail outage", async () => {
+	const { admin, email, operator, addMember } = await server.newCompany("Closing Travels");
+	await addMember("staff");
+	await admin.call(deletionEndpoints.request);
+	const outage = vi.spyOn(server.services, "sendMail").mockRejectedValue(new Error("SMTP is down"));
+	const isStored = async () => "operators" in mentioning(await dumpTables(server.db), operator.id);
+	await runOnDay(30);
+	expect(await isStored()).toBe(true);
+
+	outage.mockRestore();
+	await server.runJob("carry-out-deletions");
+	expect(await isStored()).toBe(false);
+	const mails = server.mails.filter(({ subject }) => subject.startsWith("Closing Travels: final"));
+	expect(mails).toMatchObject([
+		{ to: email, text: expect.stringMatching(/Invoice INV-202704-\d+\nBilled to: Closing Travels/) },
+	]);
 });

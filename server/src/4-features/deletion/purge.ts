@@ -1,4 +1,4 @@
-import type { Instant } from "@bus-console/domain/calendar";
+import { DAY, type Instant } from "@bus-console/domain/calendar";
 import { lateTripsCancelTime, purgeTime } from "@bus-console/domain/deletion";
 import { and, eq, gte, isNotNull, sql } from "drizzle-orm";
 
@@ -14,6 +14,7 @@ import { isAmong } from "../../1-records/queries/trips";
 import { members } from "../../1-records/tables/members";
 import { type OperatorRow, operators } from "../../1-records/tables/operators";
 import { isOpenTrip, trips } from "../../1-records/tables/trips";
+import { mailFinalInvoice } from "../invoices/final-mail";
 import { issueFinalInvoices } from "../invoices/issue";
 import { cancelTrips } from "../trips/run";
 import { closeCompany, isShutOut } from "./close";
@@ -21,6 +22,8 @@ import { deleteAccounts } from "./erase-person";
 
 const KEPT_FOR_TAX = "invoices";
 const TRIPS_PER_SLICE = 100;
+/** How long a purge waits for the final invoice to be mailed, since it erases the addresses. */
+const MAIL_PATIENCE = 2 * DAY;
 
 const cancelLateTrips = ({ database, clock }: Services, tenant: Tenant): Promise<void> =>
 	inSlices(() =>
@@ -40,7 +43,15 @@ const cancelLateTrips = ({ database, clock }: Services, tenant: Tenant): Promise
 	);
 
 /** The operator's own row goes last, so a purge that is cut short is taken up again. */
-const purge = async ({ database, config, clock }: Services, operator: OperatorRow): Promise<void> => {
+const purge = async (services: Services, operator: OperatorRow): Promise<void> => {
+	const { database, config, clock, log } = services;
+	await issueFinalInvoices(database, config, operator, clock());
+	try {
+		await mailFinalInvoice(services, operator);
+	} catch (err) {
+		log.error({ err }, "the final invoice could not be mailed");
+		if (clock() < (operator.closedAt ?? clock()) + MAIL_PATIENCE) return;
+	}
 	await database.transaction(async (db) => {
 		const people = await db
 			.select({ email: members.email })
@@ -51,7 +62,6 @@ const purge = async ({ database, config, clock }: Services, operator: OperatorRo
 			people.map(({ email }) => email),
 		);
 	});
-	await issueFinalInvoices(database, config, operator, clock());
 	const tenantTables = (await tablesInOrder(database.db)).filter(
 		({ name, columns }) => name !== KEPT_FOR_TAX && columns.some((column) => column.name === "operator_id"),
 	);

@@ -1,36 +1,14 @@
-import { toIsoOrNull } from "@bus-console/domain/calendar";
-import { type Invoice, invoiceEndpoints } from "@bus-console/domain/contract/invoices";
-import { toRupees } from "@bus-console/domain/money";
+import { invoiceEndpoints } from "@bus-console/domain/contract/invoices";
 import { and, eq } from "drizzle-orm";
 
 import { keyset } from "../../platform/database/keyset";
-import { recordView } from "../../platform/database/records";
 import { ownedBy } from "../../platform/database/tenancy";
 import { found } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
+import { invoiceView } from "../../1-records/queries/invoices";
 import { type InvoiceRow, invoices } from "../../1-records/tables/invoices";
 import { issueInvoices } from "./issue";
-
-const invoiceView = (row: InvoiceRow): Invoice => ({
-	...recordView(row),
-	operatorId: row.operatorId,
-	number: row.number,
-	period: row.period,
-	billingName: row.billingName,
-	taxId: row.taxId,
-	marketplaceSales: toRupees(row.marketplaceSales),
-	commissionPct: row.commissionPct,
-	gstPct: row.gstPct,
-	lines: [
-		{ kind: "campaign_spend", amount: toRupees(row.campaignSpend) },
-		{ kind: "commission", amount: toRupees(row.commission) },
-		{ kind: "gst", amount: toRupees(row.gst) },
-	],
-	total: toRupees(row.total),
-	status: row.status,
-	paidAt: toIsoOrNull(row.paidAt),
-});
 
 const newestFirst = keyset<InvoiceRow>({
 	by: [invoices.period],

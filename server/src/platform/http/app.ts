@@ -48,7 +48,14 @@ export const createApp = (config: Config): FastifyInstance => {
 	const { TLS_CERT, TLS_KEY, TRUST_PROXY } = config;
 	const app = fastify({
 		...(TLS_CERT && TLS_KEY && { https: readCertificate(TLS_CERT, TLS_KEY) }),
-		logger: { level: config.LOG_LEVEL, serializers: { err: withoutSecrets } },
+		logger: {
+			level: config.LOG_LEVEL,
+			serializers: {
+				err: withoutSecrets,
+				// A query or a path can hold a passenger's name or a link's secret.
+				req: ({ method, routeOptions, ip }) => ({ method, url: routeOptions?.url, remoteAddress: ip }),
+			},
+		},
 		logController: new LogController({ disableRequestLogging: config.LOG_LEVEL !== "debug" }),
 		trustProxy:
 			typeof TRUST_PROXY === "number" ? (_address: string, hop: number) => hop < TRUST_PROXY : TRUST_PROXY,
