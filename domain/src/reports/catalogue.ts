@@ -46,10 +46,19 @@ const TRIP_SUMS = [
 	"cancelledTrips",
 ] as const;
 
+/** From a trip's positions. A group has the average delays, the highest speed and all the halts. */
+export const DRIVING_COLUMNS = [
+	"departureDelayMin",
+	"arrivalDelayMin",
+	"topSpeedKmh",
+	"halts",
+	"haltMin",
+] as const;
+
 export const REPORTS = {
 	trip_details: {
 		label: "Trip details",
-		note: "Trips by travel date. A group's figures leave out its cancelled trips.",
+		note: "Trips by travel date. A group's figures leave out its cancelled trips. Its delays are averages over tracked trips, and a minus is early.",
 		columns: [
 			"date",
 			"time",
@@ -65,8 +74,9 @@ export const REPORTS = {
 			"bus",
 			"driver",
 			"distanceKm",
+			...DRIVING_COLUMNS,
 		],
-		sums: TRIP_SUMS,
+		sums: [...TRIP_SUMS, ...DRIVING_COLUMNS],
 		groupings: ["day", "week", "month", "route", "bus", "driver"],
 	},
 	vehicle_performance: {

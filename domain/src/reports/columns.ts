@@ -1,7 +1,8 @@
 import { formatDay } from "../calendar";
 import { formatCount, formatRupees } from "../money";
 
-type ColumnKind = "text" | "day" | "month" | "state" | "count" | "percent" | "rupees" | "km";
+type ColumnKind =
+	"text" | "day" | "month" | "state" | "count" | "percent" | "rupees" | "km" | "minutes" | "speed";
 
 const column = (label: string, kind: ColumnKind): { label: string; kind: ColumnKind } => ({ label, kind });
 
@@ -28,6 +29,11 @@ export const COLUMNS = {
 	averageFare: column("Average fare", "rupees"),
 	distanceKm: column("Distance", "km"),
 	revenuePerKm: column("Revenue per km", "rupees"),
+	departureDelayMin: column("Departure delay", "minutes"),
+	arrivalDelayMin: column("Arrival delay", "minutes"),
+	topSpeedKmh: column("Top speed", "speed"),
+	halts: column("Halts", "count"),
+	haltMin: column("Time halted", "minutes"),
 	campaign: column("Campaign", "text"),
 	impressions: column("Impressions", "count"),
 	clicks: column("Clicks", "count"),
@@ -52,7 +58,13 @@ export type ColumnKey = keyof typeof COLUMNS;
 export type Cell = string | number | null;
 export type ReportRow = Partial<Record<ColumnKey, Cell>>;
 
-const UNITS: Partial<Record<ColumnKind, string>> = { percent: "%", rupees: "₹", km: "km" };
+const UNITS: Partial<Record<ColumnKind, string>> = {
+	percent: "%",
+	rupees: "₹",
+	km: "km",
+	minutes: "min",
+	speed: "km/h",
+};
 
 export const isNumeric = (key: ColumnKey): boolean =>
 	COLUMNS[key].kind === "count" || COLUMNS[key].kind in UNITS;
@@ -77,7 +89,9 @@ export const formatCell = (key: ColumnKey, cell: Cell | undefined): string => {
 		case "rupees":
 			return formatRupees(Number(cell));
 		case "km":
-			return `${formatCount(Number(cell))} km`;
+		case "minutes":
+		case "speed":
+			return `${formatCount(Number(cell))} ${UNITS[COLUMNS[key].kind]}`;
 		case "text":
 			return String(cell);
 	}

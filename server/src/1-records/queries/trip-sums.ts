@@ -21,6 +21,8 @@ export interface TripSumming<Measure extends string> {
 	dates: TravelDates;
 	/** The trips that count. Apart from `scope`, so that a slice reads a bounded number of rows whatever it finds. */
 	counted?: SQL;
+	/** A join that gives each trip at most one row. */
+	join?: SQL;
 	by?: SQLWrapper[];
 	measures: Record<Measure, SQLWrapper>;
 	sliceTrips?: number;
@@ -35,7 +37,15 @@ export const departsIn = ({ from, to }: TravelDates): SQL | undefined =>
 /** Adds up trips a few thousand at a time, so that other requests get their turn at the database. */
 export const sumTrips = async <Measure extends string>(
 	db: Db,
-	{ scope, dates, counted = sql`true`, by = [], measures, sliceTrips = SLICE_TRIPS }: TripSumming<Measure>,
+	{
+		scope,
+		dates,
+		counted = sql`true`,
+		join,
+		by = [],
+		measures,
+		sliceTrips = SLICE_TRIPS,
+	}: TripSumming<Measure>,
 ): Promise<TripSums<Measure>[]> => {
 	const names = Object.keys(measures) as Measure[];
 	const keys = by.map((key) => sql`(${key})::text`);
@@ -60,7 +70,7 @@ export const sumTrips = async <Measure extends string>(
 					select * from trips
 					where ${and(scope, departsIn(dates), readUntil ? gte(trips.departAt, readUntil + 1) : undefined)}
 					order by depart_at fetch first ${sql.raw(String(sliceTrips))} rows with ties
-				) trips
+				) trips ${join}
 				${by.length > 0 ? sql`group by ${sql.join([...by], sql`, `)}` : sql`having count(*) > 0`}`,
 		);
 		for (const row of rows.filter(({ isCounted }) => isCounted)) {

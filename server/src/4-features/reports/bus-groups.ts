@@ -9,6 +9,7 @@ import { buses } from "../../1-records/tables/buses";
 import { type TripBus, tripLog } from "../../1-records/tables/trip-log";
 import { trips } from "../../1-records/tables/trips";
 import { busClassOf } from "../../2-pricing/tariffs";
+import { drivingFigures } from "./driving-figures";
 import type { Group, ReportRequest } from "./rows";
 import { IDLE, sumFigures, type Sums, sumsRow } from "./trip-figures";
 
@@ -68,7 +69,13 @@ const readBusRow = async (
 		.limit(1);
 	const own = shares.filter(({ bus }) => bus.busId === busId);
 	const bus = lastTrip ?? own[0]?.bus;
-	return bus && { ...namesOf(bus), ...figuresOf((await sumFigures(db, { scope, dates: request }))[0], own) };
+	return (
+		bus && {
+			...namesOf(bus),
+			...figuresOf((await sumFigures(db, { scope, dates: request }))[0], own),
+			...(await drivingFigures(request, { scope, dates: request })),
+		}
+	);
 };
 
 const groupsOfBuses = async (

@@ -4,7 +4,6 @@ import type { GroupingOf } from "@bus-console/domain/reports/catalogue";
 import type { ReportRow } from "@bus-console/domain/reports/columns";
 import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 
-import type { Db } from "../../platform/database/database";
 import { ownedBy } from "../../platform/database/tenancy";
 import { memberName } from "../../1-records/queries/members";
 import { readRouteVersions } from "../../1-records/queries/route-versions";
@@ -13,28 +12,29 @@ import { members } from "../../1-records/tables/members";
 import { routePlans } from "../../1-records/tables/routes";
 import { trips } from "../../1-records/tables/trips";
 import { busGroups, classGroups } from "./bus-groups";
+import { drivingFigures } from "./driving-figures";
 import { type Group, named, periodGroups, type ReportRequest } from "./rows";
 import { sumFigures, sumsRow } from "./trip-figures";
 
 const readSums = async (
-	db: Db,
+	request: ReportRequest,
 	scope: SQL | undefined,
 	dates: DayRange,
 	counted?: SQL,
 ): Promise<ReportRow | undefined> => {
-	const [sums] = await sumFigures(db, { scope, dates, counted });
-	return sums && sumsRow(sums);
+	const [sums] = await sumFigures(request.db, { scope, dates, counted });
+	return sums && { ...sumsRow(sums), ...(await drivingFigures(request, { scope, dates, counted })) };
 };
 
 const groupOf = (request: ReportRequest, key: string, names: ReportRow, scope: SQL | undefined): Group => ({
 	key,
-	read: () => named(names, readSums(request.db, scope, request)),
+	read: () => named(names, readSums(request, scope, request)),
 });
 
 /** For the few groups that have no index of their own. */
 const groupAmongAll = (request: ReportRequest, key: string, names: ReportRow, counted: SQL): Group => ({
 	key,
-	read: () => named(names, readSums(request.db, ownedBy(trips, request), request, counted)),
+	read: () => named(names, readSums(request, ownedBy(trips, request), request, counted)),
 });
 
 export const tripSpan = (request: ReportRequest): Promise<DayRange | undefined> =>
@@ -43,9 +43,7 @@ export const tripSpan = (request: ReportRequest): Promise<DayRange | undefined> 
 const byPeriod =
 	(unit: PeriodUnit) =>
 	async (request: ReportRequest): Promise<Group[]> =>
-		periodGroups(await tripSpan(request), unit, (dates) =>
-			readSums(request.db, ownedBy(trips, request), dates),
-		);
+		periodGroups(await tripSpan(request), unit, (dates) => readSums(request, ownedBy(trips, request), dates));
 
 const byRoute = async (request: ReportRequest): Promise<Group[]> =>
 	(await readRouteVersions(request.db, ownedBy(routePlans, request), { byNickname: true })).map(
@@ -55,7 +53,7 @@ const byRoute = async (request: ReportRequest): Promise<Group[]> =>
 				named(
 					{ route: routeLabel(version) },
 					readSums(
-						request.db,
+						request,
 						eq(trips.routeId, version.routeId),
 						request,
 						inArray(trips.planId, version.planIds),

@@ -9,6 +9,7 @@ import { departsIn, figuresView } from "../../1-records/queries/trip-sums";
 import { byDeparture } from "../../1-records/queries/trips";
 import { members } from "../../1-records/tables/members";
 import { routePlans } from "../../1-records/tables/routes";
+import { tracks } from "../../1-records/tables/tracking";
 import { trips } from "../../1-records/tables/trips";
 import { type ReportRequest, type Rows, withProgress } from "./rows";
 import { tripSpan } from "./trip-groups";
@@ -37,11 +38,15 @@ export const tripRows = async (request: ReportRequest): Promise<Rows> => {
 			regNo: trips.regNo,
 			bus: trips.busName,
 			driver: memberName,
+			departureDelayMin: tracks.departureDelayMin,
+			arrivalDelayMin: tracks.arrivalDelayMin,
+			topSpeedKmh: tracks.topSpeedKmh,
+			halts: tracks.halts,
+			haltMin: tracks.haltMin,
 		})
 		.from(trips)
-
 		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
-
+		.leftJoin(tracks, eq(tracks.tripId, trips.id))
 		.leftJoin(members, eq(members.id, trips.driverMemberId))
 		.where(sql`${trips.id} = any(array${onPage})`)
 		.orderBy(...byDeparture.order);
