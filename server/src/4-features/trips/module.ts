@@ -1,7 +1,7 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { endByHand, type RunChange, startByHand } from "@bus-console/domain/trips/lifecycle";
-import { pressTime } from "@bus-console/domain/trips/press-time";
+import { believedTime } from "@bus-console/domain/trips/believed-time";
 
 import { lockOperator } from "../../platform/database/tenancy";
 import type { Module } from "../../platform/http/module";
@@ -34,7 +34,7 @@ const update = route(tripEndpoints.update, async ({ db, actor, params, body, now
 	return readTripDetail(db, params.id, actor.role);
 });
 
-const press = (
+const startOrEnd = (
 	endpoint: typeof tripEndpoints.start | typeof tripEndpoints.end,
 	rule: (trip: TripRow, pressedAt: Instant, now: Instant) => RunChange,
 	sets: "startedAt" | "endedAt",
@@ -42,7 +42,11 @@ const press = (
 	route(endpoint, async ({ db, actor, params, body, now }) => {
 		await changeTrip(db, params.id, { now }, (trip) => {
 			const sentAt = body.at ? Date.parse(body.at) : now;
-			const set = rule(trip, pressTime(sentAt, { departAt: trip.departAt, recorded: trip[sets] }, now), now);
+			const set = rule(
+				trip,
+				believedTime(sentAt, { departAt: trip.departAt, recorded: trip[sets] }, now),
+				now,
+			);
 			const who = set.startedAt ? { startedByOffice: actor.role !== "driver" } : {};
 			return Object.keys(set).length > 0 ? { set: { ...set, ...who } } : undefined;
 		});
@@ -72,8 +76,8 @@ export const tripsModule: Module = {
 		following,
 		listTripLog,
 		update,
-		press(tripEndpoints.start, startByHand, "startedAt"),
-		press(tripEndpoints.end, endByHand, "endedAt"),
+		startOrEnd(tripEndpoints.start, startByHand, "startedAt"),
+		startOrEnd(tripEndpoints.end, endByHand, "endedAt"),
 		takeBack(tripEndpoints.undoStart, undoStart),
 		takeBack(tripEndpoints.reopen, reopen),
 		cancel,

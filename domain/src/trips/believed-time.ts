@@ -1,6 +1,6 @@
 import { DAY, type Instant } from "../calendar";
 
-/** A phone lists only today's trips and those leaving within 12 hours, so no true press is earlier than this. */
+/** A phone lists only today's trips and those leaving within 12 hours, so no true Start or End is earlier than this. */
 const LONGEST_LEAD = DAY;
 
 /** After this a trip's times stand, so that it cannot move between two months that have both been billed. */
@@ -8,9 +8,9 @@ const OPEN_TO_CORRECTION = 14 * DAY;
 
 /**
  * The time to give a Start or End. One from a clock that is plainly behind still counts, since refusing it would
- * lose a queued press, but takes the time that the trip has `recorded` by itself, or else the server's.
+ * lose what was queued, but takes the time that the trip has `recorded` by itself, or else the server's.
  */
-export const pressTime = (
+export const believedTime = (
 	sentAt: Instant,
 	{ departAt, recorded }: { departAt: Instant; recorded: Instant | null },
 	now: Instant,
