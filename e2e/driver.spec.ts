@@ -1,4 +1,5 @@
 import { MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
+import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import type { Page } from "@playwright/test";
@@ -37,12 +38,14 @@ const newDuty = async (company: Company, leavesIn = 5 * MINUTE) => {
  */
 const newBus = async (page: Page) => {
 	const startAt = Date.now() - 30 * MINUTE;
-	let now = startAt;
-	await page.context().route("**/api/time", (route) => route.fulfill({ json: { now: toIso(now) } }));
+	await page.context().route("**/api/time", async (route) => {
+		// A page that is reloading has no clock to read, and no use for the answer.
+		const now = await page.evaluate(() => Date.now()).catch(() => undefined);
+		await (now ? route.fulfill({ json: { now: toIso(now) } }) : route.abort());
+	});
 	const moveTo = async (step: number) => {
-		now = startAt + step * 30 * SECOND;
 		await page.context().setGeolocation(place(step));
-		await page.clock.setFixedTime(now);
+		await page.clock.setFixedTime(startAt + step * 30 * SECOND);
 		// Saves waiting for the page's next look at its position.
 		await page.clock.runFor(5 * SECOND);
 	};
@@ -195,4 +198,46 @@ test("an open screen shares from the departure time without Start, says so, and 
 	await button(page, "Start trip").click();
 	await expect.poll(readTrip).toMatchObject({ state: "in_progress" });
 	await expect(words(page, /Press Start trip/)).toHaveCount(0);
+});
+
+test("the driver sees a skipped stop and the arrival, and is told of an undone Start", async ({
+	page,
+	company,
+	open,
+}) => {
+	const driver = await company.addMember("driver");
+	const stops = [
+		{ name: "Majestic", lat: 13, lng: 77.6, kind: "pickup", offsetMin: 0 },
+		{ name: "Hoskote", lat: 13.25, lng: 77.73, kind: "both", offsetMin: 30 },
+		{ name: "Bagepalli", lat: 13.6, lng: 77.6, kind: "drop", offsetMin: 60 },
+	];
+	const route = await company.addRoute({ stops });
+	const { id } = await company.addTrip({
+		routeId: route.id,
+		driverMemberId: driver.member.id,
+		departAt: toIso(Date.now() + MINUTE),
+	});
+	await company.admin.call(bookingEndpoints.sell, { id, body: { seats: 5, fromStopId: route.stops[1].id } });
+	const startedAt = Date.now() - 68 * MINUTE;
+	await driver.call(tripEndpoints.start, { id, body: { at: toIso(startedAt) } });
+	const driveUntil = async (minutes) => {
+		const positions = Array.from({ length: minutes + 1 }, (_, minute) => ({
+			lat: 13 + Math.min(60, minute) / 100,
+			lng: 77.6,
+			speedKmh: minute < 60 ? 67 : 0,
+			recordedAt: toIso(startedAt + minute * MINUTE),
+		}));
+		await driver.call(trackingEndpoints.report, { id, body: { positions } });
+	};
+	await driveUntil(50);
+	await open(driver);
+	await expect(words(page, "Skipped Hoskote: 5 seats booked")).toBeVisible();
+	await expect(words(page, "Skipped · 5 boarding")).toBeVisible();
+
+	await driveUntil(68);
+	await page.reload();
+	await expect(words(page, "You have arrived")).toBeVisible();
+	await company.admin.call(tripEndpoints.undoStart, { id });
+	await page.reload();
+	await expect(words(page, /The office has undone the Start of .* It is still your trip/)).toBeVisible();
 });

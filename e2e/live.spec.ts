@@ -5,7 +5,7 @@ import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 
-import { button, expect, test, words } from "./fixtures";
+import { button, expect, field, test, words } from "./fixtures";
 
 const MARKUP = "<img src=x> Cross";
 const STOPS = [
@@ -15,11 +15,11 @@ const STOPS = [
 ];
 
 /** A bus that left early and drove north for 20 minutes, until `silentMin` ago. */
-const runTrip = async (company, regNo, silentMin = 0) => {
+const runTrip = async (company, regNo, silentMin = 0, stops = STOPS) => {
 	const startedAt = Date.now() - (20 + silentMin) * MINUTE;
 	const { id } = await company.addTrip({
 		busId: (await company.addBus({ regNo })).id,
-		routeId: (await company.addRoute({ stops: STOPS, distanceKm: 70, durationMin: 120 })).id,
+		routeId: (await company.addRoute({ stops, distanceKm: 70, durationMin: 120 })).id,
 		departAt: toIso(Date.now() + MINUTE),
 	});
 	await company.admin.call(tripEndpoints.start, { id, body: { at: toIso(startedAt) } });
@@ -117,4 +117,103 @@ test("a new notice flashes and opens its subject, an old one waits in the list, 
 	await page.getByRole("switch", { name: "New review" }).click();
 	await expect(page.getByRole("switch", { name: "New review" })).not.toBeChecked();
 	await expect.poll(async () => (await company.admin.call(noticeEndpoints.list)).items).toEqual([]);
+});
+
+test("a chosen bus is found by a stop, shows its speed and place, and is followed until the map is dragged", async ({
+	page,
+	company,
+	open,
+}) => {
+	const id = await runTrip(company, "KA01AA0004", 2);
+	const other = await company.addTrip({ busId: (await company.addBus({ regNo: "KA01AA0005" })).id });
+	await company.admin.call(tripEndpoints.start, { id: other.id, body: {} });
+	await page.clock.install();
+	await open(company.admin, "/live");
+	await button(page, "Search").click();
+	await page.getByLabel("Search by bus, city, stop or driver").fill("cross");
+	const cards = page.getByRole("button", { name: /Bengaluru – Hyderabad/ });
+	await expect(cards).toHaveText([/KA01AA0004.*Moving · 60 km\/h.*47 km before MGBS/]);
+	await cards.click();
+	await expect(words(page, "Learning this road: 0 of 3 trips")).toBeVisible();
+
+	const topOf = async (name) => (await marker(page, name).last().boundingBox()).y;
+	const driveTo = async (lat, speedKmh, minutesAgo) => {
+		const positions = [{ lat, lng: 77.6, speedKmh, recordedAt: toIso(Date.now() - minutesAgo * MINUTE) }];
+		await company.admin.call(trackingEndpoints.report, { id, body: { positions } });
+		await page.clock.fastForward(15_000);
+		await expect(words(page, `Moving · ${speedKmh} km/h`)).toBeVisible();
+	};
+	await expect(marker(page, MARKUP)).toBeVisible();
+	const [bus, stop] = [await topOf("KA01AA0004"), await topOf(MARKUP)];
+	await driveTo(13.215, 71, 1);
+	await expect.poll(() => topOf(MARKUP)).toBeGreaterThan(stop + 3);
+	expect(Math.abs((await topOf("KA01AA0004")) - bus)).toBeLessThan(3);
+
+	await page.mouse.move(60, 150);
+	await page.mouse.down();
+	await page.mouse.move(90, 150, { steps: 3 });
+	await expect(button(page, "Follow the bus")).toBeVisible();
+	await page.mouse.up();
+	await driveTo(13.23, 72, 0);
+	await expect.poll(() => topOf("KA01AA0004")).toBeLessThan(bus - 3);
+	await button(page, "Follow the bus").click();
+	await expect.poll(async () => Math.abs((await topOf("KA01AA0004")) - bus)).toBeLessThan(3);
+});
+
+test("Undo Start and Cancel say what they do to a bus on the road, which the Trips list marks", async ({
+	page,
+	company,
+	open,
+}) => {
+	const id = await runTrip(company, "KA01AA0006", 12);
+	await open(company.admin, "/trips");
+	await page.getByRole("button", { name: /KA01AA0006.*Signal lost/ }).click();
+	const ask = async (action) => {
+		await button(page, "More actions").click();
+		await button(page, action).click();
+	};
+	await ask("Cancel trip");
+	await expect(words(page, /KA01AA0006 is on the road/)).toBeVisible();
+	await button(page, "Go back").click();
+	await ask("Undo Start");
+	await expect(
+		words(page, /erases the trail, 21 positions over 22 km, and the real times at 2 stops/),
+	).toBeVisible();
+	await button(page, "Go back").click();
+	expect((await company.admin.call(trackingEndpoints.trail, { id })).total).toBe(21);
+	await ask("Undo Start");
+	await button(page, "Undo Start and erase").click();
+	await expect(button(page, "Start trip")).toBeVisible();
+});
+
+test("a lower limit makes a speeding bus, whose arrival asks for End, and whose log moves the replay", async ({
+	page,
+	company,
+	open,
+}) => {
+	await open(company.admin, "/settings/alerts");
+	await field(page, "Speed limit (km/h)").fill("50");
+	await button(page, "Save limits").click();
+	await expect(words(page, "Limits saved")).toBeVisible();
+
+	const stops = [STOPS[0], { ...STOPS[2], lat: 13.2 }];
+	const id = await runTrip(company, "KA01AA0007", 8, stops);
+	const positions = [6, 4, 2, 0].map((ago) => ({
+		lat: 13.2,
+		lng: 77.6,
+		speedKmh: 0,
+		recordedAt: toIso(Date.now() - ago * MINUTE),
+	}));
+	await company.admin.call(trackingEndpoints.report, { id, body: { positions } });
+	await open(company.admin, `/live/${id}`);
+	await button(page, "Show more of the list").click();
+	await expect(words(page, /^Arrived \d\d:\d\d/)).toBeVisible();
+	await button(page, "End it").click();
+	await button(page, "End trip").click();
+
+	const slider = page.getByRole("slider", { name: "Time of the trip" });
+	await expect(slider).toHaveAttribute("aria-valuetext", / 0 km\/h/);
+	await expect(marker(page, "Speeding")).toHaveCount(1);
+	await page.getByRole("button", { name: /The bus .* km\/h/ }).click();
+	await expect(slider).toHaveAttribute("aria-valuetext", /5\d km\/h/);
 });

@@ -37,5 +37,10 @@ test("ages, delays and halts read as the office says them", () => {
 		"1 h 22 min late",
 	]);
 	expect(formatMotion({ motion: "stopped", stoppedSince: at(0) }, at(18.5))).toBe("Stopped 18 min");
+	expect([61.6, 0, null].map((speedKmh) => formatMotion({ motion: "moving", speedKmh }, at(0)))).toEqual([
+		"Moving · 62 km/h",
+		"Moving",
+		"Moving",
+	]);
 	expect(formatMotion({ motion: "signal_lost", stoppedSince: null }, at(18))).toBe("Signal lost");
 });

@@ -1,5 +1,6 @@
-import { formatDuration, MINUTE, SECOND } from "../calendar";
-import type { Motion } from "../contract/tracking";
+import { formatClock, formatDuration, MINUTE, SECOND } from "../calendar";
+import { type Motion, TRIPS_TO_LEARN_ROAD, type TripStatus } from "../contract/tracking";
+import { countOf } from "../words";
 
 /** A timetable is not kept more finely than this. */
 const ON_TIME_MIN = 2;
@@ -30,11 +31,35 @@ const MOTION_LABELS: Record<Motion, string> = {
 	finished: "Finished",
 };
 
-/** "Moving", "Stopped 18 min", "Signal lost" */
+interface Movement {
+	motion: Motion;
+	stoppedSince?: string | null;
+	speedKmh?: number | null;
+	arrivedAt?: string | null;
+	inUsualDeadZone?: boolean;
+}
+
+/** "Moving · 62 km/h", "Stopped 18 min", "Signal lost", "Arrived 06:12" */
 export const formatMotion = (
-	{ motion, stoppedSince }: { motion: Motion; stoppedSince: string | null },
+	{ motion, stoppedSince, speedKmh, arrivedAt, inUsualDeadZone }: Movement,
 	now: string,
 ): string => {
+	const label = MOTION_LABELS[motion];
+	if (motion === "moving" && speedKmh && speedKmh >= 1) return `${label} · ${Math.round(speedKmh)} km/h`;
+	if (motion === "arrived" && arrivedAt) return `${label} ${formatClock(arrivedAt)}`;
+	if (motion === "signal_lost" && inUsualDeadZone) return "No signal, as usual here";
 	const minutes = motion === "stopped" && stoppedSince ? minutesBetween(stoppedSince, now) : 0;
-	return minutes > 0 ? `Stopped ${formatDuration(minutes)}` : MOTION_LABELS[motion];
+	return minutes > 0 ? `${label} ${formatDuration(minutes)}` : label;
 };
+
+/** "Skipped Hosur: 5 seats", "Left Hosur early: 5 seats" */
+export const formatMissedStop = ({
+	problem,
+	name,
+	seats,
+}: Omit<TripStatus["missedStops"][number], "stopId">): string =>
+	`${problem === "skipped_stop" ? `Skipped ${name}` : `Left ${name} early`}: ${countOf(seats, "seat")}`;
+
+/** "Learning this road: 1 of 3 trips" */
+export const formatRoadLearning = (tripCount: number): string =>
+	`Learning this road: ${tripCount} of ${TRIPS_TO_LEARN_ROAD} trips`;

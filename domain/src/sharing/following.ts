@@ -1,6 +1,6 @@
 import { type Instant, SECOND } from "../calendar";
 import type { TripDetail } from "../contract/trips";
-import { buildCourse } from "../tracking/course";
+import { buildCourse, type Course } from "../tracking/course";
 import type { Fix } from "../tracking/fix";
 import { follow, NEW_TRACK } from "../tracking/track";
 import { automaticDeadline, timesOf } from "../trips/lifecycle";
@@ -13,8 +13,11 @@ const OLDEST_FIRST_READING = 10 * SECOND;
 /** Progress belongs to one trip and one list of stops. */
 const keyOf = ({ id, stops }: TripDetail): string => [id, ...stops.map((stop) => stop.id)].join();
 
-const followedOn = ({ followed }: Shift, trip: TripDetail): Shift["followed"] =>
+export const followedOn = ({ followed }: Shift, trip: TripDetail): Shift["followed"] =>
 	followed?.key === keyOf(trip) ? followed : null;
+
+export const courseOf = ({ stops }: TripDetail): Course =>
+	buildCourse({ stops, roadLine: null, distanceKm: 0 });
 
 /**
  * Picks the readings that are to be sent, and follows the bus along its stops as the server will, so the next
@@ -46,14 +49,9 @@ export const afterReadings = (
 	if (!last) return undefined;
 
 	const before = followed && followed.track.lastFixAt < fixes[0]!.at ? followed.track : NEW_TRACK;
-	const course = buildCourse({ stops: trip.stops, roadLine: null, distanceKm: 0 });
-	const { track } = follow({ course, departAt: times.departAt }, before, fixes);
+	const { track } = follow({ course: courseOf(trip), departAt: times.departAt }, before, fixes);
 	return { shift: { ...shift, followed: { key: keyOf(trip), last, track } }, tripId: trip.id, fixes };
 };
-
-/** The index of the stop that the bus is at or heading for. */
-export const nextStopIndex = (shift: Shift, trip: TripDetail): number =>
-	followedOn(shift, trip)?.track.progress.visits.length ?? 0;
 
 /** When the phone last took a position for this trip. */
 export const lastFixAt = (shift: Shift, trip: TripDetail): Instant | null =>

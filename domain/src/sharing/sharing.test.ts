@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { HOUR, MINUTE, SECOND, toIso } from "../calendar";
 import type { TripDetail } from "../contract/trips";
 import { afterClockCheck, onServerClock, UNCHECKED_CLOCK } from "./clock";
+import { driverProgress } from "./driver-progress";
 import { afterReadings } from "./following";
 import { afterList, afterStartOrEnd, afterStopOrder, newShift, sharedTrip, withDueTrip } from "./shift";
 
@@ -124,4 +125,36 @@ test("a speed of 0 is unknown once the bus has moved", () => {
 		accuracyM: 0,
 	}));
 	expect(afterReadings(running, readings, T0)?.fixes.map(({ speedKmh }) => speedKmh)).toEqual([0, null, 0]);
+});
+
+test("with no server, the phone tells of a delay, a skipped stop with its seats, and the arrival", () => {
+	const stop = (id, lat, lng, offsetMin, seatsBoarding = 0) => ({
+		id,
+		name: id,
+		lat,
+		lng,
+		kind: "both",
+		offsetMin,
+		seatsBoarding,
+		seatsLeaving: 0,
+	});
+	const trip = tripOf("one", {
+		stops: [stop("A", 13, 77, 0), stop("B", 13.5, 77.13, 60, 5), stop("C", 14, 77, 120)],
+	});
+	let shift = afterStartOrEnd(shiftOf(trip), start("one"));
+	// It stands for 30 minutes, and then drives straight to C in two hours.
+	const seenAfter = (from, to) => {
+		const minutes = Array.from({ length: to - from }, (_, step) => from + step);
+		const readings = minutes.map((minute) =>
+			readingAt(T0 + minute * MINUTE, 13 + Math.min(1, Math.max(0, minute - 30) / 120)),
+		);
+		shift = afterReadings(shift, readings, T0 + from * MINUTE)!.shift;
+		return driverProgress(shift, shift.trips![0]!, undefined, T0 + to * MINUTE);
+	};
+	expect(seenAfter(0, 29)).toMatchObject({ motion: "stopped", delayMin: 28 });
+	expect(seenAfter(29, 130)).toMatchObject({
+		stops: [{ state: "passed" }, { state: "skipped" }, { state: "next" }],
+		missedStops: [{ problem: "skipped_stop", name: "B", seats: 5 }],
+	});
+	expect(seenAfter(130, 160).motion).toBe("arrived");
 });

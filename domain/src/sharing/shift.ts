@@ -23,7 +23,7 @@ export interface Shift {
 	trips: TripDetail[] | null;
 	/** The trip that is shared because its time has come, though nobody has pressed Start. */
 	dueTripId: string | null;
-	/** A trip whose Start the office has undone. Only another Start shares it again. */
+	/** A trip whose Start the office has undone since its departure. Only another Start shares it again. */
 	undoneTripId: string | null;
 	/** A trip that the server has said not to share, until the next list. */
 	stoppedTripId: string | null;
@@ -130,6 +130,8 @@ export const afterList = (shift: Shift, listed: TripDetail[], unsent: StartOrEnd
 		...next,
 		dueTripId: null,
 		withdrawal: { trip: before, reason },
-		...(reason === "start_undone" && { undoneTripId: before.id, followed: null }),
+		// A Start that was only too early does not stop the trip from being shared at its time.
+		...(reason === "start_undone" && now >= timesOf(before).departAt && { undoneTripId: before.id }),
+		followed: null,
 	};
 };

@@ -12,7 +12,10 @@ import { TripStateTag } from "@/layouts/trips/trip-card.component";
 /** A trip as its driver needs it: where, when, on which bus and with how many. */
 export const DutyCard = ({ trip, children }: { trip: Trip; children?: ReactNode }): ReactElement => {
 	const { departAt, arriveAt, startedAt, endedAt, state } = trip;
-	const real = [startedAt && `Started ${formatClock(startedAt)}`, endedAt && `Ended ${formatClock(endedAt)}`];
+	const real = [
+		startedAt && `Started ${formatClock(startedAt)}`,
+		endedAt && `Ended ${trip.endedAutomatically ? "by itself " : ""}${formatClock(endedAt)}`,
+	];
 	return (
 		<Card>
 			<Stack gap={4}>
@@ -27,7 +30,12 @@ export const DutyCard = ({ trip, children }: { trip: Trip; children?: ReactNode 
 					{trip.regNo} · {trip.busName}
 				</Text>
 				<Text tone="hint">
-					{[`${countOf(trip.seatsSold, "seat")} sold`, ...real].filter(Boolean).join(" · ")}
+					{[
+						state === "cancelled" ? "Cancelled by the office" : `${countOf(trip.seatsSold, "seat")} sold`,
+						...real,
+					]
+						.filter(Boolean)
+						.join(" · ")}
 				</Text>
 			</Stack>
 			{children}

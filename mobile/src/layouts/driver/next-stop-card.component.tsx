@@ -1,8 +1,11 @@
 import type { TripDetail } from "@bus-console/domain/contract/trips";
+import { formatDelay } from "@bus-console/domain/live/wording";
+import type { DriverProgress } from "@bus-console/domain/sharing/driver-progress";
+import { LATE_AFTER_MIN } from "@bus-console/domain/tracking/status";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/card.component";
-import { Columns, Stack } from "@/components/stack.component";
+import { Columns, Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
 import { dueAt } from "./stop-list.component";
@@ -19,15 +22,30 @@ const Figure = ({ value, label }: { value: string | number; label: string }): Re
 );
 
 /** Large enough to read at a glance from the wheel. */
-export const NextStopCard = ({ trip, index }: { trip: TripDetail; index: number }): ReactElement | null => {
+export const NextStopCard = ({
+	trip,
+	progress,
+}: {
+	trip: TripDetail;
+	progress: DriverProgress;
+}): ReactElement | null => {
+	const { stops, motion, delayMin } = progress;
+	const index = stops.findIndex(({ state }) => state === "next");
 	const stop = trip.stops[index];
 	if (!stop) return null;
 	return (
 		<Card>
 			<Stack gap={2}>
-				<Text variant="label" tone="hint">
-					Next stop, {index + 1} of {trip.stops.length}
-				</Text>
+				<Row spread wrap>
+					<Text variant="label" tone="hint">
+						Next stop, {index + 1} of {trip.stops.length}
+					</Text>
+					{(motion === "moving" || motion === "stopped") && (
+						<Text variant="title" tone={delayMin > LATE_AFTER_MIN ? "warning" : "basic"}>
+							{formatDelay(delayMin)}
+						</Text>
+					)}
+				</Row>
 				<Text accessibilityRole="header" variant="figure">
 					{stop.name}
 				</Text>

@@ -1,4 +1,5 @@
 import { formatClockFrom, MINUTE } from "@bus-console/domain/calendar";
+import type { StopProgress } from "@bus-console/domain/contract/tracking";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -17,29 +18,38 @@ const seatsOf = ({ seatsBoarding, seatsLeaving }: DutyStop): string[] => [
 	...(seatsLeaving > 0 ? [`${seatsLeaving} getting off`] : []),
 ];
 
-export const StopList = ({ trip, nextIndex }: { trip: TripDetail; nextIndex: number }): ReactElement => (
+const BEHIND_WORDS: Partial<Record<StopProgress["state"], string>> = { passed: "Passed", skipped: "Skipped" };
+
+export const StopList = ({
+	trip,
+	progress,
+}: {
+	trip: TripDetail;
+	progress: StopProgress[];
+}): ReactElement => (
 	<View>
 		{trip.stops.map((stop, index) => {
-			const isPassed = index < nextIndex;
-			const tone = isPassed ? "hint" : "basic";
-			const detail = isPassed ? "Passed" : seatsOf(stop).join(" · ");
+			const state = progress[index]?.state ?? "ahead";
+			const behind = BEHIND_WORDS[state];
+			const tone = behind ? "hint" : "basic";
+			const detail = [behind, ...(state === "passed" ? [] : seatsOf(stop))].filter(Boolean).join(" · ");
 			return (
 				<TimelineRow
 					key={stop.id}
 					isFirst={index === 0}
 					isLast={index === trip.stops.length - 1}
-					state={isPassed ? "passed" : index === nextIndex ? "next" : undefined}
+					state={behind ? "passed" : state === "next" ? "next" : undefined}
 				>
 					<Row>
 						<Stack grow>
-							<Text variant={index === nextIndex ? "strong" : "body"} tone={tone}>
+							<Text variant={state === "next" ? "strong" : "body"} tone={tone}>
 								{stop.name}
 							</Text>
 						</Stack>
 						<Text tone={tone}>{dueAt(trip, stop)}</Text>
 					</Row>
 					{detail ? (
-						<Text variant="caption" tone="hint">
+						<Text variant="caption" tone={state === "skipped" ? "danger" : "hint"}>
 							{detail}
 						</Text>
 					) : null}

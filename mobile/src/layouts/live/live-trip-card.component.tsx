@@ -35,6 +35,8 @@ export const LiveTripCard = ({ trip, now, onPress }: LiveTripCardProps): ReactEl
 			<TripTags status={trip} now={now} />
 			{trip.motion === "not_started" ? (
 				<Text variant="label">{`Was due to leave ${formatAge(trip.departAt, now)}`}</Text>
+			) : trip.motion === "arrived" ? (
+				<Text variant="label">Nobody has ended the trip yet. Open it to end it.</Text>
 			) : (
 				<TripOutlook
 					status={trip}

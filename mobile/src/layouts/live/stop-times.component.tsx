@@ -95,7 +95,7 @@ export const StopTimes = ({
 								</Text>
 							</Row>
 							{note ? (
-								<Text variant="caption" tone="hint">
+								<Text variant="caption" tone={stop.state === "skipped" ? "danger" : "hint"}>
 									{note}
 								</Text>
 							) : null}

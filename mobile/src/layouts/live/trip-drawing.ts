@@ -1,9 +1,11 @@
-import type { Position, StopProgress, TripProgress } from "@bus-console/domain/contract/tracking";
+import type { LogEntry, Position, StopProgress, TripProgress } from "@bus-console/domain/contract/tracking";
+import { greatCircleKm } from "@bus-console/domain/geo";
 import { headingOf } from "@bus-console/domain/live/replay";
 
-import type { MapMarker } from "@/components/map/map.component";
+import type { MapMarker, MapViewProps } from "@/components/map/map.component";
 import type { Tone } from "@/components/theme";
 
+import { lookOfEntry } from "./driving-log.component";
 import { isBehind } from "./stop-times.component";
 import { toneOfTrip } from "./trip-status.component";
 
@@ -43,4 +45,28 @@ export const markersOfTrip = (
 			isSelected: true,
 		},
 	];
+};
+
+export const markersOfLog = (entries: readonly LogEntry[]): MapMarker[] =>
+	entries.flatMap((entry, index): MapMarker[] => {
+		const { lat, lng } = entry;
+		const { title, tone } = lookOfEntry(entry);
+		return lat === null || lng === null
+			? []
+			: [{ id: `log ${index}`, kind: "stop", lat, lng, label: title, tone }];
+	});
+
+const FOLLOW_KM = { least: 2, most: 25 };
+
+/** A running bus, with room for its next stop if that is near: streets in a city, and towns on a highway. */
+export const busToFollow = ({ state, position, stops, nextStop }: TripProgress): MapViewProps["follow"] => {
+	if (state !== "in_progress" || !position) return undefined;
+	const next = stops.findIndex(({ stopId }) => stopId === nextStop?.stopId);
+	const leg = next < 0 ? stops.slice(-2) : stops.slice(Math.max(0, next - 1), Math.max(2, next + 1));
+	const farthestKm = Math.max(...leg.map((stop) => greatCircleKm(position, stop)));
+	return {
+		lat: position.lat,
+		lng: position.lng,
+		radiusKm: Math.min(FOLLOW_KM.most, Math.max(FOLLOW_KM.least, farthestKm)),
+	};
 };

@@ -1,10 +1,8 @@
 import { formatClock } from "@bus-console/domain/calendar";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
-import { nextStopIndex } from "@bus-console/domain/sharing/following";
-import { type Shift, tripsUnderWay } from "@bus-console/domain/sharing/shift";
+import { tripsUnderWay } from "@bus-console/domain/sharing/shift";
 import { isUsable, sharingStatus } from "@bus-console/domain/sharing/status";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
@@ -14,34 +12,17 @@ import { Screen } from "@/components/screen.component";
 import { EmptyState, Loading, ReadFailure } from "@/components/states.component";
 import { DutyCard } from "@/layouts/driver/duty-card.component";
 import { BatteryAdvice, LocationExplainer } from "@/layouts/driver/location-explainer.component";
-import { NextStopCard } from "@/layouts/driver/next-stop-card.component";
 import { SharingCard } from "@/layouts/driver/sharing-card.component";
-import { StopList } from "@/layouts/driver/stop-list.component";
 import { WithdrawalNotice } from "@/layouts/driver/withdrawal-notice.component";
 import { CompanyNotices } from "@/scenes/shared/company-notices.component";
 import { locationSource } from "@/services/sharing/location-source.service";
 import { askForLocation, dismissWithdrawal, refreshShift } from "@/services/sharing/sharing.service";
 import { useAccount } from "@/store/use-account";
 
+import { RunningTrip } from "./running-trip.component";
 import { endTrip, startTrip } from "./start-and-end";
 import { useDriverMenu } from "./use-driver-menu";
 import { useShift } from "./use-shift";
-
-const KeptAwake = (): null => {
-	// A browser may have refused the wake lock, and then has none to give back.
-	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-	return null;
-};
-
-const RunningTrip = ({ shift, trip }: { shift: Shift; trip: TripDetail }): ReactElement => (
-	<>
-		<KeptAwake />
-		<NextStopCard trip={trip} index={nextStopIndex(shift, trip)} />
-		<DutyCard trip={trip}>
-			<StopList trip={trip} nextIndex={nextStopIndex(shift, trip)} />
-		</DutyCard>
-	</>
-);
 
 export const DriverScene = (): ReactElement => {
 	const memberId = useAccount().member?.id ?? "";
@@ -117,7 +98,9 @@ export const DriverScene = (): ReactElement => {
 			)}
 			<ReadFailure query={{ data: trips, failure: listFailure, isFetching: false, refetch: retry }} />
 			{!trips && !listFailure && <Loading />}
-			{shift && running && !isBlocked && <RunningTrip shift={shift} trip={running} />}
+			{shift && running && !isBlocked && (
+				<RunningTrip shift={shift} trip={running} isDelivering={state.sendProblem === null} now={now} />
+			)}
 			{running && isBlocked && <DutyCard trip={running} />}
 			{others.map((trip, index) => (
 				<DutyCard key={trip.id} trip={trip}>

@@ -7,6 +7,7 @@ import { Card } from "@/components/card.component";
 import { MapWithList } from "@/components/map/map-with-list.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { Text } from "@/components/text.component";
+import { busToFollow } from "@/layouts/live/trip-drawing";
 import { TripProgressView } from "@/layouts/live/trip-progress.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useQuery } from "@/store/use-query";
@@ -23,7 +24,13 @@ const TripOnMap = ({ trip }: { trip: Trip }): ReactElement => {
 			<TripProgressView {...tracking} />
 		</Card>
 	);
-	return <MapWithList map={map} list={{ data: [], renderItem: null, ListHeaderComponent: details }} />;
+	const follow = tracking.progress.data && busToFollow(tracking.progress.data);
+	return (
+		<MapWithList
+			map={{ ...map, follow }}
+			list={{ data: [], renderItem: null, ListHeaderComponent: details }}
+		/>
+	);
 };
 
 export const LiveTripScene = ({ navigation, route: { params } }: SceneProps<"LiveTrip">): ReactElement => (

@@ -24,9 +24,9 @@ import { LIVE_POLL_MS } from "./use-trip-tracking";
 
 const needsAttention = (trip: LiveTrip): boolean => trip.problems.length > 0;
 
-const mentions = ({ regNo, busName, origin, destination, driverName }: LiveTrip, folded: string): boolean =>
-	[regNo, busName, `${origin} ${destination}`, driverName ?? ""].some((name) =>
-		foldName(name).includes(folded),
+const mentions = (trip: LiveTrip, stopNames: string[], folded: string): boolean =>
+	[trip.regNo, trip.busName, `${trip.origin} ${trip.destination}`, trip.driverName ?? "", ...stopNames].some(
+		(name) => foldName(name).includes(folded),
 	);
 
 const markersOf = (trips: LiveTrip[]): MapMarker[] =>
@@ -49,8 +49,12 @@ export const LiveScene = ({ navigation }: SceneProps<"Live">): ReactElement => {
 	const trips = useMemo(() => (data ? liveList(data) : []), [data]);
 	const shown = useMemo(
 		() =>
-			trips.filter((trip) => (!onlyProblems || needsAttention(trip)) && (!wanted || mentions(trip, wanted))),
-		[trips, onlyProblems, wanted],
+			trips.filter(
+				(trip) =>
+					(!onlyProblems || needsAttention(trip)) &&
+					(!wanted || mentions(trip, data?.stopNames[trip.routeId] ?? [], wanted)),
+			),
+		[data, trips, onlyProblems, wanted],
 	);
 	const markers = useMemo(() => markersOf(shown), [shown]);
 	const onTripPress = (id: string): void => navigation.navigate("LiveTrip", { id });
@@ -106,7 +110,12 @@ export const LiveScene = ({ navigation }: SceneProps<"Live">): ReactElement => {
 		>
 			{search !== null && (
 				<View style={styles.search}>
-					<SearchBox autoFocus label="Search by bus, city or driver" value={search} onChange={setSearch} />
+					<SearchBox
+						autoFocus
+						label="Search by bus, city, stop or driver"
+						value={search}
+						onChange={setSearch}
+					/>
 				</View>
 			)}
 			<MapWithList

@@ -1,3 +1,4 @@
+import type { Trip } from "@bus-console/domain/contract/trips";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -8,10 +9,10 @@ import { MapView } from "@/components/map/map.component";
 import { RADIUS } from "@/components/theme";
 import { TripProgressView } from "@/layouts/live/trip-progress.component";
 
-import { type TrackedTrip, useTripTracking } from "./use-trip-tracking";
+import { useTripTracking } from "./use-trip-tracking";
 
 /** The map and stop times of a trip in any state, for its detail screen. */
-export const TripTrackingCard = ({ trip }: { trip: TrackedTrip }): ReactElement => {
+export const TripTrackingCard = ({ trip }: { trip: Trip }): ReactElement => {
 	const navigation = useNavigation();
 	const { map, ...tracking } = useTripTracking(trip);
 	return (

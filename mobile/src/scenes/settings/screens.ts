@@ -2,6 +2,7 @@ import { ADMIN, EVERY_ROLE, OFFICE } from "@bus-console/domain/contract/endpoint
 
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
+import { AlertLimitsScene } from "./alert-limits.component";
 import { CompanyEditorScene } from "./company-editor.component";
 import { DataDeletionScene } from "./data-deletion.component";
 import { SettingsScene } from "./settings.component";
@@ -10,6 +11,7 @@ declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		Settings: undefined;
 		CompanyEditor: undefined;
+		AlertLimits: undefined;
 		DataDeletion: undefined;
 	}
 }
@@ -17,5 +19,6 @@ declare module "@/scenes/shared/screens" {
 export const settingsScreens: ScreenEntry[] = [
 	screen("Settings", "settings", OFFICE, SettingsScene),
 	screen("CompanyEditor", "settings/company", ADMIN, CompanyEditorScene),
+	screen("AlertLimits", "settings/alerts", ADMIN, AlertLimitsScene),
 	screen("DataDeletion", "settings/deletion", EVERY_ROLE, DataDeletionScene),
 ];

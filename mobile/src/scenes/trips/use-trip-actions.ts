@@ -1,4 +1,5 @@
 import { formatInstant } from "@bus-console/domain/calendar";
+import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { canReopen, isMissedTrip, isOpen, timesOf } from "@bus-console/domain/trips/lifecycle";
 import { startQuestions } from "@bus-console/domain/trips/start-questions";
@@ -8,6 +9,7 @@ import type { ReactNode } from "react";
 import type { Action } from "@/components/button.component";
 import { attempt, flash } from "@/components/flash.component";
 import { confirm } from "@/components/sheet/prompts.component";
+import { useEndTrip } from "@/scenes/shared/use-end-trip";
 import { callApi } from "@/services/api-client.service";
 import { useMutation } from "@/store/use-mutation";
 
@@ -15,12 +17,20 @@ import { useReach } from "./use-reach";
 
 type Name = "start" | "end" | "undoStart" | "reopen" | "cancel";
 
+/** Read afresh, since the driver may have set out while the screen was open. */
+const onTheRoadWords = async ({ id, regNo }: Trip): Promise<string> => {
+	const { state, place, motion } = await callApi(trackingEndpoints.progress, { id });
+	if (state !== "in_progress") return "";
+	if (motion === "arrived") return `${regNo} has made this trip and arrived. To close it, end it instead. `;
+	return `${regNo} is on the road${place ? ` (${place})` : ""}. You will stop seeing it, so call the driver. `;
+};
+
 /** What the office can do with a trip as it now stands. `reachSheet` must be rendered. */
 export const useTripActions = (trip: Trip): Record<Name, Action | false> & { reachSheet: ReactNode } => {
 	const { id, state, driverMemberId } = trip;
 	const { askReach, reachSheet } = useReach();
 	const start = useMutation(tripEndpoints.start);
-	const end = useMutation(tripEndpoints.end);
+	const askAndEnd = useEndTrip(trip);
 	const undoStart = useMutation(tripEndpoints.undoStart);
 	const reopen = useMutation(tripEndpoints.reopen);
 	const cancel = useMutation(tripEndpoints.cancel);
@@ -34,10 +44,23 @@ export const useTripActions = (trip: Trip): Record<Name, Action | false> & { rea
 		flash("Trip started");
 	};
 
-	const askAndEnd = async (): Promise<void> => {
-		const message = `${state === "scheduled" ? "It was never started, so it is marked untracked. " : ""}Sales close, and the driver's phone stops sharing its position.`;
-		if (await confirm({ title: "End this trip?", message, confirmLabel: "End trip" }))
-			await attempt(() => end({ id, body: {} }), "Trip ended");
+	const askAndUndoStart = async (): Promise<void> => {
+		const { positionCount, drivenKm, stops } = await callApi(trackingEndpoints.progress, { id });
+		const timed = stops.filter(({ actualAt }) => actualAt !== null).length;
+		const erased =
+			positionCount === 0
+				? "No position has been recorded yet."
+				: `This erases the trail, ${countOf(positionCount, "position")} over ${Math.round(drivenKm)} km${timed > 0 ? `, and the real times at ${countOf(timed, "stop")}` : ""}. They cannot be brought back.`;
+		const isSure = await confirm({
+			title: "Undo the Start?",
+			message: `${erased} The trip is scheduled again, and ${trip.driverName ?? "the driver"}'s phone stops sharing until Start is pressed again.`,
+			confirmLabel: positionCount === 0 ? "Undo Start" : "Undo Start and erase",
+			cancelLabel: "Go back",
+			tone: "danger",
+		});
+		if (!isSure) return;
+		await undoStart({ id });
+		flash("The trip is scheduled again");
 	};
 
 	const askAndCancel = async (): Promise<void> => {
@@ -52,9 +75,10 @@ export const useTripActions = (trip: Trip): Record<Name, Action | false> & { rea
 			reach.seatsSold === 0
 				? "No seats are sold."
 				: `This also cancels ${countOf(reach.seatsSold, "sold seat")}.`;
+		const onTheRoad = await onTheRoadWords(trip);
 		const isSure = await confirm({
 			title: `Cancel ${trips}?`,
-			message: `${sold} It cannot be undone.`,
+			message: `${onTheRoad}${sold} It cannot be undone.`,
 			confirmLabel: reach.trips === 1 ? "Cancel trip" : `Cancel ${trips}`,
 			cancelLabel: "Go back",
 			tone: "danger",
@@ -84,7 +108,7 @@ export const useTripActions = (trip: Trip): Record<Name, Action | false> & { rea
 			label: "Undo Start",
 			icon: "arrow-undo-outline",
 			edits,
-			onPress: () => attempt(() => undoStart({ id }), "The trip is scheduled again"),
+			onPress: () => attempt(askAndUndoStart),
 		},
 		reopen: canReopen({ ...timesOf(trip), state }, Date.now()) && {
 			label: "Reopen trip",

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
-import { nextStopIndex } from "@bus-console/domain/sharing/following";
+import { driverProgress } from "@bus-console/domain/sharing/driver-progress";
 import { sharingStatus } from "@bus-console/domain/sharing/status";
 import { Platform } from "react-native";
 
@@ -117,7 +117,12 @@ describe("taking positions", () => {
 	test("the next stop moves on with no connection", async () => {
 		await setOut();
 		phone.isOnline = false;
-		const next = () => nextStopIndex(app.sharingState().shift, app.sharingState().shift.trips[0]);
+		const next = () => {
+			const { shift } = app.sharingState();
+			return driverProgress(shift, shift.trips[0], undefined, Date.now()).stops.findIndex(
+				({ state }) => state === "next",
+			);
+		};
 		await bus.drive(1, { metresPerSecond: 0 });
 		expect(next()).toBe(0);
 		await bus.drive(20);
