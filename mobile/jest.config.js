@@ -17,7 +17,7 @@ const projectFor = (platform) => {
 			"^axios$": require.resolve("axios"),
 		},
 		transformIgnorePatterns: [
-			"/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@ui-kitten|@gorhom|@reduxjs|react-redux|immer|standard-navigation|gifted-charts-core|cheap-ruler|@date-fns))",
+			"/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@ui-kitten|@gorhom|@reduxjs|react-redux|immer|standard-navigation|gifted-charts-core|cheap-ruler|escape-goat|@date-fns))",
 		],
 	};
 };
