@@ -2,9 +2,10 @@ import { z } from "zod";
 
 import { BOOKING_STATUSES, bookingSchema, quoteQuery, quoteSchema, saleInput } from "./bookings";
 import { endpoint } from "./endpoint";
-import { day, id, recordFields, text } from "./fields";
+import { day, id, instant, recordFields, text } from "./fields";
 import { OFFER_STATUSES, offerSchema } from "./offers";
-import { type Page, pageOf, pageQuery } from "./paging";
+import { listOf, type Page, pageOf, pageQuery } from "./paging";
+import { SEGMENTS } from "./pricing";
 import { reviewSchema } from "./reviews";
 import { stopSchema } from "./routes";
 import { TRIP_STATES, tripSchema } from "./trips";
@@ -66,7 +67,27 @@ export type ChannelOffer = z.infer<typeof channelOfferSchema>;
 const channelSale = saleInput.extend({ externalRef, tripId: id });
 export type ChannelSale = z.infer<typeof channelSale>;
 
+const foundRideSchema = z.object({
+	tripId: id,
+	fromStopId: id.describe("The first pickup in `from` that is on `date` and still open"),
+	toStopId: id.describe("The last drop in `to`"),
+	boardsAt: instant,
+	arrivesAt: instant,
+	fare: z.number().describe("One seat between those stops, as a quote gives it"),
+	fareBeforeOffer: z.number(),
+	seatsLeft: z.number().describe("0 for a full bus"),
+});
+
 export const channelEndpoints = {
+	search: endpoint({
+		method: "GET",
+		path: "/channel/search",
+		summary:
+			"Find the trips with a ride between two cities, anywhere along their routes, by the day of boarding",
+		access: "channel",
+		query: z.object({ from: text(100), to: text(100), date: day, segment: z.enum(SEGMENTS).default("all") }),
+		reply: listOf(foundRideSchema),
+	}),
 	trips: endpoint({
 		method: "GET",
 		path: "/channel/trips",
@@ -114,7 +135,7 @@ export const channelEndpoints = {
 	quote: endpoint({
 		method: "GET",
 		path: "/channel/trips/:id/quote",
-		summary: "Price a ticket, exactly as the counter does",
+		summary: "Price a ticket as the counter does. 409 `sales_closed` if the trip or the pickup has closed",
 		access: "channel",
 		query: quoteQuery,
 		reply: quoteSchema,

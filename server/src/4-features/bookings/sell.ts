@@ -52,6 +52,13 @@ const recordPassenger = async (
 	return { passengerName: name, passengerPhone: phone };
 };
 
+export const refuseClosedSales = ({ trip, deletionRequestedAt }: SaleContext): void => {
+	if (!isOpen(trip.state))
+		throw conflict("sales_closed", `This trip is ${trip.state}, so its sales are closed.`);
+	if (deletionRequestedAt)
+		throw conflict("sales_closed", "Sales are stopped while the company's deletion is pending.");
+};
+
 const bookingFor = async (
 	db: Db,
 	context: SaleContext,
@@ -60,10 +67,7 @@ const bookingFor = async (
 	now: Instant,
 ): Promise<NewBooking> => {
 	const { trip } = context;
-	if (!isOpen(trip.state))
-		throw conflict("sales_closed", `This trip is ${trip.state}, so its sales are closed.`);
-	if (context.deletionRequestedAt)
-		throw conflict("sales_closed", "Sales are stopped while the company's deletion is pending.");
+	refuseClosedSales(context);
 	const left = seatsLeft(trip);
 	if (sale.seats > left)
 		throw conflict(

@@ -14,10 +14,10 @@ import { isOpenTo, type Marketplace } from "../../1-records/queries/marketplaces
 import { hasTrips, readTrip } from "../../1-records/queries/trips";
 import { bookings } from "../../1-records/tables/bookings";
 import { type TripRow, trips } from "../../1-records/tables/trips";
-import { priceTicket, quoteView } from "../../2-pricing/quote";
-import type { SaleContext } from "../../2-pricing/sale-context";
+import { priceWith, quoteView } from "../../2-pricing/quote";
+import { readSaleContext, type SaleContext } from "../../2-pricing/sale-context";
 import { cancelBooking } from "../bookings/cancel";
-import { recordSale } from "../bookings/sell";
+import { recordSale, refuseClosedSales } from "../bookings/sell";
 import { isPickupClosed } from "../tracking/pickups";
 import { readFeed } from "./feed";
 import { isSameSale } from "./repeated-sale";
@@ -40,10 +40,6 @@ const list = route(channelEndpoints.bookings, ({ db, actor, query }) =>
 			load: async (which) => (await selectBookings(db).where(which)).map(bookingView),
 		},
 	),
-);
-
-const quote = route(channelEndpoints.quote, async ({ db, params, query, now }) =>
-	quoteView(await priceTicket(db, await readTrip(db, params.id), query, now)),
 );
 
 /** The marketplace's booking that already has the sale's `externalRef`, if it is the same sale. */
@@ -75,6 +71,13 @@ const refuseClosedPickup = async (
 	if (isOpen(trip.state) && pickup && allowsPickup(pickup) && (await isPickupClosed(db, trip, pickup, now)))
 		throw conflict("sales_closed", `Sales from ${pickup.name} have closed: the bus has left, or was due to.`);
 };
+
+const quote = route(channelEndpoints.quote, async ({ db, params, query, now }) => {
+	const context = await readSaleContext(db, await readTrip(db, params.id), now);
+	refuseClosedSales(context);
+	await refuseClosedPickup(db, context, query, now);
+	return quoteView(await priceWith(db, context, query, now));
+});
 
 const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, now }) => {
 	const { externalRef, tripId } = sale;

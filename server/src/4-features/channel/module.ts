@@ -10,6 +10,7 @@ import { bookingRoutes } from "./bookings";
 import { readFeed } from "./feed";
 import { keyRoutes } from "./keys";
 import { listOffers } from "./offers";
+import { search } from "./search";
 import { listTrips } from "./trips";
 
 const listReviews = route(channelEndpoints.reviews, ({ db, actor, query }) =>
@@ -29,5 +30,5 @@ const listReviews = route(channelEndpoints.reviews, ({ db, actor, query }) =>
 );
 
 export const channelModule: Module = {
-	routes: [...keyRoutes, listTrips, listOffers, listReviews, ...bookingRoutes],
+	routes: [...keyRoutes, search, listTrips, listOffers, listReviews, ...bookingRoutes],
 };

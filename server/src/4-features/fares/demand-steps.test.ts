@@ -2,6 +2,7 @@ import { monthOf } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { noticeEndpoints } from "@bus-console/domain/contract/notices";
+import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
@@ -29,6 +30,19 @@ test("a booking is priced before its own seats count, and a cancellation takes t
 	expect((await quote(trip)).fare).toBe(1000);
 	await sell(trip, 1);
 	expect((await quote(trip)).fare).toBe(1100);
+});
+
+test("an offer comes off the stepped fare, and a flat one stays as large as it is", async () => {
+	const { admin, setSteps, setPair, tripOn, sell, quote } = await faredRoute(server);
+	await setSteps([50, 20]);
+	await setPair(0, 1, 500);
+	const trip = await tripOn(1);
+	await sell(trip, 20);
+	await admin.call(offerEndpoints.create, {
+		body: { name: "Hundred off", type: "flat", value: 100, validFrom: dayAfter(0), validTo: dayAfter(9) },
+	});
+	expect((await quote(trip)).steps.map(({ fare }) => fare)).toEqual([1000, 1200, 1100]);
+	expect((await quote(trip, 0, 1)).fare).toBe(550);
 });
 
 test("steps are previewed on real trips, and then show in the channel, the calendar and the history", async () => {
