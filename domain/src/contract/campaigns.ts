@@ -60,6 +60,17 @@ export const campaignTxnSchema = z.object({
 });
 export type CampaignTxn = z.infer<typeof campaignTxnSchema>;
 
+const searchedCities = z.object({ origin: text(100), destination: text(100) });
+
+const suggestion = z.string().nullable().describe("The town that may be meant, if what was typed is none");
+
+const targetCheckSchema = z.object({
+	originSuggestion: suggestion,
+	destinationSuggestion: suggestion,
+	hasRoute: z.boolean().describe("A route in use carries passengers from the one city to the other"),
+});
+export type TargetCheck = z.infer<typeof targetCheckSchema>;
+
 export const campaignEndpoints = {
 	list: endpoint({
 		method: "GET",
@@ -110,12 +121,20 @@ export const campaignEndpoints = {
 		query: pageQuery,
 		reply: pageOf(campaignTxnSchema),
 	}),
+	checkTarget: endpoint({
+		method: "GET",
+		path: "/campaign-target",
+		summary: "Check a campaign's cities for a misspelling, and against the company's routes",
+		access: ADMIN,
+		query: searchedCities,
+		reply: targetCheckSchema,
+	}),
 	banners: endpoint({
 		method: "GET",
 		path: "/channel/banners",
 		summary: "List the banners for a search that still have budget today",
 		access: "channel",
-		query: z.object({ origin: text(100), destination: text(100) }),
+		query: searchedCities,
 		reply: listOf(z.object({ campaignId: id, headline: z.string(), imageUrl: z.string() })),
 	}),
 	bannerEvent: endpoint({

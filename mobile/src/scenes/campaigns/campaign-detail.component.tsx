@@ -9,6 +9,8 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
 import { attempt } from "@/components/flash.component";
+import { cityText } from "@/components/form/city-field.component";
+import { Notice } from "@/components/notice.component";
 import { PagedList } from "@/components/paged-list.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 import { Text } from "@/components/text.component";
@@ -19,11 +21,13 @@ import { useMutation } from "@/store/use-mutation";
 import { usePagedQuery } from "@/store/use-paged-query";
 import { useQuery } from "@/store/use-query";
 
+import { noRouteMessage } from "./settle-cities";
+
 const SWITCHES = {
 	live: { label: "Pause", icon: "pause", status: "paused", done: "Campaign paused" },
 	paused: { label: "Resume", icon: "play", status: "live", done: "Campaign resumed" },
 	draft: { label: "Go live", icon: "play", status: "live", done: "Campaign is live" },
-	ended: undefined,
+	ended: { label: "Resume", icon: "play", status: "live", done: "Campaign resumed" },
 } as const;
 
 const CampaignDetail = ({ campaign }: { campaign: Campaign }): ReactElement => {
@@ -31,7 +35,14 @@ const CampaignDetail = ({ campaign }: { campaign: Campaign }): ReactElement => {
 	const navigation = useNavigation();
 	const update = useMutation(campaignEndpoints.update);
 	const days = usePagedQuery(campaignEndpoints.transactions, { id });
+	const query = {
+		origin: cityText(campaign.origin, campaign.originState),
+		destination: cityText(campaign.destination, campaign.destinationState),
+	};
+	const target = useQuery(campaignEndpoints.checkTarget, { query }, { pollMs: 0 }).data;
+	const today = dayOf(Date.now());
 	const toggle = SWITCHES[campaign.status];
+	const edit = (): void => navigation.navigate("CampaignEditor", { id });
 	const hasRun = campaign.impressions + campaign.clicks > 0;
 	const verb = hasRun ? "End" : "Delete";
 
@@ -61,11 +72,13 @@ const CampaignDetail = ({ campaign }: { campaign: Campaign }): ReactElement => {
 					label: "Edit",
 					icon: "create-outline",
 					edits: true,
-					onPress: () => navigation.navigate("CampaignEditor", { id }),
+					onPress: edit,
 				},
 			]}
 			footer={
-				toggle && (
+				campaign.to < today ? (
+					<Button label="Choose new dates" icon="calendar-outline" edits onPress={edit} />
+				) : (
 					<Button
 						label={toggle.label}
 						icon={toggle.icon}
@@ -79,16 +92,18 @@ const CampaignDetail = ({ campaign }: { campaign: Campaign }): ReactElement => {
 				query={days}
 				header={
 					<>
-						<CampaignCard campaign={campaign} today={dayOf(Date.now())} />
+						<CampaignCard campaign={campaign} today={today} />
+						{target?.hasRoute === false && <Notice tone="warning" message={noRouteMessage(campaign)} />}
 						<Text accessibilityRole="header" variant="strong">
 							Day by day
 						</Text>
 					</>
 				}
-				renderItem={({ date, impressions, clicks, amount }) => (
+				renderItem={({ date, headline, impressions, clicks, amount }) => (
 					<Card title={formatDay(date)} accessory={<Text variant="strong">{formatRupees(amount)}</Text>}>
 						<Text variant="caption" tone="hint">
 							{countOf(impressions, "impression")} · {countOf(clicks, "click")}
+							{headline === campaign.headline ? "" : `\nShown as “${headline}”`}
 						</Text>
 					</Card>
 				)}

@@ -18,6 +18,8 @@ import { useEditor } from "@/scenes/shared/use-editor";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
+import { settleCities } from "./settle-cities";
+
 const USUAL_DAYS = 14;
 const schema = campaignFields.superRefine(checkCampaignTarget);
 type Values = z.infer<typeof schema>;
@@ -50,13 +52,14 @@ const CampaignEditor = ({ campaign }: { campaign?: Campaign }): ReactElement => 
 		defaultValues: valuesOf(campaign),
 		updatedAt: campaign?.updatedAt,
 		savedMessage: "Campaign saved",
-		save: (body, version, changes) => {
-			if (!campaign) return create({ body });
+		save: async (body, version, changes) => {
+			if (!campaign) return create({ body: { ...body, ...(await settleCities(body)) } });
+			const cities = (changes.origin ?? changes.destination) && (await settleCities(body));
 			// A later last day reopens an ended campaign, but nothing is spent until it is resumed.
 			const runsAgain = campaign.status === "ended" && body.to > campaign.to;
 			return update({
 				id: campaign.id,
-				body: { ...changes, ...version, ...(runsAgain && { status: "paused" }) },
+				body: { ...changes, ...cities, ...version, ...(runsAgain && { status: "paused" }) },
 			});
 		},
 	});

@@ -162,3 +162,18 @@ test("event ids are forgotten after 90 days", async () => {
 	const kept = await server.db.select().from(bannerEvents).where(eq(bannerEvents.operatorId, operator.id));
 	expect(kept).toMatchObject([{ eventId: "recent" }]);
 });
+
+test("a misspelt town gets a suggestion, and cities that no route joins a warning", async () => {
+	const { admin, addRoute } = await server.newCompany();
+	await addRoute();
+	const check = (origin: string, destination: string) =>
+		admin.call(campaignEndpoints.checkTarget, { query: { origin, destination } });
+	expect(await check("Bangalore", "Hydrabad")).toEqual({
+		originSuggestion: null,
+		destinationSuggestion: "Hyderabad, Telangana",
+		hasRoute: false,
+	});
+	expect((await check("Bangalore", "Hyderabad, Telangana")).hasRoute).toBe(true);
+	expect((await check("Anantapur", "Kurnool")).hasRoute).toBe(true);
+	expect((await check("Hyderabad", "Bengaluru")).hasRoute).toBe(false);
+});

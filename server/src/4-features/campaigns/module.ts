@@ -20,6 +20,7 @@ import { requireOwnPhotos } from "../../1-records/queries/photos";
 import { towns } from "../../1-records/queries/towns";
 import { campaigns, type CampaignTxnRow, campaignTxns } from "../../1-records/tables/campaigns";
 import { countBannerEvent, forgetBannerEvents, listBanners } from "./banners";
+import { checkTarget } from "./check-target";
 import {
 	type CampaignToday,
 	campaignView,
@@ -152,6 +153,17 @@ const transactions = route(campaignEndpoints.transactions, async ({ db, params, 
 });
 
 export const campaignsModule: Module = {
-	routes: [list, create, read, update, removal, remove, transactions, listBanners, countBannerEvent],
+	routes: [
+		list,
+		create,
+		read,
+		update,
+		removal,
+		remove,
+		transactions,
+		checkTarget,
+		listBanners,
+		countBannerEvent,
+	],
 	jobs: [forgetBannerEvents],
 };
