@@ -1,11 +1,11 @@
 import { z } from "zod";
 
 import { BOOKING_STATUSES, bookingSchema, quoteQuery, quoteSchema, saleInput } from "./bookings";
+import { foundRideSchema, rideQuery } from "./rides";
 import { endpoint } from "./endpoint";
-import { day, id, instant, recordFields, text } from "./fields";
+import { day, id, recordFields, text } from "./fields";
 import { OFFER_STATUSES, offerSchema } from "./offers";
 import { listOf, type Page, pageOf, pageQuery } from "./paging";
-import { SEGMENTS } from "./pricing";
 import { reviewSchema } from "./reviews";
 import { stopSchema } from "./routes";
 import { TRIP_STATES, tripSchema } from "./trips";
@@ -67,17 +67,6 @@ export type ChannelOffer = z.infer<typeof channelOfferSchema>;
 const channelSale = saleInput.extend({ externalRef, tripId: id });
 export type ChannelSale = z.infer<typeof channelSale>;
 
-const foundRideSchema = z.object({
-	tripId: id,
-	fromStopId: id.describe("The first pickup in `from` that is on `date` and still open"),
-	toStopId: id.describe("The last drop in `to`"),
-	boardsAt: instant,
-	arrivesAt: instant,
-	fare: z.number().describe("One seat between those stops, as a quote gives it"),
-	fareBeforeOffer: z.number(),
-	seatsLeft: z.number().describe("0 for a full bus"),
-});
-
 export const channelEndpoints = {
 	search: endpoint({
 		method: "GET",
@@ -85,7 +74,7 @@ export const channelEndpoints = {
 		summary:
 			"Find the trips with a ride between two cities, anywhere along their routes, by the day of boarding",
 		access: "channel",
-		query: z.object({ from: text(100), to: text(100), date: day, segment: z.enum(SEGMENTS).default("all") }),
+		query: rideQuery,
 		reply: listOf(foundRideSchema),
 	}),
 	trips: endpoint({

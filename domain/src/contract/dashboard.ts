@@ -1,6 +1,9 @@
 import { z } from "zod";
 
+import { CONCERNS } from "../trips/attention";
 import { endpoint, OFFICE } from "./endpoint";
+import { id } from "./fields";
+import { listOf } from "./paging";
 
 export const dashboardSchema = z.object({
 	revenueToday: z.number(),
@@ -14,7 +17,30 @@ export const dashboardSchema = z.object({
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
+const attentionSchema = z.object({
+	concern: z.enum(CONCERNS),
+	tripCount: z.number(),
+	/** The soonest few. */
+	trips: z.array(
+		z.object({
+			id,
+			label: z.string(),
+			seats: z.number(),
+			seatsSold: z.number(),
+			usualSeatsByNow: z.number().nullable(),
+		}),
+	),
+});
+export type Attention = z.infer<typeof attentionSchema>;
+
 export const dashboardEndpoints = {
+	attention: endpoint({
+		method: "GET",
+		path: "/dashboard/attention",
+		summary: "List the next two days' trips that have no driver, are behind pace or are nearly full",
+		access: OFFICE,
+		reply: listOf(attentionSchema),
+	}),
 	read: endpoint({
 		method: "GET",
 		path: "/dashboard",

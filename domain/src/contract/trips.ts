@@ -121,10 +121,10 @@ const tripFilter = pageQuery.extend({
 	busId: id.optional(),
 	driverMemberId: id.optional(),
 	scope: z
-		.enum(["upcoming", "driver"])
+		.enum(["ahead", "upcoming", "driver"])
 		.optional()
 		.describe(
-			"`upcoming`: today's trips and later ones, with earlier ones that are unfinished. `driver`: the caller's own trips that are today's, running, overdue or leaving within 12 hours, and those ended or cancelled in that time or the last 12 hours",
+			"`ahead`: unfinished trips, and cancelled ones that were still to leave. `upcoming`: today's trips and later ones, with earlier ones that are unfinished. `driver`: the caller's own trips that are today's, running, overdue or leaving within 12 hours, and those ended or cancelled in that time or the last 12 hours",
 		),
 	order: z.enum(["earliest", "latest"]).default("earliest"),
 });

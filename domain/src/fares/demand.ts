@@ -51,8 +51,9 @@ export const demandLines = (trip: Omit<SteppedTrip, "baseFare">, fare: Paise): P
 
 export const NEARLY_FULL_PCT = 90;
 
+export const isNearlyFull = ({ seats, seatsSold }: Load): boolean =>
+	seatsSold >= seatsAtStep({ fromOccPct: NEARLY_FULL_PCT }, seats);
+
 /** Whether selling `seats` more makes the bus nearly full, or full, when it was not. */
-export const becomesNearlyFull = (load: Load, seats: number): boolean => {
-	const mark = seatsAtStep({ fromOccPct: NEARLY_FULL_PCT }, load.seats);
-	return load.seatsSold < mark && load.seatsSold + seats >= mark;
-};
+export const becomesNearlyFull = (load: Load, seats: number): boolean =>
+	!isNearlyFull(load) && isNearlyFull({ ...load, seatsSold: load.seatsSold + seats });

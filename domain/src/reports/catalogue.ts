@@ -3,6 +3,7 @@ import type { ColumnKey } from "./columns";
 export const REPORT_TYPES = [
 	"trip_details",
 	"vehicle_performance",
+	"collections",
 	"campaign_transactions",
 	"invoices",
 ] as const;
@@ -17,6 +18,8 @@ export const GROUPINGS = {
 	bus: { label: "Bus", columns: ["regNo", "bus"] },
 	busClass: { label: "Class", columns: ["busClass"] },
 	driver: { label: "Driver", columns: ["driver"] },
+	seller: { label: "Seller", columns: ["seller"] },
+	payment: { label: "Way of payment", columns: ["payment"] },
 	campaign: { label: "Campaign", columns: ["campaign"] },
 	status: { label: "Status", columns: ["status"] },
 	financialYear: { label: "Financial year", columns: ["financialYear"] },
@@ -55,6 +58,15 @@ export const DRIVING_COLUMNS = [
 	"haltMin",
 ] as const;
 
+const COLLECTION_SUMS = [
+	"netSales",
+	"sales",
+	"cancellations",
+	"tickets",
+	"cancelledTickets",
+	"seatsSold",
+] as const;
+
 export const REPORTS = {
 	trip_details: {
 		label: "Trip details",
@@ -85,6 +97,13 @@ export const REPORTS = {
 		columns: ["regNo", "bus", ...TRIP_SUMS, "busClass"],
 		sums: TRIP_SUMS,
 		groupings: ["busClass", "week", "month"],
+	},
+	collections: {
+		label: "Collections",
+		note: "Sales by the day they were made. A cancellation comes off the day of its sale.",
+		columns: ["date", "seller", "payment", ...COLLECTION_SUMS],
+		sums: COLLECTION_SUMS,
+		groupings: ["day", "week", "month", "seller", "payment"],
 	},
 	campaign_transactions: {
 		label: "Campaign transactions",

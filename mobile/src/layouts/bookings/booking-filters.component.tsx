@@ -44,7 +44,7 @@ export const BookingFilters = ({
 	<Stack gap={4}>
 		<ListFilters gap={4}>
 			<SearchBox
-				label="Search by ticket, name, phone or reference"
+				label="Ticket, name, phone or reference"
 				value={choice.search}
 				onChange={(search) => onChange({ search })}
 			/>

@@ -53,7 +53,7 @@ export const PriceSteps = ({ steps, ticket }: PriceStepsProps): ReactElement => 
 					{paid !== undefined && paid !== ticket.total && (
 						<Fact label="Difference from the quote" value={formatChange(paid - ticket.total)} />
 					)}
-					{paid !== undefined && <Fact label="Paid" value={formatRupees(paid)} isTotal />}
+					{paid !== undefined && <Fact label="Charged" value={formatRupees(paid)} isTotal />}
 				</>
 			)}
 		</Stack>

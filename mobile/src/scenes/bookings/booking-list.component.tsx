@@ -31,13 +31,11 @@ export const BookingListScene = ({ navigation, route }: SceneProps<"Bookings">):
 	const sell =
 		useCan(bookingEndpoints.sell) &&
 		({
-			label: tripId ? "Sell seats" : "Choose a trip to sell",
+			label: "Sell seats",
 			icon: "add",
 			edits: true,
 			onPress: () =>
-				tripId
-					? navigation.navigate("CounterSale", { tripId })
-					: navigation.navigate("Home", { screen: "Trips" }),
+				tripId ? navigation.navigate("CounterSale", { tripId }) : navigation.navigate("FindRide"),
 		} as const);
 
 	return (

@@ -22,6 +22,7 @@ import { Fact } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
 
+import { SideBySide } from "@/components/stack.component";
 import { EmptyState, Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 import { PassengerFields } from "@/layouts/bookings/passenger-fields.component";
@@ -93,6 +94,7 @@ const CounterSale = ({ trip, ride }: { trip: TripDetail; ride: Ride }): ReactEle
 	return (
 		<Screen
 			title="Counter sale"
+			body="table"
 			footer={
 				<>
 					{priced?.offerName && (
@@ -115,30 +117,36 @@ const CounterSale = ({ trip, ride }: { trip: TripDetail; ride: Ride }): ReactEle
 				</>
 			}
 		>
-			<TripLoad trip={trip} />
-			<TicketFields control={editor.control} trip={trip} />
-			<PassengerFields control={editor.control} />
-			<Card title="Why this fare?">
-				{!ticket ? (
-					<Text tone="hint">Enter the number of seats to see the price.</Text>
-				) : quote.failure?.fields ? (
-					<Notice tone="warning" message={quote.failure.message} />
-				) : (
-					<Loaded query={quote}>
-						{({ steps, total }) => <PriceSteps steps={steps} ticket={{ seats: ticket.seats, total }} />}
-					</Loaded>
-				)}
-				{maySetPrice && (
-					<NumberField
-						control={editor.control}
-						name="farePaid"
-						label="Fare paid"
-						prefix="₹"
-						placeholder={priced ? String(priced.total) : undefined}
-						hint="For all the seats. Leave it empty if the passenger pays the total."
-					/>
-				)}
-			</Card>
+			<SideBySide>
+				<>
+					<TripLoad trip={trip} />
+					<TicketFields control={editor.control} trip={trip} />
+				</>
+				<>
+					<PassengerFields control={editor.control} />
+					<Card title="Why this fare?">
+						{!ticket ? (
+							<Text tone="hint">Enter the number of seats to see the price.</Text>
+						) : quote.failure?.fields ? (
+							<Notice tone="warning" message={quote.failure.message} />
+						) : (
+							<Loaded query={quote}>
+								{({ steps, total }) => <PriceSteps steps={steps} ticket={{ seats: ticket.seats, total }} />}
+							</Loaded>
+						)}
+						{maySetPrice && (
+							<NumberField
+								control={editor.control}
+								name="farePaid"
+								label="Fare paid"
+								prefix="₹"
+								placeholder={priced ? String(priced.total) : undefined}
+								hint="For all the seats. Leave it empty if the passenger pays the total."
+							/>
+						)}
+					</Card>
+				</>
+			</SideBySide>
 		</Screen>
 	);
 };

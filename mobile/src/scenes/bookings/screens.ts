@@ -6,18 +6,21 @@ import { BoardingListScene } from "./boarding-list.component";
 import { BookingDetailScene } from "./booking-detail.component";
 import { BookingListScene } from "./booking-list.component";
 import { CounterSaleScene } from "./counter-sale.component";
+import { FindRideScene } from "./find-ride.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		Bookings: { tripId?: string; offerId?: string } | undefined;
 		BookingDetail: { id: string };
 		CounterSale: { tripId: string; fromStopId?: string; toStopId?: string };
+		FindRide: undefined;
 		BoardingList: { tripId: string };
 	}
 }
 
 export const bookingScreens: ScreenEntry[] = [
 	screen("Bookings", "bookings", OFFICE, BookingListScene),
+	screen("FindRide", "bookings/sell", OFFICE, FindRideScene),
 	screen("BookingDetail", "bookings/:id", OFFICE, BookingDetailScene),
 	screen("CounterSale", "trips/:tripId/sell", OFFICE, CounterSaleScene),
 	screen("BoardingList", "trips/:tripId/boarding", EVERY_ROLE, BoardingListScene),

@@ -14,6 +14,7 @@ import { DutyCard } from "@/layouts/driver/duty-card.component";
 import { BatteryAdvice, LocationExplainer } from "@/layouts/driver/location-explainer.component";
 import { SharingCard } from "@/layouts/driver/sharing-card.component";
 import { WithdrawalNotice } from "@/layouts/driver/withdrawal-notice.component";
+import { PassengersButton } from "@/scenes/bookings/passengers-button.component";
 import { CompanyNotices } from "@/scenes/shared/company-notices.component";
 import { locationSource } from "@/services/sharing/location-source.service";
 import { askForLocation, dismissWithdrawal, refreshShift } from "@/services/sharing/sharing.service";
@@ -101,10 +102,15 @@ export const DriverScene = (): ReactElement => {
 			{shift && running && !isBlocked && (
 				<RunningTrip shift={shift} trip={running} isDelivering={state.sendProblem === null} now={now} />
 			)}
-			{running && isBlocked && <DutyCard trip={running} />}
+			{running && isBlocked && (
+				<DutyCard trip={running}>
+					<PassengersButton trip={running} now={now} />
+				</DutyCard>
+			)}
 			{others.map((trip, index) => (
 				<DutyCard key={trip.id} trip={trip}>
 					{buttonFor(trip, !running && index === 0)}
+					<PassengersButton trip={trip} now={now} />
 				</DutyCard>
 			))}
 			{trips?.length === 0 && (

@@ -20,6 +20,7 @@ import type { SceneProps } from "@/scenes/shared/screens";
 import { useAccount, useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
+import { NeedsAttention } from "./needs-attention.component";
 import { NextTrips } from "./next-trips.component";
 
 const TILE_MODULES: Record<TileName, ModuleName> = {
@@ -91,6 +92,7 @@ export const DashboardScene = ({ navigation }: SceneProps<"Dashboard">): ReactEl
 					</>
 				)}
 			</Loaded>
+			<NeedsAttention />
 			<Card>
 				<ListRow
 					icon="git-branch-outline"

@@ -1,4 +1,5 @@
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { rideEndpoints } from "@bus-console/domain/contract/rides";
 import { formatPaise } from "@bus-console/domain/money";
 import { and, eq } from "drizzle-orm";
 
@@ -12,6 +13,7 @@ import { priceTicket, quoteView } from "../../2-pricing/quote";
 import { boardingRoutes } from "./boarding";
 import { cancelBooking } from "./cancel";
 import { erasePassengers } from "./erase-passengers";
+import { findRides } from "./find-rides";
 import { listBookings, listSellers } from "./list";
 import { recordSale } from "./sell";
 
@@ -30,6 +32,10 @@ const quote = route(
 	},
 	{ ownTenancyCheck: true },
 );
+
+const searchRides = route(rideEndpoints.search, async ({ db, actor, query, now }) => ({
+	items: await findRides(db, actor, query, now),
+}));
 
 const sell = route(bookingEndpoints.sell, async ({ db, actor, params, body, now }) => {
 	const seller = { channel: "counter", soldByMemberId: actor.memberId, payment: body.payment } as const;
@@ -53,6 +59,6 @@ const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
 });
 
 export const bookingsModule: Module = {
-	routes: [listBookings, listSellers, read, quote, sell, cancel, ...boardingRoutes],
+	routes: [listBookings, listSellers, read, searchRides, quote, sell, cancel, ...boardingRoutes],
 	jobs: [erasePassengers],
 };

@@ -13,6 +13,7 @@ import { isUnread } from "../../1-records/tables/reviews";
 import { isRunningTrip } from "../../1-records/tables/trips";
 import { offersAtVersion } from "../../2-pricing/current-offers";
 import { offersWithStatus } from "../offers/queries";
+import { readAttention } from "./attention";
 
 interface Today
 	extends Load, Pick<Dashboard, "seatsSoldToday" | "activeTrips" | "unreadReviews" | "nextStep"> {
@@ -58,4 +59,4 @@ const read = route(dashboardEndpoints.read, async ({ db, actor, now }) => {
 	};
 });
 
-export const dashboardModule: Module = { routes: [read] };
+export const dashboardModule: Module = { routes: [read, readAttention] };

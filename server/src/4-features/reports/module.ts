@@ -5,6 +5,7 @@ import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { vehicleGroups } from "./bus-groups";
 import { campaignGroups, campaignRows } from "./campaign-rows";
+import { collectionGroups, collectionRows } from "./collection-rows";
 import { invoiceGroups } from "./invoice-groups";
 import { pageOfGroups, type ReportRequest, type Rows } from "./rows";
 import { TRIP_GROUPS } from "./trip-groups";
@@ -17,6 +18,8 @@ const READERS: {
 		groupBy ? pageOfGroups(await TRIP_GROUPS[groupBy](request), request) : tripRows(request),
 	vehicle_performance: async (request, groupBy) =>
 		pageOfGroups(await (groupBy ? TRIP_GROUPS[groupBy] : vehicleGroups)(request), request),
+	collections: async (request, groupBy) =>
+		groupBy ? pageOfGroups(await collectionGroups(request, groupBy), request) : collectionRows(request),
 	campaign_transactions: async (request, groupBy) =>
 		groupBy ? pageOfGroups(await campaignGroups(request, groupBy), request) : campaignRows(request),
 	invoices: async (request, groupBy) =>

@@ -60,6 +60,19 @@ test.each(["earliest", "latest"] as const)("pages cover equal departures once, %
 	expect(listed).toEqual(order === "latest" ? made.toReversed() : made);
 });
 
+test("the trips ahead do not begin with those that have finished", async () => {
+	const { admin, addTrip } = await server.newCompany();
+	const [finished, running, cancelled] = [await addTrip(), await addTrip(), await addTrip()];
+	await admin.call(tripEndpoints.end, { id: finished.id, body: {} });
+	await admin.call(tripEndpoints.start, { id: running.id, body: {} });
+	await admin.call(tripEndpoints.cancel, { id: cancelled.id, body: {} });
+	const ahead = async () =>
+		(await admin.call(tripEndpoints.list, { query: { scope: "ahead" } })).items.map(({ id }) => id);
+	expect(await ahead()).toEqual([running.id, cancelled.id]);
+	server.clock.now = Date.parse(running.arriveAt);
+	expect(await ahead()).toEqual([running.id]);
+});
+
 test("nothing unfinished vanishes at midnight, for the driver or the office", async () => {
 	const { admin, addTrip, addMember, addRoute } = await server.newCompany();
 	const driver = await addMember("driver");

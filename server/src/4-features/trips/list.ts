@@ -59,6 +59,8 @@ const ourFirst = (state: TripState): SQL =>
 
 // Each scope starts its index scan at the oldest unfinished trip, so it never walks through history.
 const SCOPES = {
+	ahead: sql`${trips.departAt} >= least(${param("now")}, ${ourFirst("scheduled")}, ${ourFirst("in_progress")})
+		and (${isOpenTrip} or ${hasState("cancelled")} and ${trips.departAt} >= ${param("now")})`,
 	upcoming: sql`${trips.departAt} >= least(${param("today")}, ${ourFirst("scheduled")}, ${ourFirst("in_progress")})
 		and (${trips.departAt} >= ${param("today")} or ${isOpenTrip})`,
 	driver: sql`${trips.departAt} >= least(${param("longAgo")}, ${firstDeparture(sql`${FILTERS.driverId} and ${isOpenTrip}`)})
@@ -99,6 +101,7 @@ const cursorShape = z.tuple([z.iso.datetime(), id]);
 const scopeValues = (now: Instant): object => {
 	const today = startOfDay(dayOf(now));
 	return {
+		now: toIso(now),
 		today: toIso(today),
 		tomorrow: toIso(today + DAY),
 		soon: toIso(now + DRIVER_LOOKS_AHEAD),

@@ -28,7 +28,7 @@ const FOR_DRIVERS =
 	/^(GET \/trips(\/:id(\/(progress|positions|trail|boarding))?)?|POST \/trips\/:id\/(start|end|positions|boarding))$/;
 const FOR_STAFF = new RegExp(
 	[
-		String.raw`^GET /(dashboard|operator$|drivers|buses|routes|stops|(bulk-)?fare-|offers|planner|bookings|sellers|positions|trips)`,
+		String.raw`^GET /(dashboard|operator$|drivers|buses|routes|stops|(bulk-)?fare-|offers|planner|bookings|sellers|rides|positions|trips)`,
 		String.raw`^(POST|PATCH) /trips(?!/:id/bookings)`,
 		String.raw`^POST /bookings/:id/cancel`,
 		String.raw`^\w+ /(reviews|notice)`,

@@ -1,0 +1,100 @@
+import { type Day, dayOf, formatClock, formatClockFrom, formatDay } from "@bus-console/domain/calendar";
+import { type CounterRide, rideEndpoints, rideQuery } from "@bus-console/domain/contract/rides";
+import { operatorEndpoints } from "@bus-console/domain/contract/operator";
+import { formatRupees } from "@bus-console/domain/money";
+import { countOf } from "@bus-console/domain/words";
+import { type ReactElement, useContext, useState } from "react";
+
+import { Card } from "@/components/card.component";
+import { Tag } from "@/components/chip.component";
+import { CityBox } from "@/components/form/city-field.component";
+import { DateBox } from "@/components/form/date-field.component";
+import { useSettled } from "@/components/form/search-box.component";
+import { SalesStoppedContext } from "@/components/sales-stopped.context";
+import { Screen } from "@/components/screen.component";
+import { Columns, Row } from "@/components/stack.component";
+import { EmptyState, Loaded } from "@/components/states.component";
+import { Text } from "@/components/text.component";
+import type { SceneProps } from "@/scenes/shared/screens";
+import { useQuery } from "@/store/use-query";
+
+const RideCard = ({ ride, onPress }: { ride: CounterRide; onPress(): void }): ReactElement => (
+	<Card
+		title={`${formatClock(ride.boardsAt)} – ${formatClockFrom(ride.boardsAt, ride.arrivesAt)}`}
+		accessory={<Text variant="strong">{formatRupees(ride.fare)}</Text>}
+		onPress={ride.seatsLeft > 0 ? onPress : undefined}
+	>
+		<Text
+			variant="caption"
+			tone="hint"
+		>{`${ride.fromStopName} to ${ride.toStopName} · ${ride.busName}`}</Text>
+		<Row wrap gap={6}>
+			<Tag
+				label={ride.seatsLeft > 0 ? `${countOf(ride.seatsLeft, "seat")} left` : "Full"}
+				tone={ride.seatsLeft > 0 ? "primary" : "danger"}
+			/>
+			<Tag label={ride.busClass} />
+		</Row>
+	</Card>
+);
+
+export const FindRideScene = ({ navigation }: SceneProps<"FindRide">): ReactElement => {
+	const today = dayOf(Date.now());
+	const baseCity = useQuery(operatorEndpoints.read, {}).data?.baseCity ?? "";
+	const [from = baseCity, setFrom] = useState<string>();
+	const [to, setTo] = useState("");
+	const [date, setDate] = useState<Day | null | undefined>(today);
+	const query = rideQuery.safeParse({ from: useSettled(from), to: useSettled(to), date }).data;
+	const rides = useQuery(rideEndpoints.search, query ? { query } : null, {
+		isFleeting: true,
+		pollMs: 30_000,
+	});
+
+	if (useContext(SalesStoppedContext))
+		return (
+			<Screen title="Sell">
+				<EmptyState
+					icon="lock-closed-outline"
+					title="Sales have stopped"
+					message="The company's deletion is pending."
+				/>
+			</Screen>
+		);
+	return (
+		<Screen title="Sell">
+			<Card>
+				<Columns minWidth={200}>
+					<CityBox label="From" value={from} onChange={setFrom} />
+					<CityBox label="To" value={to} onChange={setTo} />
+					<DateBox label="Date" value={date} from={today} onChange={setDate} />
+				</Columns>
+			</Card>
+			{query && (
+				<Loaded query={rides}>
+					{({ items }) =>
+						items.length === 0 ? (
+							<EmptyState
+								icon="search-outline"
+								title="No bus matches"
+								message={`None is still to board in ${query.from} for ${query.to} on ${formatDay(query.date, "EEE d MMM")}.`}
+							/>
+						) : (
+							<>
+								{items.map((ride) => {
+									const { tripId, fromStopId, toStopId } = ride;
+									return (
+										<RideCard
+											key={tripId}
+											ride={ride}
+											onPress={() => navigation.navigate("CounterSale", { tripId, fromStopId, toStopId })}
+										/>
+									);
+								})}
+							</>
+						)
+					}
+				</Loaded>
+			)}
+		</Screen>
+	);
+};
