@@ -23,6 +23,7 @@ const placeSchema = z.object({
 	source: z.enum(["stop", "city_stop", "town", "plus_code"]).describe("`stop` is one of the company's own"),
 	detail: z.string().describe("A route that uses the stop, a city stop's city, or the town's state"),
 	city: z.string(),
+	isDoubtful: z.boolean().optional().describe("Its name neither is the searched one nor begins with it"),
 	isPartOfTyped: z.boolean().optional().describe('The search says more, as "Gooty Toll Plaza" does'),
 });
 export type Place = z.infer<typeof placeSchema>;

@@ -52,6 +52,8 @@ const kmFromWay = (way: readonly LatLng[], point: LatLng): number => {
 };
 
 const CONSIDERED = 150;
+/** The score of a loose match far from the way. */
+const HOPELESS = 4.6;
 /** The farness of a place about 70 km from the way. */
 const NEAR = 1.1;
 
@@ -75,6 +77,7 @@ export const searchPlaces = (
 		.sort((a, b) => priceOf(a) - priceOf(b))
 		.slice(0, CONSIDERED)
 		.map((candidate) => ({ ...candidate, score: priceOf(candidate) + farness(candidate.item) }))
+		.filter(({ score }) => score < HOPELESS)
 		.sort((a, b) => a.score - b.score);
 	const chosen: Candidate[] = [];
 	for (const candidate of ranked) {
@@ -88,5 +91,9 @@ export const searchPlaces = (
 			chosen.push(candidate);
 		if (chosen.length === limit) break;
 	}
-	return chosen.map(({ item, isPartOfTyped }) => ({ ...placeOf(gazetteer, item), isPartOfTyped }));
+	return chosen.map(({ item, cost, isPartOfTyped }) => ({
+		...placeOf(gazetteer, item),
+		isPartOfTyped,
+		isDoubtful: cost > SURE_COST,
+	}));
 };

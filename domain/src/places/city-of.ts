@@ -1,6 +1,8 @@
 import { greatCircleKm, type LatLng } from "../geo";
+import { foldName } from "../words";
 
 interface Sized extends LatLng {
+	name: string;
 	state: string;
 	population: number;
 }
@@ -21,7 +23,10 @@ const reachKm = ({ population }: Sized): number =>
 	Math.min(MOST_REACH_KM, Math.max(LEAST_REACH_KM, 0.016 * Math.sqrt(population ?? 0)));
 
 /** The town that a point belongs to: one of `preferred` that reaches it, or the largest that does, or the nearest. */
-export type CityOf<Town> = (point: LatLng, preferred?: readonly Town[]) => Town | undefined;
+export type CityOf<Town> = (
+	point: LatLng & { name?: string },
+	preferred?: readonly Town[],
+) => Town | undefined;
 
 export const indexReaches = <Town extends Sized>(towns: readonly Town[]): CityOf<Town> => {
 	const byDegree = new Map<string, Town[]>();
@@ -56,8 +61,11 @@ export const indexReaches = <Town extends Sized>(towns: readonly Town[]): CityOf
 			.filter((one) => one.state === (state ?? one.state))
 			.sort((a, b) => b.population - a.population);
 		if (!town || town.population >= SUBURB_POPULATION) return town;
+		// Of small towns that run into each other, a stop is in the one that it is named after.
+		const named = reaching.find(({ name }) => foldName(point.name ?? "").includes(foldName(name)));
 		return (
 			metros.find((metro) => metro.state === town.state && kmTo(metro) <= SUBURB_REACH * reachKm(metro)) ??
+			named ??
 			town
 		);
 	};

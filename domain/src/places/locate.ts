@@ -84,7 +84,7 @@ export const locateStops = (
 		if (given)
 			return {
 				...given,
-				city: cityNameAt(gazetteer.towns, { ...given, city: stop.city }, endTowns),
+				city: cityNameAt(gazetteer.towns, { ...given, name: stop.name, city: stop.city }, endTowns),
 				approximate: stop.approximate ?? false,
 			};
 		const suggestion = choice && placeOf(gazetteer, choice.candidate.item, endTowns);

@@ -14,7 +14,7 @@ export const townNamed = (towns: TownIndex, stop: LatLng & { city?: string }): T
 /** A stop's city in the town list's spelling. One that was left empty comes from its place, and the route's `ends` come first. */
 export const cityNameAt = (
 	towns: TownIndex,
-	stop: LatLng & { city?: string },
+	stop: LatLng & { name?: string; city?: string },
 	ends: readonly Town[],
 ): string => {
 	if (!stop.city) return towns.cityOf(stop, ends)?.name ?? "";

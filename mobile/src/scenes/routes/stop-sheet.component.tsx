@@ -135,10 +135,26 @@ export const StopSheet = ({
 			title={`${isNew ? "New stop" : "Stop"} ${index + 1} of ${result.length}`}
 			onClose={async () => (isUntouched || (await confirmDiscard())) && onClose()}
 			footer={
-				<Columns minWidth={120}>
-					<Button label="Done" appearance={hasNext ? "outline" : "filled"} onPress={onDonePress} />
-					{hasNext && <Button label={isNew ? "Add next" : "Pin next"} onPress={onNextPress} />}
-				</Columns>
+				<>
+					{slip && (
+						<Notice
+							tone={entry.showsErrors ? "danger" : "warning"}
+							message={`${slip.message}.`}
+							action={
+								slip.couldBeNextDay
+									? {
+											label: "Next day",
+											onPress: () => onChange({ offsetMin: (offsetMin ?? 0) + MINUTES_A_DAY }),
+										}
+									: undefined
+							}
+						/>
+					)}
+					<Columns minWidth={120}>
+						<Button label="Done" appearance={hasNext ? "outline" : "filled"} onPress={onDonePress} />
+						{hasNext && <Button label={isNew ? "Add next" : "Pin next"} onPress={onNextPress} />}
+					</Columns>
+				</>
 			}
 		>
 			<Fragment key={stop.id}>
@@ -177,20 +193,6 @@ export const StopSheet = ({
 					onChange={(typed) => onChange({ offsetMin: typed, isProposed: false })}
 					onSubmit={onNextPress}
 				/>
-				{slip && (
-					<Notice
-						tone={entry.showsErrors ? "danger" : "warning"}
-						message={`${slip.message}.`}
-						action={
-							slip.couldBeNextDay
-								? {
-										label: "Next day",
-										onPress: () => onChange({ offsetMin: (offsetMin ?? 0) + MINUTES_A_DAY }),
-									}
-								: undefined
-						}
-					/>
-				)}
 				{shiftMin !== 0 && (
 					<SwitchRow
 						label={`Move the ${countOf(laterCount, "later stop")} too`}

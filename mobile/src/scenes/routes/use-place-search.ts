@@ -9,7 +9,7 @@ const SHOWN = 4;
 
 interface PlaceSearch {
 	places: Place[];
-	/** Set only once the answer is for this very text. */
+	/** What Enter takes. Set only once the answer is for this very text, and never a doubtful match. */
 	best: Place | undefined;
 }
 
@@ -30,5 +30,5 @@ export const usePlaceSearch = (typed: string, way: readonly LatLng[]): PlaceSear
 		return () => void (isCurrent = false);
 	}, [q, near]);
 	const places = wanted.length < 2 ? [] : found.items.slice(0, SHOWN);
-	return { places, best: found.q === wanted ? places[0] : undefined };
+	return { places, best: found.q === wanted && !places[0]?.isDoubtful ? places[0] : undefined };
 };

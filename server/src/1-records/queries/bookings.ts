@@ -2,7 +2,7 @@ import { toIso, toIsoOrNull } from "@bus-console/domain/calendar";
 import type { Booking } from "@bus-console/domain/contract/bookings";
 import type { PriceStep, PriceStepView } from "@bus-console/domain/contract/pricing";
 import { toRupees } from "@bus-console/domain/money";
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
@@ -14,10 +14,15 @@ import { routePlans } from "../tables/routes";
 import { trips } from "../tables/trips";
 import { memberName } from "./members";
 
+/** A ticket shows its stop's name as the trip has it now. The name at the sale is for a stop that is gone. */
+const stopName = (end: "from" | "to"): SQL<string> => sql`coalesce(
+	jsonb_path_query_first(${routePlans.stops}, '$[*] ? (@.id == $id).name', jsonb_build_object('id', ${bookings[`${end}StopId`]})) #>> '{}',
+	${bookings[`${end}StopName`]})`;
+
 export const selectBookings = (db: Db) =>
 	db
 		.select({
-			booking: bookings,
+			booking: { ...getTableColumns(bookings), fromStopName: stopName("from"), toStopName: stopName("to") },
 			origin: routePlans.origin,
 			destination: routePlans.destination,
 			departAt: trips.departAt,

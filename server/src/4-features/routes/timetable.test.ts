@@ -64,12 +64,17 @@ test("an earlier first pickup moves every trip, and no other stop's time", async
 	expect(await departures()).toEqual(["08:00", "20:00"]);
 });
 
-test("a changed drop time names its bookings", async () => {
+test("a changed drop time names its bookings, and a ticket shows its stop's present name", async () => {
 	const { admin, route, booking } = await routeWithSales();
 	const stops = route.stops.with(2, { ...route.stops[2], name: "Kurnool Bypass", offsetMin: 400 });
 	expect(await admin.call(routeEndpoints.preview, { id: route.id, body: { stops } })).toMatchObject({
 		seatsWithChangedPickup: 0,
 		seatsWithChangedDrop: 2,
 		bookings: [{ id: booking.id, pickup: null, drop: "Kurnool Bypass 03:40, was 03:20" }],
+	});
+	await admin.call(routeEndpoints.update, { id: route.id, body: { stops } });
+	expect(await admin.call(bookingEndpoints.read, { id: booking.id })).toMatchObject({
+		fromStopName: "Anantapur",
+		toStopName: "Kurnool Bypass",
 	});
 });
