@@ -6,6 +6,7 @@ import { SURE_COST } from "./name-index";
 /** A point of the way, with the minutes from the departure at which the bus is there. */
 export interface Waypoint extends LatLng {
 	offsetMin: number | null;
+	isTown?: boolean;
 }
 
 /** One stop of a list: either its place, or the places that its name could mean. */
@@ -35,6 +36,10 @@ const MOST_OFFERED_COST = 4.5;
 /** Large towns, main boarding points and the company's own stops are believed even against the times. */
 const isWellKnown = ({ item, cost }: Candidate): boolean => item.obscurity < 0 && cost < SURE_COST;
 
+/** The typed name holds that of a large town, as "Jaipur Sindhi Camp" does. */
+export const namesItsTown = ({ item, cost, isPartOfTyped, isMisspelt }: Candidate): boolean =>
+	item.town !== undefined && item.obscurity < 0 && !isMisspelt && (isPartOfTyped || cost < SURE_COST);
+
 /** 1 if no bus could cover this leg in its time, or would take nearly so long over it. */
 const timeMisfit = (from: Waypoint | undefined, to: Waypoint | undefined): number => {
 	if (from?.offsetMin == null || to?.offsetMin == null) return 0;
@@ -42,8 +47,21 @@ const timeMisfit = (from: Waypoint | undefined, to: Waypoint | undefined): numbe
 	return Number(km > 12 + 1.4 * minutes || km < (minutes - 150) / 4);
 };
 
-const legCost = (from: Waypoint | undefined, to: Waypoint | undefined): number =>
-	from && to ? 0.5 * Math.log1p(greatCircleKm(from, to) / 4) + 2 * timeMisfit(from, to) : 0;
+/** City stops come in clusters, so a long leg tells against one. It tells less against a town, which often stands alone. */
+const legCost = (from: Waypoint | undefined, to: Waypoint | undefined): number => {
+	if (!from || !to) return 0;
+	const km = greatCircleKm(from, to);
+	const loneliness = ({ isTown }: Waypoint): number =>
+		0.25 * Math.log1p(Math.min(km, isTown ? 10 : CITY_KM) / 4);
+	return loneliness(from) + loneliness(to) + 1.2 * Math.log1p(km / 250) + 2 * timeMisfit(from, to);
+};
+
+const waypointOf = ({ item }: Candidate, offsetMin: number | null): Waypoint => ({
+	lat: item.lat,
+	lng: item.lng,
+	offsetMin,
+	isTown: item.town !== undefined,
+});
 
 const detourOf = ([before, after]: Neighbours, point: LatLng): { extraKm: number; legKm: number } => {
 	if (!before || !after) return { extraKm: 0, legKm: 0 };
@@ -89,16 +107,14 @@ const isBorneOut = ([before, after]: Neighbours, point: LatLng, way: readonly Wa
 const likeliestWay = (stops: readonly Open[]): Step[] => {
 	let paths: { total: number; steps: Step[] }[] = [{ total: 0, steps: [] }];
 	stops.forEach(({ fixed, candidates, offsetMin }, index) => {
-		const named = candidates.filter(({ cost }) => cost < SURE_COST).sort((a, b) => priceOf(a) - priceOf(b));
+		const named = candidates
+			.filter((one) => one.cost < SURE_COST || namesItsTown(one))
+			.sort((a, b) => priceOf(a) - priceOf(b));
 		const options: Step[] = fixed
 			? [{ lat: fixed.lat, lng: fixed.lng, offsetMin, index }]
-			: named.slice(0, MOST_PER_STOP).map((candidate) => ({
-					lat: candidate.item.lat,
-					lng: candidate.item.lng,
-					offsetMin,
-					index,
-					candidate,
-				}));
+			: named
+					.slice(0, MOST_PER_STOP)
+					.map((candidate) => ({ ...waypointOf(candidate, offsetMin), index, candidate }));
 		if (options.length === 0) return;
 		paths = options.map((step) => {
 			const totals = paths.map(({ total, steps }) => total + legCost(steps.at(-1), step));
@@ -133,10 +149,19 @@ const chooseBetween = (
 ): Choice | undefined => {
 	const [best, ...others] = candidates
 		.flatMap((candidate) => {
-			const point = { lat: candidate.item.lat, lng: candidate.item.lng, offsetMin };
+			const point = waypointOf(candidate, offsetMin);
 			// Timetables are loose, so the very name is still offered against one time.
 			const faults = misfits(neighbours, point, candidate);
 			if (candidate.cost > MOST_OFFERED_COST || faults > Number(candidate.cost < SURE_COST)) return [];
+			// A name that is only alike needs the way to speak for it.
+			const isLoose = candidate.cost >= SURE_COST && !namesItsTown(candidate);
+			if (
+				isLoose &&
+				(candidate.item.town
+					? candidate.isPartOfTyped && candidate.isMisspelt
+					: !isBorneOut(neighbours, point, way))
+			)
+				return [];
 			const score = priceOf(candidate) + legCost(neighbours[0], point) + legCost(point, neighbours[1]);
 			return { candidate, score, faults };
 		})

@@ -3,48 +3,60 @@ import { greatCircleKm, type LatLng } from "../geo";
 import { roundedPlace } from "../routes/typed-place";
 import type { Town } from "../towns";
 import { candidatesFor, placeOf, type Sources } from "./candidates";
-import { type Choice, choosePlaces, type Open, type Waypoint } from "./choose";
+import { type Choice, choosePlaces, namesItsTown, type Open, type Waypoint } from "./choose";
 import { namesOutskirts } from "./name-index";
 import { cityNameAt, NEAR_CITY_KM } from "./stored-stops";
 
-/** A stop this many minutes from another is taken to be in its city. */
-const SAME_CITY_MIN = 75;
+/** Stops that follow each other within this many minutes are taken to be in one city. */
+const SAME_CITY_MIN = 60;
 
 export interface Ends {
 	origin?: Town;
 	destination?: Town;
 }
 
-type Anchor = Waypoint & { city: string };
+type Anchor = Waypoint & { city: string; index: number };
 type Settled = Omit<Located, "isGuess">;
 
-/** Where a stop of no known place probably is: along its leg if it has a time, and otherwise beside a neighbour. */
+/** The longest wait between two of a list's stops, from one index to another. */
+const longestGap = (stops: readonly Unlocated[], one: number, other: number): number => {
+	const times = stops
+		.slice(Math.min(one, other), Math.max(one, other) + 1)
+		.flatMap(({ offsetMin }) => offsetMin ?? []);
+	return Math.max(0, ...times.slice(1).map((time, at) => time - times[at]!));
+};
+
+/** Where a stop of no known place probably is: in the city of the stops that it runs on from, or else along its leg. */
 const guessBetween = (
-	stop: Unlocated,
-	before: Anchor | undefined,
-	after: Anchor | undefined,
+	stops: readonly Unlocated[],
+	index: number,
+	[before, after]: (Anchor | undefined)[],
 ): (LatLng & { city?: string }) | undefined => {
-	const { offsetMin } = stop;
-	if (offsetMin == null || before?.offsetMin == null || after?.offsetMin == null) {
-		const beside = stop.kind === "drop" ? (after ?? before) : (before ?? after);
-		const isFar = offsetMin != null && Math.abs(offsetMin - (beside?.offsetMin ?? offsetMin)) > SAME_CITY_MIN;
-		return beside && { lat: beside.lat, lng: beside.lng, city: isFar ? "" : beside.city };
-	}
+	const { offsetMin, kind } = stops[index]!;
+	const gapTo = (anchor: Anchor): number =>
+		anchor.offsetMin === null && offsetMin != null ? Infinity : longestGap(stops, index, anchor.index);
+	const [beside] = (kind === "drop" ? [after, before] : [before, after])
+		.filter((anchor) => anchor !== undefined)
+		.sort((a, b) => gapTo(a) - gapTo(b) || 0);
+	if (!beside) return undefined;
+	const isInItsCity = gapTo(beside) <= SAME_CITY_MIN || before?.city === after?.city;
+	// A bus crosses a city far more slowly than it covers a long leg, so a share of that leg would overshoot.
+	if (
+		offsetMin == null ||
+		before?.offsetMin == null ||
+		after?.offsetMin == null ||
+		(isInItsCity && before.city !== after.city)
+	)
+		return { lat: beside.lat, lng: beside.lng, city: isInItsCity ? beside.city : "" };
 	const share = Math.min(
 		1,
 		Math.max(0, (offsetMin - before.offsetMin) / (after.offsetMin - before.offsetMin || 1)),
 	);
-	const nearer = share <= 0.5 ? before : after;
-	const isInItsCity =
-		before.city === after.city || Math.abs(offsetMin - (nearer.offsetMin ?? 0)) <= SAME_CITY_MIN;
-	// A bus crosses a city far more slowly than it covers a long leg, so a share of that leg would overshoot.
-	if (isInItsCity && before.city !== after.city)
-		return { lat: nearer.lat, lng: nearer.lng, city: nearer.city };
 	const point = {
 		lat: before.lat + (after.lat - before.lat) * share,
 		lng: before.lng + (after.lng - before.lng) * share,
 	};
-	return { ...roundedPlace(point), city: isInItsCity ? nearer.city : undefined };
+	return { ...roundedPlace(point), city: isInItsCity ? beside.city : undefined };
 };
 
 /**
@@ -103,22 +115,27 @@ export const locateStops = (
 	const anchors = stops.map((stop, index): Anchor | undefined => {
 		const around = [settled.slice(0, index).findLast(Boolean), settled.slice(index + 1).find(Boolean)];
 		if (!settled[index] && around.every((other) => other && other.city === stop.city)) return undefined;
-		const { item, isPartOfTyped } = choices[index]?.candidate ?? {};
+		const candidate = choices[index]?.candidate;
 		const town =
 			namedCity(stop) ??
 			endOf(index) ??
-			(isPartOfTyped && item?.town && item.obscurity < 0 ? item.town : undefined);
+			(candidate && namesItsTown(candidate) ? candidate.item.town : undefined);
 		const place =
 			settled[index] ??
 			(town && { ...town, city: gazetteer.towns.cityOf(town, endTowns)?.name ?? town.name });
-		return place && { lat: place.lat, lng: place.lng, city: place.city, offsetMin: stop.offsetMin ?? null };
+		return (
+			place && { lat: place.lat, lng: place.lng, city: place.city, index, offsetMin: stop.offsetMin ?? null }
+		);
 	});
 	return stops.map((stop, index) => {
 		const known = settled[index];
 		if (known) return { ...known, isGuess: false };
 		const guess =
 			anchors[index] ??
-			guessBetween(stop, anchors.slice(0, index).findLast(Boolean), anchors.slice(index + 1).find(Boolean));
+			guessBetween(stops, index, [
+				anchors.slice(0, index).findLast(Boolean),
+				anchors.slice(index + 1).find(Boolean),
+			]);
 		const { lat, lng } = guess ?? fallback;
 		const city =
 			stop.city || (guess ? (guess.city ?? cityNameAt(gazetteer.towns, { lat, lng }, endTowns)) : "");

@@ -32,7 +32,7 @@ const SPOT_WORDS = new Set([
 ]);
 /** Words that so many names share that a match of them alone means nothing. */
 const COMMON_WORDS = new Set(
-	"nagar road cross main colony layout city town college school hospital theatre hotel temple kovil mandir church market park petrol bunk pump feet new old east west travels".split(
+	"nagar road cross main colony layout city town college school hospital theatre hotel temple kovil mandir church market park petrol bunk pump feet new old east west travels dhaba garage".split(
 		" ",
 	),
 );

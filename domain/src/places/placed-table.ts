@@ -5,6 +5,8 @@ import type { Sources } from "./candidates";
 import { type Ends, locateStops } from "./locate";
 import { townNamed } from "./stored-stops";
 
+const LARGE_CITY = 400_000;
+
 /** An imported table with each row's city, the places that are sure, and an offer for each of the rest. */
 export const withPlaces = (sources: Sources, table: StopTable, ends: Ends): StopTable => {
 	const rows = table.stops.map((row) => ({ ...row, name: row.name.slice(0, 100) }));
@@ -13,7 +15,8 @@ export const withPlaces = (sources: Sources, table: StopTable, ends: Ends): Stop
 	const cities = located.map(({ city }) => city);
 	const townOf = (stop: Located | undefined): TownMatch | null => {
 		const town = stop && townNamed(sources.gazetteer.towns, stop);
-		return town ? townSchema.parse(town) : null;
+		// An unknown stop beside a small town is as likely to be in the city before it.
+		return town && (!stop.isGuess || town.population >= LARGE_CITY) ? townSchema.parse(town) : null;
 	};
 	return {
 		...table,

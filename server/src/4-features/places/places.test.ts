@@ -120,6 +120,21 @@ test("a doubtful name is offered and not taken, and an unknown one stays in its 
 	expect(greatCircleKm(located.stops[1]!, located.stops[0]!)).toBeLessThan(3);
 });
 
+test.each([
+	[
+		"Majestic\nHebbal\nAnantapur\nKurnool Bellary Chowrasta\nJadcherla\nMGBS",
+		"Bengaluru Bengaluru Anantapur Kurnool Jadcherla Hyderabad",
+	],
+	[
+		"Borivali 19:00\nAndheri 19:30\nSion 20:15\nKalamboli 21:10\nLonavala 22:45\nKatraj 00:30\nSatara 02:30",
+		"Mumbai Mumbai Mumbai Mumbai Lonavala Pune Satara",
+	],
+	["Madurai 21:00\nGandhi Nagar 21:10\nDindigul 22:30", "Madurai Madurai Dindigul"],
+	["Delhi\nHyderabad", "Delhi Hyderabad"],
+])("the stops %j are in %s, whatever namesakes lie elsewhere", async (list, cities) => {
+	expect((await parse(list)).stops.map(({ city }) => city).join(" ")).toBe(cities);
+});
+
 test("plus codes in a table are read, and a short one without its town is named", async () => {
 	const { stops, problems } = await parse("Stop,Pin\nA,7J4VWJF8+2X\nB,WJF8+2X Bengaluru\nC,WJF8+2X");
 	expect(stops.map(({ lat, lng }) => `${lat?.toFixed(4)} ${lng?.toFixed(4)}`).slice(0, 2)).toEqual(
