@@ -15,6 +15,7 @@ export const deletionSchema = z.object({
 			id,
 			origin: z.string(),
 			destination: z.string(),
+			nickname: z.string(),
 			departAt: instant,
 			seatsSold: z.number(),
 			willBeCancelled: z.boolean(),

@@ -40,7 +40,7 @@ const marketSchema = z.object({
 });
 export type Market = z.infer<typeof marketSchema>;
 
-const routeNames = { routeId: id, origin: z.string(), destination: z.string() };
+const routeNames = { routeId: id, origin: z.string(), destination: z.string(), nickname: z.string() };
 
 const benchmarkSchema = z.object({
 	id,

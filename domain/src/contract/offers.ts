@@ -91,6 +91,7 @@ const tripFields = {
 	tripId: id,
 	origin: z.string(),
 	destination: z.string(),
+	nickname: z.string(),
 	departAt: instant,
 	seats: z.number(),
 	seatsSold: z.number(),

@@ -36,6 +36,7 @@ export const reviewSchema = z.object({
 	routeId: id,
 	origin: z.string(),
 	destination: z.string(),
+	nickname: z.string(),
 	departAt: instant,
 	rating: z.number(),
 	comment: z.string(),

@@ -101,6 +101,7 @@ const liveTripSchema = statusSchema.extend({
 	routeId: id,
 	origin: z.string(),
 	destination: z.string(),
+	nickname: z.string(),
 	busId: id,
 	busName: z.string(),
 	regNo: z.string(),

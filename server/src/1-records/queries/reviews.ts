@@ -15,6 +15,7 @@ export const selectReviews = (db: Db) =>
 			review: reviews,
 			origin: routePlans.origin,
 			destination: routePlans.destination,
+			nickname: routePlans.nickname,
 			departAt: trips.departAt,
 		})
 		.from(reviews)

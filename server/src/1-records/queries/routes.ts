@@ -79,12 +79,17 @@ export const routeDetail = async (db: Db, stored: RouteWithPlan): Promise<RouteD
 	returnRouteId: await findReturn(db, stored.route),
 });
 
-export type RouteNames = Map<string, { origin: string; destination: string }>;
+export type RouteNames = Map<string, { origin: string; destination: string; nickname: string }>;
 
 export const readRouteNames = async (db: Db, routeIds: string[]): Promise<RouteNames> => {
 	if (routeIds.length === 0) return new Map();
 	const rows = await db
-		.select({ id: routes.id, origin: routes.origin, destination: routes.destination })
+		.select({
+			id: routes.id,
+			origin: routes.origin,
+			destination: routes.destination,
+			nickname: routes.nickname,
+		})
 		.from(routes)
 		.where(sql`${routes.id} = any(${uuidArray([...new Set(routeIds)])})`);
 	return new Map(rows.map(({ id, ...names }) => [id, names]));

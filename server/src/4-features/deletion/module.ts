@@ -29,6 +29,7 @@ const readDeletion = async (db: Db, actor: MemberActor, now: Instant): Promise<D
 			id: trips.id,
 			origin: routePlans.origin,
 			destination: routePlans.destination,
+			nickname: routePlans.nickname,
 			departAt: trips.departAt,
 			seatsSold: trips.seatsSold,
 		})

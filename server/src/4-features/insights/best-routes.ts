@@ -36,7 +36,7 @@ const ORDERS: Record<Ranking, Order> = {
 };
 
 const weekdaysOf = (
-	{ key, planIds, routeId, origin, destination }: RouteVersion,
+	{ key, planIds, routeId, origin, destination, nickname }: RouteVersion,
 	byPlanAndWeekday: TripSums<keyof TripTakings>[],
 ): BestRoute[] => {
 	const own = byPlanAndWeekday.filter(({ keys: [planId = ""] }) => planIds.includes(planId));
@@ -44,7 +44,16 @@ const weekdaysOf = (
 		const takings = addTakings(own.filter(({ keys }) => Number(keys[1]) === weekday));
 		if (takings.trips < MIN_BEST_ROUTE_TRIPS) return [];
 		const hint = pricingHint(takings, weekday);
-		return { id: `${key}:${weekday}`, routeId, origin, destination, weekday, ...figuresView(takings), hint };
+		return {
+			id: `${key}:${weekday}`,
+			routeId,
+			origin,
+			destination,
+			nickname,
+			weekday,
+			...figuresView(takings),
+			hint,
+		};
 	});
 };
 

@@ -36,7 +36,11 @@ const readHistory = async (
 	const rows = await db
 		.select({
 			entry: offerSwitches,
-			names: { origin: routePlans.origin, destination: routePlans.destination },
+			names: {
+				origin: routePlans.origin,
+				destination: routePlans.destination,
+				nickname: routePlans.nickname,
+			},
 			departAt: trips.departAt,
 		})
 		.from(offerSwitches)

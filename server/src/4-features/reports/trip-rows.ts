@@ -34,6 +34,7 @@ export const tripRows = async (request: ReportRequest): Promise<Rows> => {
 			baseFare: trips.baseFare,
 			origin: routePlans.origin,
 			destination: routePlans.destination,
+			nickname: routePlans.nickname,
 			distanceKm: routePlans.distanceKm,
 			regNo: trips.regNo,
 			bus: trips.busName,

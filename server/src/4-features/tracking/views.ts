@@ -56,7 +56,7 @@ const statusView = ({ trip, tracked, status }: WatchedTrip): TripStatus => {
 };
 
 export const liveView = (watched: WatchedTrip): LiveTrip => {
-	const { trip, origin, destination, busId, busName, regNo, driverName } = watched;
+	const { trip, origin, destination, nickname, busId, busName, regNo, driverName } = watched;
 	const { latest } = watched.tracked.track.filter;
 	return {
 		...statusView(watched),
@@ -64,6 +64,7 @@ export const liveView = (watched: WatchedTrip): LiveTrip => {
 		routeId: trip.routeId,
 		origin,
 		destination,
+		nickname,
 		busId,
 		busName,
 		regNo,

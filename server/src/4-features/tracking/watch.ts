@@ -55,6 +55,7 @@ const selectNamed = (db: Db, which: SQL | undefined) =>
 			regNo: trips.regNo,
 			origin: routePlans.origin,
 			destination: routePlans.destination,
+			nickname: routePlans.nickname,
 			driverName: memberName,
 		})
 		.from(trips)

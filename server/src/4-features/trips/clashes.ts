@@ -29,6 +29,7 @@ const openDuties = (db: Db, which: SQL | undefined): Promise<NamedDuty[]> =>
 			arriveAt: trips.arriveAt,
 			origin: routePlans.origin,
 			destination: routePlans.destination,
+			nickname: routePlans.nickname,
 		})
 		.from(trips)
 		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
