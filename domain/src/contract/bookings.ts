@@ -73,6 +73,7 @@ export const bookingSchema = z.object({
 	tripId: id,
 	origin: z.string(),
 	destination: z.string(),
+	nickname: z.string(),
 	departAt: instant,
 	externalRef: z.string().nullable(),
 	seats: z.number(),

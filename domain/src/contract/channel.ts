@@ -39,6 +39,7 @@ export const channelTripSchema = tripSchema
 	.omit({
 		driverMemberId: true,
 		driverName: true,
+		needsDriver: true,
 		seriesId: true,
 		untracked: true,
 		fareSetByHand: true,

@@ -18,6 +18,7 @@ export const NOTICE_KINDS = [
 	"new_review",
 	"budget_spent",
 	"nearly_full",
+	"no_driver",
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
@@ -36,6 +37,7 @@ const AUDIENCE: Record<NoticeKind, readonly Role[]> = {
 	new_review: OFFICE,
 	budget_spent: ADMIN,
 	nearly_full: OFFICE,
+	no_driver: OFFICE,
 };
 
 export const noticeKindsFor = (role: Role): NoticeKind[] =>

@@ -5,7 +5,7 @@ import { RESOURCES } from "../trips/overlaps";
 import { MAX_REPEAT_DAYS, repeatProblem } from "../trips/schedule";
 import { BUS_TYPES } from "./buses";
 import { endpoint, EVERY_ROLE, OFFICE } from "./endpoint";
-import { day, editFields, fare, id, instant, recordFields, weekdays } from "./fields";
+import { day, editFields, fare, id, instant, queryFlag, recordFields, weekdays } from "./fields";
 import { listOf, pageOf, pageQuery } from "./paging";
 import { routeLabel, stopSchema } from "./routes";
 
@@ -78,6 +78,7 @@ export const tripSchema = z.object({
 	routeId: id,
 	origin: z.string(),
 	destination: z.string(),
+	nickname: z.string(),
 	busId: id,
 	busName: z.string(),
 	regNo: z.string(),
@@ -85,6 +86,9 @@ export const tripSchema = z.object({
 	ac: z.boolean(),
 	driverMemberId: id.nullable(),
 	driverName: z.string().nullable(),
+	needsDriver: z
+		.boolean()
+		.describe("It is scheduled or running, and has no driver or one who may no longer drive"),
 	seriesId: id.nullable(),
 	departAt: instant,
 	arriveAt: instant,
@@ -120,6 +124,7 @@ const tripFilter = pageQuery.extend({
 	routeId: id.optional(),
 	busId: id.optional(),
 	driverMemberId: id.optional(),
+	needsDriver: queryFlag.optional().describe("True keeps only the trips that need one"),
 	scope: z
 		.enum(["ahead", "upcoming", "driver"])
 		.optional()

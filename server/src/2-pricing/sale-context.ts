@@ -14,6 +14,7 @@ export interface SaleContext {
 	trip: TripRow;
 	origin: string;
 	destination: string;
+	nickname: string;
 	stops: Stop[];
 	current: CurrentOffers;
 	deletionRequestedAt: Instant | null;
@@ -24,6 +25,7 @@ const statementOf = oncePer((db: Db) =>
 		.select({
 			origin: routePlans.origin,
 			destination: routePlans.destination,
+			nickname: routePlans.nickname,
 			stops: routePlans.stops,
 			deletionRequestedAt: operators.deletionRequestedAt,
 			version: offerVersions.version,

@@ -84,6 +84,12 @@ export const NOTICE_LOOKS: Record<NoticeKind, { title: string; when: string; ico
 		icon: "megaphone-outline",
 		tone: "primary",
 	},
+	no_driver: {
+		title: "No driver",
+		when: "Trips lose their driver, who has left or changed role",
+		icon: "person-remove-outline",
+		tone: "danger",
+	},
 	nearly_full: {
 		title: "Nearly full",
 		when: `A coming trip is ${NEARLY_FULL_PCT}% sold`,

@@ -49,8 +49,8 @@ export const TripCard = ({ trip, hideDay, onPress, children }: TripCardProps): R
 			</Row>
 			<Text variant="caption" tone="hint">
 				{`${trip.busName} · ${trip.regNo} · `}
-				<Text variant="caption" tone={trip.driverName || trip.state !== "scheduled" ? "hint" : "warning"}>
-					{trip.driverName ?? "No driver"}
+				<Text variant="caption" tone={trip.needsDriver ? "warning" : "hint"}>
+					{(!trip.needsDriver && trip.driverName) || "No driver"}
 				</Text>
 			</Text>
 		</Stack>

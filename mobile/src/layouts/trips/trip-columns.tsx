@@ -13,7 +13,7 @@ import { Text } from "@/components/text.component";
 import { tripHours, TripStateTag } from "./trip-card.component";
 
 const driverOf = (trip: Trip): ReactNode =>
-	!trip.driverName && trip.state === "scheduled" ? (
+	trip.needsDriver ? (
 		<Text variant="caption" tone="warning">
 			No driver
 		</Text>

@@ -9,6 +9,9 @@ import { type MemberRow, members } from "../tables/members";
 /** `memberLabel` in SQL, for joins. */
 export const memberName = sql<string | null>`coalesce(nullif(${members.name}, ''), ${members.email})`;
 
+/** Written out, so that it can go in a prepared statement. */
+export const mayDrive = sql`members.role = 'driver' and members.status <> 'removed'`;
+
 export const readMemberName = async (db: Db, id: string): Promise<string | null> =>
 	only(await db.select({ name: memberName }).from(members).where(eq(members.id, id))).name;
 

@@ -9,8 +9,8 @@ import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import { members } from "../tables/members";
 import { routePlans } from "../tables/routes";
-import { trips } from "../tables/trips";
-import { memberName } from "./members";
+import { isOpenTrip, trips } from "../tables/trips";
+import { mayDrive, memberName } from "./members";
 
 /** A trip as the database sends it: ready for the wire, but for its money and occupancy. */
 type StoredTrip = Omit<Trip, "occupancyPct" | "fareOnSale"> & SteppedTrip & { revenue: Paise };
@@ -26,6 +26,7 @@ const FIELDS: Record<keyof StoredTrip, SQLWrapper> = {
 	routeId: trips.routeId,
 	origin: routePlans.origin,
 	destination: routePlans.destination,
+	nickname: routePlans.nickname,
 	busId: trips.busId,
 	busName: trips.busName,
 	regNo: trips.regNo,
@@ -33,6 +34,7 @@ const FIELDS: Record<keyof StoredTrip, SQLWrapper> = {
 	ac: trips.ac,
 	driverMemberId: trips.driverMemberId,
 	driverName: memberName,
+	needsDriver: sql`${isOpenTrip} and (${mayDrive}) is not true`,
 	seriesId: trips.seriesId,
 	departAt: iso(trips.departAt),
 	arriveAt: iso(trips.arriveAt),

@@ -116,7 +116,7 @@ export const recordSale = async (
 		return repeated ? undefined : { sell: await bookingFor(db, context, sale, seller, now) };
 	});
 	if (repeated) return repeated;
-	const { origin, destination, trip } = context;
+	const { origin, destination, nickname, trip } = context;
 	const memberName = seller.channel === "counter" ? await readMemberName(db, seller.soldByMemberId) : null;
 	const booking = only(sold);
 	return {
@@ -124,6 +124,7 @@ export const recordSale = async (
 		...(await recordPassenger(db, booking, sale)),
 		origin,
 		destination,
+		nickname,
 		departAt: trip.departAt,
 		memberName,
 	};

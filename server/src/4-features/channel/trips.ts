@@ -54,6 +54,7 @@ const loadTrips = async (db: Db, actor: ChannelActor, which: SQL, now: Instant):
 		const {
 			driverMemberId,
 			driverName,
+			needsDriver,
 			seriesId,
 			untracked,
 			fareSetByHand,

@@ -28,7 +28,10 @@ export const isAloneInEmptyCompany = async (db: Db, member: MemberRow): Promise<
 export const isLiveKeyOf = (member: MemberRow): SQL | undefined =>
 	and(ownedBy(channelKeys, member), eq(channelKeys.madeByMemberId, member.id), isLiveKey);
 
-export const readDuties = async (db: Db, member: MemberRow): Promise<Duties> => {
+export const readTripsOf = async (
+	db: Db,
+	member: MemberRow,
+): Promise<Pick<Duties, "tripCount" | "trips">> => {
 	const isTheirs = and(eq(trips.driverMemberId, member.id), isOpenTrip);
 	const { origin, destination, nickname } = routePlans;
 	const first = await db
@@ -38,7 +41,6 @@ export const readDuties = async (db: Db, member: MemberRow): Promise<Duties> => 
 		.where(isTheirs)
 		.orderBy(desc(isRunningTrip), trips.departAt)
 		.limit(MAX_LISTED_DUTIES);
-	const keys = await db.select().from(channelKeys).where(isLiveKeyOf(member)).orderBy(channelKeys.id);
 	return {
 		tripCount: await db.$count(trips, isTheirs),
 		trips: first.map((trip) => ({
@@ -46,6 +48,13 @@ export const readDuties = async (db: Db, member: MemberRow): Promise<Duties> => 
 			label: tripLabel(trip),
 			isRunning: trip.state === "in_progress",
 		})),
+	};
+};
+
+export const readDuties = async (db: Db, member: MemberRow): Promise<Duties> => {
+	const keys = await db.select().from(channelKeys).where(isLiveKeyOf(member)).orderBy(channelKeys.id);
+	return {
+		...(await readTripsOf(db, member)),
 		keys: keys.map(({ id, name, lastUsedAt }) => ({ id, name, lastUsedAt: toIsoOrNull(lastUsedAt) })),
 		isLastAdmin: await isLastAdmin(db, member),
 		isAlone: await isAloneInEmptyCompany(db, member),

@@ -2,6 +2,7 @@ import { DAY, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
+import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { describeLostTrips } from "@bus-console/domain/members";
 import { expect, test } from "vitest";
@@ -118,6 +119,32 @@ test("a driver's duties name the running trip first, and count those beyond the 
 		"• Bengaluru – Hyderabad, Thu 11 Mar, 21:30",
 		"and 2 later ones.",
 	]);
+});
+
+test("trips that lose their driver are flagged, on the road too, and the office is told once", async () => {
+	const { admin, addMember, addTrip } = await server.newCompany();
+	const [driver, relief] = [await addMember("driver"), await addMember("driver")];
+	const running = await addTrip({ driverMemberId: driver.member.id, departAt: "2027-03-10T10:30:00+05:30" });
+	const later = await addTrip({ driverMemberId: driver.member.id, departAt: "2027-03-12T10:30:00+05:30" });
+	await driver.call(tripEndpoints.start, { id: running.id, body: {} });
+	const flagged = async () => (await admin.call(tripEndpoints.list, { query: { needsDriver: true } })).items;
+	expect([later.needsDriver, await flagged()]).toEqual([false, []]);
+
+	await admin.call(memberEndpoints.update, { id: driver.member.id, body: { role: "staff" } });
+	await driver.call(memberEndpoints.leave);
+	expect(await flagged()).toMatchObject([
+		{ id: running.id, needsDriver: true, driverMemberId: driver.member.id },
+		{ id: later.id, needsDriver: true, driverMemberId: null },
+	]);
+	expect((await admin.call(noticeEndpoints.list)).items).toMatchObject([
+		{
+			kind: "no_driver",
+			message: "2 trips have lost their driver, starting with Bengaluru – Hyderabad, Wed 10 Mar, 10:30.",
+		},
+	]);
+	await admin.call(tripEndpoints.update, { id: running.id, body: { driverMemberId: relief.member.id } });
+	await admin.call(tripEndpoints.cancel, { id: later.id, body: {} });
+	expect(await flagged()).toEqual([]);
 });
 
 test("inviting a pending address again keeps its name, and its role if asked to", async () => {

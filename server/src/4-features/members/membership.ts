@@ -3,15 +3,17 @@ import type { Account } from "@bus-console/domain/contract/auth";
 import { LAST_ADMIN_MESSAGE } from "@bus-console/domain/members";
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
 
+import { newId } from "../../platform/database/columns";
 import { type Db, lockNamed } from "../../platform/database/database";
 import { edited, touched } from "../../platform/database/records";
 import { conflict, invalid } from "../../platform/errors";
+import { raiseNotices } from "../../1-records/queries/notices";
 import { isScheduledTrip } from "../../1-records/queries/trips";
 import { type MemberRow, members } from "../../1-records/tables/members";
 import { operators } from "../../1-records/tables/operators";
 import { trips } from "../../1-records/tables/trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
-import { isAloneInEmptyCompany, isLastAdmin } from "./duties";
+import { isAloneInEmptyCompany, isLastAdmin, readTripsOf } from "./duties";
 
 export const lockUser = (db: Db, userId: string): Promise<void> => lockNamed(db, `user:${userId}`);
 
@@ -62,13 +64,32 @@ export const refuseLosingLastAdmin = async (db: Db, member: MemberRow): Promise<
 	if (await isLastAdmin(db, member)) throw conflict("last_admin", LAST_ADMIN_MESSAGE);
 };
 
-/** Takes a member off the trips that have not started. */
-export const unassignDriver = async (
-	db: Db,
-	member: { id: string },
-	now: Instant,
-	by?: string,
-): Promise<void> => {
+/** Takes a member off the trips that have not started, and tells the office of those and of any on the road. */
+export const unassignDriver = async (db: Db, member: MemberRow, now: Instant, by?: string): Promise<void> => {
+	if (member.role !== "driver" || member.status === "removed") return;
+	const {
+		tripCount,
+		trips: [first],
+	} = await readTripsOf(db, member);
+	if (!first) return;
+	// It leaves out the person's name, which may be about to be erased.
+	const message =
+		tripCount === 1
+			? `${first.label} has lost its driver.`
+			: `${tripCount} trips have lost their driver, starting with ${first.label}.`;
+	await raiseNotices(
+		db,
+		[
+			{
+				operatorId: member.operatorId,
+				kind: "no_driver",
+				key: `no_driver:${newId()}`,
+				message,
+				tripId: first.id,
+			},
+		],
+		now,
+	);
 	const isTheirs = and(eq(trips.driverMemberId, member.id), isScheduledTrip);
 	await changeTrips(db, isTheirs, { now, by }, toEach({ set: { driverMemberId: null } }));
 };

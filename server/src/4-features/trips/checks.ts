@@ -1,12 +1,13 @@
 import { dayOf, formatDay, type Instant } from "@bus-console/domain/calendar";
 import { purgeTime } from "@bus-console/domain/deletion";
-import { and, eq, ne } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { type Db, only } from "../../platform/database/database";
 import { referencedRows } from "../../platform/database/tenancy";
 import { type ApiError, forbidden, invalid } from "../../platform/errors";
 import { readOperator } from "../../1-records/queries/operators";
+import { mayDrive } from "../../1-records/queries/members";
 import { buses, type BusRow } from "../../1-records/tables/buses";
 import { members } from "../../1-records/tables/members";
 import { type RouteRow, routes } from "../../1-records/tables/routes";
@@ -32,8 +33,6 @@ export const usableRoute = async (db: Db, actor: MemberActor, routeId: string): 
 			usable: eq(routes.archived, false),
 		}),
 	);
-
-export const mayDrive = and(eq(members.role, "driver"), ne(members.status, "removed"));
 
 export const requireOwnDriver = async (
 	db: Db,

@@ -18,8 +18,9 @@ import { z } from "zod";
 import type { MemberActor } from "../../platform/access/actors";
 import { type Db, oncePer } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
+import { mayDrive } from "../../1-records/queries/members";
 import { selectTrips, tripView } from "../../1-records/queries/trip-view";
-import { isOpenTrip, trips } from "../../1-records/tables/trips";
+import { isOpenTrip, isOpenTripOfFleet, trips } from "../../1-records/tables/trips";
 
 const USUAL_SIZE = pageQuery.parse({}).limit;
 const DRIVER_LOOKS_AHEAD = 12 * HOUR;
@@ -43,6 +44,7 @@ const FILTERS = {
 	routeId: sql`${trips.routeId} = ${param("routeId")}`,
 	busId: sql`${trips.busId} = ${param("busId")}`,
 	driverId: sql`${trips.driverMemberId} = ${param("driverId")}`,
+	needsDriver: sql`${isOpenTripOfFleet} and not exists (select from members where id = ${trips.driverMemberId} and ${mayDrive})`,
 	from: sql`${trips.departAt} >= ${param("from")}`,
 	before: sql`${trips.departAt} < ${param("before")}`,
 	updatedSince: sql`${trips.updatedAt} >= ${param("updatedSince")}`,
@@ -124,6 +126,7 @@ export const listTrips = async (
 		routeId: query.routeId,
 		busId: query.busId,
 		driverId: actor.role === "driver" || scope === "driver" ? actor.memberId : query.driverMemberId,
+		needsDriver: query.needsDriver ? "true" : undefined,
 		from: from && toIso(startOfDay(from)),
 		before: to && toIso(startOfDay(addDays(to, 1))),
 		updatedSince: query.updatedSince,

@@ -14,6 +14,7 @@ import type { MemberActor } from "../../platform/access/actors";
 import { type Db, only } from "../../platform/database/database";
 import { lockOperator } from "../../platform/database/tenancy";
 import { type ApiError, conflict } from "../../platform/errors";
+import { mayDrive } from "../../1-records/queries/members";
 import { readPlan, readRoute } from "../../1-records/queries/routes";
 import { busOnTrip, planOnTrip, readTickets } from "../../1-records/queries/trips";
 import { buses, type BusRow } from "../../1-records/tables/buses";
@@ -22,7 +23,6 @@ import type { TripRow } from "../../1-records/tables/trips";
 import { changeTrip, changeTrips, toEach, type TripFields } from "../../3-trip-changes/change-trips";
 import type { LockedTrip } from "../../3-trip-changes/locked-trips";
 import { discardTrack } from "../tracking/discard";
-import { mayDrive } from "./checks";
 import { refuseOverlaps } from "./clashes";
 
 const busOf = async (db: Db, trip: TripRow): Promise<BusRow> =>
