@@ -1,4 +1,4 @@
-import { DAY, toIso } from "@bus-console/domain/calendar";
+import { DAY, dayOf, toIso } from "@bus-console/domain/calendar";
 import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { standInEndpoints } from "@bus-console/domain/contract/stand-in";
 
@@ -14,6 +14,7 @@ test("a cell of the planner opens its trip, its day's fare, and a new offer for 
 	await open(company.admin, "/planner");
 	await expect(words(page, "No trips on sale in the next 14 days")).toBeVisible();
 	const trip = await company.addTrip({ departAt: toIso(Date.now() + 3 * DAY) });
+	const day = dayOf(Date.parse(trip.departAt));
 	await company.sell(trip, 4);
 	await page.reload();
 	const choose = async (action: RegExp) => {
@@ -32,7 +33,7 @@ test("a cell of the planner opens its trip, its day's fare, and a new offer for 
 	await button(page, "Save offer").click();
 	await expect(button(page, "Pause")).toBeVisible();
 	expect((await company.admin.call(offerEndpoints.list)).items).toMatchObject([
-		{ routeIds: [trip.routeId], validFrom: trip.travelDate, validTo: trip.travelDate },
+		{ routeIds: [trip.routeId], validFrom: day, validTo: day },
 	]);
 	await button(page, "Back").click();
 	await expect(button(page, /₹900, 4 of 40 sold, Festival$/)).toBeVisible();
