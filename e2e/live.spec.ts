@@ -1,7 +1,9 @@
 import { MINUTE, toIso } from "@bus-console/domain/calendar";
 import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { noticeEmailEndpoints } from "@bus-console/domain/contract/notice-emails";
 import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 
@@ -114,6 +116,8 @@ test("a new notice flashes and opens its subject, an old one waits in the list, 
 	await expect(page.getByRole("button", { name: /Unread/ })).toHaveCount(0);
 
 	await button(page, "Choose notices").click();
+	await page.getByRole("switch", { name: "Email me urgent alerts" }).click();
+	await expect.poll(() => company.admin.call(noticeEmailEndpoints.read)).toEqual({ isOn: true });
 	await page.getByRole("switch", { name: "New review" }).click();
 	await expect(page.getByRole("switch", { name: "New review" })).not.toBeChecked();
 	await expect.poll(async () => (await company.admin.call(noticeEndpoints.list)).items).toEqual([]);
@@ -216,4 +220,52 @@ test("a lower limit makes a speeding bus, whose arrival asks for End, and whose 
 	await expect(marker(page, "Speeding")).toHaveCount(1);
 	await page.getByRole("button", { name: /The bus .* km\/h/ }).click();
 	await expect(slider).toHaveAttribute("aria-valuetext", /5\d km\/h/);
+});
+
+test("three trips teach a route its road, and the place where they really halt is one press away", async ({
+	page,
+	company,
+	open,
+}) => {
+	const stops = [
+		STOPS[0],
+		{ ...STOPS[1], name: "Yelahanka", lng: 77.62, approximate: true },
+		{ ...STOPS[2], lat: 13.2, offsetMin: 25 },
+	];
+	const route = await company.addRoute({ stops, distanceKm: 30, durationMin: 25 });
+	const finishTrip = async () => {
+		const departAt = Date.now() + MINUTE;
+		const { id } = await company.addTrip({ routeId: route.id, departAt: toIso(departAt) });
+		const startedAt = departAt - 32 * MINUTE;
+		await company.admin.call(tripEndpoints.start, { id, body: { at: toIso(startedAt) } });
+		// It stands for five minutes half way, and again at the end.
+		const positions = Array.from({ length: 31 }, (_, minute) => ({
+			lat: 13 + (Math.min(10, minute) + Math.min(10, Math.max(0, minute - 15))) / 100,
+			lng: 77.6,
+			recordedAt: toIso(startedAt + minute * MINUTE),
+		}));
+		await company.admin.call(trackingEndpoints.report, { id, body: { positions } });
+		await company.admin.call(tripEndpoints.end, { id, body: {} });
+	};
+	await finishTrip();
+	await open(company.admin, `/routes/${route.id}`);
+	await expect(words(page, "Learning this road: 1 of 3 trips")).toBeVisible();
+
+	await finishTrip();
+	await finishTrip();
+	await company.addTrip({ routeId: route.id });
+	await page.reload();
+	await expect(page.locator(".map-line-route")).toHaveCount(1);
+	await page.getByRole("button", { name: /Yelahanka.*3 trips halted 2.2 km from its pin/ }).click();
+	await button(page, "Move the stop there").click();
+	await button(page, "Save changes").click();
+	await expect(words(page, "Yelahanka moved")).toBeVisible();
+	await expect(words(page, "from its pin")).toHaveCount(0);
+	await button(page, "Use 22 km").click();
+	await button(page, "Save changes").click();
+	await expect(words(page, "Distance saved")).toBeVisible();
+	expect(await company.admin.call(routeEndpoints.read, { id: route.id })).toMatchObject({
+		distanceKm: 22,
+		stops: [{}, { name: "Yelahanka", lat: 13.1, lng: 77.6, approximate: false }, {}],
+	});
 });

@@ -62,7 +62,7 @@ export const HOME_VIEW: LatLng[] = [
 
 export const FIT_PADDING = 48;
 
-const KIND_RANKS = { stop: 0, bus: 4, pin: 16 };
+const KIND_RANKS = { event: -4, stop: 0, bus: 4, pin: 16 };
 const TONE_RANKS = { basic: 0, primary: 1, success: 2, warning: 2, danger: 3 };
 
 /** A higher rank is drawn on top, and keeps its name where names would overlap. */

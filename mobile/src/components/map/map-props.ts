@@ -7,8 +7,8 @@ export interface MapMarker extends LatLng {
 	id: string;
 	/** Always drawn as text. */
 	label: string;
-	/** A pin is the point that is being placed, and the only kind that can be dragged. */
-	kind: "bus" | "stop" | "pin";
+	/** A pin is the point that is being placed, and the only kind that can be dragged. An event is square. */
+	kind: "bus" | "stop" | "event" | "pin";
 	/** Primary unless given. By custom the first stop is success, the last danger, and a passed one basic. */
 	tone?: Tone;
 	isSelected?: boolean;

@@ -1,6 +1,7 @@
 import { formatClockFrom, formatDuration, type Instant } from "@bus-console/domain/calendar";
 import type { DrivingLog, LogEntry, TripFigures } from "@bus-console/domain/contract/tracking";
-import { formatDelay, minutesBetween } from "@bus-console/domain/live/wording";
+import { formatDelay } from "@bus-console/domain/live/wording";
+import { toMinutes } from "@bus-console/domain/tracking/status";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
@@ -21,7 +22,7 @@ export const lookOfEntry = ({
 	isAlert,
 }: LogEntry): { title: string; icon: IconName; tone: Tone } => {
 	if (kind !== "halt") return { ...NOTICE_LOOKS[kind], ...(!isAlert && { tone: "basic" }) };
-	const title = to ? `Halt, ${formatDuration(minutesBetween(from, to))}` : "Halt";
+	const title = to ? `Halt, ${formatDuration(toMinutes(Date.parse(to) - Date.parse(from)))}` : "Halt";
 	return { title, icon: "pause", tone: "basic" };
 };
 

@@ -53,10 +53,10 @@ export const markersOfLog = (entries: readonly LogEntry[]): MapMarker[] =>
 		const { title, tone } = lookOfEntry(entry);
 		return lat === null || lng === null
 			? []
-			: [{ id: `log ${index}`, kind: "stop", lat, lng, label: title, tone }];
+			: [{ id: `log ${index}`, kind: "event", lat, lng, label: title, tone }];
 	});
 
-const FOLLOW_KM = { least: 2, most: 25 };
+const FOLLOW_KM = { least: 2, most: 15 };
 
 /** A running bus, with room for its next stop if that is near: streets in a city, and towns on a highway. */
 export const busToFollow = ({ state, position, stops, nextStop }: TripProgress): MapViewProps["follow"] => {

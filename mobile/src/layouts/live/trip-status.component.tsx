@@ -32,23 +32,28 @@ export const toneOfTrip = ({ problems: [worst], motion }: TripStatus): Tone =>
 interface TripTagsProps {
 	status: TripStatus & { speedKmh?: number | null };
 	now: string;
+	/** Leaves out what is going well. */
+	onlyProblems?: boolean;
 }
 
-export const TripTags = ({ status, now }: TripTagsProps): ReactElement => {
+export const TripTags = ({ status, now, onlyProblems }: TripTagsProps): ReactElement => {
 	const { problems, delayMin, missedStops } = status;
 	// A phone that has sent nothing since Start is lost too.
 	const motion = status.signalLost ? "signal_lost" : status.motion;
 	const motionProblem = problems.find((problem) => problem === "not_started" || problem === "signal_lost");
 	const isLate = problems.includes("late");
 	// With no fresh position, "On time" would be a guess.
-	const showsDelay = isLate || motion === "moving" || motion === "stopped" || motion === "arrived";
+	const showsDelay = isLate || (!onlyProblems && ["moving", "stopped", "arrived"].includes(motion));
+	const showsMotion = !onlyProblems || motionProblem !== undefined || motion === "arrived";
 	return (
 		<Row wrap gap={6}>
-			<Tag
-				label={formatMotion({ ...status, motion }, now)}
-				{...MOTION_LOOKS[motion]}
-				{...(motionProblem && { tone: NOTICE_LOOKS[motionProblem].tone })}
-			/>
+			{showsMotion && (
+				<Tag
+					label={formatMotion({ ...status, motion }, now)}
+					{...MOTION_LOOKS[motion]}
+					{...(motionProblem && { tone: NOTICE_LOOKS[motionProblem].tone })}
+				/>
+			)}
 			{showsDelay && <Tag label={formatDelay(delayMin)} tone={isLate ? NOTICE_LOOKS.late.tone : "basic"} />}
 			{NAMED_PROBLEMS.filter((problem) => problems.includes(problem)).map((problem) => (
 				<Tag key={problem} label={NOTICE_LOOKS[problem].title} tone={NOTICE_LOOKS[problem].tone} />

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { FormScrollView } from "@/components/keyboard.component";
 import { MapView } from "@/components/map/map.component";
 import type { MapMarker } from "@/components/map/map-props";
-import { wayLine } from "@/components/map/way-line";
+import { otherRoadLines, wayLine } from "@/components/map/way-line";
 import { contentColumn } from "@/components/screen.component";
 import { Text } from "@/components/text.component";
 import { createStyles, RADIUS, useIsWide, useStyles } from "@/components/theme";
@@ -29,6 +29,7 @@ const extentOf = (points: readonly LatLng[]): string =>
 interface RouteMapProps {
 	stops: readonly DraftStop[];
 	roadLine: RoadLine | null;
+	otherRoads?: readonly RoadLine[];
 	onStopPress?(id: string): void;
 	/** Only in a wide window. On a phone the map lies under a scrolling thumb. */
 	onPointPress?(point: LatLng): void;
@@ -37,12 +38,16 @@ interface RouteMapProps {
 export const RouteMap = memo(function RouteMap({
 	stops,
 	roadLine,
+	otherRoads,
 	onStopPress,
 	onPointPress,
 }: RouteMapProps): ReactElement {
 	const isWide = useIsWide();
 	const markers = useMemo(() => stopMarkers(stops), [stops]);
-	const lines = useMemo(() => [wayLine(markers, roadLine)], [markers, roadLine]);
+	const lines = useMemo(
+		() => [wayLine(markers, roadLine), ...otherRoadLines(otherRoads ?? [])],
+		[markers, roadLine, otherRoads],
+	);
 	const { tip } = useStyles(themedStyles);
 	return (
 		<View style={isWide ? styles.fill : styles.inCard}>

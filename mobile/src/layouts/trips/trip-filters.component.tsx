@@ -8,6 +8,7 @@ import { FilterChips, type Option, optionsOf } from "@/components/form/choice-fi
 import { SelectBox } from "@/components/form/select-field.component";
 import { ListFilters } from "@/components/list-filters.component";
 import { Columns, Row, Stack } from "@/components/stack.component";
+import { useIsWide } from "@/components/theme";
 
 export interface TripChoice {
 	date?: Day;
@@ -36,6 +37,7 @@ const STATES = [{ value: undefined, label: "All" }, ...optionsOf(TRIP_STATE_LABE
 
 export const TripFilters = ({ choice, today, options, onChange }: TripFiltersProps): ReactElement => {
 	const { date, from, state } = choice;
+	const isWide = useIsWide();
 	const days = [
 		{ value: undefined, label: state ? "Any day" : "Upcoming" },
 		{ value: today, label: "Today" },
@@ -79,7 +81,9 @@ export const TripFilters = ({ choice, today, options, onChange }: TripFiltersPro
 									label={label}
 									hideLabel
 									options={[{ value: undefined, label: all }, ...(options[name] ?? [])]}
-									value={choice[name]}
+									// "All drivers" does not fit a third of a phone.
+									value={choice[name] ?? (isWide ? undefined : null)}
+									placeholder={label}
 									onChange={(value) => onChange({ [name]: value })}
 								/>
 							),

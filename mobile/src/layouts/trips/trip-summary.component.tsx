@@ -30,7 +30,12 @@ export const TripSummary = ({ trip }: { trip: Trip }): ReactElement => (
 		<Fact label="Bus" value={trip.busName} />
 		<Fact label="Driver" value={trip.driverName ?? "None"} />
 		{trip.startedAt ? <Fact label="Started" value={formatInstant(trip.startedAt)} /> : null}
-		{trip.endedAt ? <Fact label="Ended" value={formatInstant(trip.endedAt)} /> : null}
+		{trip.endedAt ? (
+			<Fact
+				label={trip.endedAutomatically ? "Ended by itself" : "Ended"}
+				value={formatInstant(trip.endedAt)}
+			/>
+		) : null}
 	</Card>
 );
 

@@ -1,4 +1,4 @@
-import { HOUR, toIso } from "@bus-console/domain/calendar";
+import { HOUR, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
@@ -107,6 +107,28 @@ test("Start asks first when it is over an hour early", async () => {
 	expect(phone.updates).toBeNull();
 	await tap("Start now");
 	await find("Running");
+});
+
+test("with no Start and no signal, the open screen shares from the departure, shows the delay, and can End", async () => {
+	render(<App />);
+	await screen.findByRole("button", { name: "Start trip" }, PATIENTLY);
+	expect(phone.updates).toBeNull();
+	phone.isOnline = false;
+	const clock = jest.spyOn(Date, "now");
+	const setClock = (minutes) => clock.mockReturnValue(Date.parse(duty.trip.departAt) + minutes * MINUTE);
+	setClock(18);
+	await comeForward();
+	await find(/so your location is shared for this trip/);
+	await isLocating();
+	await handFix();
+	setClock(20);
+	await handFix();
+	await find("20 min late");
+
+	await tap("End trip");
+	await tap("Yes, end trip");
+	await find("Offline: 2 positions and End waiting");
+	clock.mockRestore();
 });
 
 test("a phone that limits the app to save its battery is guided to the setting", async () => {

@@ -4,9 +4,11 @@ import type { TripDetail } from "@bus-console/domain/contract/trips";
 import { formatMissedStop } from "@bus-console/domain/live/wording";
 import { driverProgress } from "@bus-console/domain/sharing/driver-progress";
 import type { Shift } from "@bus-console/domain/sharing/shift";
+import { AUTO_START_AFTER } from "@bus-console/domain/trips/lifecycle";
 import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 
+import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
 import { Notice } from "@/components/notice.component";
 import { Text } from "@/components/text.component";
@@ -14,6 +16,8 @@ import { DutyCard } from "@/layouts/driver/duty-card.component";
 import { NextStopCard } from "@/layouts/driver/next-stop-card.component";
 import { StopList } from "@/layouts/driver/stop-list.component";
 import { useQuery } from "@/store/use-query";
+
+import { endTrip } from "./start-and-end";
 
 const POLL_MS = 30 * SECOND;
 
@@ -30,6 +34,8 @@ export const RunningTrip = ({ shift, trip, isDelivering, now }: RunningTripProps
 	const request = isDelivering ? { id: trip.id } : null;
 	const { data } = useQuery(trackingEndpoints.progress, request, { pollMs: POLL_MS, isFleeting: true });
 	const progress = driverProgress(shift, trip, data, now);
+	// With no signal the phone has not heard of the automatic start, and the main button is still Start.
+	const hasStartedUnheard = trip.state === "scheduled" && now >= Date.parse(trip.departAt) + AUTO_START_AFTER;
 	return (
 		<>
 			{progress.missedStops.map((stop) => (
@@ -50,6 +56,15 @@ export const RunningTrip = ({ shift, trip, isDelivering, now }: RunningTripProps
 			<NextStopCard trip={trip} progress={progress} />
 			<DutyCard trip={trip}>
 				<StopList trip={trip} progress={progress.stops} />
+				{hasStartedUnheard && (
+					<Button
+						label="End trip"
+						icon="stop"
+						tone="danger"
+						appearance="outline"
+						onPress={() => endTrip(trip)}
+					/>
+				)}
 			</DutyCard>
 		</>
 	);

@@ -10,7 +10,7 @@ import { LIVE_POLL_MS } from "./use-trip-tracking";
 const isDueOnTheRoad = ({ state, departAt }: Trip): boolean =>
 	state === "in_progress" || (state === "scheduled" && Date.parse(departAt) <= Date.now());
 
-/** How those of `trips` that are running, or in trouble, are doing, by id. Empty while that cannot be read. */
+/** How those of `trips` that have a problem, or have arrived and wait for End, are doing, by id. Empty while that cannot be read. */
 export const useLiveTrips = (
 	trips: readonly Trip[] | undefined,
 ): Map<string, { status: LiveTrip; now: string }> => {
@@ -19,7 +19,7 @@ export const useLiveTrips = (
 	return useMemo(() => {
 		if (!data || failure) return new Map();
 		const shown = liveList(data).filter(
-			({ state, problems }) => state === "in_progress" || problems.length > 0,
+			({ motion, problems }) => motion === "arrived" || problems.length > 0,
 		);
 		return new Map(shown.map((status) => [status.tripId, { status, now: data.now }]));
 	}, [data, failure]);

@@ -1,4 +1,5 @@
 import { type RouteDetail, routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
+import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { formatRupees } from "@bus-console/domain/money";
 import { EXAMPLE_DEPARTURE } from "@bus-console/domain/routes/typed-time";
 import { type ReactElement, useState } from "react";
@@ -14,6 +15,7 @@ import { Text } from "@/components/text.component";
 import { RouteTags } from "@/layouts/routes/route-card.component";
 import { CardsWithMap, RouteMap } from "@/layouts/routes/route-map.component";
 import { StopTimeline } from "@/layouts/routes/stop-timeline.component";
+import { LearnedRoadCard } from "@/scenes/live/learned-road-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
@@ -32,6 +34,7 @@ const RouteOverview = ({
 	const { id: routeId, archived, returnRouteId } = route;
 	const canEdit = useCan(routeEndpoints.update);
 	const actions = useRouteActions(route, navigation);
+	const learned = useQuery(trackingEndpoints.learnedRoad, { id: routeId }, { isFleeting: true }).data;
 	const [chosenDeparture, setDeparture] = useState<string | null>();
 	const departure =
 		chosenDeparture === undefined ? (route.usualDeparture ?? EXAMPLE_DEPARTURE) : chosenDeparture;
@@ -84,7 +87,15 @@ const RouteOverview = ({
 				{ label: "More actions", icon: "ellipsis-horizontal", onPress: onMorePress },
 			]}
 		>
-			<CardsWithMap map={<RouteMap stops={route.stops} roadLine={route.roadLine} />}>
+			<CardsWithMap
+				map={
+					<RouteMap
+						stops={route.stops}
+						roadLine={route.roadLine ?? learned?.roadLine ?? null}
+						otherRoads={learned?.otherRoads}
+					/>
+				}
+			>
 				{(map) => (
 					<>
 						{archived && (
@@ -138,6 +149,7 @@ const RouteOverview = ({
 							<TimeBox label="Times for a departure at" value={departure} onChange={setDeparture} />
 							<StopTimeline stops={route.stops} departure={departure} />
 						</Card>
+						{learned && <LearnedRoadCard route={route} learned={learned} />}
 					</>
 				)}
 			</CardsWithMap>

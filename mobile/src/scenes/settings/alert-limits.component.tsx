@@ -46,8 +46,10 @@ const AlertLimits = ({
 	);
 };
 
-export const AlertLimitsScene = (): ReactElement => (
+const AlertLimitsScene = (): ReactElement => (
 	<LoadedScreen title={TITLE} query={useQuery(operatorEndpoints.read, {}, { fresh: true })}>
 		{(operator) => <AlertLimits operator={operator} />}
 	</LoadedScreen>
 );
+
+export default AlertLimitsScene;

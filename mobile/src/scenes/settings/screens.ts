@@ -1,8 +1,8 @@
 import { ADMIN, EVERY_ROLE, OFFICE } from "@bus-console/domain/contract/endpoint";
+import { lazy } from "react";
 
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
-import { AlertLimitsScene } from "./alert-limits.component";
 import { CompanyEditorScene } from "./company-editor.component";
 import { DataDeletionScene } from "./data-deletion.component";
 import { SettingsScene } from "./settings.component";
@@ -15,6 +15,8 @@ declare module "@/scenes/shared/screens" {
 		DataDeletion: undefined;
 	}
 }
+
+const AlertLimitsScene = lazy(() => import("./alert-limits.component"));
 
 export const settingsScreens: ScreenEntry[] = [
 	screen("Settings", "settings", OFFICE, SettingsScene),

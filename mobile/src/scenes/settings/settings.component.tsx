@@ -31,6 +31,12 @@ export const SettingsScene = ({ navigation }: SceneProps<"Settings">): ReactElem
 						onPress={() => navigation.navigate("Members")}
 					/>
 					<ListRow
+						icon="speedometer-outline"
+						label="Alert limits"
+						detail="What counts as speeding, and as a long halt"
+						onPress={() => navigation.navigate("AlertLimits")}
+					/>
+					<ListRow
 						icon="key-outline"
 						label="Marketplace keys"
 						detail="Let a marketplace sell your seats"
@@ -53,7 +59,7 @@ export const SettingsScene = ({ navigation }: SceneProps<"Settings">): ReactElem
 				<ListRow
 					icon="notifications-outline"
 					label="Notifications"
-					detail="Which notices to get"
+					detail="Which notices to get, and alerts by email"
 					onPress={() => navigation.navigate("NoticeSettings")}
 				/>
 				<ListRow icon="log-out-outline" label="Sign out" accessory={null} onPress={signOut} />

@@ -61,7 +61,7 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 	const open = (trip: Trip): void => navigation.navigate("TripDetail", { id: trip.id });
 	const newsOf = (trip: Trip): ReactNode => {
 		const live = liveTrips.get(trip.id);
-		return live && <TripTags {...live} />;
+		return live && <TripTags {...live} onlyProblems />;
 	};
 
 	const renderTrip = (trip: Trip, index: number): ReactElement => {

@@ -67,7 +67,13 @@ export const GoogleMarker = ({ marker, isNamed, onPress, onDrop }: GoogleMarkerP
 			tracksViewChanges={isDrawing}
 		>
 			<View collapsable={false} style={styles.marker}>
-				<View style={[styles.dot, { width: size, height: size, backgroundColor: MARKER_FILLS[tone] }]}>
+				<View
+					style={[
+						styles.dot,
+						kind === "event" && styles.square,
+						{ width: size, height: size, backgroundColor: MARKER_FILLS[tone] },
+					]}
+				>
 					{symbol && (
 						<Ionicons
 							name={symbol.name}
@@ -96,6 +102,7 @@ const themedStyles = createStyles({
 		borderWidth: 2,
 		borderColor: "text-control-color",
 	},
+	square: { borderRadius: 3 },
 	name: {
 		maxWidth: 140,
 		height: NAME_HEIGHT - 2,

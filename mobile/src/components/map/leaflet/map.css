@@ -55,6 +55,9 @@
 	color: white;
 	font: 14px/1 ionicons;
 }
+.map-event .map-dot {
+	border-radius: 3px;
+}
 .map-selected .map-dot {
 	outline: 3px solid var(--fill);
 }
