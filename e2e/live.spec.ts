@@ -7,7 +7,7 @@ import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 
-import { button, expect, field, test, words } from "./fixtures";
+import { button, choose, expect, field, test, words } from "./fixtures";
 
 const MARKUP = "<img src=x> Cross";
 const STOPS = [
@@ -170,7 +170,10 @@ test("Undo Start and Cancel say what they do to a bus on the road, which the Tri
 	open,
 }) => {
 	const id = await runTrip(company, "KA01AA0006", 12);
+	await runTrip(company, "KA01AA0008");
 	await open(company.admin, "/trips");
+	await choose(page, "Bus", /KA01AA0006/);
+	await expect(page.getByRole("button", { name: /KA01AA0008/ })).toHaveCount(0);
 	await page.getByRole("button", { name: /KA01AA0006.*Signal lost/ }).click();
 	const ask = async (action) => {
 		await button(page, "More actions").click();

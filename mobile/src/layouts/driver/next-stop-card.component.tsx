@@ -1,3 +1,4 @@
+import { formatClock } from "@bus-console/domain/calendar";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import { formatDelay } from "@bus-console/domain/live/wording";
 import type { DriverProgress } from "@bus-console/domain/sharing/driver-progress";
@@ -7,8 +8,6 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/card.component";
 import { Columns, Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
-
-import { dueAt } from "./stop-list.component";
 
 const Figure = ({ value, label }: { value: string | number; label: string }): ReactElement => (
 	<Stack gap={0} accessible accessibilityLabel={`${label}: ${value}`} role="group">
@@ -54,7 +53,7 @@ export const NextStopCard = ({
 			<Columns minWidth={78} gap={8}>
 				<Figure value={stop.seatsBoarding} label="Seats boarding" />
 				<Figure value={stop.seatsLeaving} label="Getting off" />
-				<Figure value={dueAt(trip, stop)} label="Timetable" />
+				<Figure value={formatClock(stops[index]!.scheduledAt)} label="Timetable" />
 			</Columns>
 		</Card>
 	);

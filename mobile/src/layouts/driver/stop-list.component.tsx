@@ -10,7 +10,7 @@ import { TimelineRow } from "@/components/timeline-row.component";
 
 type DutyStop = TripDetail["stops"][number];
 
-export const dueAt = ({ departAt }: TripDetail, { offsetMin }: DutyStop): string =>
+const dueAt = ({ departAt }: TripDetail, { offsetMin }: DutyStop): string =>
 	formatClockFrom(departAt, Date.parse(departAt) + offsetMin * MINUTE);
 
 const seatsOf = ({ seatsBoarding, seatsLeaving }: DutyStop): string[] => [

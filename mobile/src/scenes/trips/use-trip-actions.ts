@@ -53,7 +53,7 @@ export const useTripActions = (trip: Trip): Record<Name, Action | false> & { rea
 				: `This erases the trail, ${countOf(positionCount, "position")} over ${Math.round(drivenKm)} km${timed > 0 ? `, and the real times at ${countOf(timed, "stop")}` : ""}. They cannot be brought back.`;
 		const isSure = await confirm({
 			title: "Undo the Start?",
-			message: `${erased} The trip is scheduled again, and ${trip.driverName ?? "the driver"}'s phone stops sharing until Start is pressed again.`,
+			message: `${erased} The trip is scheduled again, and ${trip.driverName ?? "the driver"}'s phone stops sharing.`,
 			confirmLabel: positionCount === 0 ? "Undo Start" : "Undo Start and erase",
 			cancelLabel: "Go back",
 			tone: "danger",
