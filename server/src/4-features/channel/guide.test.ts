@@ -48,6 +48,7 @@ test("the examples in the marketplace's guide run, and do what it says", async (
 	});
 	expect(stdout.trim().split("\n")).toEqual([
 		"Bengaluru to Hyderabad: 40 seats, 1 offer on",
+		"From 1000, with 40 seats left",
 		"Paid 1700",
 		"Same booking: true",
 		"price_changed: now 1700",
