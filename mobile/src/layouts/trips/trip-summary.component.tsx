@@ -25,10 +25,17 @@ export const TripSummary = ({ trip }: { trip: Trip }): ReactElement => (
 			<Tag label={trip.regNo} />
 			<Tag label={busClassLabel({ type: trip.busType, ac: trip.ac })} />
 			{trip.seriesId ? <Tag icon="repeat" label="Repeats" /> : null}
+			{trip.needsDriver && <Tag tone="warning" label="No driver" />}
 			{trip.untracked && <Tag tone="warning" label="Untracked: never started" />}
 		</Row>
 		<Fact label="Bus" value={trip.busName} />
 		<Fact label="Driver" value={trip.driverName ?? "None"} />
+		{trip.needsDriver && trip.driverName && (
+			<Notice
+				tone="warning"
+				message={`${trip.driverName} can no longer drive this trip, so their phone sends no positions. Edit the trip to choose another driver.`}
+			/>
+		)}
 		{trip.startedAt ? <Fact label="Started" value={formatInstant(trip.startedAt)} /> : null}
 		{trip.endedAt ? (
 			<Fact

@@ -24,8 +24,12 @@ const dayHeading = (travelDay: Day, today: Day): string =>
 
 const travelDayOf = (trip: Trip | undefined): Day | undefined => trip && dayOf(Date.parse(trip.departAt));
 
+const NO_DRIVER = { value: "none", label: "No driver" };
+
 /** Without a day, the list looks ahead, except for trips that are over, where the latest matter most. */
 const filterFor = (choice: TripChoice): Partial<TripFilter> => {
+	if (choice.driverMemberId === NO_DRIVER.value)
+		return { ...filterFor({ ...choice, driverMemberId: undefined }), needsDriver: true };
 	if (choice.date || choice.from) return choice;
 	if (!choice.state) return { ...choice, scope: "upcoming" };
 	return isOpen(choice.state) ? choice : { ...choice, order: "latest" };
@@ -33,17 +37,22 @@ const filterFor = (choice: TripChoice): Partial<TripFilter> => {
 
 export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Trips">): ReactElement => {
 	const today = dayOf(Date.now());
+	const driverId = id.safeParse(params?.driverMemberId).data;
 	const choice: TripChoice = {
 		date: day.safeParse(params?.date).data,
 		from: params?.date ? undefined : day.safeParse(params?.from).data,
 		state: TRIP_STATES.find((state) => state === params?.state),
 		routeId: id.safeParse(params?.routeId).data,
 		busId: id.safeParse(params?.busId).data,
-		driverMemberId: id.safeParse(params?.driverMemberId).data,
+		driverMemberId: params?.driverMemberId === NO_DRIVER.value ? NO_DRIVER.value : driverId,
 	};
-	const { date, routeId, busId, driverMemberId: driverId } = choice;
+	const { date, routeId, busId } = choice;
 	const trips = usePagedQuery(tripEndpoints.list, { query: filterFor(choice) }, { pollMs: MINUTE });
-	const options = { routeId: useRouteOptions(), busId: useBusOptions(), driverMemberId: useDriverOptions() };
+	const options = {
+		routeId: useRouteOptions(),
+		busId: useBusOptions(),
+		driverMemberId: [...(useDriverOptions() ?? []), NO_DRIVER],
+	};
 	const liveTrips = useLiveTrips(trips.data);
 	const add = {
 		label: "Schedule trip",
