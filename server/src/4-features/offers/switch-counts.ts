@@ -1,5 +1,5 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import { countSwitches, type SwitchCount } from "@bus-console/domain/offers/switches";
+import { countSwitches, type SwitchCount, switchKey } from "@bus-console/domain/offers/switches";
 import { departuresInWindow, expiresAt, switchesItself } from "@bus-console/domain/offers/terms";
 import { and, sql, type SQL } from "drizzle-orm";
 
@@ -16,19 +16,21 @@ type TripGroup = Parameters<typeof countSwitches>[1][number];
 const OFFERS_PER_READ = 10;
 const TRIPS_TRIED_FIRST = 10;
 
-/** The open trips in an offer's window, in groups that its rules cannot tell apart. One trip stands for each group. */
+/** The open trips in an offer's window and not paused by hand, in groups that its rules cannot tell apart. One trip stands for each group. */
 const groupsOf = (tenant: Tenant, offer: OfferRow, now: Instant, limit: number | undefined): SQL => {
 	const which = and(
 		isOpenFrom(tenant, departuresInWindow(offer, now).first),
 		hasWindowOpened(offer, now),
 		isCovered(offer),
+		sql`not paused_offer_ids ? ${offer.id}`,
 	);
+	const key = switchKey(offer);
 	return sql`(select coalesce(json_agg(groups), '[]') from (
 		select count(*) as "tripCount", ${offer.routeIds[0] ?? ""}::text as "routeId", min(travel_date) as "travelDate",
 			round(date_part('epoch', min(depart_at)) * 1000) as "departAt", 'scheduled' as state, seats, seats_sold as "seatsSold",
-			switches, paused_offer_ids as "pausedOfferIds"
-		from (select * from trips where ${which} ${limit ? sql`order by depart_at limit ${limit}` : sql``}) trips
-		group by seats, seats_sold, switches, paused_offer_ids) groups)`;
+			json_strip_nulls(json_build_object(${key}::text, is_on)) as switches, '[]'::json as "pausedOfferIds"
+		from (select travel_date, depart_at, seats, seats_sold, (switches -> ${key}::text)::boolean as is_on from trips where ${which} ${limit ? sql`order by depart_at limit ${limit}` : sql``}) trips
+		group by seats, seats_sold, is_on) groups)`;
 };
 
 /** The running offers whose routes have all been archived. */
