@@ -91,6 +91,7 @@ test("an admin makes a marketplace key, sees it once, and revokes it", async ({
 	expect((await channel.attempt(channelEndpoints.trips)).status).toBe(200);
 
 	await button(page, "Done").click();
+	await button(page, "I have it").click();
 	await expect(words(page, /^bck_/)).toHaveCount(0);
 	await button(page, "Revoke Ticket site").click();
 	await button(page, "Revoke key").click();

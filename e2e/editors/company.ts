@@ -1,0 +1,94 @@
+import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
+import { operatorEndpoints } from "@bus-console/domain/contract/operator";
+
+import { newEmail } from "../../server/src/testing/company";
+import { button, field } from "../fixtures";
+import { countIn, type Editor } from "./editor";
+
+export const companyEditors: Editor[] = [
+	{
+		name: "a new company",
+		file: "auth/create-company.component.tsx",
+		visit: async ({ page, server }) => {
+			const founder = await server.signIn(newEmail());
+			return {
+				path: "/",
+				as: founder,
+				fill: async () => {
+					await field(page, "Company name").fill("Konkan Lines");
+					await field(page, "Base city").fill("Bengaluru");
+					await button(page, "Bengaluru, Karnataka").click();
+				},
+				save: () => button(page, "Create company").click(),
+				saved: "Add your first bus",
+				count: async () =>
+					Number((await founder.call(authEndpoints.account)).company?.name === "Konkan Lines"),
+			};
+		},
+	},
+	{
+		name: "the company's details",
+		file: "settings/company-editor.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: "/settings/company",
+			fill: () => field(page, "Company name").fill("Konkan Lines"),
+			save: () => button(page, "Save company").click(),
+			saved: "Company saved",
+			count: async () => Number((await company.admin.call(operatorEndpoints.read)).name === "Konkan Lines"),
+		}),
+	},
+	{
+		name: "an invitation",
+		file: "members/member-editor.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: "/members/edit",
+			fill: () => field(page, "Email").fill(newEmail("driver")),
+			save: () => button(page, "Send invitation").click(),
+			saved: "Invited. They can sign in now.",
+			count: () => countIn(company.admin, memberEndpoints.list, ({ role }) => role === "driver"),
+		}),
+	},
+	{
+		name: "a marketplace's key",
+		file: "shared/new-key-sheet.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: "/channel-keys",
+			fill: async () => {
+				await button(page, "Make your first key").click();
+				await field(page, "Marketplace").fill("Seat Bazaar");
+			},
+			save: () => button(page, "Make key").click(),
+			saved: /^bck_/,
+			count: () => countIn(company.admin, channelKeyEndpoints.list),
+		}),
+	},
+	{
+		name: "a new bus",
+		file: "buses/bus-editor.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: "/buses/edit",
+			fill: async () => {
+				await field(page, "Registration number").fill("KA63 4511");
+				await field(page, "Name").fill("Slow Coach");
+				await field(page, "Seats").fill("45");
+			},
+			save: () => button(page, "Save bus").click(),
+			saved: "Bus saved",
+			count: () => countIn(company.admin, busEndpoints.list),
+		}),
+	},
+	{
+		name: "an edit of a bus",
+		file: "buses/bus-editor.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: `/buses/edit/${(await company.addBus()).id}`,
+			fill: () => field(page, "Name").fill("Slow Coach"),
+			save: () => button(page, "Save bus").click(),
+			saved: "Bus saved",
+			count: () => countIn(company.admin, busEndpoints.list, ({ name }) => name === "Slow Coach"),
+		}),
+	},
+];

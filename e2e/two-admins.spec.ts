@@ -1,0 +1,148 @@
+import { addDays, dayOf } from "@bus-console/domain/calendar";
+import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
+import { routeEndpoints } from "@bus-console/domain/contract/routes";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
+
+import type { Company } from "../server/src/testing/company";
+import { test } from "./faulty-proxy";
+import { button, choose, expect, field, words } from "./fixtures";
+
+const addAsha = async (company: Company) => {
+	const asha = await company.addMember("admin");
+	await asha.call(memberEndpoints.update, { id: asha.member.id, body: { name: "Asha" } });
+	return asha;
+};
+
+test("a clash shows both values and who made the other, and either can be kept beside the other edits", async ({
+	page,
+	network,
+	company,
+	open,
+}) => {
+	const asha = await addAsha(company);
+	for (const [answer, name] of [
+		["Use mine", "Mine"],
+		["Use theirs", "Hers"],
+	]) {
+		const { id } = await company.addBus();
+		await open(company.admin, `/buses/edit/${id}`);
+		await field(page, "Name").fill("Mine");
+		await field(page, "Seats").fill("44");
+		await asha.call(busEndpoints.update, { id, body: { name: "Hers", ac: false } });
+
+		await button(page, "Save bus").click();
+		await expect(page.getByRole("dialog")).toContainText(/Asha changed this too.*NameYoursMineTheirsHers/);
+		await button(page, "Keep editing").click();
+		await expect(field(page, "Name")).toHaveValue("Mine");
+		await button(page, "Save bus").click();
+		await button(page, answer).click();
+		await expect(words(page, "Bus saved")).toBeVisible();
+		expect(await asha.call(busEndpoints.read, { id })).toMatchObject({ name, seats: 44, ac: false });
+	}
+	const sent = JSON.parse(network.calls.findLast(({ isWrite }) => isWrite).body);
+	expect(Object.keys(sent).sort()).toEqual(["confirmFewerSeats", "seats", "updatedAt"]);
+});
+
+test("a landmark is saved beside another admin's new stop and fare, with no question", async ({
+	page,
+	company,
+	open,
+}) => {
+	const [asha, { id, stops }] = [await addAsha(company), await company.addRoute()];
+	await open(company.admin, `/routes/edit/${id}`);
+	await button(page, /Kurnool/)
+		.first()
+		.click();
+	await field(page, "Landmark (optional)").fill("Bellary Chowrasta");
+	await button(page, "Done").click();
+	const gooty = { name: "Gooty", lat: 15.1178, lng: 77.6341, kind: "both", offsetMin: 290 };
+	await asha.call(routeEndpoints.update, { id, body: { fare: 1100, stops: stops.toSpliced(2, 0, gooty) } });
+
+	await button(page, "Save route").click();
+	await expect(words(page, "Route saved")).toBeVisible();
+	expect(await asha.call(routeEndpoints.read, { id })).toMatchObject({
+		fare: 1100,
+		stops: [{}, {}, { name: "Gooty" }, { name: "Kurnool", landmark: "Bellary Chowrasta" }, {}],
+	});
+});
+
+test("a trip's new bus is saved beside another admin's new time, and a clash names buses, not their ids", async ({
+	page,
+	company,
+	open,
+}) => {
+	const day = addDays(dayOf(Date.now()), 2);
+	const [asha, { id }] = [
+		await addAsha(company),
+		await company.addTrip({ departAt: `${day}T21:30:00+05:30` }),
+	];
+	const [relief, spare] = [await company.addBus({ name: "Relief" }), await company.addBus({ name: "Spare" })];
+	await open(company.admin, `/trips/edit/${id}`);
+	await choose(page, "Bus", /Relief/);
+	const { departAt } = await asha
+		.call(tripEndpoints.update, { id, body: { busId: spare.id, departAt: `${day}T22:00:00+05:30` } })
+		.then(() => asha.call(tripEndpoints.read, { id }));
+
+	await button(page, "Save trip").click();
+	await expect(page.getByRole("dialog")).toContainText(/BusYoursRelief · KA.*TheirsSpare · KA/);
+	await button(page, "Use mine").click();
+	await expect(words(page, "Trip saved")).toBeVisible();
+	expect(await asha.call(tripEndpoints.read, { id })).toMatchObject({ busId: relief.id, departAt });
+});
+
+test("a form that opened on a cached copy takes the newer values when they arrive", async ({
+	page,
+	network,
+	company,
+	open,
+}) => {
+	const { id } = await company.addBus({ name: "Old name" });
+	await open(company.admin, `/buses/edit/${id}`);
+	await expect(field(page, "Name")).toHaveValue("Old name");
+	await button(page, "Back").click();
+	await expect(button(page, /Old name/)).toBeVisible();
+	await company.admin.call(busEndpoints.update, { id, body: { seats: 50 } });
+	const caught = network.catchNext(({ url }) => url === `/api/buses/${id}`);
+	await button(page, /Old name/).click();
+	await expect(field(page, "Seats")).toHaveValue("40");
+	await (await caught).pass();
+	await expect(field(page, "Seats")).toHaveValue("50");
+	await button(page, "Back").click();
+	await expect(button(page, "Add bus")).toBeVisible();
+});
+
+test("a booking that is open shows that someone else has cancelled it", async ({ page, company, open }) => {
+	const { id } = await company.sell(await company.addTrip(), 1);
+	await open(company.admin, `/bookings/${id}`);
+	await expect(button(page, "Cancel sale")).toBeVisible();
+	await company.admin.call(bookingEndpoints.cancel, { id });
+	await expect(words(page, "Cancelled")).toBeVisible({ timeout: 40_000 });
+});
+
+test("deleting a bus or route that history refers to says that it is archived, also if that history came during the question", async ({
+	page,
+	company,
+	open,
+}) => {
+	const addCancelledTrip = async (fields = {}) => {
+		const trip = await company.addTrip(fields);
+		await company.admin.call(tripEndpoints.cancel, { id: trip.id, body: {} });
+		return trip;
+	};
+	await open(company.admin, `/routes/${(await addCancelledTrip()).routeId}`);
+	await button(page, "More actions").click();
+	await button(page, /^Delete/).click();
+	await expect(page.getByRole("dialog")).toContainText("Archive Bengaluru – Hyderabad?");
+	await button(page, "Archive").click();
+	await expect(words(page, "Route archived")).toBeVisible();
+
+	const bus = await company.addBus();
+	await open(company.admin, `/buses/edit/${bus.id}`);
+	await button(page, "Delete bus").click();
+	await expect(words(page, "it goes for good")).toBeVisible();
+	await addCancelledTrip({ busId: bus.id });
+	await button(page, "Delete").click();
+	await expect(words(page, "Bus archived")).toBeVisible();
+});
