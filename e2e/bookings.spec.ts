@@ -56,4 +56,3 @@ test("a price that moves before Sell is pressed is asked about, never charged si
 	await button(page, "Sell for ₹1,000").click();
 	await expect(words(page, "Sold 1 seat for ₹1,000")).toBeVisible();
 });
-

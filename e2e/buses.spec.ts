@@ -91,4 +91,3 @@ test("a bus with a future trip cannot be deleted, and an idle one goes without a
 	await button(page, "Delete").click();
 	await expect(button(page, "Add bus")).toBeVisible();
 });
-

@@ -1,6 +1,7 @@
 import { addDays, dayOf } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
+import { fareEndpoints } from "@bus-console/domain/contract/fares";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
@@ -65,6 +66,30 @@ test("a landmark is saved beside another admin's new stop and fare, with no ques
 	expect(await asha.call(routeEndpoints.read, { id })).toMatchObject({
 		fare: 1100,
 		stops: [{}, {}, { name: "Gooty" }, { name: "Kurnool", landmark: "Bellary Chowrasta" }, {}],
+	});
+});
+
+test("fares between stops merge ride by ride, and only a ride that both changed is asked about", async ({
+	page,
+	company,
+	open,
+}) => {
+	const [asha, { id, stops }] = [await addAsha(company), await company.addRoute()];
+	const [majestic, anantapur, kurnool, mgbs] = stops.map((stop) => stop.id);
+	await open(company.admin, `/routes/${id}/fares/pairs`);
+	await field(page, "Fare from Majestic to Anantapur").fill("400");
+	await field(page, "Fare from Majestic to Kurnool").fill("650");
+	const theirs = { [majestic]: { [kurnool]: 700 }, [kurnool]: { [mgbs]: 350 } };
+	await asha.call(fareEndpoints.updatePairs, { id, body: { fares: theirs } });
+
+	await button(page, "Review and save 2 changes").click();
+	await expect(page.getByRole("dialog")).toContainText("Majestic – KurnoolYours₹650Theirs₹700Use mine");
+	await button(page, "Use theirs").click();
+	await button(page, "Save fares").click();
+	await expect(words(page, "Fares saved")).toBeVisible();
+	expect((await asha.call(fareEndpoints.readPairs, { id })).fares).toEqual({
+		...theirs,
+		[majestic]: { [anantapur]: 400, [kurnool]: 700 },
 	});
 });
 

@@ -36,6 +36,8 @@ describe("edits that do not meet", () => {
 
 	test("cells of a table, and boxes of a row", () => {
 		expect(joined({}, { a: { b: 1 } }, { a: { c: 2 } }).merged).toEqual({ a: { b: 1, c: 2 } });
+		const cleared = joined({ a: { b: 1 } }, {}, { a: { b: 1, c: 2 } });
+		expect(cleared).toStrictEqual({ merged: { a: { c: 2 } }, clashes: [] });
 		const row = { base: [null, null], mine: [700, null], theirs: [null, 800] };
 		expect(merge(row, { winner: "mine", isRowOfFields: () => true }).merged).toEqual([700, 800]);
 	});

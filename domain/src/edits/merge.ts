@@ -105,8 +105,12 @@ export const merge = <Values>(
 			if (item && key === PLACE_FIELD) return at(theirs);
 			return mergeValue({ base: at(base), mine: at(mine), theirs: at(theirs) }, [...path, key], item);
 		};
-		if (isFields(mine) && isFields(theirs))
-			return Object.fromEntries(keysOf(mine, theirs).map((key) => [key, mergeAt(key)]));
+		// A table has no row for a pickup without fares, so a row that is gone is one whose cells are.
+		const [myFields, theirFields] = item ? [mine, theirs] : [mine ?? {}, theirs ?? {}];
+		if (isFields(myFields) && isFields(theirFields) && mine !== null && theirs !== null) {
+			const fields = keysOf(myFields, theirFields).map((key) => [key, mergeAt(key)]);
+			return Object.fromEntries(fields.filter(([, field]) => field !== undefined));
+		}
 		if (isItemList(base) && isItemList(mine) && isItemList(theirs))
 			return mergeItems({ base, mine, theirs }, path);
 		const isRow = [base, mine, theirs].every(

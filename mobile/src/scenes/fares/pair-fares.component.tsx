@@ -1,8 +1,15 @@
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
 import type { CityFares, PairFares } from "@bus-console/domain/contract/ride-fare-schemas";
 import { type Route, routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
-import { editPairs, isPartRide, listPairs, mapPairs, pairFareProblem } from "@bus-console/domain/fares/pairs";
-import { toPaise } from "@bus-console/domain/money";
+import {
+	editPairs,
+	isPartRide,
+	listPairs,
+	mapPairs,
+	pairFareProblem,
+	type PairTable,
+} from "@bus-console/domain/fares/pairs";
+import { formatRupees, toPaise } from "@bus-console/domain/money";
 import { countOf } from "@bus-console/domain/words";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { z } from "zod";
@@ -30,6 +37,8 @@ const TITLE = "Fares between stops";
 // The form library compares all its values on each keystroke, so it holds only the count of edits.
 const formSchema = z.object({ editCount: z.number() });
 
+const fareText = (fare: unknown): string => (typeof fare === "number" ? formatRupees(fare) : "Empty");
+
 const PairEditor = ({
 	route,
 	saved,
@@ -50,10 +59,10 @@ const PairEditor = ({
 	);
 	const [pickupId, setPickupId] = useState<string>();
 	const pickup = pickups.find(({ id }) => id === pickupId) ?? pickups[0];
-	const { edits, count, shownFares, setFare, setFares } = usePairEdits(saved.fares, pickup?.id);
+	const { edits, count, shownFares, setFare, setFares, replaceAll } = usePairEdits(saved.fares, pickup?.id);
 
+	const nameOf = (stopId: unknown): string | undefined => stops.find(({ id }) => id === stopId)?.name;
 	const refuseBadFares = (): void => {
-		const nameOf = (stopId: string): string | undefined => stops.find(({ id }) => id === stopId)?.name;
 		for (const { fromStopId, toStopId, fare } of listPairs(edits)) {
 			const problem = fare !== null && pairFareProblem(toPaise(fare), toPaise(standardFare));
 			if (!problem) continue;
@@ -69,6 +78,16 @@ const PairEditor = ({
 		schema: formSchema,
 		defaultValues: { editCount: 0 },
 		updatedAt: saved.updatedAt,
+		beside: {
+			saved: saved.fares,
+			withEdits: (table: PairTable<number>) => editPairs(table, edits),
+			replace: replaceAll,
+			describe: ({ path: [from, to], mine, theirs }) => ({
+				label: `${nameOf(from)} – ${nameOf(to)}`,
+				mine: fareText(mine),
+				theirs: fareText(theirs),
+			}),
+		},
 		savedMessage: "Fares saved",
 		save: async (_, version) => {
 			refuseBadFares();

@@ -38,12 +38,13 @@ const StandardFaresEditor = ({ fares }: { fares: RouteFares }): ReactElement => 
 		},
 		updatedAt: fares.updatedAt,
 		savedMessage: "Fares saved",
-		save: async (values, version) => {
+		save: async (values, version, changes) => {
 			const classFares = CLASSES.flatMap((bus, index) => {
 				const classFare = values.byClass[index];
 				return classFare ? { ...bus, fare: classFare } : [];
 			});
-			const request = { id: fares.routeId, body: { fare: values.fare, classFares, ...version } };
+			const body = { fare: changes.fare, classFares: changes.byClass && classFares, ...version };
+			const request = { id: fares.routeId, body };
 			const question = { title: "Save these fares?", confirmLabel: "Save fares" };
 			await review.beforeSaving(fareEndpoints.previewUpdate, request, question);
 			return update(request);

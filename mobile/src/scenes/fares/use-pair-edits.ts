@@ -1,4 +1,4 @@
-import { listPairs, type PairTable } from "@bus-console/domain/fares/pairs";
+import { listPairs, mapPairs, tabulatePairs, type PairTable } from "@bus-console/domain/fares/pairs";
 import { useCallback, useMemo, useState } from "react";
 
 /** In rupees. Null is a fare taken away, and NaN one that cannot be read. */
@@ -12,6 +12,8 @@ export interface PairEditing {
 	shownFares: Record<string, number | null>;
 	setFare(fromStopId: string, toStopId: string, fare: number | null): void;
 	setFares(fares: PairEdits): void;
+	/** Makes the edits whatever turns the saved fares into `table`. */
+	replaceAll(table: PairTable<number>): void;
 }
 
 /** Keeps edits by pickup, so a keystroke copies one pickup's fares and not all 19,900 of a 200-stop route. */
@@ -37,5 +39,11 @@ export const usePairEdits = (saved: PairTable<number>, pickupId = ""): PairEditi
 		shownFares: useMemo(() => ({ ...saved[pickupId], ...edits[pickupId] }), [saved, edits, pickupId]),
 		setFare: useCallback((from, to, fare) => setFares({ [from]: { [to]: fare } }), [setFares]),
 		setFares,
+		replaceAll: (table) => {
+			setEdits({});
+			setFares(
+				tabulatePairs<number | null>([...listPairs(mapPairs(saved, () => null)), ...listPairs(table)]),
+			);
+		},
 	};
 };
