@@ -2,6 +2,7 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
 
+import { newEmail } from "../server/src/testing/company";
 import { test, timeOut } from "./faulty-proxy";
 import { button, expect, field, signInByMail, words } from "./fixtures";
 import { choosePictures, picture } from "./pictures";
@@ -90,6 +91,22 @@ test("a delete says that it worked, when its reply is lost and when the browser 
 		await expect(words(page, "Bus deleted")).toBeVisible();
 		await expect(words(page, "No buses yet")).toBeVisible();
 	}
+});
+
+test("erasing an account says that it worked when its reply is lost", async ({
+	page,
+	network,
+	server,
+	open,
+}) => {
+	await open(await server.signIn(newEmail()));
+	await button(page, "Erase my account").click();
+	const caught = network.catchNext();
+	await button(page, "Erase").click();
+	await (await caught).forward();
+	await timeOut(page);
+	await expect(words(page, "Your account is erased")).toBeVisible();
+	await expect(button(page, "Send code")).toBeVisible();
 });
 
 test("a sign-in code whose answer was lost signs in on Retry", async ({

@@ -41,13 +41,35 @@ export const companyEditors: Editor[] = [
 		}),
 	},
 	{
+		name: "the alert limits",
+		file: "settings/alert-limits.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: "/settings/alerts",
+			fill: () => field(page, "Speed limit (km/h)").fill("75"),
+			save: () => button(page, "Save limits").click(),
+			saved: "Limits saved",
+			count: async () => Number((await company.admin.call(operatorEndpoints.read)).speedLimitKmh === 75),
+		}),
+	},
+	{
+		name: "an edit of a member",
+		file: "members/member-editor.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: `/members/edit/${(await company.addMember("staff")).member.id}`,
+			fill: () => field(page, "Name (optional)").fill("Asha"),
+			save: () => button(page, "Save member").click(),
+			saved: "Member saved",
+			count: () => countIn(company.admin, memberEndpoints.list, ({ name }) => name === "Asha"),
+		}),
+	},
+	{
 		name: "an invitation",
 		file: "members/member-editor.component.tsx",
 		visit: async ({ page, company }) => ({
 			path: "/members/edit",
 			fill: () => field(page, "Email").fill(newEmail("driver")),
 			save: () => button(page, "Send invitation").click(),
-			saved: "Invited. They can sign in now.",
+			saved: "is invited as Driver",
 			count: () => countIn(company.admin, memberEndpoints.list, ({ role }) => role === "driver"),
 		}),
 	},

@@ -9,6 +9,8 @@ import { useAppSelector } from "./store";
 
 /** How often an open screen reads again, unless it says otherwise. */
 export const USUAL_POLL_MS = 15_000;
+/** For sums over many trips, which cost the server most and change slowly. */
+export const SELDOM = { pollMs: 5 * 60_000 };
 const LONGEST_RETRY_MS = 60_000;
 
 /** True outside any screen too. */

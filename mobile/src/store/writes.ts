@@ -63,7 +63,8 @@ const awaitOutcome = async (key: string, token: string | null): Promise<Outcome>
 			try {
 				if (!store.getState().session.isOffline) return await askOutcome(key);
 			} catch (error) {
-				if (!isTemporary(asFailure(error))) break;
+				const refusal = asFailure(error);
+				if (!isTemporary(refusal)) throw { ...NEVER_LEARNED, status: refusal.status };
 			}
 			await pause(backoffMs(failures, LONGEST_WAIT_MS));
 		}

@@ -5,11 +5,12 @@ import type { ReactElement, ReactNode } from "react";
 import { PagedList } from "@/components/paged-list.component";
 import { Text } from "@/components/text.component";
 import { BenchmarkCard } from "@/layouts/insights/benchmark-card.component";
+import { SELDOM } from "@/store/use-kept-current";
 import { usePagedQuery } from "@/store/use-paged-query";
 
 export const BenchmarkTab = ({ tabs }: { tabs: ReactNode }): ReactElement => (
 	<PagedList
-		query={usePagedQuery(insightEndpoints.benchmark, { query: { limit: 20 } })}
+		query={usePagedQuery(insightEndpoints.benchmark, { query: { limit: 20 } }, SELDOM)}
 		header={
 			<>
 				{tabs}

@@ -7,6 +7,7 @@ import { FilterChips, optionsOf } from "@/components/form/choice-field.component
 import { PagedList } from "@/components/paged-list.component";
 import { Text } from "@/components/text.component";
 import { BestRouteCard } from "@/layouts/insights/best-route-card.component";
+import { SELDOM } from "@/store/use-kept-current";
 import { usePagedQuery } from "@/store/use-paged-query";
 
 const RANKINGS = optionsOf<Ranking>({ occupancy: "By occupancy", revenue_per_seat: "By revenue per seat" });
@@ -16,7 +17,7 @@ export const BestRoutesTab = ({ tabs }: { tabs: ReactNode }): ReactElement => {
 	const [by, setBy] = useState<Ranking>("occupancy");
 	return (
 		<PagedList
-			query={usePagedQuery(insightEndpoints.bestRoutes, { query: { by } })}
+			query={usePagedQuery(insightEndpoints.bestRoutes, { query: { by } }, SELDOM)}
 			header={
 				<>
 					{tabs}

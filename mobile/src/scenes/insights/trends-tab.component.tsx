@@ -8,6 +8,7 @@ import { EmptyState, Loaded } from "@/components/states.component";
 import { Stepper } from "@/components/stepper.component";
 import { Text } from "@/components/text.component";
 import { TrendCharts } from "@/layouts/insights/trend-charts.component";
+import { SELDOM } from "@/store/use-kept-current";
 import { useQuery } from "@/store/use-query";
 
 const UNITS = optionsOf<PeriodUnit>({ day: "By day", week: "By week", month: "By month" });
@@ -15,7 +16,7 @@ const UNITS = optionsOf<PeriodUnit>({ day: "By day", week: "By week", month: "By
 export const TrendsTab = (): ReactElement => {
 	const [{ by, step }, setView] = useState({ by: "day" as PeriodUnit, step: 0 });
 	const range = chartRange(by, dayOf(Date.now()), step);
-	const trends = useQuery(insightEndpoints.trends, { query: { ...range, by } });
+	const trends = useQuery(insightEndpoints.trends, { query: { ...range, by } }, SELDOM);
 	return (
 		<>
 			<FilterChips

@@ -55,10 +55,10 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 		},
 		updatedAt: member?.updatedAt,
 		savedMessage: (saved: Member): string => (member ? "Member saved" : invitedMessage(saved, role)),
-		save: async (body, version) => {
+		save: async (body, version, changes) => {
 			if (!member) return invite({ body: { ...body, keepIfInvited: true } });
 			if (body.role !== member.role && !(await confirmRoleChange(member, body.role, isSelf))) throw NOT_SAVED;
-			return update({ id: member.id, body: { ...body, ...version } });
+			return update({ id: member.id, body: { ...changes, ...version } });
 		},
 	});
 	const { control } = editor;

@@ -10,6 +10,7 @@ import { Stepper } from "@/components/stepper.component";
 import { Table } from "@/components/table.component";
 import { Text } from "@/components/text.component";
 import type { Loadable } from "@/services/loadable";
+import { SELDOM } from "@/store/use-kept-current";
 import { useQuery } from "@/store/use-query";
 
 import type { ChosenReport } from "./use-report-choices";
@@ -17,7 +18,7 @@ import type { ChosenReport } from "./use-report-choices";
 const PAGE_ROWS = 25;
 
 export const useReportPage = (report: ChosenReport | undefined, cursor?: string): Loadable<ReportPage> =>
-	useQuery(reportEndpoints.read, report ? { query: { ...report, cursor, limit: PAGE_ROWS } } : null);
+	useQuery(reportEndpoints.read, report ? { query: { ...report, cursor, limit: PAGE_ROWS } } : null, SELDOM);
 
 /** Key it by the report, so that a new one opens at its first page. */
 export const ReportRows = ({ report }: { report: ChosenReport }): ReactElement => {

@@ -1,9 +1,9 @@
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 
 import { attempt } from "@/components/flash.component";
-import { callApi } from "@/services/api-client.service";
 import { forgetCachedData } from "@/store/session";
 import { useAccount } from "@/store/use-account";
+import { write } from "@/store/writes";
 
 import { confirmLeaving } from "./confirm-leaving";
 
@@ -17,6 +17,6 @@ export const useLeaveCompany = (): (() => Promise<void>) => {
 			confirmLabel: "Leave",
 		};
 		if (await confirmLeaving(question))
-			await attempt(() => callApi(memberEndpoints.leave).then(forgetCachedData));
+			await attempt(() => write(memberEndpoints.leave, {}).then(forgetCachedData));
 	};
 };
