@@ -105,6 +105,9 @@ test("with a silent server a cached bus opens before any time-out, then edits go
 	await expect(button(page, "Save bus")).toBeDisabled();
 	network.mend();
 	await expect(button(page, "Save bus")).toBeEnabled();
+	// A check with the address of an unanswered one would have waited for that one's time-out.
+	const checks = network.calls.map(({ url }) => url).filter((url) => url.startsWith("/api/health?"));
+	expect(new Set(checks).size).toBeGreaterThan(1);
 });
 
 test("one call that answers 504 is named on its screen and retried ever more slowly, with no banner", async ({

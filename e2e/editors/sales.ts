@@ -77,6 +77,7 @@ export const salesEditors: Editor[] = [
 		visit: async ({ page, company }) => ({
 			path: "/campaigns/edit",
 			fill: async () => {
+				await company.addRoute();
 				await choosePictures(page, "Choose a picture", [await picture("banner.png")]);
 				await expect(button(page, "Remove photo 1")).toBeVisible();
 				await field(page, "Headline").fill("Sleep to Hyderabad");

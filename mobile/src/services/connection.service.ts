@@ -1,6 +1,6 @@
 import { systemEndpoints } from "@bus-console/domain/contract/system";
 
-import { callApi, type CallOptions, TIMEOUT_MS, watchCalls } from "./api-client.service";
+import { type CallOptions, requestFor, send, TIMEOUT_MS, watchCalls } from "./api-client.service";
 import { asFailure, isUnanswered } from "./api-failure";
 
 /** A call that takes longer than this has the connection checked. */
@@ -27,7 +27,9 @@ const noteAnswer = (startedAt: number): void =>
 
 const probe = async (): Promise<void> => {
 	const startedAt = Date.now();
-	const isUp = await callApi(systemEndpoints.health, {}, { isUnwatched: true }).then(
+	// A browser holds a GET back while another for the same address is unanswered.
+	const request = requestFor(systemEndpoints.health, { query: { at: startedAt } });
+	const isUp = await send(request, { isUnwatched: true }).then(
 		() => true,
 		(error: unknown) => !isUnanswered(asFailure(error)),
 	);
@@ -78,7 +80,7 @@ export const checkConnection = (): Promise<void> =>
 		});
 	}).finally(() => (check = undefined)));
 
-/** For a read that has a cached copy to fall back on: it is given up on going offline, and soon while offline. */
+/** For a call that can simply be made again: it is given up on going offline, and soon while offline. */
 export const readOptions = (): CallOptions => ({
 	signal: reads.signal,
 	timeoutMs: isOffline ? SLOW_MS : undefined,

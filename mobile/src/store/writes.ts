@@ -4,7 +4,7 @@ import { randomUUID } from "expo-crypto";
 
 import { callApi } from "@/services/api-client.service";
 import { type ApiFailure, asFailure, isTemporary, isUnanswered } from "@/services/api-failure";
-import { backoffMs, checkConnection } from "@/services/connection.service";
+import { backoffMs, checkConnection, readOptions } from "@/services/connection.service";
 import { tokenStorage } from "@/services/token-storage.service";
 
 import { dataChanged, writeSettled, writeUnanswered } from "./session.slice";
@@ -53,7 +53,7 @@ const pause = (ms: number): Promise<void> =>
 		const unsubscribe = store.subscribe(() => store.getState().session.revision !== revision && end());
 	});
 
-const askOutcome = (key: string): Promise<Outcome> => callApi(writeEndpoints.settle, { body: { key } });
+const askOutcome = (key: string): Promise<Outcome> => callApi(writeEndpoints.settle, { body: { key } }, readOptions());
 
 /** Keeps asking, for as long as the person who wrote is signed in. */
 const awaitOutcome = async (key: string, token: string | null): Promise<Outcome> => {

@@ -26,7 +26,7 @@ export const UploadRow = ({
 	const color = useColors();
 	const name = photo.fileName ?? "Picture";
 	return (
-		<Row>
+		<Row style={styles.row}>
 			<Image source={photo.uri} accessibilityLabel="" style={styles.thumbnail} />
 			<Stack grow gap={0}>
 				<Text variant="label" numberOfLines={1}>
@@ -53,5 +53,6 @@ export const UploadRow = ({
 };
 
 const themedStyles = createStyles({
+	row: { paddingVertical: 4 },
 	thumbnail: { width: 56, height: 56, borderRadius: RADIUS, backgroundColor: "tint-basic" },
 });

@@ -1,4 +1,5 @@
 import type { Clash } from "@bus-console/domain/edits/merge";
+import { formatRupees } from "@bus-console/domain/money";
 
 import type { FieldWords } from "@/components/form/field-labels";
 
@@ -29,6 +30,7 @@ const valueText = (value: unknown, field: FieldWords): string => {
 	if (option) return option.label;
 	if (value === undefined || value === null || value === "") return "Empty";
 	if (field.format) return field.format(value as never);
+	if (typeof value === "number" && field.prefix === "₹") return formatRupees(value);
 	if (typeof value === "boolean") return value ? "Yes" : "No";
 	if (Array.isArray(value)) return value.map((one) => valueText(one, field)).join(", ") || "None";
 	if (typeof value !== "object") return [`${field.prefix ?? ""}${value}`, field.suffix].join(" ").trim();
