@@ -53,7 +53,8 @@ const pause = (ms: number): Promise<void> =>
 		const unsubscribe = store.subscribe(() => store.getState().session.revision !== revision && end());
 	});
 
-const askOutcome = (key: string): Promise<Outcome> => callApi(writeEndpoints.settle, { body: { key } }, readOptions());
+const askOutcome = (key: string): Promise<Outcome> =>
+	callApi(writeEndpoints.settle, { body: { key } }, readOptions());
 
 /** Keeps asking, for as long as the person who wrote is signed in. */
 const awaitOutcome = async (key: string, token: string | null): Promise<Outcome> => {
