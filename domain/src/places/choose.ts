@@ -84,7 +84,13 @@ const misfits = (neighbours: Neighbours, point: Waypoint, candidate: Candidate):
 	if (isWellKnown(candidate) && !isAbsurd(neighbours, point)) return 0;
 	const { extraKm, legKm } = detourOf(neighbours, point);
 	const isOffWay = extraKm > Math.max(CITY_KM, legKm / 2);
-	return 2 * Number(isOffWay) + timeMisfit(neighbours[0], point) + timeMisfit(point, neighbours[1]);
+	const legs = neighbours
+		.filter((other) => other !== undefined)
+		.map((other) => ({ km: greatCircleKm(other, point), misfit: timeMisfit(other, point) }));
+	// Beside a stop that agrees with it, a mistyped time in a far town says nothing against a place.
+	const isVouchedFor = legs.some(({ km, misfit }) => km < CITY_KM && misfit === 0);
+	const weightOf = (km: number): number => (km < CITY_KM ? 1 : isVouchedFor ? 0 : 2);
+	return legs.reduce((sum, { km, misfit }) => sum + misfit * weightOf(km), 2 * Number(isOffWay));
 };
 
 /**
@@ -151,8 +157,9 @@ const chooseBetween = (
 		.flatMap((candidate) => {
 			const point = waypointOf(candidate, offsetMin);
 			// Timetables are loose, so the very name is still offered against one time.
+			const mostFaults = candidate.item.town && candidate.cost === 0 ? 2 : Number(candidate.cost < SURE_COST);
 			const faults = misfits(neighbours, point, candidate);
-			if (candidate.cost > MOST_OFFERED_COST || faults > Number(candidate.cost < SURE_COST)) return [];
+			if (candidate.cost > MOST_OFFERED_COST || faults > mostFaults) return [];
 			// A name that is only alike needs the way to speak for it.
 			const isLoose = candidate.cost >= SURE_COST && !namesItsTown(candidate);
 			if (

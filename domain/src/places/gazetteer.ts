@@ -77,7 +77,10 @@ export function* buildGazetteer(
 		townNames.match(typed).sort((a, b) => priceOf(a) - priceOf(b));
 	const townMeant: Gazetteer["townMeant"] = (typed) => {
 		const [best] = towns.find(typed) ? [] : townsLike(typed);
-		return best && best.cost < SURE_COST && !typed.includes(",") ? best.item.town : towns.find(typed);
+		// A place that the list lacks often sounds like some village in it, so only a sizeable town is taken.
+		return best && best.cost < SURE_COST && best.item.obscurity < 0 && !typed.includes(",")
+			? best.item.town
+			: towns.find(typed);
 	};
 	return {
 		towns,

@@ -126,7 +126,9 @@ export const StopTimeline = ({ stops, departure, notes, ...actions }: StopTimeli
 					{...{ id, name, kind, offsetMin, haltMin, landmark, city, approximate, ...actions }}
 					offered={
 						suggestion &&
-						(suggestion.city === city ? suggestion.name : `${suggestion.name}, ${suggestion.city}`)
+						([city, suggestion.name].includes(suggestion.city)
+							? suggestion.name
+							: `${suggestion.name}, ${suggestion.city}`)
 					}
 					isFirst={index === 0}
 					isLast={index === stops.length - 1}

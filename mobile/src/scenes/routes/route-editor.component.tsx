@@ -153,9 +153,10 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 					<>
 						<CitiesCard
 							control={control}
-							onTownChosen={(end, town) =>
-								changeStops((now) => withCityStop(now, end, { ...town, id: randomUUID() }))
-							}
+							onTownChosen={(end, town) => {
+								changeStops((now) => withCityStop(now, end, { ...town, id: randomUUID() }));
+								locating.refresh();
+							}}
 						/>
 						{!route && <CityFaresCard control={control} stops={stops} />}
 						<StopsCard

@@ -20,6 +20,8 @@ import type { DraftChanges } from "./use-draft";
 export interface Locating {
 	/** Gives a typed city its first or last stop, at once. */
 	takeTypedCities(): void;
+	/** Looks the open stops up again, as when a city has been chosen. */
+	refresh(): void;
 	/** Places every stop, roughly if need be. Answers with the name of an end of the route that nothing is known about. */
 	locate(): Promise<string | undefined>;
 }
@@ -77,7 +79,10 @@ export const useLocating = (
 		[stops],
 	);
 	// A failure here needs no message: saving asks again, and says so if that fails too.
-	const onStopsChanged = useEffectEvent(() => void ask(false).catch(() => {}));
+	const refresh = (): void => {
+		if (needsLocating(read().stops)) ask(false).catch(() => {});
+	};
+	const onStopsChanged = useEffectEvent(refresh);
 	useEffect(() => {
 		if (question && question !== answered.current?.question) onStopsChanged();
 	}, [question]);
@@ -85,6 +90,7 @@ export const useLocating = (
 	const takeTypedCities = (): void => amend((draft) => withTypedCities(draft, randomUUID));
 	return {
 		takeTypedCities,
+		refresh,
 		locate: async () => {
 			takeTypedCities();
 			const draft = read();

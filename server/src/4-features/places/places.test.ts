@@ -130,6 +130,7 @@ test.each([
 		"Mumbai Mumbai Mumbai Mumbai Lonavala Pune Satara",
 	],
 	["Madurai 21:00\nGandhi Nagar 21:10\nDindigul 22:30", "Madurai Madurai Dindigul"],
+	["Madiwala 20:30\nHebbal 21:40\nKurnool 00:00\nAmeerpet 07:20", "Bengaluru Bengaluru Kurnool Hyderabad"],
 	["Delhi\nHyderabad", "Delhi Hyderabad"],
 ])("the stops %j are in %s, whatever namesakes lie elsewhere", async (list, cities) => {
 	expect((await parse(list)).stops.map(({ city }) => city).join(" ")).toBe(cities);
