@@ -9,7 +9,10 @@ import { startTestServer } from "../../testing/test-server";
 const server = await startTestServer({ SIGN_INS_PER_MINUTE: "3" });
 const { admin } = await server.newCompany();
 
-test.each([[2.5, "2 MB"]])("a table of %s MB is refused by its size", async (megabytes, limit) => {
+test.each([
+	[1.1, "1 MB"],
+	[2.5, "2 MB"],
+])("a table of %s MB is refused by its size", async (megabytes, limit) => {
 	const { body } = await admin.attempt(stopEndpoints.parse, { body: "x".repeat(megabytes * 1024 * 1024) });
 	expect(body.message).toContain(limit);
 });
