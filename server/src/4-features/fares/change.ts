@@ -8,6 +8,7 @@ import { and, type SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { conflict, invalid } from "../../platform/errors";
+import { eachSlice } from "../../platform/slices";
 import { idsOf, isOnRoutes } from "../../1-records/queries/trips";
 import type { RouteRow } from "../../1-records/tables/routes";
 import { isOpenTrip, type TripRow, trips } from "../../1-records/tables/trips";
@@ -22,6 +23,8 @@ import {
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
 import { type Author, type Happening, recordFareEvents } from "./history";
 import { keepStartedFares, keptSince } from "./kept-fares";
+
+const ROUTES_PER_SLICE = 100;
 
 export interface Context {
 	db: Db;
@@ -79,12 +82,12 @@ export const isScheduled = (trip: TripRow): boolean => trip.state === "scheduled
 export const isOpenOn = (tenant: Tenant, routes: { id: string }[]): SQL | undefined =>
 	and(ownedBy(trips, tenant), isOnRoutes(idsOf(routes)), isOpenTrip);
 
-/** On all the change's routes, or `some`. It writes nothing, and refuses a change that would take a fare out of range. */
+/** On `some` of the change's routes. It writes nothing, and refuses a change that would take a fare out of range. */
 export const effectOf = async (
 	{ db, actor, now }: Context,
 	change: TariffChange<unknown>,
 	open: TripRow[],
-	some = change.routes,
+	some: NamedRoute[],
 ): Promise<Effect> => {
 	const scheduled = open.filter(isScheduled);
 	const stored = await loadTariffs(db, actor, idsOf(some), earliestDay(scheduled, keptSince(now)));
@@ -110,10 +113,21 @@ export const applyChange = async <Saved>(context: Context, change: TariffChange<
 	let saved!: Saved;
 	// Running trips are locked too, so that a sale sees either the old fares or the kept ones.
 	const { changed } = await changeTrips(db, isOpenOn(actor, change.routes), { now }, async (open) => {
-		const { before, repricings } = await effectOf(context, change, open);
+		const before: Tariffs = new Map();
+		const repriced = new Set<string>();
+		await eachSlice(change.routes, ROUTES_PER_SLICE, async (some) => {
+			const ids = new Set(idsOf(some));
+			const effect = await effectOf(
+				context,
+				change,
+				open.filter(({ routeId }) => ids.has(routeId)),
+				some,
+			);
+			for (const [routeId, tariff] of effect.before) before.set(routeId, tariff);
+			for (const { trip } of effect.repricings) repriced.add(trip.id);
+		});
 		await keepStartedFares(db, [...before.keys()], now, before);
 		saved = await change.write();
-		const repriced = new Set(repricings.map(({ trip }) => trip.id));
 		return toEach({ reprice: true })(open.filter(({ id }) => repriced.has(id)));
 	});
 

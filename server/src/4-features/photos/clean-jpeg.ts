@@ -5,8 +5,9 @@ import sharp from "sharp";
 import { ApiError, invalid, tooManyRequests } from "../../platform/errors";
 
 const MAX_MEGAPIXELS = 60;
-/** A progressive JPEG or interlaced PNG is held whole, at up to 8 bytes a pixel. Phone cameras make neither. */
+/** A progressive JPEG or interlaced PNG is held whole, at up to 2 bytes a channel. Phone cameras make neither. */
 const MAX_PROGRESSIVE_MEGAPIXELS = 25;
+const MAX_WITH_FOUR_CHANNELS = 16;
 /** Other pictures are held some hundred lines at a time. A phone's panorama is about 16,000 pixels wide. */
 const MAX_EDGE_PX = 20_000;
 const MAX_WAITING_BYTES = 12 * MAX_PHOTO_BYTES;
@@ -21,12 +22,13 @@ sharp.cache(false);
 
 const redraw = async (upload: Buffer): Promise<Buffer> => {
 	const picture = sharp(upload, { limitInputPixels: MAX_MEGAPIXELS * 1e6, autoOrient: true });
-	const { width, height, isProgressive } = await picture.metadata();
+	const { width, height, channels, isProgressive } = await picture.metadata();
 	if (Math.max(width, height) > MAX_EDGE_PX)
 		throw invalid({ file: "Choose a picture of up to 20,000 pixels a side" });
-	if (isProgressive && width * height > MAX_PROGRESSIVE_MEGAPIXELS * 1e6) {
+	const megapixels = channels > 3 ? MAX_WITH_FOUR_CHANNELS : MAX_PROGRESSIVE_MEGAPIXELS;
+	if (isProgressive && width * height > megapixels * 1e6) {
 		throw invalid({
-			file: `A progressive or interlaced picture can have up to ${MAX_PROGRESSIVE_MEGAPIXELS} megapixels. Save it smaller, or as a plain JPEG`,
+			file: `A progressive or interlaced picture like this can have up to ${megapixels} megapixels. Save it smaller, or as a plain JPEG`,
 		});
 	}
 	return picture

@@ -57,6 +57,11 @@ test.each([
 	],
 	["a larger progressive JPEG", () => blank(6000, 4200).jpeg({ progressive: true }), "up to 25 megapixels"],
 	["a larger interlaced PNG", () => blank(6000, 4200).png({ progressive: true }), "up to 25 megapixels"],
+	[
+		"an interlaced PNG with transparency",
+		() => blank(5000, 3300).ensureAlpha().png({ progressive: true }),
+		"up to 16 megapixels",
+	],
 	["a very wide strip", () => blank(20_001, 10).png(), "20,000 pixels a side"],
 	["over 60 megapixels", () => blank(9000, 7000).jpeg(), "up to 60 megapixels"],
 ])("%s is taken, or refused by the limit that keeps memory low", async (_name, make, refusal) => {
