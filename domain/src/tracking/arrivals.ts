@@ -2,6 +2,7 @@ import { DAY, HOUR, type Instant, MINUTE } from "../calendar";
 import { greatCircleKm } from "../geo";
 import { leavesAt } from "../routes/stops";
 import type { PlannedTrip } from "./course";
+import { latestTimetableAt } from "./delay";
 import { episodesOf, haltsOnLeg } from "./episodes";
 import { cameToNextAt, isAtNextStop } from "./halts";
 import { drivingLeft, type PastTrip, timetableTrip, totalMinutes } from "./past-trips";
@@ -13,9 +14,14 @@ import { LEFT_EARLY_BY, lengthOf } from "./visits";
 const TIMETABLE_WEIGHT = 1;
 const HALF_LIFE = 30 * DAY;
 const SAME_HOUR = 1.5 * HOUR;
+/** A trip within this time has met the same day's traffic and weather, and counts this many times over. */
+const SAME_DAY = { within: 12 * HOUR, weight: 3 };
 /** The evidence, in square minutes, that it takes to believe that buses make up half of a delay. */
-const RECOVERY_DOUBT = 25;
-const DEPOT_RUN_KMH = 25;
+const RECOVERY_DOUBT = 8;
+/** On some routes a late bus falls further behind, by at most this part of its delay. */
+const MOST_GROWTH = 0.3;
+/** In a straight line, so it is the soonest that a bus can come from its depot. */
+const DEPOT_RUN_KMH = 60;
 /** One or two late departures are no habit. */
 const TRIPS_TO_A_HABIT = 3;
 /** Halts this near each other are at the same place. */
@@ -23,9 +29,10 @@ const SAME_PLACE_KM = 2;
 
 /** Recent trips count for more, and so do those that left at the same time of day. None counts for nothing. */
 const weightOf = (past: PastTrip, departAt: Instant, newest: Instant): number => {
-	const apart = Math.abs(departAt - past.departAt) % DAY;
-	const likeness = Math.exp(-((Math.min(apart, DAY - apart) / SAME_HOUR) ** 2) / 2);
-	return (0.1 + 0.9 * likeness) * (0.1 + 0.9 * 0.5 ** ((newest - past.departAt) / HALF_LIFE));
+	const apart = Math.abs(departAt - past.departAt);
+	const likeness = Math.exp(-((Math.min(apart % DAY, DAY - (apart % DAY)) / SAME_HOUR) ** 2) / 2);
+	const recency = 0.1 + 0.9 * 0.5 ** ((newest - past.departAt) / HALF_LIFE);
+	return (0.25 + 0.75 * likeness) * recency * (apart < SAME_DAY.within ? SAME_DAY.weight : 1);
 };
 
 /** The timetable and the finished trips, with how much each counts. */
@@ -49,7 +56,7 @@ const betweenStops = ({ course }: PlannedTrip, { progress, log }: Track, { trips
 		trips.some(({ stops }) =>
 			stops[index]!.halts.some((other) => Math.abs(other.share - halt.share) <= near),
 		);
-	const stood = haltsOnLeg(episodesOf(log), { from: visits.at(-1)!.leftAt, to: Infinity })
+	const stood = haltsOnLeg(episodesOf(log), { from: visits.at(-1)!.at, to: Infinity })
 		.filter(isUsual)
 		.reduce((sum, halt) => sum + lengthOf(halt) / MINUTE, 0);
 	return trips.map((past) => {
@@ -70,6 +77,9 @@ const compare = (planned: PlannedTrip, track: Track, evidence: Evidence, at: Ins
 	if (index === 0) {
 		const { anchor } = progress;
 		const awayKm = cameAt !== null || !anchor ? 0 : greatCircleKm(anchor, course.stops[0]!);
+		// It may be on its way already, never having been seen at the stop.
+		const onwardMin = anchor && minutes > 0 && !isAtNextStop(course, progress) ? latestTimetableAt(course, progress, anchor) - others[0]! : 0;
+		if (onwardMin > 0) return { own: Math.max(minutes - onwardMin, others[0]!), others };
 		const usual = trips.length > TRIPS_TO_A_HABIT ? median(others, weights) : others[0]!;
 		return { own: Math.max(minutes + (awayKm / DEPOT_RUN_KMH) * 60, usual, others[0]!), others };
 	}
@@ -85,21 +95,33 @@ const compare = (planned: PlannedTrip, track: Track, evidence: Evidence, at: Ins
 	return { own: Math.max(minutes, (cameAt - departAt) / MINUTE + median(halts, weights)), others };
 };
 
+const usualLegsOf = new WeakMap<PastTrip[], { halt: number; leg: number }[]>();
+
+/** The usual minutes at each stop and from there to the next. A history is shared by many forecasts, and never changed. */
+const usualLegs = (history: PastTrip[], trips: PastTrip[]): { halt: number; leg: number }[] => {
+	const legs =
+		(history.length > 0 && usualLegsOf.get(history)) ||
+		trips[0]!.stops.slice(1).map((_, index) => ({
+			halt: median(trips.map(({ stops }) => stops[index]!.left - stops[index]!.reached)),
+			leg: median(trips.map(({ stops }) => stops[index + 1]!.reached - stops[index]!.left)),
+		}));
+	usualLegsOf.set(history, legs);
+	return legs;
+};
+
 /**
  * The soonest that a bus which waits at each pickup for its time can reach each stop, in minutes after departure.
  * Once trips have shown what is usual, the bound is only that it does not leave early.
  */
-const soonestArrivals = ({ course }: PlannedTrip, { trips, weights }: Evidence, next: number): number[] => {
-	const usual = (timeOf: (past: PastTrip) => number): number => median(trips.map(timeOf), weights);
+const soonestArrivals = ({ course }: PlannedTrip, history: PastTrip[], trips: PastTrip[], next: number): number[] => {
+	const usual = usualLegs(history, trips);
 	const soonest = Array<number>(next + 1).fill(-Infinity);
-	course.legs.slice(next).forEach(({ from }, ahead) => {
-		const index = next + ahead;
-		const waitsUntil =
-			trips.length > TRIPS_TO_A_HABIT ? from.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(from);
-		const halt = usual(({ stops }) => stops[index]!.left - stops[index]!.reached);
-		const left = Math.max(soonest[index]! + halt, from.kind === "drop" ? -Infinity : waitsUntil);
-		soonest.push(left + usual(({ stops }) => stops[index + 1]!.reached - stops[index]!.left));
-	});
+	for (let index = next; index < course.legs.length; index++) {
+		const stop = course.stops[index]!;
+		const waitsUntil = history.length >= TRIPS_TO_A_HABIT ? stop.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(stop);
+		const { halt, leg } = usual[index]!;
+		soonest.push(Math.max(soonest[index]! + halt, stop.kind === "drop" ? -Infinity : waitsUntil) + leg);
+	}
 	return soonest;
 };
 
@@ -121,13 +143,13 @@ export const arrivalForecast = (
 	const weights = [TIMETABLE_WEIGHT, ...history.map((past) => weightOf(past, departAt, newest))];
 	const { own, others } = compare(planned, track, { trips, weights }, at);
 	const cameAt = next > 0 ? cameToNextAt(course, track.progress) : null;
-	const soonest = soonestArrivals(planned, { trips, weights }, next);
+	const soonest = soonestArrivals(planned, history, trips, next);
 
 	const usualTimes = withoutExtremes(others, weights);
 	const usual = mean(usualTimes, weights);
 	const delays = usualTimes.map((time) => time - usual);
-	// Trips have shown nothing about delays larger than their own.
-	const delay = clamp(own - usual, Math.min(...delays), Math.max(...delays));
+	// Trips have shown nothing about delays much larger than their own.
+	const delay = clamp(own - usual, 2 * Math.min(...delays), 2 * Math.max(...delays));
 	const spread = delays.reduce((sum, other, trip) => sum + weights[trip]! * other ** 2, RECOVERY_DOUBT);
 
 	return (stopIndex) => {
@@ -141,7 +163,10 @@ export const arrivalForecast = (
 			(sum, other, trip) => sum + weights[trip]! * other * (usuallyTaken - taken[trip]!),
 			0,
 		);
-		const toGo = usuallyTaken - clamp(gained / spread, 0, 1) * delay;
+		// A link between delay and time taken that chance could explain is hardly believed.
+		const noise = mean(taken.map((time) => (time - usuallyTaken) ** 2), weights);
+		const trust = gained ** 2 / (gained ** 2 + noise * spread) || 0;
+		const toGo = usuallyTaken - clamp((trust * gained) / spread, -MOST_GROWTH, 1) * delay;
 		return Math.round(departAt + Math.max(own + Math.max(0, toGo), soonest[stopIndex]!) * MINUTE);
 	};
 };

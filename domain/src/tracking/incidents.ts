@@ -19,10 +19,14 @@ export interface MissedStop {
 
 /** A bus that sets out sooner than this before its departure is on an errand, until it fails to come back. */
 const ERRAND = 30 * MINUTE;
+/** A standing phone reports every 2 minutes, and one stray fix must not count as leaving. */
+const STRAY_FIX_WITHIN = 2.5 * MINUTE;
 
 /** It is too far on to be only finding somewhere to stand. */
-const hasGoneOn = ({ course }: PlannedTrip, { visits, seen }: Progress, index: number): boolean => {
+const hasGoneOn = ({ course }: PlannedTrip, { visits, seen, halt }: Progress, index: number): boolean => {
 	const [stop, visit] = [course.stops[index]!, visits[index]!];
+	const mayStillStand = halt && seen!.at - halt.to <= STRAY_FIX_WITHIN && greatCircleKm(stop, halt) <= stop.haltKm;
+	if (mayStillStand) return false;
 	const hasStood = !visit.isOffPin && visit.leftAt - visit.at >= MINUTE;
 	return index < visits.length - 1 || greatCircleKm(stop, seen!) > (hasStood ? stop.passKm : stop.haltKm);
 };
