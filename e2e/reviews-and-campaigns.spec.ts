@@ -44,6 +44,46 @@ test("check 7: a 2-star review leaves the unreplied filter once it has a reply",
 	expect(await company.admin.call(reviewEndpoints.read, { id })).toMatchObject({ flagged: true });
 });
 
+test("only the reviews that were seen are read, and a notice opens its own review", async ({
+	page,
+	company,
+	server,
+	open,
+}) => {
+	const [channel, trip] = [await channelOf(company, server), await company.addTrip()];
+	for (let index = 1; index <= 70; index++)
+		await channel.call(reviewEndpoints.push, {
+			body: {
+				externalRef: `R${index}`,
+				tripId: trip.id,
+				rating: index === 60 ? 1 : 4,
+				comment: `Comment ${index}.`,
+			},
+		});
+	const unread = async () => (await company.admin.call(dashboardEndpoints.read)).unreadReviews;
+	await open(company.admin, "/reviews");
+	await expect.poll(unread).toBeLessThan(70);
+	await page.getByRole("radio", { name: "Unread" }).click();
+	await expect(words(page, "Comment 70.")).toBeVisible();
+	expect(await unread()).toBeGreaterThan(60);
+
+	await open(company.admin, "/notices");
+	await button(page, /New 1-star review/).click();
+	await expect(words(page, "Comment 60.")).toBeVisible();
+	await button(page, "Reply").click();
+	await field(page, "Your reply").fill("Sorry.");
+	await button(page, "Post reply").click();
+	await button(page, "Withdraw reply").click();
+	await button(page, "Withdraw").click();
+	await expect(button(page, "Reply")).toBeVisible();
+
+	await open(company.admin, "/reviews");
+	await expect(words(page, "Comment 70.")).toBeVisible();
+	await page.getByRole("radio", { name: "Unread" }).click();
+	await expect(words(page, "Comment 61.")).toBeAttached();
+	await expect(words(page, /Comment (70|60)\./)).toHaveCount(0);
+});
+
 test("check 11: a campaign with a daily budget of 500 stops serving once it has spent 500", async ({
 	page,
 	company,
@@ -51,6 +91,7 @@ test("check 11: a campaign with a daily budget of 500 stops serving once it has 
 	open,
 }) => {
 	const channel = await channelOf(company, server);
+	await company.addRoute();
 	const query = { origin: "Bangalore", destination: "Hyderabad" };
 	const banners = async () => (await channel.call(campaignEndpoints.banners, { query })).items;
 	await open(company.admin, "/campaigns");
@@ -64,9 +105,14 @@ test("check 11: a campaign with a daily budget of 500 stops serving once it has 
 	await expect(button(page, "Remove photo 1")).toBeVisible();
 	await field(page, "Headline").fill("Sleep to Hyderabad");
 	await field(page, "From city").fill("Bengaluru");
-	await field(page, "To city").fill("Hyderabad");
+	await field(page, "To city").fill("Hydrabad");
 	await field(page, "Daily budget").fill("500");
 	await button(page, "Save campaign").click();
+	await button(page, "Keep “Hydrabad”").click();
+	await expect(words(page, "No route of yours matches")).toBeVisible();
+	await button(page, "Keep editing").click();
+	await button(page, "Save campaign").click();
+	await button(page, "Use Hyderabad, Telangana").click();
 
 	await button(page, /Sleep to Hyderabad/).click();
 	await button(page, "Pause").click();
@@ -90,4 +136,10 @@ test("check 11: a campaign with a daily budget of 500 stops serving once it has 
 		await expect(words(page, "₹500 of ₹500 spent today")).toBeVisible();
 		await expect(words(page, "Budget spent")).toBeVisible();
 	}).toPass({ timeout: 90_000 });
+
+	await company.admin.call(campaignEndpoints.remove, { id: campaignId });
+	await page.reload();
+	await expect(words(page, /^Ended$/)).toBeVisible();
+	await button(page, "Resume").click();
+	await expect(button(page, "Pause")).toBeVisible();
 });

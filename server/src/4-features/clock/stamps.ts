@@ -18,6 +18,7 @@ const NEVER_AHEAD = new Set([
 	"discarded_up_to",
 	"booked_at",
 	"cancelled_at",
+	"ticked_at",
 	"last_used_at",
 	"revoked_at",
 	"paid_at",

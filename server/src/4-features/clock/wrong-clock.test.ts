@@ -1,3 +1,5 @@
+import { join } from "node:path";
+
 import { DAY, HOUR, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
@@ -16,7 +18,9 @@ import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { sql } from "drizzle-orm";
 import { beforeEach, expect, test, vi } from "vitest";
 
+import { restoreBackup } from "../../platform/backup/restore-backup";
 import { tablesInOrder } from "../../platform/database/catalogue";
+import { trustedTime } from "../../platform/runtime/clock-runs";
 import { runJobIfDue } from "../../platform/runtime/jobs";
 import { jobs } from "../../server";
 import { newEmail } from "../../testing/company";
@@ -231,4 +235,10 @@ test("a clock that is itself behind undoes nothing", async () => {
 	expect(logged).toHaveBeenCalledOnce();
 	await runJobsAt(30 * DAY + MINUTE);
 	expect([await read(), await invoices()]).toEqual(before);
+});
+
+test("the first start after an upgrade from 0.2.0 does not trust a clock that is far ahead either", async () => {
+	await restoreBackup(server.services.database, join(import.meta.dirname, "../../platform/backup/releases/format-2.backup"));
+	server.clock.now = START + 70 * DAY;
+	expect(await trustedTime(server.services)).toBeLessThan(START + DAY);
 });
