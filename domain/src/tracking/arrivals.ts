@@ -78,7 +78,10 @@ const compare = (planned: PlannedTrip, track: Track, evidence: Evidence, at: Ins
 		const { anchor } = progress;
 		const awayKm = cameAt !== null || !anchor ? 0 : greatCircleKm(anchor, course.stops[0]!);
 		// It may be on its way already, never having been seen at the stop.
-		const onwardMin = anchor && minutes > 0 && !isAtNextStop(course, progress) ? latestTimetableAt(course, progress, anchor) - others[0]! : 0;
+		const onwardMin =
+			anchor && minutes > 0 && !isAtNextStop(course, progress)
+				? latestTimetableAt(course, progress, anchor) - others[0]!
+				: 0;
 		if (onwardMin > 0) return { own: Math.max(minutes - onwardMin, others[0]!), others };
 		const usual = trips.length > TRIPS_TO_A_HABIT ? median(others, weights) : others[0]!;
 		return { own: Math.max(minutes + (awayKm / DEPOT_RUN_KMH) * 60, usual, others[0]!), others };
@@ -113,12 +116,18 @@ const usualLegs = (history: PastTrip[], trips: PastTrip[]): { halt: number; leg:
  * The soonest that a bus which waits at each pickup for its time can reach each stop, in minutes after departure.
  * Once trips have shown what is usual, the bound is only that it does not leave early.
  */
-const soonestArrivals = ({ course }: PlannedTrip, history: PastTrip[], trips: PastTrip[], next: number): number[] => {
+const soonestArrivals = (
+	{ course }: PlannedTrip,
+	history: PastTrip[],
+	trips: PastTrip[],
+	next: number,
+): number[] => {
 	const usual = usualLegs(history, trips);
 	const soonest = Array<number>(next + 1).fill(-Infinity);
 	for (let index = next; index < course.legs.length; index++) {
 		const stop = course.stops[index]!;
-		const waitsUntil = history.length >= TRIPS_TO_A_HABIT ? stop.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(stop);
+		const waitsUntil =
+			history.length >= TRIPS_TO_A_HABIT ? stop.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(stop);
 		const { halt, leg } = usual[index]!;
 		soonest.push(Math.max(soonest[index]! + halt, stop.kind === "drop" ? -Infinity : waitsUntil) + leg);
 	}
@@ -164,7 +173,10 @@ export const arrivalForecast = (
 			0,
 		);
 		// A link between delay and time taken that chance could explain is hardly believed.
-		const noise = mean(taken.map((time) => (time - usuallyTaken) ** 2), weights);
+		const noise = mean(
+			taken.map((time) => (time - usuallyTaken) ** 2),
+			weights,
+		);
 		const trust = gained ** 2 / (gained ** 2 + noise * spread) || 0;
 		const toGo = usuallyTaken - clamp((trust * gained) / spread, -MOST_GROWTH, 1) * delay;
 		return Math.round(departAt + Math.max(own + Math.max(0, toGo), soonest[stopIndex]!) * MINUTE);

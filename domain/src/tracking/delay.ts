@@ -21,7 +21,11 @@ const MOST_FOR_A_PIN_MIN = 10;
 const timetableAt = (leg: Leg, share: number): number => leavesAt(leg.from) + share * leg.minutes;
 
 /** The latest that the timetable can have the bus here, in case it is past stops that it was not seen at. */
-export const latestTimetableAt = ({ legs, stops }: Course, { visits, share }: Progress, here: LatLng): number => {
+export const latestTimetableAt = (
+	{ legs, stops }: Course,
+	{ visits, share }: Progress,
+	here: LatLng,
+): number => {
 	const legIn = legs[visits.length - 1];
 	const straight = legIn ? straightShare(legIn, here) : 1;
 	let latest = legIn ? timetableAt(legIn, clamp(legIn.road ? 0 : straight, share, 1)) : leavesAt(stops[0]!);

@@ -34,7 +34,8 @@ export const haltAfter = ({ halt, anchor, seen }: Progress, here: Moment): Halt 
 const isOffPin = (stop: CourseStop, { approach }: Progress): boolean =>
 	stop.approximate === true || !hasReached(stop, approach);
 
-const hasDrivenThrough = ({ at, leftAt }: Pick<Passing, "at" | "leftAt">): boolean => leftAt - at < SHORTEST_HALT;
+const hasDrivenThrough = ({ at, leftAt }: Pick<Passing, "at" | "leftAt">): boolean =>
+	leftAt - at < SHORTEST_HALT;
 
 /** A good part of a stop's planned halt, made near it, is the call even if the bus also crosses the pin. */
 const isPlannedHalt = ({ haltMin = 0 }: CourseStop, halt: Span | null): boolean =>
@@ -49,7 +50,8 @@ export const visitOf = (
 ): Omit<Visit, "marks"> => {
 	const { stood, visits } = progress;
 	const stop = stops[visits.length]!;
-	if (!isOffPin(stop, progress) && !(hasDrivenThrough(passing) && isPlannedHalt(stop, stood))) return { ...passing, isUnseen };
+	if (!isOffPin(stop, progress) && !(hasDrivenThrough(passing) && isPlannedHalt(stop, stood)))
+		return { ...passing, isUnseen };
 	const call = stood && { at: stood.from, leftAt: stood.to, isSkipped: false, isEstimated: false };
 	return { ...(call ?? passing), isUnseen: isUnseen && !stood, isOffPin: true };
 };
@@ -70,7 +72,9 @@ const withHalt = (planned: PlannedTrip, { visits }: Progress, halt: Halt): Visit
 	}
 	const stop = planned.course.stops[index]!;
 	const isStillWaiting = visit.leftAt > halt.from && !isAt(stop, halt);
-	return isStillWaiting || (hasDrivenThrough(visit) && isPlannedHalt(stop, halt)) || hasWaited(planned, index, visit.leftAt, halt)
+	return isStillWaiting ||
+		(hasDrivenThrough(visit) && isPlannedHalt(stop, halt)) ||
+		hasWaited(planned, index, visit.leftAt, halt)
 		? { ...visit, leftAt: halt.to }
 		: null;
 };
@@ -97,7 +101,8 @@ export const cameToNextAt = ({ stops }: Course, progress: Progress): Instant | n
 	// Short of an exact pin, a halt that is over was only traffic, or else passing the stop will show it.
 	if (stood && isOffPin(stop, progress) && (stop.approximate || stood.to === progress.seen?.at))
 		return stood.from;
-	if (stood && isPlannedHalt(stop, stood)) return Math.min(stood.from, hasReached(stop, approach) ? approach.at : Infinity);
+	if (stood && isPlannedHalt(stop, stood))
+		return Math.min(stood.from, hasReached(stop, approach) ? approach.at : Infinity);
 	return hasReached(stop, approach) ? approach.at : null;
 };
 
@@ -105,7 +110,11 @@ export const cameToNextAt = ({ stops }: Course, progress: Progress): Instant | n
 export const isAtNextStop = ({ stops }: Course, progress: Progress): boolean => {
 	const stop = stops[progress.visits.length]!;
 	const halt = presentHalt(progress);
-	if (halt && greatCircleKm(stop, halt) <= stop.haltKm && (isOffPin(stop, progress) || isAt(stop, halt) || isPlannedHalt(stop, halt)))
+	if (
+		halt &&
+		greatCircleKm(stop, halt) <= stop.haltKm &&
+		(isOffPin(stop, progress) || isAt(stop, halt) || isPlannedHalt(stop, halt))
+	)
 		return true;
 	return progress.seen !== null && hasReached(stop, progress.approach) && isAt(stop, progress.seen);
 };

@@ -25,7 +25,8 @@ const STRAY_FIX_WITHIN = 2.5 * MINUTE;
 /** It is too far on to be only finding somewhere to stand. */
 const hasGoneOn = ({ course }: PlannedTrip, { visits, seen, halt }: Progress, index: number): boolean => {
 	const [stop, visit] = [course.stops[index]!, visits[index]!];
-	const mayStillStand = halt && seen!.at - halt.to <= STRAY_FIX_WITHIN && greatCircleKm(stop, halt) <= stop.haltKm;
+	const mayStillStand =
+		halt && seen!.at - halt.to <= STRAY_FIX_WITHIN && greatCircleKm(stop, halt) <= stop.haltKm;
 	if (mayStillStand) return false;
 	const hasStood = !visit.isOffPin && visit.leftAt - visit.at >= MINUTE;
 	return index < visits.length - 1 || greatCircleKm(stop, seen!) > (hasStood ? stop.passKm : stop.haltKm);

@@ -98,7 +98,14 @@ test("edits of its bus, route, driver and company reach the feed", async () => {
 
 test("fares reach the feed", async () => {
 	const { call, route, seen } = await setUp();
-	const change = { routeIds: [route.id], name: "Fair", from, to, adjustment: "add_percent", value: 10 } as const;
+	const change = {
+		routeIds: [route.id],
+		name: "Fair",
+		from,
+		to,
+		adjustment: "add_percent",
+		value: 10,
+	} as const;
 	const fares = { [route.stops[0]!.id]: { [route.stops[1]!.id]: 400 } };
 	expect(await seen(() => call(fareEndpoints.update, { id: route.id, body: { fare: 2000 } }))).toMatchObject({
 		baseFare: 2000,

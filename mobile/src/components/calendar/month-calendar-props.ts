@@ -22,4 +22,3 @@ export interface MonthCalendarProps {
 	minDay?: Day;
 	maxDay?: Day;
 }
-

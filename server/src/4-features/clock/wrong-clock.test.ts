@@ -238,7 +238,10 @@ test("a clock that is itself behind undoes nothing", async () => {
 });
 
 test("the first start after an upgrade from 0.2.0 does not trust a clock that is far ahead either", async () => {
-	await restoreBackup(server.services.database, join(import.meta.dirname, "../../platform/backup/releases/format-2.backup"));
+	await restoreBackup(
+		server.services.database,
+		join(import.meta.dirname, "../../platform/backup/releases/format-2.backup"),
+	);
 	server.clock.now = START + 70 * DAY;
 	expect(await trustedTime(server.services)).toBeLessThan(START + DAY);
 });
