@@ -24,7 +24,9 @@ export const accountSchema = z.object({
 	userId: id,
 	email: z.string(),
 	member: memberSchema.nullable(),
-	company: z.object({ id, name: z.string(), deletionRequestedAt: instant.nullable() }).nullable(),
+	company: z
+		.object({ id, name: z.string(), phone: z.string().nullable(), deletionRequestedAt: instant.nullable() })
+		.nullable(),
 	/** True from joining by invitation until the person confirms the company. */
 	justJoined: z.boolean(),
 	invitations: z.array(z.object({ id, companyName: z.string(), role: z.enum(ROLES) })),

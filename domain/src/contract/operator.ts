@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { compactCode, hasGstinCheckCharacter, hasGstinShape } from "../identifiers";
 import { ADMIN, endpoint, OFFICE } from "./endpoint";
-import { editFields, instant, recordFields, text, wholeNumber } from "./fields";
+import { editFields, instant, phone, recordFields, text, wholeNumber } from "./fields";
 
 const taxId = z
 	.string()
@@ -14,7 +14,12 @@ const taxId = z
 		"This GSTIN has a typing mistake: its last character does not match the rest",
 	);
 
-export const operatorInput = z.object({ name: text(100), baseCity: text(100), taxId: taxId.nullish() });
+export const operatorInput = z.object({
+	name: text(100),
+	baseCity: text(100),
+	taxId: taxId.nullish(),
+	phone: phone.nullish().describe("For passengers and drivers to call"),
+});
 
 export const alertLimitsInput = z.object({
 	speedLimitKmh: wholeNumber(30, 130).describe("A bus that is faster for 2 minutes is speeding"),
@@ -29,6 +34,7 @@ export const operatorSchema = z.object({
 	name: z.string(),
 	baseCity: z.string(),
 	taxId: z.string().nullable(),
+	phone: z.string().nullable(),
 	deletionRequestedAt: instant.nullable(),
 });
 export type Operator = z.infer<typeof operatorSchema>;

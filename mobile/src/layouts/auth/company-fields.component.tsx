@@ -16,6 +16,12 @@ export const CompanyFields = ({
 		<CityField control={control} name="baseCity" label="Base city" />
 		<TextField
 			control={control}
+			name="phone"
+			label="Phone for passengers and drivers (optional)"
+			inputMode="tel"
+		/>
+		<TextField
+			control={control}
 			name="taxId"
 			label="GSTIN (optional)"
 			autoCapitalize="characters"

@@ -1,4 +1,5 @@
 import { type Operator, operatorEndpoints, operatorInput } from "@bus-console/domain/contract/operator";
+import { formatPhone } from "@bus-console/domain/passengers/phone";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/card.component";
@@ -12,14 +13,14 @@ import { useQuery } from "@/store/use-query";
 const TITLE = "Company details";
 
 const CompanyEditor = ({
-	operator: { name, baseCity, taxId, updatedAt },
+	operator: { name, baseCity, taxId, phone, updatedAt },
 }: {
 	operator: Operator;
 }): ReactElement => {
 	const update = useMutation(operatorEndpoints.update);
 	const editor = useEditor({
 		schema: operatorInput,
-		defaultValues: { name, baseCity, taxId: taxId ?? "" },
+		defaultValues: { name, baseCity, taxId: taxId ?? "", phone: formatPhone(phone ?? "") },
 		updatedAt,
 		savedMessage: "Company saved",
 		save: (_, version, changes) => update({ body: { ...changes, ...version } }),

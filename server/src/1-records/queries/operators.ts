@@ -15,6 +15,7 @@ export const operatorView = (row: OperatorRow): Operator => ({
 	name: row.name,
 	baseCity: row.baseCity,
 	taxId: row.taxId,
+	phone: row.phone,
 	speedLimitKmh: row.speedLimitKmh,
 	longHaltMin: row.longHaltMin,
 	deletionRequestedAt: toIsoOrNull(row.deletionRequestedAt),

@@ -27,6 +27,7 @@ export const bookings = pgTable(
 			.notNull()
 			.references(() => trips.id),
 		ticketNo: text().notNull(),
+		trackingToken: uuid().notNull().defaultRandom(),
 		externalRef: text(),
 		seats: integer().notNull(),
 		seatNumbers: text().array().notNull().default([]),
@@ -59,6 +60,7 @@ export const bookings = pgTable(
 		index().on(table.operatorId, table.bookedAt, table.id),
 		index().on(table.operatorId, table.updatedAt),
 		index().on(table.tripId),
+		uniqueIndex().on(table.trackingToken),
 		uniqueIndex().on(table.operatorId, table.ticketNo),
 		index()
 			.on(table.soldByMemberId, table.bookedAt, table.id)

@@ -9,6 +9,7 @@ export const operators = pgTable("operators", {
 	name: text().notNull(),
 	baseCity: text().notNull(),
 	taxId: text(),
+	phone: text(),
 	speedLimitKmh: integer().notNull().default(DEFAULT_SPEED_LIMIT_KMH),
 	longHaltMin: integer().notNull().default(DEFAULT_LONG_HALT_MIN),
 	deletionRequestedAt: instant(),

@@ -75,6 +75,7 @@ const account = route(authEndpoints.account, async ({ db, actor, now }) => {
 			? {
 					id: operator.id,
 					name: operator.name,
+					phone: operator.phone,
 					deletionRequestedAt: toIsoOrNull(operator.deletionRequestedAt),
 				}
 			: null,

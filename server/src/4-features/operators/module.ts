@@ -21,6 +21,7 @@ const create = route(operatorEndpoints.create, async ({ db, actor, body, now, se
 		name: body.name,
 		baseCity: towns().resolve(body.baseCity).name,
 		taxId: body.taxId || null,
+		phone: body.phone || null,
 	};
 	const operator = only(
 		await db
@@ -50,6 +51,7 @@ const update = route(operatorEndpoints.update, async ({ db, actor, body, now }) 
 		name: body.name,
 		baseCity: body.baseCity && towns().resolve(body.baseCity).name,
 		taxId: body.taxId === "" ? null : body.taxId,
+		phone: body.phone === "" ? null : body.phone,
 		speedLimitKmh: body.speedLimitKmh,
 		longHaltMin: body.longHaltMin,
 	};
