@@ -84,6 +84,7 @@ export default tseslint.config(
 		},
 	},
 	appLayer("navigation", []),
+	appLayer("passenger", ["navigation", "scenes", "layouts", "store", "services"]),
 	appLayer("scenes", ["navigation"]),
 	appLayer("layouts", ["navigation", "scenes", "store"]),
 	appLayer("components", ["navigation", "scenes", "layouts", "store"]),

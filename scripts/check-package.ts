@@ -41,11 +41,12 @@ try {
 		/src="([^"]+\.js)"/.exec((await read("/trips")).split("<script").at(-1) ?? "")?.[1],
 	);
 	await read(/"(\/assets\/[^"]+\.ttf)"/.exec(script)?.[1]);
+	await read(/src="(\/passenger\/[^"]+)"/.exec(await read("/t/any"))?.[1]);
 	assert.ok(
 		existsSync(join(dataDir, "database")) && !dataDir.includes("node_modules"),
 		"data lives outside the package",
 	);
-	console.log(`${tarball} installs and serves the console.`);
+	console.log(`${tarball} installs and serves the console and the passenger's page.`);
 } finally {
 	if (server.kill()) await once(server, "exit");
 	rmSync(folder, { recursive: true });

@@ -29,6 +29,7 @@ const FOLDERS = [
 		"buses",
 		"routes",
 		"bookings",
+		"links",
 		"reviews",
 		"channel",
 		"campaigns",

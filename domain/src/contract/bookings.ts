@@ -66,6 +66,7 @@ export const counterSaleInput = saleInput.extend({ payment: z.enum(PAYMENTS).nul
 export const bookingSchema = z.object({
 	...recordFields,
 	ticketNo: z.string(),
+	trackingUrl: z.string().describe("A page that shows the passenger their bus, with no sign-in"),
 	passengerName: z.string().nullable().describe("Erased, with the phone, 90 days after the trip"),
 	passengerPhone: z.string().nullable().describe("With its country code, such as +919876543210"),
 	seatNumbers: z.array(z.string()),

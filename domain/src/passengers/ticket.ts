@@ -58,6 +58,7 @@ export const ticketLines = (
 		["Bus", `${trip.regNo} (${trip.busName})`],
 		["Seats", seatsInWords(booking)],
 		[booking.payment === "on_boarding" ? "To pay on boarding" : "Paid", formatRupees(booking.farePaid)],
+		["Follow the bus", booking.trackingUrl],
 	];
 	return lines.flatMap(([label, value]) => (value ? [[label, value]] : []));
 };

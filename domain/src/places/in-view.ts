@@ -1,3 +1,4 @@
+import type { LatLng } from "../geo";
 import type { CityStop } from "./gazetteer";
 
 const CELLS_A_SIDE = 20;
@@ -14,4 +15,24 @@ export const stopsInView = (stops: readonly CityStop[], { south, west, north, ea
 		if (name.length < (byCell.get(cell)?.name.length ?? Infinity)) byCell.set(cell, { name, lat, lng });
 	}
 	return [...byCell.values()].sort((a, b) => a.name.length - b.name.length);
+};
+
+const MOST_TOWNS = 600;
+
+/** For a small map of a route: the towns near its stops, and the large ones further out. `towns` is largest first. */
+export const townsAround = <Place extends LatLng & { population: number }>(
+	towns: readonly Place[],
+	stops: readonly LatLng[],
+): Place[] => {
+	const degreesOut = (axis: keyof LatLng): ((town: LatLng) => number) => {
+		const values = stops.map((stop) => stop[axis]);
+		const [least, most] = [Math.min(...values), Math.max(...values)];
+		return (town) => Math.max(least - town[axis], town[axis] - most);
+	};
+	const [northOrSouth, eastOrWest] = [degreesOut("lat"), degreesOut("lng")];
+	return towns
+		.filter(
+			(town) => Math.max(northOrSouth(town), eastOrWest(town)) <= (town.population >= 200_000 ? 6 : 0.7),
+		)
+		.slice(0, MOST_TOWNS);
 };

@@ -6,7 +6,7 @@ import { type Corner, cutAtStops, matchToRoad, measureRoad } from "./road";
 import { clamp } from "./statistics";
 
 export type PlannedStop = Pick<Stop, "id" | "name" | "lat" | "lng" | "kind" | "offsetMin"> &
-	Partial<Pick<Stop, "haltMin" | "approximate">>;
+	Partial<Pick<Stop, "haltMin" | "approximate" | "landmark">>;
 
 export interface Plan {
 	distanceKm: number;

@@ -20,6 +20,8 @@ export interface BookingChange {
 	sell?: NewBooking;
 	/** A booking's id, or every booking of the trip. One that is already cancelled stays as it is. */
 	cancel?: { id: string } | "all";
+	/** A change to a booking that moves no total. */
+	amend?: { id: string; set: Partial<Pick<BookingRow, "trackingToken">> };
 }
 
 /** A booking that now counts, or no longer does. */
@@ -53,6 +55,14 @@ export const writeBookings = async (
 ): Promise<BookingMove[]> => {
 	const sold: BookingRow[] = [];
 	for (const { trip, sell } of changes) if (sell) sold.push(await insertSale(db, trip, sell, now));
+
+	for (const { amend } of changes) {
+		if (amend)
+			await db
+				.update(bookings)
+				.set({ ...amend.set, ...touched(bookings, now) })
+				.where(eq(bookings.id, amend.id));
+	}
 
 	const emptied = changes.flatMap(({ trip, cancel }) => (cancel === "all" ? trip.id : []));
 	const named = changes.flatMap(({ cancel }) => (typeof cancel === "object" ? cancel.id : []));

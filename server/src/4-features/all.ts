@@ -11,6 +11,7 @@ import { deletionModule } from "./deletion/module";
 import { faresModule } from "./fares/module";
 import { insightsModule } from "./insights/module";
 import { invoicesModule } from "./invoices/module";
+import { linksModule } from "./links/module";
 import { membersModule } from "./members/module";
 import { noticesModule } from "./notices/module";
 import { offersModule } from "./offers/module";
@@ -40,6 +41,7 @@ export const modules: Module[] = [
 	faresModule,
 	insightsModule,
 	invoicesModule,
+	linksModule,
 	membersModule,
 	noticesModule,
 	offersModule,

@@ -1,5 +1,4 @@
 import type { LatLng } from "@bus-console/domain/geo";
-import { useColorScheme } from "react-native";
 
 import type { Tone } from "../theme";
 import type { MapLine, MapMarker, MapViewProps } from "./map-props";
@@ -37,7 +36,7 @@ export type MapPalette = typeof PALETTES.light & { isDark: boolean };
 const LIGHT: MapPalette = { ...PALETTES.light, isDark: false };
 const DARK: MapPalette = { ...PALETTES.dark, isDark: true };
 
-export const useMapPalette = (): MapPalette => (useColorScheme() === "dark" ? DARK : LIGHT);
+export const mapPalette = (isDark: boolean): MapPalette => (isDark ? DARK : LIGHT);
 
 /** Markers have a white rim, so one set of fills reads on both palettes. */
 export const MARKER_FILLS: Record<Tone, string> = {

@@ -2,7 +2,7 @@ import { lazy, type ReactElement, Suspense } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Loading } from "../states.component";
-import { useMapPalette } from "./map-look";
+import { useMapPalette } from "./use-map-palette";
 import type { MapViewProps } from "./map-props";
 
 const LeafletMap = lazy(() => import("./leaflet/leaflet-map.component"));

@@ -24,6 +24,7 @@ import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
 import { TicketButtons } from "./ticket-buttons.component";
+import { TicketLinkCard } from "./ticket-link-card.component";
 
 export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDetail">): ReactElement => {
 	const query = useQuery(bookingEndpoints.read, { id: route.params.id });
@@ -64,6 +65,9 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 							{booking.cancelledAt && <Fact label="Cancelled" value={formatInstant(booking.cancelledAt)} />}
 							{booking.externalRef && <Fact label="Reference" value={booking.externalRef} />}
 						</Card>
+						{booking.status === "confirmed" && trip && isOpen(trip.state) && (
+							<TicketLinkCard booking={booking} trip={trip} />
+						)}
 						<Card title="Why this fare?">
 							<PriceSteps
 								steps={booking.steps}

@@ -12,6 +12,7 @@ import { TripProgressView } from "@/layouts/live/trip-progress.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useQuery } from "@/store/use-query";
 
+import { ShareLinkButton } from "./share-link-button.component";
 import { useTripTracking } from "./use-trip-tracking";
 
 const TripOnMap = ({ trip }: { trip: Trip }): ReactElement => {
@@ -21,6 +22,7 @@ const TripOnMap = ({ trip }: { trip: Trip }): ReactElement => {
 			<Text variant="caption" tone="hint">
 				{`${formatInstant(trip.departAt)} · ${trip.driverName ?? "No driver"}\n${trip.busName} · ${trip.regNo}`}
 			</Text>
+			<ShareLinkButton trip={trip} />
 			<TripProgressView {...tracking} />
 		</Card>
 	);

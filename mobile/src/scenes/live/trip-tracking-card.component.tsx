@@ -9,6 +9,7 @@ import { MapView } from "@/components/map/map.component";
 import { RADIUS } from "@/components/theme";
 import { TripProgressView } from "@/layouts/live/trip-progress.component";
 
+import { ShareLinkButton } from "./share-link-button.component";
 import { useTripTracking } from "./use-trip-tracking";
 
 /** The map and stop times of a trip in any state, for its detail screen. */
@@ -29,6 +30,7 @@ export const TripTrackingCard = ({ trip }: { trip: Trip }): ReactElement => {
 			}
 		>
 			<MapView {...map} style={styles.map} />
+			<ShareLinkButton trip={trip} />
 			{/* Until then, the stop times would only repeat the timetable above. */}
 			{tracking.progress.data?.motion !== "not_started" && <TripProgressView {...tracking} />}
 		</Card>

@@ -1,6 +1,7 @@
 import { toIso, toIsoOrNull } from "@bus-console/domain/calendar";
 import type { Booking } from "@bus-console/domain/contract/bookings";
 import type { PriceStep, PriceStepView } from "@bus-console/domain/contract/pricing";
+import { trackingUrlOf } from "@bus-console/domain/links/visibility";
 import { toRupees } from "@bus-console/domain/money";
 import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
@@ -41,18 +42,22 @@ export type NamedBooking = Awaited<ReturnType<typeof selectBookings>>[number];
 export const stepsView = (steps: PriceStep[]): PriceStepView[] =>
 	steps.map((step) => ({ ...step, fare: toRupees(step.fare) }));
 
-export const bookingView = ({
-	booking,
-	origin,
-	destination,
-	nickname,
-	departAt,
-	memberName,
-	passengerName,
-	passengerPhone,
-}: NamedBooking): Booking => ({
+export const bookingView = (
+	{
+		booking,
+		origin,
+		destination,
+		nickname,
+		departAt,
+		memberName,
+		passengerName,
+		passengerPhone,
+	}: NamedBooking,
+	address: string,
+): Booking => ({
 	...recordView(booking),
 	ticketNo: booking.ticketNo,
+	trackingUrl: trackingUrlOf(address, booking.trackingToken),
 	passengerName,
 	passengerPhone,
 	seatNumbers: booking.seatNumbers,
@@ -82,5 +87,5 @@ export const bookingView = ({
 	cancelledAt: toIsoOrNull(booking.cancelledAt),
 });
 
-export const readBooking = async (db: Db, id: string): Promise<Booking> =>
-	bookingView(found(await selectBookings(db).where(eq(bookings.id, id))));
+export const readBooking = async (db: Db, id: string): Promise<NamedBooking> =>
+	found(await selectBookings(db).where(eq(bookings.id, id)));

@@ -3,7 +3,7 @@ import type { Booking } from "@bus-console/domain/contract/bookings";
 
 import type { Db } from "../../platform/database/database";
 import { conflict } from "../../platform/errors";
-import { readBooking } from "../../1-records/queries/bookings";
+import { type NamedBooking, readBooking } from "../../1-records/queries/bookings";
 import { changeTrip } from "../../3-trip-changes/change-trips";
 
 /** For the counter and the channel alike. Cancelling again changes nothing. */
@@ -11,7 +11,7 @@ export const cancelBooking = async (
 	db: Db,
 	{ id, tripId, status }: Pick<Booking, "id" | "tripId" | "status">,
 	now: Instant,
-): Promise<Booking> => {
+): Promise<NamedBooking> => {
 	await changeTrip(db, tripId, { now, cause: "cancellation" }, (trip) => {
 		if (status !== "confirmed") return undefined;
 		if (trip.state === "completed")

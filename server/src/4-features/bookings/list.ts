@@ -60,7 +60,7 @@ const matchesOf = (tenant: Tenant, typed: string): [SQL | undefined, Keyset<Name
 	];
 };
 
-export const listBookings = route(bookingEndpoints.list, async ({ db, actor, query }) => {
+export const listBookings = route(bookingEndpoints.list, async ({ db, actor, query, address }) => {
 	const rows = new Map<string, NamedBooking>();
 	for (const [matches, newest] of query.q ? matchesOf(actor, query.q) : [[undefined, newestFirst] as const]) {
 		const page = await selectBookings(db)
@@ -72,7 +72,7 @@ export const listBookings = route(bookingEndpoints.list, async ({ db, actor, que
 	const merged = [...rows.values()].sort(
 		({ booking: a }, { booking: b }) => b.bookedAt - a.bookedAt || (a.id < b.id ? 1 : -1),
 	);
-	return newestFirst.page(merged, query, bookingView);
+	return newestFirst.page(merged, query, (row) => bookingView(row, address));
 });
 
 export const listSellers = route(bookingEndpoints.sellers, async ({ db, actor }) => {

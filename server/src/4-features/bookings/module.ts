@@ -17,7 +17,9 @@ import { findRides } from "./find-rides";
 import { listBookings, listSellers } from "./list";
 import { recordSale } from "./sell";
 
-const read = route(bookingEndpoints.read, ({ db, params }) => readBooking(db, params.id));
+const read = route(bookingEndpoints.read, async ({ db, params, address }) =>
+	bookingView(await readBooking(db, params.id), address),
+);
 
 const quote = route(
 	bookingEndpoints.quote,
@@ -37,7 +39,7 @@ const searchRides = route(rideEndpoints.search, async ({ db, actor, query, now }
 	items: await findRides(db, actor, query, now),
 }));
 
-const sell = route(bookingEndpoints.sell, async ({ db, actor, params, body, now }) => {
+const sell = route(bookingEndpoints.sell, async ({ db, actor, params, body, now, address }) => {
 	const seller = { channel: "counter", soldByMemberId: actor.memberId, payment: body.payment } as const;
 	const sold = await recordSale(db, { tripId: params.id, sale: body, seller, now });
 	// The refusal rolls the sale back.
@@ -45,17 +47,17 @@ const sell = route(bookingEndpoints.sell, async ({ db, actor, params, body, now 
 		throw forbidden(
 			`Not allowed: only an admin can sell at another price than ${formatPaise(sold.booking.quotedTotal)}.`,
 		);
-	return bookingView(sold);
+	return bookingView(sold, address);
 });
 
-const cancel = route(bookingEndpoints.cancel, async ({ db, params, now }) => {
-	const booking = await readBooking(db, params.id);
+const cancel = route(bookingEndpoints.cancel, async ({ db, params, now, address }) => {
+	const { booking } = await readBooking(db, params.id);
 	if (booking.channel !== "counter")
 		throw conflict(
 			"marketplace_booking",
 			"A marketplace booking is cancelled by the marketplace, or with its trip.",
 		);
-	return cancelBooking(db, booking, now);
+	return bookingView(await cancelBooking(db, booking, now), address);
 });
 
 export const bookingsModule: Module = {

@@ -78,27 +78,23 @@ export const addToTotals = async (
 		});
 };
 
-export const listBanners = route(
-	campaignEndpoints.banners,
-	async ({ db, actor, query, now, services, request }) => {
-		if (!(await isTrading(db, actor))) return { items: [] };
-		const today = dayOf(now);
-		const routeKey = cityPairKey(towns().resolve(query.origin), towns().resolve(query.destination));
-		const rows = await selectCampaigns(db, today)
-			.where(and(ownedBy(campaigns, actor), eq(campaigns.routeKey, routeKey), gte(campaigns.to, today)))
-			.orderBy(campaigns.id);
-		const address = services.config.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-		return {
-			items: rows
-				.filter(({ campaign, spentToday }) => budgetLeft(campaign, spentToday, today) > 0)
-				.map(({ campaign: { id, headline, imageId } }) => ({
-					campaignId: id,
-					headline,
-					imageUrl: `${address}/api${fillPath(photoEndpoints.read.path, { photoId: imageId })}`,
-				})),
-		};
-	},
-);
+export const listBanners = route(campaignEndpoints.banners, async ({ db, actor, query, now, address }) => {
+	if (!(await isTrading(db, actor))) return { items: [] };
+	const today = dayOf(now);
+	const routeKey = cityPairKey(towns().resolve(query.origin), towns().resolve(query.destination));
+	const rows = await selectCampaigns(db, today)
+		.where(and(ownedBy(campaigns, actor), eq(campaigns.routeKey, routeKey), gte(campaigns.to, today)))
+		.orderBy(campaigns.id);
+	return {
+		items: rows
+			.filter(({ campaign, spentToday }) => budgetLeft(campaign, spentToday, today) > 0)
+			.map(({ campaign: { id, headline, imageId } }) => ({
+				campaignId: id,
+				headline,
+				imageUrl: `${address}/api${fillPath(photoEndpoints.read.path, { photoId: imageId })}`,
+			})),
+	};
+});
 
 /** Remembers the event too. */
 const isNewEvent = async (db: Db, sender: Marketplace, eventId: string, now: Instant): Promise<boolean> => {

@@ -25,7 +25,7 @@ import { isSameSale } from "./repeated-sale";
 const isSoldBy = (seller: Marketplace): SQL | undefined =>
 	and(eq(bookings.channel, "marketplace"), isOpenTo(bookings, seller));
 
-const list = route(channelEndpoints.bookings, ({ db, actor, query }) =>
+const list = route(channelEndpoints.bookings, ({ db, actor, query, address }) =>
 	readFeed(
 		{ db, actor, query },
 		{
@@ -37,7 +37,7 @@ const list = route(channelEndpoints.bookings, ({ db, actor, query }) =>
 				query.externalRef ? eq(bookings.externalRef, query.externalRef) : undefined,
 			),
 			atFirst: query.status && eq(bookings.status, query.status),
-			load: async (which) => (await selectBookings(db).where(which)).map(bookingView),
+			load: async (which) => (await selectBookings(db).where(which)).map((row) => bookingView(row, address)),
 		},
 	),
 );
@@ -79,7 +79,7 @@ const quote = route(channelEndpoints.quote, async ({ db, params, query, now }) =
 	return quoteView(await priceWith(db, context, query, now));
 });
 
-const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, now }) => {
+const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, now, address }) => {
 	const { externalRef, tripId } = sale;
 	if (!(await hasTrips(db, and(ownedBy(trips, actor), eq(trips.id, tripId)))))
 		throw invalid({ tripId: "This is not one of this operator's trips" });
@@ -95,12 +95,14 @@ const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, n
 			if (!repeated) await refuseClosedPickup(db, context, sale, now);
 			return repeated;
 		}),
+		address,
 	);
 });
 
-const cancel = route(channelEndpoints.cancel, async ({ db, actor, params, now }) => {
+const cancel = route(channelEndpoints.cancel, async ({ db, actor, params, now, address }) => {
 	const isBooking = and(eq(bookings.id, params.id), isSoldBy(actor));
-	return cancelBooking(db, found(await db.select().from(bookings).where(isBooking)), now);
+	const booking = found(await db.select().from(bookings).where(isBooking));
+	return bookingView(await cancelBooking(db, booking, now), address);
 });
 
 export const bookingRoutes: Route[] = [list, quote, bookSeats, cancel];

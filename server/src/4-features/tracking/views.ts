@@ -75,7 +75,7 @@ export const liveView = (watched: WatchedTrip): LiveTrip => {
 	};
 };
 
-export const progressView = (watched: WatchedTrip, learned: Learned, role: Role): TripProgress => {
+export const progressView = (watched: WatchedTrip, learned: Learned, role?: Role): TripProgress => {
 	const { trip, tracked, status } = watched;
 	const { track, course, now } = tracked;
 	const { latest } = track.filter;

@@ -8,6 +8,7 @@ import { type AccessRules, guardFor } from "../access/guard";
 import { unsupportedType, validated } from "../errors";
 import type { Services } from "../runtime/services";
 import { oncePerKey } from "./idempotency";
+import { limitOnOneUrl, ownAllowanceOf } from "./rate-limits";
 import type { Call, Route } from "./route";
 
 declare module "fastify" {
@@ -57,12 +58,8 @@ export const mountRoute = (
 		method: endpoint.method,
 		url: `/api${endpoint.path}`,
 		schema: documentationOf(endpoint),
-		config: {
-			endpoint,
-			...(route.guessable && {
-				rateLimit: { max: services.config.SIGN_INS_PER_MINUTE, timeWindow: "1 minute" },
-			}),
-		},
+		config: { endpoint, rateLimit: ownAllowanceOf(route, services.config) },
+		onRequest: route.perMinuteOnOneUrl ? [limitOnOneUrl(app, route.perMinuteOnOneUrl)] : [],
 		// Before the body is read, so that a stranger costs one look-up.
 		preParsing: async (request) => {
 			request.actor = await guard(request.headers.authorization, request.params as Record<string, string>);
@@ -80,6 +77,7 @@ export const mountRoute = (
 				db: services.database.db,
 				now,
 				services,
+				address: services.config.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
 				transact: (work) => services.database.transaction((db) => oncePerKey(db, attempt, () => work(db))),
 				request,
 				reply,

@@ -15,6 +15,8 @@ export interface Call<E extends Endpoint> {
 	db: Db;
 	now: Instant;
 	services: Services;
+	/** For links that leave the app: PUBLIC_URL, or else the address that the caller used. */
+	address: string;
 	/** With `ownTransaction`: runs the call's one write, once per Idempotency-Key. */
 	transact(work: (db: Db) => Promise<ReplyOf<E>>): Promise<ReplyOf<E>>;
 	request: FastifyRequest;
@@ -30,6 +32,8 @@ export interface RouteOptions {
 	secretReply?: boolean;
 	/** Limited to SIGN_INS_PER_MINUTE for each address. */
 	guessable?: boolean;
+	/** How often a client may call one URL in a minute. Such calls use up none of its other requests. */
+	perMinuteOnOneUrl?: number;
 }
 
 export interface Route extends RouteOptions {

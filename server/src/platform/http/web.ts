@@ -6,7 +6,7 @@ import type { FastifyInstance } from "fastify";
 import { notFound } from "../errors";
 import { WEB_DIR } from "../paths";
 
-/** Serves the console's build, and its page for every path that the app routes itself. */
+/** Serves the console's build, its page for every path that the app routes itself, and the passenger's page. */
 export const serveConsole = async (app: FastifyInstance): Promise<void> => {
 	const isBuilt = existsSync(WEB_DIR);
 	if (isBuilt) {
@@ -22,6 +22,9 @@ export const serveConsole = async (app: FastifyInstance): Promise<void> => {
 				);
 			},
 		});
+		app.get("/t/:token", { schema: { hide: true } }, (_request, reply) =>
+			reply.header("x-robots-tag", "noindex").sendFile("passenger/index.html"),
+		);
 	}
 	app.setNotFoundHandler((request, reply) => {
 		const isPage = request.method === "GET" && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);

@@ -4,7 +4,8 @@ import { Platform, StyleSheet } from "react-native";
 import NativeMap, { Polyline, PROVIDER_GOOGLE, type Region } from "react-native-maps";
 
 import { MapButtons } from "../map-buttons.component";
-import { HOME_VIEW, LINE_LOOKS, rankOf, useMapPalette } from "../map-look";
+import { HOME_VIEW, LINE_LOOKS, rankOf } from "../map-look";
+import { useMapPalette } from "../use-map-palette";
 import type { MapLine, MapViewProps } from "../map-props";
 import { useView } from "../use-view";
 import { fromCoordinate, GoogleMarker, toCoordinate } from "./google-marker.component";

@@ -2,6 +2,9 @@ import "leaflet/dist/leaflet.css";
 import "./map.css";
 
 import { systemEndpoints } from "@bus-console/domain/contract/system";
+import townList from "@bus-console/domain/data/india-towns.json";
+import { todaysName } from "@bus-console/domain/places/renamed-towns";
+import Ionicons from "@expo/vector-icons/Ionicons";
 import {
 	control,
 	latLngBounds,
@@ -9,27 +12,28 @@ import {
 	type LeafletMouseEvent,
 	type Map as Leaflet,
 	map as createMap,
-	polyline,
-	tileLayer,
 } from "leaflet";
-import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { callApi } from "@/services/api-client.service";
 
 import { font } from "@/components/text.component";
 import { useIsWide } from "@/components/theme";
 import { MapButtons } from "../map-buttons.component";
-import { FIT_PADDING, LINE_LOOKS, type MapPalette, useMapPalette } from "../map-look";
+import { FIT_PADDING, type MapPalette } from "../map-look";
 import type { MapLine, MapViewProps } from "../map-props";
+import { useMapPalette } from "../use-map-palette";
 import { useView } from "../use-view";
 import { BaseLayer } from "./base-layer";
 import { useCityStopNames } from "./city-stop-names";
+import { drawnLine, MAX_FIT_ZOOM, tilesFrom, variablesOf } from "./layers";
 import { type MarkerEvents, MarkerLayer } from "./marker-layer";
+import { MapTowns } from "./map-towns";
 
-const MAX_FIT_ZOOM = 13;
+const FONTS = { city: font("medium").fontFamily!, town: font("regular").fontFamily! };
+const TOWNS = new MapTowns(townList.map((town) => ({ ...town, name: todaysName(town) })));
 const NO_LINES: readonly MapLine[] = [];
 
-/** The installer's tiles lie over the built-in map, which shows wherever one fails to load. */
 const useTiles = (map: Leaflet | undefined): void => {
 	const [{ url, credit }, setTiles] = useState({ url: "", credit: "" });
 	useEffect(() => {
@@ -40,14 +44,7 @@ const useTiles = (map: Leaflet | undefined): void => {
 	}, []);
 	useEffect(() => {
 		if (!map || !url) return;
-		// Leaflet takes the credit as HTML.
-		const attribution = new Option(credit).innerHTML;
-		const tiles = tileLayer(url, {
-			className: "map-tiles",
-			referrerPolicy: "origin",
-			noWrap: true,
-			attribution,
-		}).addTo(map);
+		const tiles = tilesFrom(url, credit).addTo(map);
 		return () => void tiles.remove();
 	}, [map, url, credit]);
 };
@@ -58,28 +55,10 @@ const useLines = (map: Leaflet | undefined, lines: readonly MapLine[], palette: 
 		const drawn = lines
 			.slice()
 			.sort((a, b) => Number(a.kind === "trail") - Number(b.kind === "trail"))
-			.map(({ kind, points }) =>
-				polyline(
-					points.map(({ lat, lng }) => [lat, lng]),
-					{
-						className: `map-line-${kind}`,
-						color: palette[kind],
-						weight: LINE_LOOKS[kind].width,
-						dashArray: LINE_LOOKS[kind].dashes,
-						interactive: false,
-					},
-				),
-			);
+			.map((line) => drawnLine(line, palette));
 		const group = layerGroup(drawn).addTo(map);
 		return () => void group.remove();
 	}, [map, lines, palette]);
-
-const variablesOf = (palette: MapPalette, coveredHeight: number): CSSProperties => ({
-	...Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${name}`, colour])),
-	["--font" as string]: font("medium").fontFamily,
-	["--covered" as string]: `${coveredHeight}px`,
-	["--tile-filter" as string]: palette.isDark ? "invert(0.9) hue-rotate(180deg) saturate(0.6)" : "none",
-});
 
 const LeafletMap = (props: MapViewProps): ReactElement => {
 	const { markers, fillsScreen = false, coveredHeight = 0 } = props;
@@ -124,10 +103,14 @@ const LeafletMap = (props: MapViewProps): ReactElement => {
 		sizes.observe(element);
 		setParts({
 			map: made,
-			markerLayer: new MarkerLayer(made, {
-				onPress: (id) => onPress(id),
-				onDrop: (id, at) => onDrop(id, at),
-			}),
+			markerLayer: new MarkerLayer(
+				made,
+				{
+					onPress: (id) => onPress(id),
+					onDrop: (id, at) => onDrop(id, at),
+				},
+				(name) => String.fromCodePoint(Ionicons.glyphMap[name] as number),
+			),
 		});
 		return () => {
 			sizes.disconnect();
@@ -150,7 +133,8 @@ const LeafletMap = (props: MapViewProps): ReactElement => {
 	useEffect(() => void map?.on("dragstart", () => onDragStart()), [map]);
 
 	useEffect(() => {
-		const base = map && hasSize ? new BaseLayer(palette).addTo(map) : undefined;
+		const base =
+			map && hasSize ? new BaseLayer({ palette, towns: TOWNS, fonts: FONTS }).addTo(map) : undefined;
 		return () => void base?.remove();
 	}, [map, hasSize, palette]);
 	useTiles(map);
@@ -166,7 +150,7 @@ const LeafletMap = (props: MapViewProps): ReactElement => {
 	};
 
 	return (
-		<div className="map-root" style={variablesOf(palette, coveredHeight)}>
+		<div className="map-root" style={variablesOf(palette, FONTS.city, coveredHeight)}>
 			<div ref={container} role="group" aria-label="Map" />
 			<MapButtons {...buttons} onZoomPress={isWide || canPlace ? onZoomPress : undefined} />
 		</div>

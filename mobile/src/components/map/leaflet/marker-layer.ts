@@ -1,8 +1,7 @@
 import type { LatLng } from "@bus-console/domain/geo";
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { divIcon, type Map as LeafletMap, type Marker, marker as leafletMarker } from "leaflet";
 
-import { MARKER_FILLS, rankOf, symbolOf } from "../map-look";
+import { MARKER_FILLS, type MarkerSymbol, rankOf, symbolOf } from "../map-look";
 import type { MapMarker } from "../map-props";
 import { type Box, NameSpace } from "./name-space";
 
@@ -21,18 +20,20 @@ export interface MarkerEvents {
 	onDrop(id: string, point: LatLng): void;
 }
 
+type GlyphOf = (name: MarkerSymbol["name"]) => string;
+
 const element = (className: string): HTMLElement =>
 	Object.assign(document.createElement("span"), { className });
 
 const lookOf = (marker: MapMarker): string =>
 	JSON.stringify([marker.kind, marker.label, marker.tone, marker.isSelected, symbolOf(marker)]);
 
-const paint = ({ marker, layer, body, dot, name }: Drawn): void => {
+const paint = ({ marker, layer, body, dot, name }: Drawn, glyphOf: GlyphOf): void => {
 	const symbol = symbolOf(marker);
 	body.className = `map-marker map-${marker.kind}${marker.isSelected ? " map-selected" : ""}`;
 	body.style.setProperty("--fill", MARKER_FILLS[marker.tone ?? "primary"]);
 	body.setAttribute("aria-label", marker.label);
-	dot.textContent = symbol && String.fromCodePoint(Ionicons.glyphMap[symbol.name] as number);
+	dot.textContent = symbol && glyphOf(symbol.name);
 	dot.style.rotate = symbol ? `${symbol.degrees}deg` : "";
 	name.textContent = marker.label;
 	// Leaflet adds this to the marker's distance from the top of the map.
@@ -47,6 +48,7 @@ export class MarkerLayer {
 	constructor(
 		private readonly map: LeafletMap,
 		private readonly events: MarkerEvents,
+		private readonly glyphOf: GlyphOf,
 	) {
 		map.on("moveend", () => this.thinNames());
 	}
@@ -62,7 +64,7 @@ export class MarkerLayer {
 			const drawn = this.drawn.get(marker.id) ?? this.add(marker);
 			const hasNewLook = lookOf(drawn.marker) !== lookOf(marker);
 			drawn.marker = marker;
-			if (hasNewLook) paint(drawn);
+			if (hasNewLook) paint(drawn, this.glyphOf);
 			if (marker.id !== this.draggedId && !drawn.layer.getLatLng().equals(marker))
 				drawn.layer.setLatLng([marker.lat, marker.lng]);
 			drawn.layer.dragging?.[canDrag && marker.kind === "pin" ? "enable" : "disable"]();
@@ -89,7 +91,7 @@ export class MarkerLayer {
 			})
 			.addTo(this.map);
 		const drawn = { marker, layer, body, dot, name };
-		paint(drawn);
+		paint(drawn, this.glyphOf);
 		this.drawn.set(marker.id, drawn);
 		return drawn;
 	}
