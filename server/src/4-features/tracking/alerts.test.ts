@@ -1,5 +1,4 @@
 import { toIso } from "@bus-console/domain/calendar";
-import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { liveList } from "@bus-console/domain/tracking/live-list";
 import { expect, test } from "vitest";
@@ -14,10 +13,6 @@ const checkAt = async (minutes: number) => {
 	await server.runJob("check-trips");
 };
 
-type Bus = Awaited<ReturnType<typeof roadTrip>>;
-const noticesOf = async ({ admin }: Bus) => (await admin.call(noticeEndpoints.list)).items.toReversed();
-const kindsOf = async (bus: Bus) => (await noticesOf(bus)).map((notice) => notice.kind);
-
 test("positions start a scheduled trip once 15 minutes have passed", async () => {
 	const [early, late] = [
 		await roadTrip(server, { isStarted: false }),
@@ -28,7 +23,7 @@ test("positions start a scheduled trip once 15 minutes have passed", async () =>
 	expect((await early.read()).state).toBe("scheduled");
 	await checkAt(16);
 	expect(await early.read()).toMatchObject({ state: "in_progress", startedAt: toIso(minute(15)) });
-	expect(await kindsOf(early)).toEqual([]);
+	expect(await early.noticeKinds()).toEqual([]);
 
 	await late.drive([fix(40, 0)]);
 	expect(await late.read()).toMatchObject({ state: "in_progress", startedAt: toIso(minute(40)) });
@@ -84,7 +79,7 @@ test("the live list has problems first, with trips that should have started", as
 test("a trip that has not started raises one notice", async () => {
 	const bus = await roadTrip(server, { isStarted: false });
 	for (const minutes of [14, 15, 16, 60]) await checkAt(minutes);
-	expect((await noticesOf(bus)).map((notice) => notice.message)).toEqual([
+	expect((await bus.notices()).map((notice) => notice.message)).toEqual([
 		`${bus.trip.regNo} (Bengaluru – Hyderabad, 10:00) has not started, 15 min after its time.`,
 	]);
 });
@@ -95,10 +90,10 @@ test("each loss of signal raises one notice", async () => {
 	for (const minutes of [15, 16, 20]) await checkAt(minutes);
 	await bus.drive([fix(12, 12)]);
 	await checkAt(21);
-	expect(await kindsOf(bus)).toEqual(["signal_lost"]);
+	expect(await bus.noticeKinds()).toEqual(["signal_lost"]);
 	await bus.drive([fix(22, 22)]);
 	for (const minutes of [22, 30]) await checkAt(minutes);
-	expect(await kindsOf(bus)).toEqual(["signal_lost", "signal_lost"]);
+	expect(await bus.noticeKinds()).toEqual(["signal_lost", "signal_lost"]);
 });
 
 test("a delay that hovers round 15 minutes is one event, and a new delay another", async () => {
@@ -115,7 +110,7 @@ test("a delay that hovers round 15 minutes is one event, and a new delay another
 	] as const) {
 		await bus.drive([fix(minutes, km)]);
 		await checkAt(minutes);
-		counts.push((await kindsOf(bus)).length);
+		counts.push((await bus.noticeKinds()).length);
 	}
 	expect(counts).toEqual([0, 1, 1, 1, 1, 2]);
 });
@@ -128,6 +123,6 @@ test("leaving the road line, and a delay that threatens the next trip, each rais
 	for (const minutes of [20, 21]) await checkAt(minutes);
 	await bus.drive(through([21, 20, 5], [34, 24]));
 	for (const minutes of [34, 35]) await checkAt(minutes);
-	expect(await kindsOf(bus)).toEqual(["off_route", "next_trip_at_risk"]);
+	expect(await bus.noticeKinds()).toEqual(["off_route", "next_trip_at_risk"]);
 	expect(minutesOf((await bus.progress()).etaAt)).toBeCloseTo(190, 0);
 });

@@ -1,7 +1,9 @@
 import { MINUTE, toIso } from "@bus-console/domain/calendar";
+import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 
+import { slicesOf } from "../../../platform/slices";
 import type { Company } from "../../../testing/company";
 import { START, type TestServer } from "../../../testing/test-server";
 
@@ -83,6 +85,16 @@ export const roadTrip = async (server: TestServer, options: Options = {}) => {
 	const post = (positions: unknown[], sender = driver) =>
 		sender.call(trackingEndpoints.report, { id, body: { positions } as never });
 	const progress = () => admin.call(trackingEndpoints.progress, { id });
+	/** Moves the clock on to the last of the positions, and posts them. */
+	const drive = (positions: { recordedAt: string }[]) => {
+		server.clock.now = Math.max(
+			server.clock.now,
+			...positions.map(({ recordedAt }) => Date.parse(recordedAt)),
+		);
+		return post(positions);
+	};
+	/** The company's, oldest first. */
+	const notices = async () => (await admin.call(noticeEndpoints.list)).items.toReversed();
 	return {
 		id,
 		trip,
@@ -92,14 +104,20 @@ export const roadTrip = async (server: TestServer, options: Options = {}) => {
 		press,
 		post,
 		progress,
-		/** Moves the clock on to the last of the positions, and posts them. */
-		drive: (positions: { recordedAt: string }[]) => {
-			server.clock.now = Math.max(
-				server.clock.now,
-				...positions.map(({ recordedAt }) => Date.parse(recordedAt)),
-			);
-			return post(positions);
+		drive,
+		/** The same, with the alerts checked after every 5 minutes of them. */
+		driveWatched: async (positions: { recordedAt: string }[]) => {
+			for (const slice of slicesOf(positions, 10)) {
+				await drive(slice);
+				await server.runJob("check-trips");
+			}
 		},
+		checkAt: async (minutes: number) => {
+			server.clock.now = minute(minutes);
+			await server.runJob("check-trips");
+		},
+		notices,
+		noticeKinds: async () => (await notices()).map(({ kind }) => kind),
 		read: () => admin.call(tripEndpoints.read, { id }),
 		states: async () => (await progress()).stops.map((stop) => stop.state),
 		trail: async () =>
