@@ -1,7 +1,6 @@
 import { type Instant, MINUTE } from "../calendar";
 import { TRIPS_TO_LEARN_ROAD } from "../contract/tracking";
 import { greatCircleKm, type LatLng } from "../geo";
-import type { Alert } from "./alerts";
 import { finalVisits } from "./arriving";
 import type { Course } from "./course";
 import type { Fix } from "./fix";
@@ -41,13 +40,6 @@ export interface FinishedTrail {
 	/** Where the office last saw the bus before each loss of signal, and until when. */
 	silences: Halt[];
 }
-
-export const silencesOf = (alerts: Alert[]): Halt[] =>
-	alerts.flatMap(({ problem, lat, lng, since, until }) =>
-		problem === "signal_lost" && lat !== null && lng !== null && until !== null
-			? { lat, lng, from: since, to: until }
-			: [],
-	);
 
 /** What one trail says. Its times are counted from its departure. */
 export interface Lesson {

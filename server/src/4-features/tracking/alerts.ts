@@ -1,22 +1,14 @@
 import { formatClock, type Instant } from "@bus-console/domain/calendar";
 import { routeLabel } from "@bus-console/domain/contract/routes";
 import { type Alert, alertChanges, isNews } from "@bus-console/domain/tracking/alerts";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
-import type { Database, Db } from "../../platform/database/database";
+import type { Database } from "../../platform/database/database";
 import { slicesOf } from "../../platform/slices";
 import { type NewNotice, raiseNotices } from "../../1-records/queries/notices";
 import { tripAlerts } from "../../1-records/tables/tracking";
+import { type AlertRow, readAlerts } from "./stored-alerts";
 import type { WatchedTrip } from "./watch";
-
-type AlertRow = typeof tripAlerts.$inferSelect;
-
-export const readAlerts = (db: Db, tripIds: string[]): Promise<AlertRow[]> =>
-	db.select().from(tripAlerts).where(inArray(tripAlerts.tripId, tripIds));
-
-export const forgetAlerts = async (db: Db, tripId: string): Promise<void> => {
-	await db.delete(tripAlerts).where(eq(tripAlerts.tripId, tripId));
-};
 
 const noticeOf = (
 	{ tripId, operatorId, problem, key, since, text }: AlertRow,

@@ -3,8 +3,8 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { tracks } from "../../1-records/tables/tracking";
-import { forgetAlerts } from "./alerts";
 import { columnsOf } from "./queries";
+import { forgetAlerts } from "./stored-alerts";
 
 /** For the transaction that undoes a Start. The positions' rows stay, unread, until the trail is packed. */
 export const discardTrack = async (db: Db, tripId: string): Promise<void> => {

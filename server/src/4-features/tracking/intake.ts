@@ -9,12 +9,12 @@ import type { Database } from "../../platform/database/database";
 import { notFound, unavailable } from "../../platform/errors";
 import { trips } from "../../1-records/tables/trips";
 import { changeTrip } from "../../3-trip-changes/change-trips";
-import { forgetAlerts } from "./alerts";
 import { fixesOfDriver } from "./handovers";
 import { saveLearned } from "./learned";
 import { selectTracked, trackedReader, type TrackRow, trackOf, wasStartUndone } from "./queries";
 import { trackSaver } from "./save";
 import { type Outcome, runStages } from "./stages";
+import { forgetAlerts } from "./stored-alerts";
 import { turnsByKey } from "./turns";
 
 type Trip = TrackRow["trip"];

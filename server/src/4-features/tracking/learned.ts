@@ -7,9 +7,9 @@ import {
 	type Lesson,
 	lessonOf,
 	NOTHING_LEARNED,
-	silencesOf,
 	TRAILS_REMEMBERED,
 } from "@bus-console/domain/tracking/learning";
+import { silencesOf } from "@bus-console/domain/tracking/silences";
 import { and, desc, eq, lte, ne } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 
@@ -18,9 +18,9 @@ import type { Job } from "../../platform/runtime/jobs";
 import { eachInTurn, giveWay } from "../../platform/slices";
 import { learnedRoads, tracks } from "../../1-records/tables/tracking";
 import { isOpenTripOfFleet, trips } from "../../1-records/tables/trips";
-import { readAlerts } from "./alerts";
 import { readCourse } from "./courses";
 import type { TrackRow } from "./queries";
+import { readAlerts } from "./stored-alerts";
 import { readFixes } from "./trails";
 import { turnsByKey } from "./turns";
 
