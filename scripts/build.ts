@@ -66,11 +66,25 @@ const addServiceWorker = async (): Promise<void> => {
 		clientsClaim: true,
 		runtimeCaching: [
 			{
-				urlPattern: ({ request }) => request.mode === "navigate",
+				urlPattern: ({ request, url }) => request.mode === "navigate" && !url.pathname.startsWith("/t/"),
 				handler: "NetworkOnly",
 				options: { precacheFallback: { fallbackURL: "index.html" } },
 			},
 		],
+	});
+};
+
+/** After the service worker, which is for the console alone. */
+const buildPassengerPage = async (): Promise<void> => {
+	await build({
+		entryPoints: ["mobile/src/passenger/page.ts", "mobile/src/passenger/index.html"],
+		outdir: join(WEB_DIR, "passenger"),
+		loader: { ".html": "copy", ".png": "empty" },
+		bundle: true,
+		splitting: true,
+		minify: true,
+		format: "esm",
+		target: ["chrome86", "safari14.1"],
 	});
 };
 
@@ -83,6 +97,7 @@ const buildWeb = async (): Promise<void> => {
 		env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
 	});
 	await addServiceWorker();
+	await buildPassengerPage();
 	for (const file of filesUnder(WEB_DIR).filter((name) => /\.(js|css|ttf)$/.test(name))) {
 		const content = readFileSync(file);
 		writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

@@ -31,7 +31,7 @@ const filterFor = (choice: TripChoice): Partial<TripFilter> => {
 	if (choice.driverMemberId === NO_DRIVER.value)
 		return { ...filterFor({ ...choice, driverMemberId: undefined }), needsDriver: true };
 	if (choice.date || choice.from) return choice;
-	if (!choice.state) return { ...choice, scope: "upcoming" };
+	if (!choice.state) return { ...choice, scope: "ahead" };
 	return isOpen(choice.state) ? choice : { ...choice, order: "latest" };
 };
 
