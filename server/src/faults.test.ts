@@ -114,7 +114,8 @@ test("sales and positions go on while mail and routing refuse or hang, and both 
 	const outcomesOf = async (emails: string[], call: (email: string) => Promise<{ status: number; body }>) => [
 		...new Set(
 			(await Promise.all(emails.map(call))).map(
-				({ status, body }) => `${status} ${body.code ?? body.status}`,
+				({ status, body }) =>
+					`${status} ${body.code ?? body.status}${body.mailProblem ? ", not mailed" : ""}`,
 			),
 		),
 	];
@@ -132,7 +133,7 @@ test("sales and positions go on while mail and routing refuse or hang, and both 
 		mail.dropAll();
 		expect(await Promise.all([...mailing, estimating])).toEqual([
 			["503 mail_unavailable"],
-			["201 invited"],
+			["201 invited, not mailed"],
 			["503 routing_unavailable"],
 		]);
 	}

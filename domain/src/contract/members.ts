@@ -28,6 +28,11 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+const invitedSchema = memberSchema.extend({
+	mailProblem: z.string().optional().describe("Why the invitation was not mailed. It works all the same"),
+});
+export type Invited = z.infer<typeof invitedSchema>;
+
 export const memberLabel = (member: Pick<Member, "name" | "email">): string => member.name || member.email;
 
 const driverSchema = z.object({ id, name: z.string(), status: z.enum(MEMBER_STATUSES), updatedAt: instant });
@@ -70,7 +75,7 @@ export const memberEndpoints = {
 				.optional()
 				.describe("Someone who is already invited keeps their name and role"),
 		}),
-		reply: memberSchema,
+		reply: invitedSchema,
 		status: 201,
 	}),
 	read: endpoint({

@@ -1,6 +1,7 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import {
 	INVITATION_DAYS,
+	type Invited,
 	type Member,
 	memberEndpoints,
 	memberInput,
@@ -20,6 +21,7 @@ import { TextField } from "@/components/form/text-field.component";
 import { Fact } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
+import { tell } from "@/components/sheet/prompts.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
 import { asFailure } from "@/services/api-failure";
@@ -41,6 +43,15 @@ const invitedMessage = (invited: Member, chosenRole: Role): string =>
 		? `${memberLabel(invited)} is invited as ${ROLE_LABELS[invited.role]}`
 		: `${memberLabel(invited)} was already invited as ${ROLE_LABELS[invited.role]}, and stays so`;
 
+const tellIfNotMailed = async (invited: Invited): Promise<Member> => {
+	if (invited.mailProblem)
+		await tell(
+			"No email was sent",
+			`${invited.mailProblem} The invitation works without it: ask them to sign in as ${invited.email}.`,
+		);
+	return invited;
+};
+
 const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 	const [invite, update] = [useMutation(memberEndpoints.invite), useMutation(memberEndpoints.update)];
 	const isSelf = useAccount().member?.id === member?.id;
@@ -56,7 +67,7 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 		updatedAt: member?.updatedAt,
 		savedMessage: (saved: Member): string => (member ? "Member saved" : invitedMessage(saved, role)),
 		save: async (body, version, changes) => {
-			if (!member) return invite({ body: { ...body, keepIfInvited: true } });
+			if (!member) return invite({ body: { ...body, keepIfInvited: true } }).then(tellIfNotMailed);
 			if (body.role !== member.role && !(await confirmRoleChange(member, body.role, isSelf))) throw NOT_SAVED;
 			return update({ id: member.id, body: { ...changes, ...version } });
 		},
@@ -66,7 +77,9 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 
 	const onResendPress = async (invited: Member): Promise<void> => {
 		try {
-			await invite({ body: { email: invited.email, role: invited.role, keepIfInvited: true } });
+			await invite({ body: { email: invited.email, role: invited.role, keepIfInvited: true } }).then(
+				tellIfNotMailed,
+			);
 			flash(`The invitation is good for another ${INVITATION_DAYS} days`);
 		} catch (error) {
 			const { fields, message } = asFailure(error);

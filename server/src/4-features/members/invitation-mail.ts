@@ -34,16 +34,21 @@ const limiterOf = oncePer((app: FastifyInstance) =>
 	}),
 );
 
-/** `request` is the one that invited. An invitation works without its mail, so a failure is only logged. */
+/** `request` is the one that invited. An invitation works without its mail, so this only says why none went. */
 export const mailInvitation = async (
 	{ sendMail, config, log }: Services,
 	request: FastifyRequest,
 	member: Member,
 	companyName: string,
-): Promise<void> => {
+): Promise<string | undefined> => {
 	const limit = await limiterOf(request.server)(request);
-	if (!limit.isAllowed && limit.isExceeded) return;
-	await sendMail(invitationMail(member, companyName, config.PUBLIC_URL)).catch((err: unknown) =>
-		log.error({ err }, "invitation mail failed"),
-	);
+	if (!limit.isAllowed && limit.isExceeded)
+		return `This address has had ${MAILS_PER_DAY} invitations from you in a day.`;
+	try {
+		await sendMail(invitationMail(member, companyName, config.PUBLIC_URL));
+		return undefined;
+	} catch (err) {
+		log.error({ err }, "invitation mail failed");
+		return "The mail server refused it or did not answer.";
+	}
 };

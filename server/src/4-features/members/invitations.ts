@@ -39,6 +39,7 @@ export const invite = async (
 		email: input.email,
 		role: kept?.role ?? input.role,
 		name: kept?.name || input.name || known?.name,
+		canSell: kept?.canSell || (input.canSell ?? known?.canSell),
 		status: "invited" as const,
 		invitationExpiresAt: now + INVITATION_DAYS * DAY,
 	};

@@ -95,7 +95,10 @@ test("renewing an invitation again and again does not flood the address with mai
 		await invite(company, email);
 		await company.admin.call(memberEndpoints.remove, { id: (await invite(company, email)).id });
 	}
-	expect((await invite(company, email)).status).toBe("invited");
+	expect(await invite(company, email)).toMatchObject({
+		status: "invited",
+		mailProblem: expect.stringContaining("5 invitations"),
+	});
 	await invite(await server.newCompany(), email);
 	expect(server.mails.filter(({ to }) => to === email)).toHaveLength(5 + 1);
 });
@@ -159,6 +162,13 @@ test("inviting a pending address again keeps its name, and its role if asked to"
 		invitationExpiresAt: toIso(server.clock.now + 14 * DAY),
 	});
 	expect(await again({ name: "" })).toMatchObject({ name: "Asha", role: "driver" });
+});
+
+test("someone who is invited as a clerk can sell on joining, also after a renewal", async () => {
+	const [{ admin }, email] = [await server.newCompany(), newEmail()];
+	for (const body of [{ canSell: true }, {}, { canSell: false, keepIfInvited: true }])
+		await admin.call(memberEndpoints.invite, { body: { email, role: "staff", ...body } });
+	expect((await (await server.signIn(email)).call(authEndpoints.account)).member?.canSell).toBe(true);
 });
 
 test("someone in another company sees the invitation, and can decline it or switch", async () => {

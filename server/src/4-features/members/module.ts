@@ -84,8 +84,9 @@ const create = route(
 			isRepeat = false;
 			return memberView(await invite(tx, actor, body, now));
 		});
-		if (!isRepeat) await mailInvitation(services, request, member, name);
-		return member;
+		return isRepeat
+			? member
+			: { ...member, mailProblem: await mailInvitation(services, request, member, name) };
 	},
 	{ ownTransaction: true },
 );
