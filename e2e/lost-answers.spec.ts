@@ -75,6 +75,33 @@ test("whoever leaves before the answer is told it when the connection returns", 
 	expect((await company.admin.call(bookingEndpoints.list)).items).toHaveLength(1);
 });
 
+test("whoever reloads before a sale's answer is told whether it was made", async ({
+	page,
+	network,
+	company,
+	open,
+}) => {
+	page.on("dialog", (dialog) => void dialog.accept());
+	await open(company.admin, `/trips/${(await company.addTrip()).id}/sell`);
+	for (const hasArrived of [false, true]) {
+		const caught = network.catchNext();
+		await button(page, "Sell").click();
+		const write = await caught;
+		if (hasArrived) await write.forward();
+		// A page that is closing could otherwise still ask, and keep the answer to itself.
+		network.spoil((call) => call.cut());
+		await page.reload();
+		network.mend();
+		await expect(page.getByRole("dialog")).toContainText(
+			hasArrived ? /was saved.*counter sale/ : /was not saved.*counter sale/,
+		);
+		await button(page, "OK").click();
+		expect((await write.forward()).status).toBe(hasArrived ? 201 : 409);
+	}
+	expect((await company.admin.call(bookingEndpoints.list)).items).toHaveLength(1);
+	await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain("sent-write");
+});
+
 test("a delete says that it worked, when its reply is lost and when the browser sends it twice", async ({
 	page,
 	network,

@@ -5,6 +5,8 @@ import { endpoint } from "./endpoint";
 /** Does for a PATCH, a DELETE or a sign-in what `Idempotency-Key` does for a POST. */
 export const WRITE_KEY_HEADER = "Write-Key";
 
+export const KEYS_KEPT_DAYS = 2;
+
 export const writeEndpoints = {
 	settle: endpoint({
 		method: "POST",

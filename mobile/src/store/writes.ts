@@ -1,12 +1,15 @@
+import { type Account, authEndpoints } from "@bus-console/domain/contract/auth";
 import type { Endpoint, ReplyOf, RequestOf } from "@bus-console/domain/contract/endpoint";
 import { writeEndpoints } from "@bus-console/domain/contract/writes";
 import { randomUUID } from "expo-crypto";
 
-import { callApi } from "@/services/api-client.service";
+import { callApi, requestFor } from "@/services/api-client.service";
 import { type ApiFailure, asFailure, isTemporary, isUnanswered } from "@/services/api-failure";
 import { backoffMs, checkConnection, readOptions } from "@/services/connection.service";
+import { forgetSentWrite, keepSentWrite } from "@/services/sent-writes.service";
 import { tokenStorage } from "@/services/token-storage.service";
 
+import { api } from "./api";
 import { dataChanged, writeSettled, writeUnanswered } from "./session.slice";
 import { store } from "./store";
 
@@ -57,7 +60,7 @@ const askOutcome = (key: string): Promise<Outcome> =>
 	callApi(writeEndpoints.settle, { body: { key } }, readOptions());
 
 /** Keeps asking, for as long as the person who wrote is signed in. */
-const awaitOutcome = async (key: string, token: string | null): Promise<Outcome> => {
+export const awaitOutcome = async (key: string, token: string | null): Promise<Outcome> => {
 	store.dispatch(writeUnanswered());
 	try {
 		for (let failures = 0; token === (await tokenStorage.read()); failures++) {
@@ -79,14 +82,11 @@ const awaitOutcome = async (key: string, token: string | null): Promise<Outcome>
 const mayHideSuccess = ({ method }: Endpoint, { status }: ApiFailure): boolean =>
 	status === 500 || (status === 404 && method === "DELETE");
 
-/**
- * Makes a change once. If no answer comes, it stays pending until the server has said what became of it, and no
- * other write is sent meanwhile.
- */
-export const write = async <E extends Endpoint>(endpoint: E, request: RequestOf<E>): Promise<ReplyOf<E>> => {
-	if (store.getState().session.unsettledWrites > 0) throw STILL_CHECKING;
-	startListeners.forEach((listener) => listener());
-	const key = randomUUID();
+const sendAndSettle = async <E extends Endpoint>(
+	endpoint: E,
+	request: RequestOf<E>,
+	key: string,
+): Promise<ReplyOf<E>> => {
 	const token = await tokenStorage.read();
 	try {
 		return await callApi(endpoint, request, {
@@ -105,5 +105,29 @@ export const write = async <E extends Endpoint>(endpoint: E, request: RequestOf<
 		if (!outcome.withheld) return outcome.reply as ReplyOf<E>;
 		store.dispatch(dataChanged());
 		throw { status: 409, code: "already_done", message: "This was saved.", ...outcome.withheld };
+	}
+};
+
+const accountOnScreen = (): Account | undefined =>
+	api.endpoints.read.select(requestFor(authEndpoints.account))(store.getState()).data as Account | undefined;
+
+/**
+ * Makes a change once. If no answer comes, it stays pending until the server has said what became of it, and no
+ * other write is sent meanwhile.
+ */
+export const write = async <E extends Endpoint>(endpoint: E, request: RequestOf<E>): Promise<ReplyOf<E>> => {
+	if (store.getState().session.unsettledWrites > 0) throw STILL_CHECKING;
+	startListeners.forEach((listener) => listener());
+	const [key, userId] = [randomUUID(), accountOnScreen()?.member?.userId];
+	// A new record would be entered twice by someone who reloads before its answer, so the next launch asks about it.
+	if (endpoint.status === 201 && userId)
+		await keepSentWrite({ key, userId, summary: endpoint.summary, at: Date.now() });
+	try {
+		const reply = await sendAndSettle(endpoint, request, key);
+		await forgetSentWrite(key);
+		return reply;
+	} catch (error) {
+		if (asFailure(error).code !== NEVER_LEARNED.code) await forgetSentWrite(key);
+		throw error;
 	}
 };

@@ -1,6 +1,6 @@
 import { DAY, type Instant } from "@bus-console/domain/calendar";
 import type { ReplyOf } from "@bus-console/domain/contract/endpoint";
-import { WRITE_KEY_HEADER, type writeEndpoints } from "@bus-console/domain/contract/writes";
+import { KEYS_KEPT_DAYS, WRITE_KEY_HEADER, type writeEndpoints } from "@bus-console/domain/contract/writes";
 import { eq, like, lt, or } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 
@@ -117,6 +117,6 @@ export const forgetOldKeys: Job = {
 		prune(
 			services.database.db,
 			idempotencyKeys,
-			lt(idempotencyKeys.createdAt, (await trustedTime(services)) - 2 * DAY),
+			lt(idempotencyKeys.createdAt, (await trustedTime(services)) - KEYS_KEPT_DAYS * DAY),
 		),
 };
