@@ -2,7 +2,8 @@ import { execSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { promisify } from "node:util";
+import { brotliCompress, gzipSync } from "node:zlib";
 
 import { build } from "esbuild";
 
@@ -50,16 +51,16 @@ const buildServer = async (): Promise<void> => {
 };
 
 /** The page comes from the network when there is one, so an upgrade shows on the next load. */
-const addServiceWorker = async (): Promise<void> => {
+const addServiceWorker = async (name: string, scripts: string): Promise<void> => {
 	const { generateSW } = await import("workbox-build");
 	await generateSW({
 		globDirectory: WEB_DIR,
-		globPatterns: ["**/*.{html,js,css,ttf,png,ico}"],
+		globPatterns: ["**/*.{html,css,ttf,png,ico}", `_expo/**/${scripts}.js`],
 		globIgnores: [],
 		directoryIndex: null,
 		dontCacheBustURLsMatching: /[\da-f]{32}/,
 		maximumFileSizeToCacheInBytes: 8_000_000,
-		swDest: join(WEB_DIR, "service-worker.js"),
+		swDest: join(WEB_DIR, name),
 		inlineWorkboxRuntime: true,
 		sourcemap: false,
 		skipWaiting: true,
@@ -88,6 +89,12 @@ const buildPassengerPage = async (): Promise<void> => {
 	});
 };
 
+const precompress = async (file: string): Promise<void> => {
+	const content = readFileSync(file);
+	writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+	writeFileSync(`${file}.br`, await promisify(brotliCompress)(content));
+};
+
 const buildWeb = async (): Promise<void> => {
 	console.log("Building the web console. The first time takes a minute or two.");
 	rmSync(WEB_DIR, { recursive: true, force: true });
@@ -96,16 +103,15 @@ const buildWeb = async (): Promise<void> => {
 		stdio: ["ignore", "ignore", "inherit"],
 		env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
 	});
-	await addServiceWorker();
+	await addServiceWorker("service-worker.js", "*");
+	// The two-letter names are the languages.
+	await addServiceWorker("driver-worker.js", "{index,__*,driver,??}-*");
 	await buildPassengerPage();
-	for (const file of filesUnder(WEB_DIR).filter((name) => /\.(js|css|ttf)$/.test(name))) {
-		const content = readFileSync(file);
-		writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-		writeFileSync(
-			`${file}.br`,
-			brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-		);
-	}
+	await Promise.all(
+		filesUnder(WEB_DIR)
+			.filter((name) => /\.(js|css|ttf|ico)$/.test(name))
+			.map(precompress),
+	);
 };
 
 await buildServer();

@@ -20,7 +20,6 @@ import { startSession } from "@/store/session";
 import { store, useAppSelector, useIsOffline } from "@/store/store";
 import { checkWritesNow } from "@/store/writes";
 
-import { keepAppForOffline } from "./offline-shell";
 import { ThemeProvider } from "./theme-provider.component";
 
 void SplashScreen.preventAutoHideAsync();
@@ -42,9 +41,7 @@ const Content = (): ReactElement | null => {
 	useEffect(startSession, []);
 	useClearOnSignOut();
 	useEffect(() => {
-		if (!isReady) return;
-		SplashScreen.hide();
-		keepAppForOffline();
+		if (isReady) SplashScreen.hide();
 	}, [isReady]);
 
 	return isReady ? (

@@ -3,7 +3,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { ALL_SCREENS } from "@/navigation/all-screens";
+import { DRIVER_SCREENS } from "@/navigation/driver.navigator";
+import { OFFICE_SCREENS } from "@/navigation/office-screens";
 import { callApi, send } from "@/services/api-client.service";
 import { saveServerAddress } from "@/services/server-address.service";
 import { tokenStorage } from "@/services/token-storage.service";
@@ -40,7 +41,7 @@ const openAt = (path) => {
 const isReading = () =>
 	Object.values(store.getState().api.queries).some((entry) => entry.status === "pending");
 
-const links = ALL_SCREENS.flatMap(({ name, path, roles }) =>
+const links = [...new Set([...DRIVER_SCREENS, ...OFFICE_SCREENS])].flatMap(({ name, path, roles }) =>
 	[...new Set([path.replace(/\/:\w+\?/g, ""), path])].map((link) => ({ name, link, role: roles[0] })),
 );
 

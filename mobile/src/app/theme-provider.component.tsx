@@ -1,8 +1,8 @@
 import { mapping } from "@eva-design/eva";
-import { ApplicationProvider } from "@ui-kitten/components";
 import type { ReactElement, ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
+import { ApplicationProvider } from "@/components/kitten";
 import { THEMES } from "@/components/theme";
 
 // UI Kitten works out every variant of each mapped component at start, so it is given only those in use.

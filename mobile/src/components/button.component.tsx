@@ -1,9 +1,9 @@
-import { Button as KittenButton } from "@ui-kitten/components";
 import { type ReactElement, useContext, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Badge } from "./chip.component";
 import { Icon, type IconName } from "./icon.component";
+import { Button as KittenButton } from "./kitten";
 import { OfflineContext } from "./offline.context";
 import { Row } from "./stack.component";
 import { Text } from "./text.component";

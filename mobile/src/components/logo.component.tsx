@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 export const Logo = ({ size }: { size: number }): ReactElement => (
 	<Image
-		source={require("../assets/icon.png")}
+		source={require("../assets/logo.png")}
 		accessibilityLabel="Bus Console logo"
 		style={{ width: size, height: size, borderRadius: size / 4.5 }}
 	/>

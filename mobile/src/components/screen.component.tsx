@@ -1,5 +1,4 @@
 import { NavigationContext } from "@react-navigation/native";
-import { Layout } from "@ui-kitten/components";
 import { type ReactElement, type ReactNode, useContext, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +8,7 @@ import type { Loadable } from "@/services/loadable";
 import type { Action } from "./button.component";
 import { Icon, type IconName } from "./icon.component";
 import { AboveKeyboard, FormScrollView } from "./keyboard.component";
+import { Layout } from "./kitten";
 import { OfflineContext, UnsettledContext } from "./offline.context";
 import { ModuleContext, RailContext } from "./rail.context";
 import { Row } from "./stack.component";

@@ -1,7 +1,7 @@
-import { Text as KittenText } from "@ui-kitten/components";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
+import { Text as KittenText } from "./kitten";
 import { FONTS, textColor, type Tone, useColors } from "./theme";
 
 export interface TextProps extends NativeTextProps {

@@ -1,6 +1,7 @@
 import * as eva from "@eva-design/eva";
-import { StyleService, useStyleSheet, useTheme } from "@ui-kitten/components";
 import { type StyleSheet, useWindowDimensions } from "react-native";
+
+import { StyleService, useStyleSheet, useTheme } from "./kitten";
 
 export const FONTS = {
 	regular: "OpenSans-Regular",

@@ -1,10 +1,10 @@
-import { Layout } from "@ui-kitten/components";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { type Action, Button, IconButton } from "./button.component";
 import type { IconName } from "./icon.component";
+import { Layout } from "./kitten";
 import { Row } from "./stack.component";
 import { Text } from "./text.component";
 import { BAR_HEIGHT, createStyles, TOUCH_SIZE, useIsWide, useStyles } from "./theme";

@@ -1,12 +1,13 @@
 import { authEndpoints } from "@bus-console/domain/contract/auth";
+import type { Role } from "@bus-console/domain/contract/endpoint";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ComponentType, ReactElement } from "react";
+import { type ComponentType, lazy, type ReactElement, useDeferredValue } from "react";
 
 import { Button } from "@/components/button.component";
 import { SalesStoppedContext } from "@/components/sales-stopped.context";
 import { Screen } from "@/components/screen.component";
-import { Loaded } from "@/components/states.component";
+import { Loaded, Loading } from "@/components/states.component";
 import { CreateCompanyScene } from "@/scenes/auth/create-company.component";
 import { SignInScene } from "@/scenes/auth/sign-in.component";
 import { signOut } from "@/store/session";
@@ -14,8 +15,10 @@ import { useAppSelector } from "@/store/store";
 import { AccountContext } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
-import { CompanyNavigator } from "./company.navigator";
 import { useNavigationTheme } from "./use-navigation-theme";
+
+const OfficeNavigator = lazy(async () => ({ default: (await import("./office.navigator")).OfficeNavigator }));
+const DriverNavigator = lazy(async () => ({ default: (await import("./driver.navigator")).DriverNavigator }));
 
 const Stack = createNativeStackNavigator();
 
@@ -27,6 +30,18 @@ const Entrance = ({ scene }: { scene: ComponentType }): ReactElement => (
 		</Stack.Navigator>
 	</NavigationContainer>
 );
+
+const MemberNavigator = ({ role }: { role: Role }): ReactElement => {
+	// In place of Suspense, whose fallback React shows for 300 ms however soon the screens arrive.
+	const isLoaded = useDeferredValue(true, false);
+	if (!isLoaded)
+		return (
+			<Screen title="Bus Console">
+				<Loading />
+			</Screen>
+		);
+	return role === "driver" ? <DriverNavigator /> : <OfficeNavigator role={role} />;
+};
 
 const SignedIn = (): ReactElement => {
 	const query = useQuery(authEndpoints.account, {});
@@ -46,7 +61,7 @@ const SignedIn = (): ReactElement => {
 		<AccountContext value={account}>
 			<SalesStoppedContext value={Boolean(account.company?.deletionRequestedAt)}>
 				{member ? (
-					<CompanyNavigator key={member.id + member.role} role={member.role} />
+					<MemberNavigator key={member.id + member.role} role={member.role} />
 				) : (
 					<Entrance scene={CreateCompanyScene} />
 				)}

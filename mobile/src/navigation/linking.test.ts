@@ -1,7 +1,8 @@
-import { linkingFor } from "./linking";
+import { DRIVER_LINKING } from "./driver.navigator";
+import { OFFICE_LINKING } from "./office-screens";
 
-const stackAt = (link, role = "admin") => {
-	const { getStateFromPath, config } = linkingFor(role);
+const stackAt = (link, linking = OFFICE_LINKING) => {
+	const { getStateFromPath, config } = linking;
 	return getStateFromPath(link, config)
 		.routes.map(({ name, state, params }) =>
 			[state?.routes[0].name ?? name, ...Object.values(params ?? {})].filter(Boolean).join(" "),
@@ -25,5 +26,5 @@ test.each([
 });
 
 test("a driver's link opens over no screen of the office", () => {
-	expect(stackAt("/settings/deletion", "driver")).toBe("Driver > DataDeletion");
+	expect(stackAt("/settings/deletion", DRIVER_LINKING)).toBe("Driver > DataDeletion");
 });

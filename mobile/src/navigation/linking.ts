@@ -1,12 +1,17 @@
-import type { Role } from "@bus-console/domain/contract/endpoint";
-import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions, type PathConfigMap } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 
 import type { ParamList, ScreenEntry } from "@/scenes/shared/screens";
 
-import { SECTION_OWNERS, STACK_SCREENS, TAB_SCREENS } from "./all-screens";
+/** Sections of links that have no module of their own, and the one that leads to each. */
+export const SECTION_OWNERS: Record<string, string> = {
+	fares: "routes",
+	members: "settings",
+	invoices: "settings",
+	"channel-keys": "settings",
+};
 
-const pathsOf = (entries: ScreenEntry[]): Record<string, string> =>
+export const pathsOf = (entries: ScreenEntry[]): Record<string, string> =>
 	Object.fromEntries(entries.map(({ name, path }) => [name, path]));
 
 /** The links that may lead to this one, outermost first: `routes` and `routes/7` for `routes/edit/7`. */
@@ -34,20 +39,11 @@ const stackFromLink: typeof getStateFromPath = (link, config) => {
 };
 
 /** A link always opens over the role's home, so Back has somewhere to go. */
-export const linkingFor = (role: Role): LinkingOptions<ParamList> => ({
+export const linkingTo = (
+	home: "Home" | "Driver",
+	screens: PathConfigMap<ParamList>,
+): LinkingOptions<ParamList> => ({
 	prefixes: [createURL("/")],
 	getStateFromPath: stackFromLink,
-	config:
-		role === "driver"
-			? {
-					initialRouteName: "Driver",
-					screens: pathsOf(STACK_SCREENS.filter(({ roles }) => roles.includes(role))),
-				}
-			: {
-					initialRouteName: "Home",
-					screens: {
-						Home: { screens: pathsOf(TAB_SCREENS) },
-						...pathsOf(STACK_SCREENS.filter(({ name }) => name !== "Driver")),
-					},
-				},
+	config: { initialRouteName: home, screens },
 });

@@ -13,7 +13,7 @@ import { Touchable } from "@/components/touchable.component";
 import { useUnreadNoticeCount } from "@/scenes/notices/use-unread-notice-count";
 import { type ModuleName, MODULES } from "@/scenes/shared/modules";
 
-import { ALL_SCREENS } from "./all-screens";
+import { OFFICE_SCREENS } from "./office-screens";
 
 interface SideRailProps {
 	role: Role;
@@ -26,7 +26,7 @@ export const SideRail = ({ role, current, onModulePress }: SideRailProps): React
 	const unreadNotices = useUnreadNoticeCount();
 	// In a browser these are real links, which Enter follows and which open in a new tab too.
 	const linkTo = (name: ModuleName): { href: string; onPress(event: GestureResponderEvent): void } => ({
-		href: `/${ALL_SCREENS.find((entry) => entry.name === name)?.path}`,
+		href: `/${OFFICE_SCREENS.find((entry) => entry.name === name)?.path}`,
 		onPress: (event) => {
 			const { ctrlKey, metaKey, shiftKey } = event as unknown as MouseEvent;
 			if (ctrlKey || metaKey || shiftKey) return;

@@ -7,7 +7,7 @@ import { font } from "@/components/text.component";
 import { useColors, useIsWide } from "@/components/theme";
 import { MODULES } from "@/scenes/shared/modules";
 
-import { TAB_SCREENS } from "./all-screens";
+import { TAB_SCREENS } from "./office-screens";
 import { screenLayout } from "./screen-layout.component";
 
 const Tabs = createBottomTabNavigator();

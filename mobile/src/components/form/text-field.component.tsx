@@ -1,8 +1,8 @@
-import { Input } from "@ui-kitten/components";
 import { type ReactElement, type Ref, useState } from "react";
 import { StyleSheet, type TextInputProps } from "react-native";
 
 import { Icon, type IconName } from "../icon.component";
+import { Input } from "../kitten";
 import { font, Text } from "../text.component";
 import { useStyles } from "../theme";
 import { asField, boxStyles, FieldFrame, type InputProps } from "./field.component";

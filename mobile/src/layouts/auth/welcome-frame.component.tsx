@@ -1,9 +1,9 @@
-import { Layout } from "@ui-kitten/components";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FormScrollView } from "@/components/keyboard.component";
+import { Layout } from "@/components/kitten";
 import { Logo } from "@/components/logo.component";
 import { Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";

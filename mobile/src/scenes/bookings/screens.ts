@@ -1,8 +1,7 @@
-import { EVERY_ROLE, OFFICE } from "@bus-console/domain/contract/endpoint";
+import { OFFICE } from "@bus-console/domain/contract/endpoint";
 
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
-import { BoardingListScene } from "./boarding-list.component";
 import { BookingDetailScene } from "./booking-detail.component";
 import { BookingListScene } from "./booking-list.component";
 import { CounterSaleScene } from "./counter-sale.component";
@@ -14,7 +13,6 @@ declare module "@/scenes/shared/screens" {
 		BookingDetail: { id: string };
 		CounterSale: { tripId: string; fromStopId?: string; toStopId?: string };
 		FindRide: undefined;
-		BoardingList: { tripId: string };
 	}
 }
 
@@ -23,5 +21,4 @@ export const bookingScreens: ScreenEntry[] = [
 	screen("FindRide", "bookings/sell", OFFICE, FindRideScene),
 	screen("BookingDetail", "bookings/:id", OFFICE, BookingDetailScene),
 	screen("CounterSale", "trips/:tripId/sell", OFFICE, CounterSaleScene),
-	screen("BoardingList", "trips/:tripId/boarding", EVERY_ROLE, BoardingListScene),
 ];

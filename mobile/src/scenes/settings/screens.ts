@@ -1,10 +1,9 @@
-import { ADMIN, EVERY_ROLE, OFFICE } from "@bus-console/domain/contract/endpoint";
+import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
 import { lazy } from "react";
 
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
 import { CompanyEditorScene } from "./company-editor.component";
-import { DataDeletionScene } from "./data-deletion.component";
 import { SettingsScene } from "./settings.component";
 
 declare module "@/scenes/shared/screens" {
@@ -12,7 +11,6 @@ declare module "@/scenes/shared/screens" {
 		Settings: undefined;
 		CompanyEditor: undefined;
 		AlertLimits: undefined;
-		DataDeletion: undefined;
 	}
 }
 
@@ -22,5 +20,4 @@ export const settingsScreens: ScreenEntry[] = [
 	screen("Settings", "settings", OFFICE, SettingsScene),
 	screen("CompanyEditor", "settings/company", ADMIN, CompanyEditorScene),
 	screen("AlertLimits", "settings/alerts", ADMIN, AlertLimitsScene),
-	screen("DataDeletion", "settings/deletion", EVERY_ROLE, DataDeletionScene),
 ];

@@ -1,23 +1,21 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
-import { NavigationContainer, StackActions, useNavigationContainerRef } from "@react-navigation/native";
+import { StackActions, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useContext, useMemo, useState } from "react";
+import { type ReactElement, useContext, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { RailContext } from "@/components/rail.context";
 
+import { RailContext } from "@/components/rail.context";
 import { Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
 import { type ModuleName, openModule, TAB_NAMES } from "@/scenes/shared/modules";
 import type { ParamList } from "@/scenes/shared/screens";
-import { useAppSelector } from "@/store/store";
+import { keepAppForOffline } from "@/services/offline-shell.service";
 
-import { moduleOf, STACK_SCREENS } from "./all-screens";
-import { BackgroundWork } from "./background-work.component";
-import { linkingFor } from "./linking";
+import { MemberNavigation } from "./member-navigation.component";
+import { moduleOf, OFFICE_LINKING, STACK_SCREENS } from "./office-screens";
 import { screenLayout } from "./screen-layout.component";
 import { SideRail } from "./side-rail.component";
 import { TabsNavigator } from "./tabs.navigator";
-import { useNavigationTheme } from "./use-navigation-theme";
 
 const Stack = createNativeStackNavigator<ParamList>();
 
@@ -31,17 +29,11 @@ const NotAllowed = (): ReactElement => (
 	</Screen>
 );
 
-export const CompanyNavigator = ({ role }: { role: Role }): ReactElement => {
+export const OfficeNavigator = ({ role }: { role: Role }): ReactElement => {
 	const navigation = useNavigationContainerRef<ParamList>();
 	const [currentModule, setCurrentModule] = useState<string>();
-	const isFirstSignIn = useAppSelector((state) => state.session.endedSignIns === 0);
-	// The link that opened the app was meant for whoever was signed in first.
-	const linking = useMemo(
-		() => ({ ...linkingFor(role), ...(!isFirstSignIn && { getInitialURL: () => null }) }),
-		[role, isFirstSignIn],
-	);
-	const isOffice = role !== "driver";
 	const hasRail = useContext(RailContext) > 0;
+	useEffect(() => keepAppForOffline("office"), []);
 	const onStateChange = (): void => setCurrentModule(moduleOf(navigation.getCurrentRoute()?.name));
 
 	const onModulePress = (name: ModuleName): void => {
@@ -53,11 +45,9 @@ export const CompanyNavigator = ({ role }: { role: Role }): ReactElement => {
 	};
 
 	return (
-		<NavigationContainer
+		<MemberNavigation
 			ref={navigation}
-			theme={useNavigationTheme()}
-			linking={linking}
-			documentTitle={{ formatter: (options) => [options?.title, "Bus Console"].filter(Boolean).join(" · ") }}
+			linking={OFFICE_LINKING}
 			onReady={onStateChange}
 			onStateChange={onStateChange}
 		>
@@ -65,21 +55,18 @@ export const CompanyNavigator = ({ role }: { role: Role }): ReactElement => {
 				{hasRail && <SideRail role={role} current={currentModule} onModulePress={onModulePress} />}
 				<View role="main" style={styles.main}>
 					<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-						{isOffice && <Stack.Screen name="Home" component={TabsNavigator} />}
-						{STACK_SCREENS.filter(({ roles }) => isOffice || roles.includes(role)).map(
-							({ name, roles, component }) => (
-								<Stack.Screen
-									key={name}
-									name={name}
-									component={roles.includes(role) ? component : NotAllowed}
-								/>
-							),
-						)}
+						<Stack.Screen name="Home" component={TabsNavigator} />
+						{STACK_SCREENS.map(({ name, roles, component }) => (
+							<Stack.Screen
+								key={name}
+								name={name}
+								component={roles.includes(role) ? component : NotAllowed}
+							/>
+						))}
 					</Stack.Navigator>
 				</View>
 			</View>
-			<BackgroundWork />
-		</NavigationContainer>
+		</MemberNavigation>
 	);
 };
 

@@ -1,2 +1,2 @@
 /** A phone has the app installed. Only the web build needs keeping for offline use. */
-export const keepAppForOffline = (): void => {};
+export const keepAppForOffline = (_part: "office" | "driver"): void => {};

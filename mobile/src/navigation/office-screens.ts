@@ -1,9 +1,9 @@
+import { boardingScreens } from "@/scenes/bookings/boarding-screens";
 import { bookingScreens } from "@/scenes/bookings/screens";
 import { busScreens } from "@/scenes/buses/screens";
 import { campaignScreens } from "@/scenes/campaigns/screens";
 import { channelScreens } from "@/scenes/channel/screens";
 import { demoScreens } from "@/scenes/demo/screens";
-import { driverScreens } from "@/scenes/driver/screens";
 import { fareScreens } from "@/scenes/fares/screens";
 import { homeScreens } from "@/scenes/home/screens";
 import { insightScreens } from "@/scenes/insights/screens";
@@ -16,13 +16,15 @@ import { paceScreens } from "@/scenes/pace/screens";
 import { reportScreens } from "@/scenes/reports/screens";
 import { reviewScreens } from "@/scenes/reviews/screens";
 import { routeScreens } from "@/scenes/routes/screens";
+import { deletionScreens } from "@/scenes/settings/deletion-screens";
 import { settingsScreens } from "@/scenes/settings/screens";
 import { TAB_NAMES } from "@/scenes/shared/modules";
 import type { ScreenEntry } from "@/scenes/shared/screens";
 import { tripScreens } from "@/scenes/trips/screens";
 
-export const ALL_SCREENS: ScreenEntry[] = [
-	driverScreens,
+import { linkingTo, pathsOf, SECTION_OWNERS } from "./linking";
+
+export const OFFICE_SCREENS: ScreenEntry[] = [
 	homeScreens,
 	tripScreens,
 	liveScreens,
@@ -32,6 +34,7 @@ export const ALL_SCREENS: ScreenEntry[] = [
 	fareScreens,
 	busScreens,
 	bookingScreens,
+	boardingScreens,
 	reviewScreens,
 	insightScreens,
 	reportScreens,
@@ -39,24 +42,22 @@ export const ALL_SCREENS: ScreenEntry[] = [
 	campaignScreens,
 	noticeScreens,
 	settingsScreens,
+	deletionScreens,
 	memberScreens,
 	channelScreens,
 	demoScreens,
 ].flat();
 
-export const TAB_SCREENS = TAB_NAMES.flatMap((name) => ALL_SCREENS.filter((entry) => entry.name === name));
-export const STACK_SCREENS = ALL_SCREENS.filter((entry) => !TAB_SCREENS.includes(entry));
+export const TAB_SCREENS = TAB_NAMES.flatMap((name) => OFFICE_SCREENS.filter((entry) => entry.name === name));
+export const STACK_SCREENS = OFFICE_SCREENS.filter((entry) => !TAB_SCREENS.includes(entry));
 
-/** Sections of links that have no module of their own, and the one that leads to each. */
-export const SECTION_OWNERS: Record<string, string> = {
-	fares: "routes",
-	members: "settings",
-	invoices: "settings",
-	"channel-keys": "settings",
-};
+export const OFFICE_LINKING = linkingTo("Home", {
+	Home: { screens: pathsOf(TAB_SCREENS) },
+	...pathsOf(STACK_SCREENS),
+});
 
 /** The module that a screen belongs to, by the first part of its link. */
 export const moduleOf = (screenName: string | undefined): string | undefined => {
-	const section = ALL_SCREENS.find(({ name }) => name === screenName)?.path.split("/")[0] ?? "";
-	return ALL_SCREENS.findLast(({ path }) => path === (SECTION_OWNERS[section] ?? section))?.name;
+	const section = OFFICE_SCREENS.find(({ name }) => name === screenName)?.path.split("/")[0] ?? "";
+	return OFFICE_SCREENS.findLast(({ path }) => path === (SECTION_OWNERS[section] ?? section))?.name;
 };
