@@ -1,11 +1,10 @@
 import { dayOf, type Instant } from "@bus-console/domain/calendar";
 import type { SwitchCause } from "@bus-console/domain/contract/offers";
 import type { Switches } from "@bus-console/domain/offers/switches";
-import { eq, inArray, type SQL } from "drizzle-orm";
+import { inArray, type SQL } from "drizzle-orm";
 
 import type { Db } from "../platform/database/database";
 import { created } from "../platform/database/records";
-import { found } from "../platform/errors";
 import { isAmong } from "../1-records/queries/trips";
 import type { BookingRow } from "../1-records/tables/bookings";
 import { keptFares } from "../1-records/tables/fares";
@@ -15,7 +14,7 @@ import { loadCurrentOffers } from "../2-pricing/current-offers";
 import { earliestDay, loadTariffs, pricingOf } from "../2-pricing/tariffs";
 import { addToSalesTotals, type BookingChange, takingsByTrip, writeBookings } from "./bookings";
 import { raiseFullNotices } from "./full-notices";
-import { type LockedTrip, lockTrips } from "./locked-trips";
+import { type LockedTrip, lockTrip, lockTrips } from "./locked-trips";
 import { type HandChange, recordFlips, stepOffersOn } from "./switches";
 import { writeLog } from "./write-log";
 import { type Rewrite, writeTrips } from "./write-trips";
@@ -77,18 +76,8 @@ const forgetStarts = async (db: Db, rewrites: Rewrite[]): Promise<void> => {
 		.where(inArray(tripLog.tripId, ids));
 };
 
-/**
- * The only way to change trips. It locks those of one operator that `which` finds, and asks `decide` what to do to
- * them. It then books and cancels, reprices, steps the offers, writes the trips and their logs, and updates the totals.
- */
-export const changeTrips = async (
-	db: Db,
-	which: SQL | undefined,
-	context: ChangeContext,
-	decide: (locked: LockedTrip[]) => TripChange[] | Promise<TripChange[]>,
-): Promise<ChangedTrips> => {
+const applyChanges = async (db: Db, changes: TripChange[], context: ChangeContext): Promise<ChangedTrips> => {
 	const { now } = context;
-	const changes = await decide(await lockTrips(db, which));
 	if (!changes[0]) return { changed: [], sold: [] };
 
 	const moves = await writeBookings(db, changes, now);
@@ -120,20 +109,30 @@ export const changeTrips = async (
 	return { changed, sold: moves.flatMap(({ booking, sign }) => (sign > 0 ? booking : [])) };
 };
 
+/**
+ * The only way to change trips. It locks those of one operator that `which` finds, and asks `decide` what to do to
+ * them. It then books and cancels, reprices, steps the offers, writes the trips and their logs, and updates the totals.
+ */
+export const changeTrips = async (
+	db: Db,
+	which: SQL | undefined,
+	context: ChangeContext,
+	decide: (locked: LockedTrip[]) => TripChange[] | Promise<TripChange[]>,
+): Promise<ChangedTrips> => applyChanges(db, await decide(await lockTrips(db, which)), context);
+
 /** `changeTrips` for one trip, which must exist. `decide` may answer that there is nothing to do. */
-export const changeTrip = (
+export const changeTrip = async (
 	db: Db,
 	id: string,
 	context: ChangeContext,
 	decide: (
 		trip: LockedTrip,
 	) => Omit<TripChange, "trip"> | undefined | Promise<Omit<TripChange, "trip"> | undefined>,
-): Promise<ChangedTrips> =>
-	changeTrips(db, eq(trips.id, id), context, async (locked) => {
-		const trip = found(locked);
-		const change = await decide(trip);
-		return change ? [{ trip, ...change }] : [];
-	});
+): Promise<ChangedTrips> => {
+	const trip = await lockTrip(db, id);
+	const change = await decide(trip);
+	return applyChanges(db, change ? [{ trip, ...change }] : [], context);
+};
 
 /** For `decide`: the same change to every trip. */
 export const toEach =

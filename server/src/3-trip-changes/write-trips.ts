@@ -1,8 +1,9 @@
-import { type Instant, toIsoOrNull } from "@bus-console/domain/calendar";
-import { and, getTableColumns, sql } from "drizzle-orm";
+import { type Instant, toIso, toIsoOrNull } from "@bus-console/domain/calendar";
+import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 
 import type { Db } from "../platform/database/database";
+import { prepared } from "../platform/database/prepared";
 import { edited, touched } from "../platform/database/records";
 import { isAmong } from "../1-records/queries/trips";
 import { type TripRow, trips } from "../1-records/tables/trips";
@@ -21,6 +22,24 @@ const jsonOf = (trip: TripRow, field: keyof TripRow): unknown =>
 		? toIsoOrNull(trip[field] as Instant | null)
 		: trip[field];
 
+interface Shape {
+	fields: (keyof TripRow)[];
+	isEdit: boolean | undefined;
+}
+
+const update = (db: Db, { fields, isEdit }: Shape, which: SQL) => {
+	const values = fields.map((field) => [field, sql`changed.${sql.identifier(toSnakeCase(field))}`]);
+	return db
+		.update(trips)
+		.set({ ...Object.fromEntries(values), ...(isEdit ? edited : touched)(trips, sql.placeholder("now")) })
+		.from(sql`json_populate_recordset(null::trips, ${sql.placeholder("rows")}::text::json) changed`)
+		.where(and(which, sql`${trips.id} = changed.id`));
+};
+
+const oneTripStatement = prepared((db, shape: Shape) =>
+	update(db, shape, eq(trips.id, sql.placeholder("id"))),
+);
+
 /** One statement, however many trips. */
 export const writeTrips = async (
 	db: Db,
@@ -32,10 +51,11 @@ export const writeTrips = async (
 	const rows = rewrites.map(({ after }) =>
 		Object.fromEntries(sent.map((field) => [toSnakeCase(field), jsonOf(after, field)])),
 	);
-	const values = fields.map((field) => [field, sql`changed.${sql.identifier(toSnakeCase(field))}`]);
-	await db
-		.update(trips)
-		.set({ ...Object.fromEntries(values), ...(isEdit ? edited : touched)(trips, now) })
-		.from(sql`json_populate_recordset(null::trips, ${JSON.stringify(rows)}::text::json) changed`)
-		.where(and(isAmong(rewrites.map(({ trip }) => trip)), sql`${trips.id} = changed.id`));
+	const shape = { fields, isEdit };
+	// Which plan suits many trips depends on how many, so only the statement for one is kept.
+	const statement =
+		rewrites.length === 1
+			? oneTripStatement(db, shape)
+			: update(db, shape, isAmong(rewrites.map(({ trip }) => trip)));
+	await statement.execute({ id: rewrites[0]?.trip.id, rows: JSON.stringify(rows), now: toIso(now) });
 };

@@ -3,6 +3,7 @@ import { KEY_USE_MINUTES, marketplaceOf } from "@bus-console/domain/contract/cha
 import { eq, inArray, sql } from "drizzle-orm";
 
 import type { ChannelActor } from "../../platform/access/actors";
+import { batched } from "../../platform/batch";
 import { ApiError } from "../../platform/errors";
 import type { Services } from "../../platform/runtime/services";
 import { hashSecret } from "../../platform/secrets";
@@ -17,12 +18,16 @@ export const keyIdentifierOf = ({
 	clock,
 	log,
 }: Services): ((key: string) => Promise<ChannelActor>) => {
-	const { id, operatorId, name, reachesUnownedRows, lastUsedAt, revokedAt } = channelKeys;
-	const keyByHash = db
-		.select({ id, operatorId, name, reachesUnownedRows, lastUsedAt, revokedAt })
+	const { id, keyHash, operatorId, name, reachesUnownedRows, lastUsedAt, revokedAt } = channelKeys;
+	const keysByHash = db
+		.select({ id, keyHash, operatorId, name, reachesUnownedRows, lastUsedAt, revokedAt })
 		.from(channelKeys)
-		.where(eq(channelKeys.keyHash, sql.placeholder("hash")))
-		.prepare("channel_key_by_hash");
+		.where(sql`${keyHash} = any(${sql.placeholder("hashes")})`)
+		.prepare("channel_keys_by_hash");
+	const findKey = batched(async (hashes: string[]) => {
+		const keys = await keysByHash.execute({ hashes: [...new Set(hashes)] });
+		return hashes.map((hash) => keys.find((key) => key.keyHash === hash));
+	});
 
 	/** The call itself must neither wait for another call's note nor fail with it. */
 	const noteUse = async (keyId: string): Promise<void> => {
@@ -39,7 +44,7 @@ export const keyIdentifierOf = ({
 	};
 
 	return async (secret) => {
-		const [key] = await keyByHash.execute({ hash: hashSecret(secret) });
+		const key = await findKey(hashSecret(secret));
 		if (!key) throw refusedKey("This key is not known.");
 		if (key.revokedAt !== null) throw refusedKey("This key has been revoked.");
 		if (Math.abs(clock() - (key.lastUsedAt ?? 0)) >= KEY_USE_MINUTES * MINUTE) await noteUse(key.id);

@@ -5,13 +5,13 @@ import { type Paise, toRupees } from "@bus-console/domain/money";
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { bestOffer } from "@bus-console/domain/offers/price";
 import { ridesBetween } from "@bus-console/domain/routes/rides-between";
-import { and, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
+import { and, eq, exists, inArray, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
-import { ownedBy, type Tenant } from "../../platform/database/tenancy";
-import { readOperator } from "../../1-records/queries/operators";
+import { prepared, uuidsAt } from "../../platform/database/prepared";
+import type { Tenant } from "../../platform/database/tenancy";
 import { towns } from "../../1-records/queries/towns";
-import { isOnRoutes } from "../../1-records/queries/trips";
+import { operators } from "../../1-records/tables/operators";
 import { routePlans, routes } from "../../1-records/tables/routes";
 import { isOpenTrip, isRunningTrip, trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
@@ -19,32 +19,54 @@ import { busClassOf } from "../../2-pricing/tariffs";
 import { type Ride, rideFares } from "../../2-pricing/ticket-fare";
 import { closedPickupCheck } from "../tracking/pickups";
 
-/** Narrows what is read. A listed town is stored under one spelling; for any other, `ridesBetween` alone decides. */
-const mayPass = (
-	typed: string,
-	end: typeof routePlans.origin | typeof routePlans.destination,
-): SQL | undefined => {
-	const city = towns().find(typed)?.name;
-	return city
-		? sql`(${end} = ${city} or ${routePlans.stops} @> ${JSON.stringify([{ city }])}::text::jsonb)`
-		: undefined;
-};
+const param = sql.placeholder;
+const ENDS = { from: routePlans.origin, to: routePlans.destination };
+type End = keyof typeof ENDS;
 
-/** The plans that open trips may have, with their rides between the two cities. */
-const plansBetween = async (db: Db, tenant: Tenant, from: string, to: string) => {
-	const present = db.select({ id: routes.planId }).from(routes).where(ownedBy(routes, tenant));
+const mayPass = (end: End): SQL =>
+	sql`(${ENDS[end]} = ${param(end)} or ${routePlans.stops} @> jsonb_build_array(jsonb_build_object('city', ${param(end)}::text)))`;
+
+/** A listed town is stored under one spelling, so it narrows what is read. For any other, `ridesBetween` alone decides. */
+const plansStatement = prepared((db, listedEnds: End[]) => {
+	const present = db
+		.select({ id: routes.planId })
+		.from(routes)
+		.where(eq(routes.operatorId, param("operatorId")));
 	const running = db
 		.select({ id: trips.planId })
 		.from(trips)
-		.where(and(ownedBy(trips, tenant), isRunningTrip));
+		.where(and(eq(trips.operatorId, param("operatorId")), isRunningTrip));
+	const selling = db
+		.select({ id: operators.id })
+		.from(operators)
+		.where(and(eq(operators.id, param("operatorId")), isNull(operators.deletionRequestedAt)));
 	const { id, routeId, origin, destination, stops } = routePlans;
-	const plans = await db
+	return db
 		.select({ id, routeId, origin, destination, stops })
 		.from(routePlans)
-		.where(and(inArray(id, present.union(running)), mayPass(from, origin), mayPass(to, destination)));
-	const cities = [towns().resolve(from).name, towns().resolve(to).name] as const;
+		.where(and(exists(selling), inArray(id, present.union(running)), ...listedEnds.map(mayPass)));
+});
+
+const leavingStatement = prepared((db) =>
+	db
+		.select()
+		.from(trips)
+		.where(
+			and(
+				sql`${trips.routeId} = any(${uuidsAt("routeIds")})`,
+				isOpenTrip,
+				sql`${trips.departAt} >= ${param("from")} and ${trips.departAt} < ${param("before")}`,
+			),
+		),
+);
+
+/** The plans that trips on sale may have, with their rides between the two cities. */
+const plansBetween = async (db: Db, { operatorId }: Tenant, typed: Record<End, string>) => {
+	const listedEnds = (["from", "to"] as const).filter((end) => towns().find(typed[end]));
+	const [from, to] = [towns().resolve(typed.from).name, towns().resolve(typed.to).name];
+	const plans = await plansStatement(db, listedEnds).execute({ operatorId, from, to });
 	return plans
-		.map((plan) => ({ ...plan, rides: ridesBetween(plan, ...cities) }))
+		.map((plan) => ({ ...plan, rides: ridesBetween(plan, from, to) }))
 		.filter(({ rides }) => rides.length > 0);
 };
 
@@ -57,23 +79,17 @@ export const findRides = async (
 	query: RideQuery,
 	now: Instant,
 ): Promise<CounterRide[]> => {
-	const plans = await plansBetween(db, actor, query.from, query.to);
-	if (plans.length === 0 || (await readOperator(db, actor)).deletionRequestedAt !== null) return [];
+	const plans = await plansBetween(db, actor, query);
+	if (plans.length === 0) return [];
 
 	const offsets = plans.flatMap(({ rides }) => rides.map(({ from }) => from.offsetMin * MINUTE));
 	const longest = offsets.reduce((most, offset) => Math.max(most, offset));
 	const shortest = offsets.reduce((least, offset) => Math.min(least, offset));
-	const leaving = await db
-		.select()
-		.from(trips)
-		.where(
-			and(
-				isOnRoutes(plans.map(({ routeId }) => routeId)),
-				isOpenTrip,
-				gte(trips.departAt, startOfDay(query.date) - longest),
-				lt(trips.departAt, startOfDay(addDays(query.date, 1)) - shortest),
-			),
-		);
+	const leaving = await leavingStatement(db).execute({
+		routeIds: plans.map(({ routeId }) => routeId),
+		from: toIso(startOfDay(query.date) - longest),
+		before: toIso(startOfDay(addDays(query.date, 1)) - shortest),
+	});
 
 	const ridesOfPlan = new Map(plans.map(({ id, rides }) => [id, rides]));
 	const isClosed = await closedPickupCheck(

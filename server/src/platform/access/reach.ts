@@ -1,6 +1,7 @@
 import { and, sql, type SQL } from "drizzle-orm";
 
-import { type Db, rowsOf } from "../database/database";
+import type { Db } from "../database/database";
+import { prepared } from "../database/prepared";
 import type { Tenant } from "../database/tenancy";
 import { notFound } from "../errors";
 
@@ -8,13 +9,30 @@ import { notFound } from "../errors";
 export const tableOfPath = (path: string): string | undefined =>
 	/\/([\w-]+)\/:id\b/.exec(path)?.[1]?.replaceAll("-", "_");
 
-/** Another operator's record, or one outside the actor's `limit`, answers as if it did not exist. */
-export const requireReachable = async (
+interface Target {
+	table: string;
+	id: string;
+	limit?: SQL;
+}
+
+const selectOwned = (db: Db, table: string, limit?: SQL) =>
+	db
+		.select({ one: sql`1` })
+		.from(sql`${sql.identifier(table)}`)
+		.where(and(sql`id = ${sql.placeholder("id")} and operator_id = ${sql.placeholder("operatorId")}`, limit));
+
+const ownedStatement = prepared(selectOwned);
+
+export const isReachable = async (
 	db: Db,
-	{ table, id, limit }: { table: string; id: string; limit: SQL | undefined },
+	{ table, id, limit }: Target,
 	{ operatorId }: Tenant,
-): Promise<void> => {
-	const which = and(sql`id = ${id} and operator_id = ${operatorId}`, limit);
-	if ((await rowsOf(db, sql`select 1 from ${sql.identifier(table)} where ${which}`)).length === 0)
-		throw notFound();
+): Promise<boolean> => {
+	const statement = limit ? selectOwned(db, table, limit) : ownedStatement(db, table);
+	return (await statement.execute({ id, operatorId })).length > 0;
+};
+
+/** Another operator's record, or one outside the actor's `limit`, answers as if it did not exist. */
+export const requireReachable = async (db: Db, target: Target, tenant: Tenant): Promise<void> => {
+	if (!(await isReachable(db, target, tenant))) throw notFound();
 };

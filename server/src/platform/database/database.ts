@@ -48,9 +48,16 @@ export const oncePer = <Owner extends object, Made>(
 	};
 };
 
+const lockStatement = oncePer((db: Db) =>
+	db
+		.select({ one: sql`1` })
+		.from(sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder("name")}, 0))`)
+		.prepare("lock_named"),
+);
+
 /** Holds a named lock until the transaction ends. */
 export const lockNamed = async (db: Db, name: string): Promise<void> => {
-	await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+	await lockStatement(db).execute({ name });
 };
 
 /** Any number of ids as one parameter, for `column = any(...)`. */

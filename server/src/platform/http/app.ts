@@ -3,12 +3,12 @@ import { createSecureContext } from "node:tls";
 
 import { MAX_PHOTO_BYTES } from "@bus-console/domain/contract/photos";
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import helmet from "helmet";
 
 import type { AccessRules } from "../access/guard";
 import type { Config } from "../config";
@@ -108,7 +108,11 @@ export const mountApi = async (
 	});
 
 	await parseBodies(app);
-	await app.register(helmet, securityHeaders(services.config));
+	// Fastify's own plugin for Helmet would work the policy out again for every request.
+	const setSecurityHeaders = helmet(securityHeaders(services.config));
+	app.addHook("onRequest", (request, reply, done) =>
+		setSecurityHeaders(request.raw, reply.raw, () => done()),
+	);
 	// For lists on a mobile network. Small replies, and the console's ready-made files, pass through.
 	await app.register(compress, { encodings: ["gzip"], threshold: 8192, globalDecompression: false });
 	await app.register(rateLimit, {

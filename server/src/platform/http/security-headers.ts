@@ -1,8 +1,8 @@
-import type { FastifyHelmetOptions } from "@fastify/helmet";
+import type { HelmetOptions } from "helmet";
 
 import { type Config, isEncrypted } from "../config";
 
-export const securityHeaders = (config: Config): FastifyHelmetOptions => {
+export const securityHeaders = (config: Config): HelmetOptions => {
 	const tileHost = /^https?:\/\/[^/]+/.exec(config.MAP_TILE_URL ?? "")?.[0].replace("{s}", "*");
 	return {
 		contentSecurityPolicy: {
