@@ -26,8 +26,14 @@ test("a cell of the planner opens its trip, its day's fare, and a new offer for 
 	await expect(words(page, "Too little history for a forecast")).toBeVisible();
 	await button(page, "Back").click();
 	await choose(/Change this day's fare/);
-	await expect(page.getByRole("heading", { name: "New rule" })).toBeVisible();
-	await button(page, "Back").click();
+	await button(page, "Review and save").click();
+	await expect(words(page, "The fare stays as it is")).toBeVisible();
+	await choose(/Change this day's fare/);
+	await field(page, "Fare for the whole way").fill("1200");
+	await expect(words(page, "counts as a festival day")).toBeVisible();
+	await button(page, "Review and save").click();
+	await button(page, "Save fare").click();
+	await expect(button(page, /₹1,200, 4 of 40 sold, Festival day$/)).toBeVisible();
 	await choose(/New offer for this route and day/);
 	await button(page, "Festival").click();
 	await button(page, "Save offer").click();
@@ -36,7 +42,7 @@ test("a cell of the planner opens its trip, its day's fare, and a new offer for 
 		{ routeIds: [trip.routeId], validFrom: day, validTo: day },
 	]);
 	await button(page, "Back").click();
-	await expect(button(page, /₹900, 4 of 40 sold, Festival$/)).toBeVisible();
+	await expect(button(page, /₹1,100, 4 of 40 sold, Festival day, Festival$/)).toBeVisible();
 });
 
 test("the demo has a pace for its trips, thresholds to suggest, and an ended offer with results", async ({

@@ -195,3 +195,26 @@ test("after a stop is deleted, a saved estimate is renewed and typed times stay"
 	await expect(timeline(page)).toContainText("03:30 +1");
 	await expect(words(page, "was kept")).toBeHidden();
 });
+
+test("the right list replaces a wrong one with its cities, and a city typed late is not left without fares", async ({
+	page,
+	company,
+	open,
+}) => {
+	await open(company.admin, "/routes/edit");
+	await importList(page, "Swargate 21:00\nSatara 23:00\nKolhapur 02:00");
+	await button(page, "Use 3 stops").click();
+	await importList(page, "Madiwala 21:00\nSalem 01:00\nAluva 07:20\nVyttila 08:00");
+	await button(page, "Use 4 stops").click();
+	await expect(field(page, "From")).toHaveValue("Bengaluru, Karnataka");
+
+	await field(page, "Standard fare").fill("1200");
+	await field(page, "Fare from Salem to Aluva").fill("700");
+	await field(page, "To").fill("Ernakulam");
+	await button(page, "Save route").click();
+	await expect(words(page, /would cost the whole way: .*Salem – Kochi/)).toBeVisible();
+	await button(page, "Enter their fares").click();
+	await field(page, "Fare from Salem to Kochi").fill("750");
+	await button(page, "Save route").click();
+	await expect(page.getByRole("heading", { name: "Bengaluru – Kochi" })).toBeVisible();
+});

@@ -124,6 +124,7 @@ const affectedBookingSchema = z.object({
 	tripId: id,
 	departAt: z.string(),
 	seats: z.number(),
+	ticketNo: z.string(),
 	externalRef: z.string().nullable(),
 	pickup: z.string().nullable().describe("What changes there, in words"),
 	drop: z.string().nullable(),

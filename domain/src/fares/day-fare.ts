@@ -5,6 +5,7 @@ import { MAX_FARE } from "../contract/fields";
 import { ONE_RUPEE, type Paise, toPaise } from "../money";
 import { type Adjustment, adjustmentOf } from "./adjustment";
 import { type DemandStep, withStep } from "./demand";
+import { isFestivalDay } from "./festival";
 import { baseFareOf, type Modifier, type Tariff } from "./tariff";
 
 const modifierOfView = (view: FareRule | BulkChange): Modifier => ({ ...view, ...adjustmentOf(view) });
@@ -23,6 +24,9 @@ const withDayRule = (tariff: Tariff, day: Day, adjustment: Adjustment): Tariff =
 	...tariff,
 	rules: [...tariff.rules, { id: "", name: "", from: day, to: day, weekdays: [], ...adjustment }],
 });
+
+export const makesFestivalDay = (tariff: Tariff, day: Day, rule: Adjustment): boolean =>
+	!isFestivalDay(tariff, day) && isFestivalDay(withDayRule(tariff, day, rule), day);
 
 /** The least whole number from `low` to `high` that passes a test which, once passed, stays passed. */
 const leastPassing = (low: number, high: number, passes: (value: number) => boolean): number => {

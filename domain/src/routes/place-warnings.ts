@@ -4,7 +4,7 @@ import { formatCount } from "../money";
 
 export interface PlaceWarning {
 	index: number;
-	kind: "swapped" | "abroad" | "off_way" | "too_fast";
+	kind: "swapped" | "abroad" | "off_way" | "too_fast" | "too_slow";
 	message: string;
 }
 
@@ -14,6 +14,9 @@ type Placed = LatLng & { index: number; offsetMin: number | null; approximate?: 
 export const MIN_DETOUR_KM = 40;
 const MIN_FAST_LEG_KM = 20;
 const IMPOSSIBLE_KMH = 110;
+/** Typing am for pm makes some leg this much longer. */
+const HALF_A_DAY_MIN = 12 * 60;
+const CRAWLING_KMH = 27;
 /** How far an approximate stop may be from its true place in a large city. */
 const APPROXIMATE_KM = 30;
 const LOOP_ENDS_KM = 5;
@@ -47,7 +50,7 @@ const worstDetour = (way: readonly Placed[]): { stop: Placed; extraKm: number } 
 	return worst;
 };
 
-/** The stops that look misplaced, in order. These are warnings: an odd route can still be saved. */
+/** The stops that look misplaced or mistimed, in order. These are warnings: an odd route can still be saved. */
 export const placeWarnings = (
 	stops: readonly {
 		lat: number | null;
@@ -78,6 +81,10 @@ export const placeWarnings = (
 		const previous = way[at - 1];
 		if (!previous || previous.offsetMin === null || stop.offsetMin === null) return;
 		const [distance, minutes] = [greatCircleKm(previous, stop), stop.offsetMin - previous.offsetMin];
+		if (minutes >= HALF_A_DAY_MIN && distance < (CRAWLING_KMH * minutes) / 60) {
+			const message = `${formatDuration(minutes)} after the stop before. Check am and pm on both`;
+			warnings.push({ index: stop.index, kind: "too_slow", message });
+		}
 		const slack = stop.approximate || previous.approximate ? APPROXIMATE_KM : 0;
 		if (minutes < 0 || distance - slack < Math.max(MIN_FAST_LEG_KM, (IMPOSSIBLE_KMH * minutes) / 60)) return;
 		const message = `${km(distance)} from the stop before, in only ${formatDuration(minutes)}`;

@@ -32,6 +32,10 @@ test.each([
 	"Stop,Time\nMajestic,2130\nBus Stop,2200\nKurnool,350\nMGBS,700\nTotal,\nNote: be early,",
 	"Night service\nMajestic 21:30\nBus Stop 22:00\nKurnool 03:50\nMGBS 07:00",
 	"Bengaluru - Hyderabad\nBoarding points\nMajestic 21:30\nBus Stop 22:00\nKurnool 03:50\nMGBS 07:00",
+	"*Deccan Travels* 🚌\nBlr to Hyd\n\n📍 *Majestic* - 9.30pm\n👉🏽 Bus Stop - 10pm\n3️⃣ Kurnool ⏰ 3.50am\n📍 MGBS - *7am*\nContact: 98765 43210",
+	"Majestic 2130\nBus Stop 2200\nKurnool 0350 hrs\nMGBS 0700",
+	"Night service\n21:30\nMajestic\n22:00\nBus Stop\n03:50\nKurnool\n07:00\nMGBS",
+	"Majestic\n9:30 PM\n\nBus Stop\n10:00 PM\n\nKurnool\n3:50 AM\n\nMGBS\n7:00 AM",
 	"Ooru,Samaya\nMajestic,21:30\nBus Stop,22:00\nKurnool,03:50\nMGBS,07:00",
 	"Pickup/Drop Point,Reach Time\nMajestic,21:30\nBus Stop,22:00\nKurnool,03:50\nMGBS,07:00",
 	"Stop,Arr/Dep\nMajestic,21:30\nBus Stop,22:00\nKurnool,03:50\nMGBS,07:00",
@@ -54,6 +58,7 @@ test.each([
 	"Boarding Point,Time,Dropping Point,Time\nA,21:00,C,05:00\nB,21:30,D,05:30",
 	"No,Boarding Point,Time\n1,A,21:00\n2,B,21:30\n\nNo,Dropping Point,Time\n1,C,05:00\n2,D,05:30",
 	"Stop,Time\nBoarding points,\nA,21:00\nB,21:30\nDropping points,\nC,05:00\nD,05:30",
+	"Boarding points\n21:00\nA\n21:30\nB\nDropping points\n05:00\nC\n05:30\nD",
 	"Boarding points:\nA 9 pm\nB 9:30 pm\n\nDropping points:\nC 5 am\nD 5:30 am",
 ])("boarding and dropping points that are listed apart make one route: %j", (text) => {
 	expect(importStops(text).stops.map((stop) => `${stop.name} ${stop.kind} ${stop.offsetMin}`)).toEqual([
@@ -99,6 +104,27 @@ test.each([
 ])("a list's title is passed over, but never its first stop: %j", (text, count) => {
 	const { stops } = importStops(text);
 	expect([stops[0].name, stops.length]).toEqual(["Majestic", count]);
+});
+
+test.each([
+	"Madiwala 8:30 pm Police station\nHebbal (9:40 pm) - Metro pillar 1045",
+	"20:30\nMadiwala\nPolice station\n21:40\nHebbal\nMetro pillar 1045",
+	"Madiwala\n20:30\nPolice station\nHebbal\n21:40\nMetro pillar 1045",
+	"Madiwala\nPolice station\n20:30\nHebbal\nMetro pillar 1045\n21:40",
+])("a plain list may give landmarks: %j", (text) => {
+	expect(importStops(text).stops.map(({ name, offsetMin, landmark }) => [name, offsetMin, landmark])).toEqual(
+		[
+			["Madiwala", 0, "Police station"],
+			["Hebbal", 70, "Metro pillar 1045"],
+		],
+	);
+});
+
+test("one number of four figures is part of a name", () => {
+	expect(importStops("Miyapur\nPillar 1045\nMGBS").stops[1]).toMatchObject({
+		name: "Pillar 1045",
+		offsetMin: null,
+	});
 });
 
 const TWO_RUNS = `RT_NO,STP_CD,STP_NM,SEQ_NO,KMS,Dep,Arr,Halt,Direction

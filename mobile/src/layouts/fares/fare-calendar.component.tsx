@@ -66,7 +66,7 @@ export const FareCalendar = ({ days = [], ...calendar }: FareCalendarProps): Rea
 			<MonthCalendar {...calendar} noteFor={noteFor} />
 			<Text variant="caption" tone="hint">
 				{hasTrips
-					? "Each day shows its lowest whole-way fare on sale and the share of seats sold. A dash is a day with no trip. "
+					? "Each day shows its lowest whole-way fare on sale, before offers, and the share of seats sold. A dash is a day with no trip. "
 					: "This month has no trip, so coming days show what a bus without a class fare would cost. "}
 				A shaded day has a changed fare. Tap a day to see why.
 			</Text>

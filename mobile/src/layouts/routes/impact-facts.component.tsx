@@ -1,6 +1,7 @@
 import { formatInstant } from "@bus-console/domain/calendar";
 import type { RouteImpact } from "@bus-console/domain/contract/routes";
 import { describeImpact } from "@bus-console/domain/routes/impact";
+import { formatTicketNo } from "@bus-console/domain/passengers/ticket";
 import { countOf } from "@bus-console/domain/words";
 import { type ReactElement, useState } from "react";
 
@@ -31,13 +32,13 @@ export const ImpactFacts = ({
 			{bookingCount > 0 && (
 				<Stack gap={6}>
 					<Text variant="strong">{`${countOf(bookingCount, "booking")} to tell`}</Text>
-					{bookings.slice(0, shown).map(({ id, departAt, seats, externalRef, pickup, drop }) => (
+					{bookings.slice(0, shown).map(({ id, departAt, seats, ticketNo, externalRef, pickup, drop }) => (
 						<ListRow
 							key={id}
 							label={[
 								formatInstant(departAt, "EEE d MMM"),
 								countOf(seats, "seat"),
-								externalRef ?? "Counter",
+								externalRef ?? `Ticket ${formatTicketNo(ticketNo)}`,
 							].join(" · ")}
 							detail={[pickup && `Pickup: ${pickup}`, drop && `Drop: ${drop}`].filter(Boolean).join("\n")}
 							onPress={() => onBookingPress(id)}

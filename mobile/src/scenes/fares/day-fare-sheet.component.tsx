@@ -2,7 +2,7 @@ import { formatClock, formatDay } from "@bus-console/domain/calendar";
 import type { FareDay, RouteFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareRuleEndpoints } from "@bus-console/domain/contract/fares";
 import { MAX_FARE, wholeNumber } from "@bus-console/domain/contract/fields";
-import { ruleForDayFare, tariffOfView } from "@bus-console/domain/fares/day-fare";
+import { makesFestivalDay, ruleForDayFare, tariffOfView } from "@bus-console/domain/fares/day-fare";
 import { usualRuleName } from "@bus-console/domain/fares/names";
 import { formatPaise, toPaise } from "@bus-console/domain/money";
 import type { ReactElement } from "react";
@@ -42,13 +42,16 @@ export const DayFareSheet = ({
 		ruleForDayFare(tariffOfView(fares), sale, toPaise(rupees));
 	// A day that has a rule to itself is changed by editing that rule, not by piling another on it.
 	const ownRule = fares.rules.find(({ id, from, to }) => id === ruleId && from === day && to === day);
+	const current = Math.round(trip?.fareOnSale ?? classes[0]?.steps.at(-1)?.fare ?? fares.fare);
 
 	const editor = useEditor({
 		schema: formSchema,
-		defaultValues: { fare: Math.round(trip?.fareOnSale ?? classes[0]?.steps.at(-1)?.fare ?? fares.fare) },
-		savedMessage: "Fare saved",
+		defaultValues: { fare: current },
+		savedMessage: (rule) => (rule ? "Fare saved" : "The fare stays as it is"),
 		onSaved: onClose,
 		save: async ({ fare }): Promise<unknown> => {
+			// A rule that changed nothing would still take the day out of its weekday's rule.
+			if (fare === current) return undefined;
 			const { adjustment, hundredths } = ruleFor(fare).rule;
 			const amount = { adjustment, value: hundredths / 100 };
 			const question = { title: `Change the fare on ${formatDay(day, "d MMM")}?`, confirmLabel: "Save fare" };
@@ -65,6 +68,8 @@ export const DayFareSheet = ({
 	});
 	const typed = formSchema.shape.fare.safeParse(useWatch({ control: editor.control, name: "fare" })).data;
 	const reached = typed && ruleFor(typed).fare;
+	const becomesFestival =
+		typed && typed !== current && makesFestivalDay(tariffOfView(fares), day, ruleFor(typed).rule);
 	const whose = trip
 		? `For the ${formatClock(trip.departAt)} trip, ${trip.busName}${trip.demandStep ? ", with its demand step" : ""}.`
 		: classes.length > 1 && "For a bus without a class fare.";
@@ -90,6 +95,12 @@ export const DayFareSheet = ({
 				<Notice
 					tone="warning"
 					message={`The nearest fare that this day can have is ${formatPaise(reached)}.`}
+				/>
+			) : null}
+			{becomesFestival ? (
+				<Notice
+					tone="basic"
+					message="A day made dearer counts as a festival day. Offers that skip those will leave it out, and its pace is judged against them."
 				/>
 			) : null}
 			{review.sheet}

@@ -1,7 +1,6 @@
 import { type Day, dayOf, formatDay, monthOf } from "@bus-console/domain/calendar";
-import type { FareDay, RouteFares } from "@bus-console/domain/contract/fare-schemas";
+import type { RouteFares } from "@bus-console/domain/contract/fare-schemas";
 import { fareEndpoints, fareRuleEndpoints } from "@bus-console/domain/contract/fares";
-import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
@@ -15,14 +14,7 @@ import { FareDayFacts } from "@/layouts/fares/fare-day.component";
 import { useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
-import { DayFareSheet } from "./day-fare-sheet.component";
-import { HandFareSheet } from "./hand-fare-sheet.component";
-
-/** Of the trips whose fare can still change, the one whose fare the calendar shows. */
-const cheapestScheduled = ({ trips }: FareDay): FareDay["trips"][number] | undefined =>
-	trips
-		.filter(({ state }) => state === "scheduled")
-		.sort((one, other) => one.fareOnSale - other.fareOnSale)[0];
+import { DayFareEditor } from "./day-fare-editor.component";
 
 export const FareCalendarCard = ({ fares }: { fares: RouteFares }): ReactElement => {
 	const { routeId, rules } = fares;
@@ -35,11 +27,6 @@ export const FareCalendarCard = ({ fares }: { fares: RouteFares }): ReactElement
 	const rule = rules.find(({ id }) => id === chosen?.ruleId);
 	const canChange =
 		useCan(fareRuleEndpoints.create) && chosen && query.data && chosen.day >= query.data.today;
-	const trip = chosen && cheapestScheduled(chosen);
-	// No rule reaches a fare set by hand, so that one is changed on its trip.
-	const handSet = isChanging && trip?.fareSetByHand ? { id: trip.id } : null;
-	const handTrip = useQuery(tripEndpoints.read, handSet, { isFleeting: true });
-	const explained = useQuery(fareEndpoints.explainTrip, handSet, { isFleeting: true });
 
 	const close = (): void => {
 		setChosenDay(undefined);
@@ -71,13 +58,7 @@ export const FareCalendarCard = ({ fares }: { fares: RouteFares }): ReactElement
 				onDayPress={setChosenDay}
 			/>
 			<ReadFailure query={query} />
-			<ReadFailure query={handTrip.failure ? handTrip : explained} />
-			{handTrip.data && explained.data && (
-				<HandFareSheet trip={handTrip.data} routeFare={explained.data.routeFare} onClose={close} />
-			)}
-			{chosen && isChanging && !handSet && (
-				<DayFareSheet fares={fares} day={chosen} trip={trip} onClose={close} />
-			)}
+			{chosen && isChanging && <DayFareEditor routeId={routeId} day={chosen.day} onClose={close} />}
 			{chosen && !isChanging && (
 				<Sheet title={formatDay(chosen.day, "EEEE d MMMM yyyy")} onClose={close} footer={footer}>
 					<FareDayFacts day={chosen} onTripPress={onTripPress} />

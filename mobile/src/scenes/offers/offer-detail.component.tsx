@@ -66,7 +66,7 @@ const useMainAction = (offer: OfferDetail): Action | undefined => {
 const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 	const { id } = offer;
 	const navigation = useNavigation();
-	const [tab, setTab] = useState<"trips" | "history">("trips");
+	const [tab, setTab] = useState<"trips" | "history">(offer.status === "expired" ? "history" : "trips");
 	const trips = usePagedQuery(offerEndpoints.trips, { id }, tab === "trips" ? KEPT_LIVE : {});
 	const history = usePagedQuery(offerEndpoints.history, tab === "history" ? { id } : null, KEPT_LIVE);
 	const archive = useMutation(offerEndpoints.archive);
@@ -150,7 +150,10 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 						? {
 								icon: "bus-outline",
 								title: "No coming trips",
-								message: "Trips on its routes and days of travel appear here once they are scheduled.",
+								message:
+									offer.status === "expired"
+										? "Its season is over. Edit its days of travel, or duplicate it, to run it again."
+										: "Trips on its routes and days of travel appear here once they are scheduled.",
 							}
 						: {
 								icon: "swap-horizontal-outline",

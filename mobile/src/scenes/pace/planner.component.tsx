@@ -19,6 +19,7 @@ import { showActions } from "@/components/sheet/prompts.component";
 import { useIsWide } from "@/components/theme";
 import { PlannerDayCards } from "@/layouts/pace/planner-day-card.component";
 import { PlannerGridRow, PlannerHeading } from "@/layouts/pace/planner-grid.component";
+import { DayFareEditor, type FareDayChoice } from "@/scenes/fares/day-fare-editor.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { usePagedQuery } from "@/store/use-paged-query";
@@ -30,6 +31,7 @@ const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 	const days = eachDay(today, addDays(today, PLANNER_DAYS - 1));
 	const [chosenDay, setChosenDay] = useState<Day>();
 	const day = chosenDay && chosenDay > today ? chosenDay : today;
+	const [repriced, setRepriced] = useState<FareDayChoice>();
 	const [search, setSearch] = useState("");
 	const q = useSettled(search.trim()) || undefined;
 	const rows = usePagedQuery(
@@ -55,7 +57,7 @@ const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 				edits: isAdmin,
 				onPress: () =>
 					isAdmin
-						? navigation.navigate("FareRuleEditor", place)
+						? setRepriced({ ...place, tripId: trip.id })
 						: navigation.navigate("RouteFares", { routeId: row.id }),
 			},
 			isAdmin && {
@@ -116,6 +118,7 @@ const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 							}
 				}
 			/>
+			{repriced && <DayFareEditor {...repriced} onClose={() => setRepriced(undefined)} />}
 		</Screen>
 	);
 };

@@ -112,7 +112,7 @@ const RouteOverview = ({
 							<ListRow
 								icon="pricetags-outline"
 								label="Fares"
-								detail={`${formatRupees(route.fare)} standard. By class, stop and day.`}
+								detail={`${formatRupees(route.fare)} standard. By city, class, day and demand.`}
 								onPress={() => navigation.navigate("RouteFares", { routeId })}
 							/>
 							{canEdit && !archived && (

@@ -1,14 +1,21 @@
 import { type RouteDetail, routeEndpoints } from "@bus-console/domain/contract/routes";
 import type { StopTable } from "@bus-console/domain/contract/stops";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
-import { type DraftStop, nextStopIndex, withCityStop, withStops } from "@bus-console/domain/routes/draft";
+import {
+	type DraftStop,
+	nextStopIndex,
+	type RouteEnd,
+	withCityStop,
+	withStops,
+} from "@bus-console/domain/routes/draft";
 import { routeForm, type RouteFormInput, stopNotes } from "@bus-console/domain/routes/draft-checks";
 import { withLearnedOffsets } from "@bus-console/domain/routes/draft-figures";
+import { ROUTE_ENDS } from "@bus-console/domain/routes/draft-places";
 import { swappedBack } from "@bus-console/domain/routes/place-warnings";
 import { EXAMPLE_DEPARTURE } from "@bus-console/domain/routes/typed-time";
 import { countOf } from "@bus-console/domain/words";
 import { randomUUID } from "expo-crypto";
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 
 import { cityText } from "@/components/form/city-field.component";
 import { SaveBar } from "@/components/form/save-bar.component";
@@ -31,7 +38,7 @@ import { useCalculation } from "./use-calculation";
 import { useDraft } from "./use-draft";
 import { useImpactQuestion } from "./use-impact-question";
 import { useLocating } from "./use-locating";
-import { useRouteSaving } from "./use-route-saving";
+import { confirmCityFares, useRouteSaving } from "./use-route-saving";
 import { useStopMenu } from "./use-stop-menu";
 
 const formValuesOf = (route: RouteDetail | undefined): RouteFormInput => ({
@@ -88,7 +95,10 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 	const submit = async (): Promise<void> => {
 		if (isCompleting || editor.isSaving) return;
 		setIsCompleting(true);
-		setCompleted({ wasEstimated: await calculation.complete() });
+		const typedFor = changes.read().stops;
+		const wasEstimated = await calculation.complete();
+		if (await confirmCityFares(form.getValues("cityFares"), typedFor, changes.read().stops))
+			setCompleted({ wasEstimated });
 		setIsCompleting(false);
 	};
 	// A figure or a place is missing only because working it out failed, so that is what to say.
@@ -103,17 +113,23 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 		locating.takeTypedCities();
 		setSheet(newStopAt(nextStopIndex(changes.read().stops)));
 	};
-	const onImport = (imported: DraftStop[], { departure, origin, destination }: StopTable): void => {
+	// Cities that only came with a list go with it, so that the right list can follow a wrong one.
+	const listedCities = useRef<Partial<Record<RouteEnd, string>>>({});
+	const ownCities = (): Record<RouteEnd, string> => {
+		const own = (end: RouteEnd): string =>
+			form.getValues(end) === listedCities.current[end] ? "" : form.getValues(end);
+		return { origin: own("origin"), destination: own("destination") };
+	};
+	const onImport = (imported: DraftStop[], table: StopTable): void => {
+		const cities = ownCities();
+		for (const end of ROUTE_ENDS) {
+			const town = table[end];
+			if (!cities[end] && town) cities[end] = listedCities.current[end] = cityText(town.name, town.state);
+		}
 		changes.change(
 			(draft) => {
 				const next = withStops(draft, imported);
-				return {
-					...next,
-					usualDeparture: departure ?? next.usualDeparture,
-					origin: draft.origin || (origin ? cityText(origin.name, origin.state) : ""),
-					destination:
-						draft.destination || (destination ? cityText(destination.name, destination.state) : ""),
-				};
+				return { ...next, ...cities, usualDeparture: table.departure ?? next.usualDeparture };
 			},
 			`Imported ${countOf(imported.length, "stop")}`,
 		);
@@ -193,7 +209,9 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 					</>
 				)}
 			</CardsWithMap>
-			{sheet === "import" && <ImportSheet draft={changes.read()} onImport={onImport} onClose={closeSheet} />}
+			{sheet === "import" && (
+				<ImportSheet draft={{ ...changes.read(), ...ownCities() }} onImport={onImport} onClose={closeSheet} />
+			)}
 			{typeof sheet === "object" && (
 				<StopSheet
 					first={sheet}

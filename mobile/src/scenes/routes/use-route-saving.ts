@@ -6,7 +6,14 @@ import {
 	routeEndpoints,
 	routeInput,
 } from "@bus-console/domain/contract/routes";
-import { cityFaresToSave } from "@bus-console/domain/fares/cities";
+import {
+	type CityFareEdit,
+	cityFaresToSave,
+	cityRideKey,
+	cityRideLabel,
+	cityRidesOf,
+	type CityStop,
+} from "@bus-console/domain/fares/cities";
 import type { RoadLine } from "@bus-console/domain/geo";
 import { describeStop, type RouteFormOutput } from "@bus-console/domain/routes/draft-checks";
 import { placeWarnings } from "@bus-console/domain/routes/place-warnings";
@@ -39,13 +46,31 @@ const confirmPlaces = async ({ stops }: RouteFormOutput, saved: RouteDetail | un
 	);
 	if (warnings.length === 0) return;
 	const lines = warnings.slice(0, WARNINGS_SHOWN).map((warning) => describeStop(stops, warning));
+	const isMistimed = warnings.some(({ kind }) => kind === "too_slow");
 	const isSure = await confirm({
-		title: `${countOf(warnings.length, "stop looks", "stops look")} misplaced`,
+		title: `${countOf(warnings.length, "stop looks", "stops look")} ${isMistimed ? "wrong" : "misplaced"}`,
 		message: lines.join("\n\n"),
 		confirmLabel: "Save anyway",
 		cancelLabel: "Keep editing",
 	});
 	if (!isSure) throw NOT_SAVED;
+};
+
+/** Saving looks the stops up once more, which can change the cities that a new route's fares were typed for. */
+export const confirmCityFares = async (
+	fares: readonly CityFareEdit[],
+	typedFor: readonly CityStop[],
+	stops: readonly CityStop[],
+): Promise<boolean> => {
+	const seen = new Set(cityRidesOf(typedFor).map(cityRideKey));
+	const unseen = cityRidesOf(stops).filter((ride) => !seen.has(cityRideKey(ride)));
+	if (unseen.length === 0 || cityFaresToSave(typedFor, fares).length === 0) return true;
+	return confirm({
+		title: "Some stops are in another city now",
+		message: `These rides have no fare yet, so they would cost the whole way: ${unseen.map(cityRideLabel).join(", ")}.`,
+		confirmLabel: "Save anyway",
+		cancelLabel: "Enter their fares",
+	});
 };
 
 /** Saves a new or changed route, first saying what looks wrong and what the change touches. */

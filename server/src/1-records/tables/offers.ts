@@ -84,6 +84,19 @@ export const offerSwitches = pgTable(
 	],
 );
 
+/** The terms that an edit replaced, so that it changes no result of earlier days. */
+export const earlierOfferTerms = pgTable(
+	"earlier_offer_terms",
+	{
+		id: uuid().primaryKey().$defaultFn(newId),
+		operatorId: operatorId(),
+		offerId: offerId(),
+		terms: jsonb().$type<Terms>().notNull(),
+		until: instant().notNull(),
+	},
+	(table) => [index().on(table.offerId)],
+);
+
 /** An operator's saved offers whose trips the channel has not all been shown again. Each save replaces the `id`. */
 export const offerRefreshes = pgTable("offer_refreshes", {
 	operatorId: operatorId().primaryKey(),

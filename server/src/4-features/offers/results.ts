@@ -2,7 +2,7 @@ import { addDays, DAY, type Day, type Instant, startOfDay } from "@bus-console/d
 import { offerAdviceEndpoints } from "@bus-console/domain/contract/offer-advice";
 import { type Paise, toRupees } from "@bus-console/domain/money";
 import { compareRoute, comparisonOf, type RouteComparison } from "@bus-console/domain/offers/comparison";
-import { firstChanceAt, firstOnAt, runsOf } from "@bus-console/domain/offers/exposure";
+import { chancesOf, firstOnAt, runsOf } from "@bus-console/domain/offers/exposure";
 import { seatsToBreakEven } from "@bus-console/domain/offers/replay";
 import { beginsOn } from "@bus-console/domain/offers/switches";
 import { RECENT_DAYS } from "@bus-console/domain/pace/history";
@@ -14,7 +14,7 @@ import { ownedBy } from "../../platform/database/tenancy";
 import { route } from "../../platform/http/route";
 import { eachInTurn, inSlices } from "../../platform/slices";
 import { idsOf } from "../../1-records/queries/trips";
-import { type OfferRow, offerSwitches } from "../../1-records/tables/offers";
+import { earlierOfferTerms, type OfferRow, offerSwitches } from "../../1-records/tables/offers";
 import { routes } from "../../1-records/tables/routes";
 import { trips } from "../../1-records/tables/trips";
 import { isFinished, readCurves } from "../pace/finished-trips";
@@ -99,7 +99,12 @@ export const offerResultsRoute = route(offerAdviceEndpoints.results, async ({ db
 		.from(offerSwitches)
 		.where(and(eq(offerSwitches.offerId, offer.id), isNull(offerSwitches.tripId)))
 		.orderBy(offerSwitches.at, offerSwitches.id);
-	const runs = runsOf(offer, pauses);
+	const earlier = await db
+		.select()
+		.from(earlierOfferTerms)
+		.where(eq(earlierOfferTerms.offerId, offer.id))
+		.orderBy(earlierOfferTerms.until, earlierOfferTerms.id);
+	const runs = runsOf(offer, pauses, earlier);
 	const takings = await readTakings(db, offer.id);
 
 	const priced: Takings[] = [];
@@ -116,7 +121,7 @@ export const offerResultsRoute = route(offerAdviceEndpoints.results, async ({ db
 
 		const candidates = around
 			.filter(isInRange)
-			.filter((trip) => trip.switchedOnAt !== null || firstChanceAt(offer, runs, trip) !== undefined);
+			.filter((trip) => trip.switchedOnAt !== null || chancesOf(runs, trip).length > 0);
 		if (candidates.length === 0) return;
 		if (!isSampled) {
 			const had = candidates.filter(({ switchedOnAt }) => beginsOn(offer) || switchedOnAt !== null);
@@ -126,7 +131,7 @@ export const offerResultsRoute = route(offerAdviceEndpoints.results, async ({ db
 		const curves = new Map((await readCurves(db, idsOf(around))).map((trip) => [trip.id, trip]));
 		const judged = around.map((record) => {
 			const trip = { ...record, ...curves.get(record.id)! };
-			return { ...trip, offerOnAt: firstOnAt(offer, runs, trip) };
+			return { ...trip, offerOnAt: firstOnAt(runs, trip) };
 		});
 		compared.push(
 			compareRoute(
@@ -144,7 +149,8 @@ export const offerResultsRoute = route(offerAdviceEndpoints.results, async ({ db
 		seatsDiscounted,
 		discountGiven: toRupees(total("discount")),
 		discountBeyondOthers: toRupees(given),
-		extraSeatsToBreakEven: seatsToBreakEven({ seatsDiscounted, given, earned: total("earned") }),
+		// Any extra seats are among those sold, with their discount in `given`, so each earns back its whole fare.
+		extraSeatsToBreakEven: seatsToBreakEven({ seatsDiscounted, given, earned: total("earned") + given }),
 		comparison: comparisonOf(compared),
 	};
 });

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { DAY, type Instant, MINUTE } from "@bus-console/domain/calendar";
 import {
 	MAX_OPEN_OFFERS,
@@ -17,7 +19,7 @@ import { type Db, only } from "../../platform/database/database";
 import { created, edited, refuseStaleEdit } from "../../platform/database/records";
 import { lockOperator, ownedBy, referencedRows, type Tenant } from "../../platform/database/tenancy";
 import { conflict, invalid, validated } from "../../platform/errors";
-import { type OfferRow, offers } from "../../1-records/tables/offers";
+import { earlierOfferTerms, type OfferRow, offers } from "../../1-records/tables/offers";
 import { routes } from "../../1-records/tables/routes";
 import { isUnexpired, renewOffersVersion } from "../../2-pricing/current-offers";
 import { recordPause } from "./history";
@@ -111,7 +113,12 @@ export const changeOffer = async (
 	const setting = isArchived && wanted === "active" ? "paused" : wanted;
 	// A draft or an archived offer is not stepped, so it must not find its old switches when it comes back.
 	const isReset = resetsSwitches(before, terms) || isArchived || setting === "draft";
-	const offer = await saveOffer(db, tenant, { before: termsOf(termsView(before)), terms, now }, () =>
+	const earlier = termsOf(termsView(before));
+	if (!isDeepStrictEqual(earlier, terms))
+		await db
+			.insert(earlierOfferTerms)
+			.values({ operatorId: tenant.operatorId, offerId: id, terms: earlier, until: now });
+	const offer = await saveOffer(db, tenant, { before: earlier, terms, now }, () =>
 		db
 			.update(offers)
 			.set({

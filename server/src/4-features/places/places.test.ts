@@ -136,6 +136,26 @@ test.each([
 	expect((await parse(list)).stops.map(({ city }) => city).join(" ")).toBe(cities);
 });
 
+test.each([
+	["Majestic 9:30 am\nHebbal 10 pm\nKurnool 3:50 am\nMGBS 7 am", [2]],
+	["Majestic 9:30 pm\nHebbal 10 am\nKurnool 3:50 am\nMGBS 7 am", [2, 3]],
+	["Majestic 9:30 pm\nMGBS 7 pm +1", [2]],
+	["Bengaluru 5 pm\nMumbai 11 am", []],
+])("am for pm is pointed out, and a long run is not: %j", async (list, rows) => {
+	const message = expect.stringContaining("Check am and pm");
+	expect((await parse(list)).problems).toMatchObject(rows.map((row) => ({ row, message })));
+});
+
+test("the list of the way out is questioned on the way back", async () => {
+	const list = "Majestic 21:00\nKurnool 03:00\nMGBS 07:00";
+	const { problems } = await parse(list, { origin: "Hyderabad", destination: "Bengaluru" });
+	expect(problems.map(({ row, message }) => [row, /that (.*)\./.exec(message)?.[1]])).toEqual([
+		[1, "starts in Bengaluru, not Hyderabad"],
+		[3, "ends in Hyderabad, not Bengaluru"],
+	]);
+	expect((await parse(list, { origin: "Bengaluru", destination: "Hyderabad" })).problems).toEqual([]);
+});
+
 test("plus codes in a table are read, and a short one without its town is named", async () => {
 	const { stops, problems } = await parse("Stop,Pin\nA,7J4VWJF8+2X\nB,WJF8+2X Bengaluru\nC,WJF8+2X");
 	expect(stops.map(({ lat, lng }) => `${lat?.toFixed(4)} ${lng?.toFixed(4)}`).slice(0, 2)).toEqual(

@@ -21,9 +21,9 @@ export const readAffectedBookings = async (
 	scheduled: TripRow[],
 	{ before, after, shifts }: { before: Stop[]; after: Stop[]; shifts: ReadonlyMap<string, number> },
 ): Promise<Affected> => {
-	const { id, tripId, seats, externalRef, fromStopId, toStopId } = bookings;
+	const { id, tripId, seats, ticketNo, externalRef, fromStopId, toStopId } = bookings;
 	const rows = await db
-		.select({ id, tripId, seats, externalRef, fromStopId, toStopId, departAt: trips.departAt })
+		.select({ id, tripId, seats, ticketNo, externalRef, fromStopId, toStopId, departAt: trips.departAt })
 		.from(bookings)
 		.innerJoin(trips, eq(trips.id, bookings.tripId))
 		.where(and(isAmong(scheduled), eq(bookings.status, "confirmed")))

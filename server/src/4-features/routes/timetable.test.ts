@@ -70,7 +70,9 @@ test("a changed drop time names its bookings, and a ticket shows its stop's pres
 	expect(await admin.call(routeEndpoints.preview, { id: route.id, body: { stops } })).toMatchObject({
 		seatsWithChangedPickup: 0,
 		seatsWithChangedDrop: 2,
-		bookings: [{ id: booking.id, pickup: null, drop: "Kurnool Bypass 03:40, was 03:20" }],
+		bookings: [
+			{ id: booking.id, ticketNo: booking.ticketNo, pickup: null, drop: "Kurnool Bypass 03:40, was 03:20" },
+		],
 	});
 	await admin.call(routeEndpoints.update, { id: route.id, body: { stops } });
 	expect(await admin.call(bookingEndpoints.read, { id: booking.id })).toMatchObject({
