@@ -15,6 +15,7 @@ for (const file of readdirSync("e2e/editors"))
 	);
 
 const NOT_REGISTERED = {
+	"auth/join-step.component.tsx": "Nobody is signed in yet. crew.spec.ts loses its reply",
 	"auth/sign-in.component.tsx": "Nobody is signed in yet. lost-answers.spec.ts covers it",
 	"fares/fill-by-distance.component.tsx": "It fills in another form, and sends nothing",
 };

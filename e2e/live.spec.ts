@@ -1,5 +1,5 @@
 import { MINUTE, toIso } from "@bus-console/domain/calendar";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { noticeEmailEndpoints } from "@bus-console/domain/contract/notice-emails";
 import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";

@@ -1,6 +1,6 @@
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 
 import { newEmail } from "../server/src/testing/company";
 import { test, timeOut } from "./faulty-proxy";

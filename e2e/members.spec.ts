@@ -1,7 +1,7 @@
 import { addDays, dayOf, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import type { Page } from "@playwright/test";

@@ -1,6 +1,6 @@
 import { dayOf } from "@bus-console/domain/calendar";
 import { campaignEndpoints } from "@bus-console/domain/contract/campaigns";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
 import sharp from "sharp";

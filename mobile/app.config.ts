@@ -4,7 +4,17 @@ const NAVY = "#1C2C7B";
 const APP_ID = process.env.APP_ID ?? "org.busconsole.app";
 const { API_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
 
-const LOCATION_REASON = "Bus Console shares the bus's position with your office while your trip is running.";
+const LANGUAGES = ["en", "hi", "kn", "ta", "te", "mr"];
+
+/** What iOS says in its own question. */
+const locationReasons = (language: string): Record<string, string> => {
+	const { systemReason, systemReasonForStops } = require(`./src/assets/languages/${language}.json`).location;
+	return {
+		NSLocationWhenInUseUsageDescription: `${systemReason} ${systemReasonForStops}`,
+		NSLocationAlwaysAndWhenInUseUsageDescription: systemReason,
+		NSLocationAlwaysUsageDescription: systemReason,
+	};
+};
 
 const config: ExpoConfig = {
 	name: "Bus Console",
@@ -13,7 +23,8 @@ const config: ExpoConfig = {
 	version: "0.2.0",
 	icon: "./src/assets/icon.png",
 	userInterfaceStyle: "automatic",
-	ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+	ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: locationReasons("en") },
+	locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: locationReasons(language) }])),
 	android: {
 		package: APP_ID,
 		allowBackup: false,
@@ -48,9 +59,6 @@ const config: ExpoConfig = {
 		[
 			"expo-location",
 			{
-				locationWhenInUsePermission: `${LOCATION_REASON} It can also place a stop where you stand.`,
-				locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
-				locationAlwaysPermission: LOCATION_REASON,
 				isIosBackgroundLocationEnabled: true,
 				isAndroidBackgroundLocationEnabled: true,
 				isAndroidForegroundServiceEnabled: true,

@@ -25,6 +25,7 @@ const FOLDERS = [
 		"pace",
 		"offers",
 		"tracking",
+		"trackers",
 		"trips",
 		"buses",
 		"routes",

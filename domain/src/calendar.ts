@@ -88,8 +88,12 @@ export const formatDuration = (minutes: number): string => {
 	return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;
 };
 
+/** From two hours on, whole hours. */
+export const minutesToWait = (wait: number): number =>
+	wait >= 2 * HOUR ? Math.round(wait / HOUR) * 60 : Math.ceil(wait / MINUTE);
+
 /** Roughly, as people say it: "25 min", "6 h", "47 days". */
 export const formatWait = (wait: number): string => {
 	if (wait >= 2 * DAY) return countOf(Math.round(wait / DAY), "day");
-	return formatDuration(wait >= 2 * HOUR ? Math.round(wait / HOUR) * 60 : Math.ceil(wait / MINUTE));
+	return formatDuration(minutesToWait(wait));
 };

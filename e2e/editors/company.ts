@@ -1,11 +1,12 @@
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints, trackerKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { operatorEndpoints } from "@bus-console/domain/contract/operator";
+import { trackerEndpoints } from "@bus-console/domain/contract/trackers";
 
 import { newEmail } from "../../server/src/testing/company";
-import { button, field } from "../fixtures";
+import { button, choose, field } from "../fixtures";
 import { countIn, type Editor } from "./editor";
 
 export const companyEditors: Editor[] = [
@@ -86,6 +87,27 @@ export const companyEditors: Editor[] = [
 			saved: /^bck_/,
 			count: () => countIn(company.admin, channelKeyEndpoints.list),
 		}),
+	},
+	{
+		name: "a GPS box's bus",
+		file: "trackers/assign-box-sheet.component.tsx",
+		visit: async ({ page, server, company }) => {
+			await company.addBus({ name: "Airavat" });
+			const { key } = await company.admin.call(trackerKeyEndpoints.create, { body: { name: "Traccar" } });
+			await server
+				.clientWith(key)
+				.call(trackerEndpoints.positions, { body: { positions: [{ trackerId: "8612" }] } });
+			return {
+				path: "/settings/gps-boxes",
+				fill: async () => {
+					await button(page, "Assign 8612").click();
+					await choose(page, "Bus", /Airavat/);
+				},
+				save: () => button(page, "Assign box").click(),
+				saved: "Box assigned",
+				count: () => countIn(company.admin, busEndpoints.list, ({ trackerId }) => trackerId === "8612"),
+			};
+		},
 	},
 	{
 		name: "a new bus",

@@ -1,7 +1,7 @@
 import { addDays, dayOf } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { campaignEndpoints } from "@bus-console/domain/contract/campaigns";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 

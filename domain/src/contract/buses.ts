@@ -38,6 +38,9 @@ export const MAX_DESCRIPTION = 1000;
 
 const distinct = (values: string[]): string[] => [...new Set(values)];
 
+/** People type an IMEI in groups. It may be empty. */
+export const trackerId = optionalText(64).overwrite((typed) => typed.replaceAll(" ", ""));
+
 export const busInput = z.object({
 	regNo: text(30).overwrite(compactCode).refine(isRegNo, "Enter a registration number, such as KA01AB1234"),
 	name: text(80),
@@ -47,7 +50,11 @@ export const busInput = z.object({
 	amenities: z.array(text(40)).max(30).overwrite(distinct).optional(),
 	description: longText(MAX_DESCRIPTION).optional(),
 	photoIds: z.array(id).max(MAX_BUS_PHOTOS).overwrite(distinct).optional(),
+	trackerId: trackerId
+		.nullish()
+		.describe("The GPS box's IMEI or other id, in any letter case. Null or empty for none"),
 	active: z.boolean().optional(),
+	inWorkshop: z.boolean().optional().describe("A warning to the office. The bus can still be given trips"),
 });
 
 export const busSchema = busInput.required().extend({ ...recordFields, operatorId: id });

@@ -7,8 +7,8 @@ export const ADMIN: readonly Role[] = ["admin"];
 export const OFFICE: readonly Role[] = ["admin", "staff"];
 export const EVERY_ROLE: readonly Role[] = ROLES;
 
-/** Anyone; a signed-in person, with or without a company; a channel key; or members in these roles. */
-export type Access = "public" | "user" | "channel" | readonly Role[];
+/** Anyone; a signed-in person, with or without a company; a channel or tracker key; or members in these roles. */
+export type Access = "public" | "user" | "channel" | "tracker" | readonly Role[];
 
 /** One call of the API. The server, the app's client and the OpenAPI document are all made from these. */
 export interface Endpoint {
@@ -57,5 +57,5 @@ export const mayCall = (
 	{ access, alsoForSellers }: Pick<Endpoint, "access" | "alsoForSellers">,
 ): boolean =>
 	typeof access === "string"
-		? access !== "channel"
+		? access === "public" || access === "user"
 		: access.includes(role) || (role === "staff" && canSell && alsoForSellers === true);

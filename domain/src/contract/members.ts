@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { ADMIN, endpoint, EVERY_ROLE, OFFICE, type Role, ROLES } from "./endpoint";
-import { editFields, email, id, instant, optionalText, queryFlag, recordFields } from "./fields";
+import { editFields, email, id, instant, optionalText, phone, queryFlag, recordFields } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 
 export const INVITATION_DAYS = 14;
@@ -12,6 +12,7 @@ export const memberInput = z.object({
 	email,
 	role: z.enum(ROLES),
 	name: optionalText(80).optional(),
+	phone: phone.optional(),
 	canSell: z.boolean().optional().describe("Lets a staff member sell at the counter, at the quoted price"),
 });
 
@@ -19,8 +20,9 @@ export const memberSchema = z.object({
 	...recordFields,
 	operatorId: id,
 	userId: id.nullable(),
-	email: z.string(),
+	email: z.string().describe("Empty for a driver who joins by code"),
 	name: z.string(),
+	phone: z.string(),
 	role: z.enum(ROLES),
 	canSell: z.boolean(),
 	status: z.enum(MEMBER_STATUSES),
@@ -46,7 +48,9 @@ const dutiesSchema = z.object({
 	/** The first few of those, running ones first. */
 	trips: z.array(z.object({ id, label: z.string(), isRunning: z.boolean() })),
 	/** The keys that they made, unless revoked. */
-	keys: z.array(z.object({ id, name: z.string(), lastUsedAt: instant.nullable() })),
+	keys: z.array(
+		z.object({ id, kind: z.enum(["channel", "tracker"]), name: z.string(), lastUsedAt: instant.nullable() }),
+	),
 	isLastAdmin: z.boolean(),
 	/** The company has no other member, no bus and no route. */
 	isAlone: z.boolean(),
@@ -88,7 +92,7 @@ export const memberEndpoints = {
 	update: endpoint({
 		method: "PATCH",
 		path: "/members/:id",
-		summary: "Change a member's role or name",
+		summary: "Change a member's role, name, phone or right to sell",
 		access: ADMIN,
 		body: memberInput.omit({ email: true }).partial().extend(editFields),
 		reply: memberSchema,

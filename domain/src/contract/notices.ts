@@ -5,6 +5,7 @@ import { id, instant, queryFlag, recordFields } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 
 export const NOTICE_KINDS = [
+	"driver_report",
 	"not_started",
 	"late",
 	"signal_lost",
@@ -24,6 +25,7 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 /** A notice reaches only the roles that may open what it is about. */
 const AUDIENCE: Record<NoticeKind, readonly Role[]> = {
+	driver_report: OFFICE,
 	not_started: OFFICE,
 	late: OFFICE,
 	signal_lost: OFFICE,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { REPORT_KINDS } from "./driver-reports";
 import { endpoint, EVERY_ROLE, OFFICE } from "./endpoint";
 import { id, instant, latitude, longitude } from "./fields";
 import { pageOf, pageQuery } from "./paging";
@@ -51,6 +52,7 @@ export type Motion = (typeof MOTIONS)[number];
 
 /** The most urgent first. Each is also the kind of the notice that it raises. */
 export const TRIP_PROBLEMS = [
+	"driver_report",
 	"not_started",
 	"signal_lost",
 	"speeding",
@@ -72,6 +74,8 @@ const statusSchema = z.object({
 	/** A running trip that has been silent for over 5 minutes. Its delay and arrival times are then stale. */
 	signalLost: z.boolean(),
 	problems: z.array(z.enum(TRIP_PROBLEMS)),
+	/** What is behind `driver_report`. */
+	reported: z.enum(REPORT_KINDS).optional(),
 	/** The signal is lost where this route's buses usually lose it, so that is not yet a problem. */
 	inUsualDeadZone: z.boolean(),
 	/** The stops behind `skipped_stop` and `left_early`, with the seats that each affects. */

@@ -112,6 +112,7 @@ export const tripSchema = z.object({
 export type Trip = z.infer<typeof tripSchema>;
 
 export const tripDetailSchema = tripSchema.extend({
+	driverPhone: z.string().optional(),
 	stops: z.array(stopSchema.extend({ seatsBoarding: z.number(), seatsLeaving: z.number() })),
 });
 export type TripDetail = z.infer<typeof tripDetailSchema>;

@@ -15,11 +15,11 @@ export const formatAge = (at: string, now: string): string => {
 	return `${seconds < 60 ? `${seconds} s` : formatDuration(minutesBetween(at, now))} ago`;
 };
 
+export const isOnTime = (delayMin: number): boolean => Math.abs(Math.round(delayMin)) <= ON_TIME_MIN;
+
 /** "On time", "22 min late", "5 min early" */
 export const formatDelay = (delayMin: number): string =>
-	Math.abs(Math.round(delayMin)) <= ON_TIME_MIN
-		? "On time"
-		: `${formatDuration(Math.abs(delayMin))} ${delayMin > 0 ? "late" : "early"}`;
+	isOnTime(delayMin) ? "On time" : `${formatDuration(Math.abs(delayMin))} ${delayMin > 0 ? "late" : "early"}`;
 
 const MOTION_LABELS: Record<Motion, string> = {
 	not_started: "Not started",

@@ -1,4 +1,5 @@
 import { type Instant, toIso } from "../calendar";
+import type { ReportKind } from "../contract/driver-reports";
 import type { TripDetail } from "../contract/trips";
 import type { Fix } from "../tracking/fix";
 import type { Track } from "../tracking/track";
@@ -12,8 +13,18 @@ export interface StartOrEnd {
 	at: Instant;
 }
 
+export interface ProblemReport {
+	kind: "report";
+	problem: ReportKind;
+	tripId: string;
+	at: Instant;
+}
+
+export type ReportFate = "waiting" | "sent" | "refused";
+
 /** Why a trip is no longer shared. `changed` is all that is known until the next list. */
-export type WithdrawalReason = "ended" | "cancelled" | "start_undone" | "moved" | "reassigned" | "changed";
+export type WithdrawalReason =
+	"ended" | "ended_by_itself" | "cancelled" | "start_undone" | "moved" | "reassigned" | "changed";
 
 /** What a driver's phone knows, with or without a connection. Its times are by the server's clock. */
 export interface Shift {
@@ -29,6 +40,8 @@ export interface Shift {
 	stoppedTripId: string | null;
 	/** The trip that the office last took off this phone, until the driver has seen it. */
 	withdrawal: { trip: TripDetail; reason: WithdrawalReason } | null;
+	/** The driver's latest report, until they have seen what became of it. */
+	report?: ProblemReport & { fate: ReportFate };
 	/** How many positions the server has refused since it last took one. */
 	refusedCount: number;
 	/** How far the bus has come, by this phone's own positions. */
@@ -84,6 +97,7 @@ export const afterStartOrEnd = (shift: Shift, action: StartOrEnd): Shift => ({
 	trips: shift.trips?.map((trip) => startedOrEnded(trip, action)) ?? null,
 	dueTripId: null,
 	withdrawal: null,
+	report: shift.report?.fate === "sent" ? undefined : shift.report,
 	...(action.kind === "start" && action.tripId !== shift.dueTripId && { refusedCount: 0, followed: null }),
 });
 
@@ -92,6 +106,9 @@ export const afterReceipt = (shift: Shift, { taken, refused }: { taken: number; 
 	const refusedCount = taken > 0 ? 0 : shift.refusedCount + refused;
 	return refusedCount === shift.refusedCount ? shift : { ...shift, refusedCount };
 };
+
+export const afterReportAnswered = (shift: Shift, { at }: ProblemReport, fate: ReportFate): Shift =>
+	shift.report?.at === at ? { ...shift, report: { ...shift.report, fate } } : shift;
 
 export const afterStopOrder = (shift: Shift, tripId: string, now: Instant): Shift => {
 	const trip = sharedTrip(shift, now);
@@ -107,7 +124,8 @@ const withdrawalReason = (
 ): WithdrawalReason | undefined => {
 	if (!listed) return "reassigned";
 	if (listed.state === "in_progress") return undefined;
-	if (listed.state !== "scheduled") return listed.state === "completed" ? "ended" : "cancelled";
+	if (listed.state === "cancelled") return "cancelled";
+	if (listed.state === "completed") return listed.endedAutomatically ? "ended_by_itself" : "ended";
 	if (before.state === "in_progress" || wasStopped) return "start_undone";
 	return listed.departAt !== before.departAt && timesOf(listed).departAt > now ? "moved" : undefined;
 };

@@ -9,55 +9,46 @@ import { sharedTrip, type Shift, type StartOrEnd, tripsUnderWay } from "./shift"
  */
 export type LocationAccess = "granted" | "while_open" | "unasked" | "denied" | "approximate" | "switched_off";
 
-export const isUsable = (access: LocationAccess | undefined): boolean =>
+export const isUsable = (access: LocationAccess | undefined): access is "granted" | "while_open" =>
 	access === "granted" || access === "while_open";
 
 /** What the phone has found out since the app was opened. */
 export interface Circumstances {
 	/** Undefined until it has been read. */
 	access: LocationAccess | undefined;
-	/** Why the device gives no readings, as a sentence. */
-	locationProblem: string | null;
+	/** Why the device gives no readings. `cause` is in the system's own words. */
+	locationProblem: { reason: "switched_off" | "not_started"; cause?: string } | null;
 	/** How the last exchange with the server failed: with no answer, or with one that asks to come back later. */
 	sendProblem: "offline" | "server" | null;
-	waiting: { positions: number; startsAndEnds: StartOrEnd["kind"][] };
+	waiting: { positions: number; startsAndEnds: StartOrEnd["kind"][]; hasReport?: true };
 }
+
+type NotSharingReason =
+	Exclude<LocationAccess, "granted" | "while_open"> | "not_started" | "changed" | "overdue";
 
 export type SharingStatus =
 	| { kind: "idle" | "sharing" | "offline" | "server" }
 	| { kind: "refused"; count: number }
 	| { kind: "no_fix"; since: Instant | null }
-	| { kind: "not_sharing"; reason: string; canRetry: boolean };
+	| { kind: "not_sharing"; reason: NotSharingReason; cause?: string; canRetry: boolean };
 
 const SILENT_AFTER = STANDING_INTERVAL + MINUTE;
-
-export const SWITCHED_OFF = "Location is switched off on this phone. Switch it on.";
-
-const ACCESS_REASONS: Partial<Record<LocationAccess, string>> = {
-	unasked: "Location has not been allowed yet.",
-	denied: "Location is not allowed.",
-	approximate: "Only an approximate location is allowed.",
-	switched_off: SWITCHED_OFF,
-};
 
 /** Says "sharing" only when positions are being both taken and accepted. */
 export const sharingStatus = (shift: Shift, circumstances: Circumstances, now: Instant): SharingStatus => {
 	const { access, locationProblem, sendProblem, waiting } = circumstances;
-	const backlog = waiting.positions + waiting.startsAndEnds.length > 0 ? sendProblem : null;
+	const backlog =
+		waiting.positions + waiting.startsAndEnds.length > 0 || waiting.hasReport ? sendProblem : null;
 	const [running] = tripsUnderWay(shift);
 	if (!running) return { kind: backlog ?? "idle" };
 
 	const trip = sharedTrip(shift, now);
 	if (!trip) {
-		const reason =
-			running.id === shift.stoppedTripId
-				? "The office has changed this trip."
-				: "This trip is more than 6 hours overdue, so it has ended by itself.";
+		const reason = running.id === shift.stoppedTripId ? "changed" : "overdue";
 		return { kind: "not_sharing", reason, canRetry: false };
 	}
-	const refusal = access && ACCESS_REASONS[access];
-	if (refusal) return { kind: "not_sharing", reason: refusal, canRetry: false };
-	if (locationProblem) return { kind: "not_sharing", reason: locationProblem, canRetry: true };
+	if (access && !isUsable(access)) return { kind: "not_sharing", reason: access, canRetry: false };
+	if (locationProblem) return { kind: "not_sharing", ...locationProblem, canRetry: true };
 
 	const since = lastFixAt(shift, trip);
 	if (since === null || now - since > SILENT_AFTER) return { kind: "no_fix", since };

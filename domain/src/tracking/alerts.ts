@@ -108,9 +108,16 @@ export const alertChanges = (tracked: TrackedTrip, status: Status, known: Alert[
 		return happened(missed.problem, stop.id, missed.at, stop, missedStopText(tracked, missed));
 	});
 	const lasting = LASTING_PROBLEMS.flatMap((problem) => lastingChanges(problem, tracked, status, known));
-	return [...incidents, ...missedStops, ...lasting];
+	const endedReports = known
+		.filter(
+			({ problem, key }) => problem === "driver_report" && key === tracked.report?.key && !status.reported,
+		)
+		.map((alert) => ({ ...alert, until: tracked.now }));
+	return [...incidents, ...missedStops, ...lasting, ...endedReports];
 };
 
-/** Of the changes, those that the office must now be told of. */
+/** Of the changes, those that the office must now be told of. A driver's report is told as it comes in. */
 export const isNews = ({ problem, isRaised, until }: Alert): boolean =>
-	isRaised && (until === null || !LASTING_PROBLEMS.some((lasting) => lasting === problem));
+	isRaised &&
+	problem !== "driver_report" &&
+	(until === null || !LASTING_PROBLEMS.some((lasting) => lasting === problem));

@@ -7,9 +7,10 @@ export interface Moment extends LatLng {
 	at: Instant;
 }
 
-/** One reading of a phone's position. */
+/** One reading of a bus's position, by the driver's phone or the bus's GPS box. */
 export interface Fix extends Moment {
 	speedKmh: number | null;
+	fromBox?: boolean;
 }
 
 /** No bus is faster, even with the error of two fixes added. */

@@ -18,7 +18,7 @@ export interface MissedStop {
 }
 
 /** A bus that sets out sooner than this before its departure is on an errand, until it fails to come back. */
-const ERRAND = 30 * MINUTE;
+export const ERRAND = 30 * MINUTE;
 /** A standing phone reports every 2 minutes, and one stray fix must not count as leaving. */
 const STRAY_FIX_WITHIN = 2.5 * MINUTE;
 

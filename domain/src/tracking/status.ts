@@ -1,10 +1,12 @@
 import { HOUR, type Instant, MINUTE } from "../calendar";
+import type { ReportKind } from "../contract/driver-reports";
 import { type Motion, TRIP_PROBLEMS, type TripProblem } from "../contract/tracking";
 import { AUTO_START_AFTER, isOpen, type TripRun } from "../trips/lifecycle";
 import { arrivalForecast } from "./arrivals";
 import { arrivalOf, ARRIVES_AFTER, finalVisits, isAtTheEnd } from "./arriving";
 import { type Course, type PlannedTrip, scheduledAt } from "./course";
 import { ownDelay } from "./delay";
+import { type DriverReport, isReportCurrent, kindOfReport } from "./driver-reports";
 import { isFresh } from "./fix";
 import {
 	DEFAULT_LONG_HALT_MIN,
@@ -40,6 +42,8 @@ export interface TrackedTrip {
 	/** Needed only where `missedStopsOf` finds any. */
 	seats?: SeatsByStop;
 	longHaltMin?: number;
+	/** The driver's latest, unless it is known to be over. */
+	report?: DriverReport | null;
 	/** The departure of the same bus's next trip. */
 	nextDepartAt: Instant | null;
 	now: Instant;
@@ -51,6 +55,7 @@ export interface Status {
 	signalLost: boolean;
 	inUsualDeadZone: boolean;
 	problems: TripProblem[];
+	reported?: ReportKind;
 	/** With those that are over. None once the bus has arrived. */
 	incidents: Incident[];
 	missedStops: (MissedStop & { seats: number; isRecent: boolean })[];
@@ -81,9 +86,8 @@ const isStanding = ({ filter, progress }: Track): boolean =>
 	(filter.latest?.speedKmh ?? (presentHalt(progress) ? 0 : Infinity)) < WALKING_KMH;
 
 /** A driver who parks near the last stop and switches the phone off has arrived too. */
-const arrivedAtOf = ({ trip, course, track, now }: TrackedTrip): Instant | null => {
+export const arrivalBy = (course: Course, track: Track, now: Instant): Instant | null => {
 	const { progress } = track;
-	if (!isOpen(trip.state)) return finalVisits(course, progress)[course.legs.length]?.at ?? null;
 	const { anchor, seen } = progress;
 	const hasGoneQuiet = anchor && seen && !isFresh(seen.at, now) && isStanding(track);
 	return (
@@ -91,6 +95,11 @@ const arrivedAtOf = ({ trip, course, track, now }: TrackedTrip): Instant | null 
 		(hasGoneQuiet && isAtTheEnd(course, progress, seen, anchor.at) ? anchor.at : null)
 	);
 };
+
+const arrivedAtOf = ({ trip, course, track, now }: TrackedTrip): Instant | null =>
+	isOpen(trip.state)
+		? arrivalBy(course, track, now)
+		: (finalVisits(course, track.progress)[course.legs.length]?.at ?? null);
 
 const motionOf = ({ trip, track, now }: TrackedTrip, arrivedAt: Instant | null): Motion => {
 	if (!isOpen(trip.state)) return "finished";
@@ -197,5 +206,9 @@ export const statusOf = (tracked: TrackedTrip): Status => {
 		kmLeft: arrivedAt === null ? Math.max(0, Math.round(kmLeft * 10) / 10) : 0,
 		overrun: outlook.ahead ? overrunOf(tracked, outlook.ahead.lastAt) : -Infinity,
 	};
-	return { ...status, problems: problemsOf(tracked, status) };
+	const problems = problemsOf(tracked, status);
+	const { report } = tracked;
+	return report && status.ahead && isReportCurrent(report, track, now)
+		? { ...status, problems: ["driver_report", ...problems], reported: kindOfReport(report) }
+		: { ...status, problems };
 };

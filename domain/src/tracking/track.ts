@@ -4,6 +4,7 @@ import { type DrivingRules, episodesOf, logAfter, type Log, NEW_LOG } from "./ep
 import type { Fix } from "./fix";
 import { judge, type JumpFilter, NEW_FILTER } from "./jump-filter";
 import { advance } from "./progress";
+import { boxAfter, type BoxState, isSpare } from "./sources";
 import { NO_PROGRESS, type Progress } from "./visits";
 
 /** All that must be remembered of a trip's fixes to take the next one. Its size does not follow their number. */
@@ -11,6 +12,7 @@ export interface Track {
 	filter: JumpFilter;
 	progress: Progress;
 	log: Log;
+	box?: BoxState;
 	/** Jumps count too. */
 	fixCount: number;
 	firstFixAt: Instant;
@@ -42,39 +44,63 @@ export const withoutPlaces = ({ progress, log, ...track }: Track): Track => ({
 const isCheckpoint = (fixCount: number): boolean => fixCount % (fixCount <= 5000 ? 100 : 1000) === 0;
 
 export interface JudgedFix extends Fix {
+	/** Kept out of the trail. */
 	isJump: boolean;
+	/** It is kept out only because the box was preferred. */
+	isSpare?: boolean;
 	/** Now and then, the track as it was after this fix. A late fix replays from the one before it. */
 	checkpoint: Track | null;
 }
 
 /**
  * Filters fixes and advances the progress. They must be in time order, and later than `before.lastFixAt`.
- * `judged` has each of them, and any earlier fix whose verdict they overturned.
+ * `judged` has each of them up to the first that `isPastTheEnd`, and any earlier fix whose verdict they overturned.
  */
 export const follow = (
 	planned: PlannedTrip & DrivingRules,
 	before: Track,
 	fixes: Fix[],
+	isPastTheEnd?: (track: Track, fix: Fix) => boolean,
 ): { track: Track; judged: JudgedFix[] } => {
 	const judged = new Map<Instant, JudgedFix>();
-	const rule = ({ lat, lng, speedKmh, at }: Fix, isJump: boolean): void =>
-		void judged.set(at, { lat, lng, speedKmh, at, isJump, checkpoint: judged.get(at)?.checkpoint ?? null });
+	const rule = ({ lat, lng, speedKmh, at, fromBox }: Fix, isJump: boolean): void =>
+		void judged.set(at, {
+			lat,
+			lng,
+			speedKmh,
+			at,
+			fromBox,
+			isJump,
+			checkpoint: judged.get(at)?.checkpoint ?? null,
+		});
 
 	let track = withAllFields(before);
 	for (const fix of fixes) {
-		const { filter, believed, disproved } = judge(track.filter, fix);
+		if (track.box && isPastTheEnd?.(track, fix)) {
+			track = { ...track, box: { ...track.box, overAt: fix.at - 1 } };
+			break;
+		}
+		const box = boxAfter(track.box, track.filter.latest, fix);
+		const spare = isSpare(box, fix);
+		const { filter, believed, disproved } = spare
+			? { filter: track.filter, believed: [], disproved: [] }
+			: judge(track.filter, fix);
 		let { progress, log } = disproved.length > 0 ? NEW_TRACK : track;
 		for (const wrong of [fix, ...disproved]) rule(wrong, true);
+		if (spare) judged.get(fix.at)!.isSpare = true;
 		for (const right of believed) {
 			rule(right, false);
 			const after = advance(planned, progress, right);
 			log = logAfter(planned, log, { before: progress, after, fix: right });
-			progress = after;
+			// The bus did not drive a jump that later fixes bore out, as when another bus takes over.
+			const wasJump = believed.length > 1 && right === believed[0];
+			progress = wasJump ? { ...after, drivenKm: progress.drivenKm } : after;
 		}
 		track = {
 			filter,
 			progress,
 			log,
+			...(box && { box }),
 			fixCount: track.fixCount + 1,
 			firstFixAt: track.firstFixAt || fix.at,
 			lastFixAt: fix.at,

@@ -18,8 +18,10 @@ export interface Overlap<D extends Duty> {
 	other: D;
 }
 
+type Span = Pick<Duty, "departAt" | "arriveAt">;
+
 /** A bus may leave on the minute that it arrives. */
-export const overlapInTime = (a: Duty, b: Duty): boolean =>
+export const overlapInTime = (a: Span, b: Span): boolean =>
 	a.departAt < b.arriveAt && b.departAt < a.arriveAt;
 
 const holderOf = (duty: Duty, resource: Resource): string | null =>

@@ -16,14 +16,14 @@ const departAt = Date.parse(trip.departAt);
 test("Start asks only when it is over an hour early", () => {
 	expect(startQuestions(trip, [], departAt - HOUR)).toEqual([]);
 	expect(startQuestions(trip, [], departAt - HOUR - 1)).toHaveLength(1);
-	expect(startQuestions(trip, [], departAt - 3 * HOUR)[0]?.message).toBe(
-		"This trip leaves Wed 10 Mar, 21:30, in 3 h.",
-	);
+	expect(startQuestions(trip, [], departAt - 3 * HOUR)).toEqual([{ code: "early", lead: 3 * HOUR }]);
 });
 
 test("Start asks when the same driver is on another running trip, and names it", () => {
 	const running = { ...trip, id: "other", origin: "Chennai", state: "in_progress" } as const;
-	expect(startQuestions(trip, [trip, running], departAt)[0]?.message).toContain("Chennai – Hyderabad");
+	expect(startQuestions(trip, [trip, running], departAt)).toEqual([
+		{ code: "other_running", other: running },
+	]);
 	expect(startQuestions(trip, [{ ...running, driverMemberId: "another" }], departAt)).toEqual([]);
 	expect(
 		startQuestions({ ...trip, driverMemberId: null }, [{ ...running, driverMemberId: null }], departAt),

@@ -1,15 +1,11 @@
-import { formatInstant, formatWait, HOUR, type Instant } from "../calendar";
-import { type Trip, tripLabel } from "../contract/trips";
+import { HOUR, type Instant } from "../calendar";
+import type { Trip } from "../contract/trips";
 
 const EARLY_START = HOUR;
 
 type Startable = Pick<Trip, "id" | "origin" | "destination" | "departAt" | "state" | "driverMemberId">;
 
-export interface StartQuestion {
-	title: string;
-	message: string;
-	confirmLabel: string;
-}
+export type StartQuestion = { code: "early"; lead: number } | { code: "other_running"; other: Startable };
 
 /** What to ask before a Start: when it is over an hour early, and when the driver is still on one of `others`. */
 export const startQuestions = (
@@ -19,13 +15,7 @@ export const startQuestions = (
 ): StartQuestion[] => {
 	const questions: StartQuestion[] = [];
 	const lead = Date.parse(trip.departAt) - now;
-	if (lead > EARLY_START) {
-		questions.push({
-			title: "Start this early?",
-			message: `This trip leaves ${formatInstant(trip.departAt)}, in ${formatWait(lead)}.`,
-			confirmLabel: "Start now",
-		});
-	}
+	if (lead > EARLY_START) questions.push({ code: "early", lead });
 	const running = others.find(
 		(other) =>
 			other.id !== trip.id &&
@@ -33,12 +23,6 @@ export const startQuestions = (
 			other.driverMemberId !== null &&
 			other.driverMemberId === trip.driverMemberId,
 	);
-	if (running) {
-		questions.push({
-			title: "Another trip is running",
-			message: `${tripLabel(running)} has the same driver and has not been ended.`,
-			confirmLabel: "Start anyway",
-		});
-	}
+	if (running) questions.push({ code: "other_running", other: running });
 	return questions;
 };

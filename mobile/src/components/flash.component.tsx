@@ -4,6 +4,7 @@ import FlashMessage, { hideMessage, showMessage } from "react-native-flash-messa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { asFailure } from "@/services/api-failure";
+import { failureWords } from "@/services/wording.service";
 import { RailContext } from "./rail.context";
 
 import { Text } from "./text.component";
@@ -30,7 +31,7 @@ export const attempt = async (work: () => Promise<unknown>, doneMessage?: string
 		if (doneMessage) flash(doneMessage);
 		return true;
 	} catch (error) {
-		flash(asFailure(error).message, "danger");
+		flash(failureWords(asFailure(error)), "danger");
 		return false;
 	}
 };

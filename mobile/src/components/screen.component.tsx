@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useContext, useEffect } from "react"
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { t } from "@/services/language.service";
 import type { Loadable } from "@/services/loadable";
 
 import type { Action } from "./button.component";
@@ -34,11 +35,12 @@ interface ScreenProps {
 	children?: ReactNode;
 }
 
-const ConnectionBanner = ({ offlineMessage = "showing saved data, read-only" }): ReactElement | null => {
+const ConnectionBanner = ({ offlineMessage }: Pick<ScreenProps, "offlineMessage">): ReactElement | null => {
 	const styles = useStyles(themedStyles);
 	const sentences = [
-		useContext(OfflineContext) && `Offline: ${offlineMessage}`,
-		useContext(UnsettledContext) && "Checking whether your last change was saved",
+		useContext(OfflineContext) &&
+			t("connection.offline", { message: offlineMessage ?? t("connection.readOnly") }),
+		useContext(UnsettledContext) && t("connection.checking"),
 	].filter(Boolean);
 	if (sentences.length === 0) return null;
 	return (

@@ -2,7 +2,9 @@ import { type ReactElement, type ReactNode, useContext } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { type ApiFailure, isTemporary, isUnanswered } from "@/services/api-failure";
+import { t } from "@/services/language.service";
 import type { Loadable } from "@/services/loadable";
+import { failureWords } from "@/services/wording.service";
 
 import { type Action, Button } from "./button.component";
 import { Icon, type IconName } from "./icon.component";
@@ -36,7 +38,7 @@ export const EmptyState = ({ icon, title, message, action }: EmptyStateProps): R
 
 export const Loading = (): ReactElement => (
 	<ActivityIndicator
-		accessibilityLabel="Loading"
+		accessibilityLabel={t("common.loading")}
 		size="large"
 		color={useColors()("text-primary-color")}
 		style={styles.centred}
@@ -51,22 +53,28 @@ export const ReadFailure = ({
 }): ReactElement | null => {
 	const isOffline = useContext(OfflineContext);
 	if (!failure) return null;
-	const retry = { label: "Retry", onPress: refetch };
+	const retry = { label: t("common.retry"), onPress: refetch };
 	if (canShow(data, failure))
 		return isOffline && isUnanswered(failure) ? null : (
-			<Notice tone="danger" message={failure.message} action={retry} />
+			<Notice tone="danger" message={failureWords(failure)} action={retry} />
 		);
 	if (failure.status === 403)
 		return (
-			<EmptyState icon="lock-closed-outline" title="Not allowed" message="Ask an admin if you need this." />
+			<EmptyState
+				icon="lock-closed-outline"
+				title={t("failure.notAllowed")}
+				message={t("failure.askAdmin")}
+			/>
 		);
 	if (failure.status === 404)
-		return <EmptyState icon="help-circle-outline" title="Not found" message={failure.message} />;
+		return (
+			<EmptyState icon="help-circle-outline" title={t("failure.notFound")} message={failureWords(failure)} />
+		);
 	return (
 		<EmptyState
 			icon="cloud-offline-outline"
-			title="This could not be loaded"
-			message={failure.message}
+			title={t("failure.notLoaded")}
+			message={failureWords(failure)}
 			action={retry}
 		/>
 	);

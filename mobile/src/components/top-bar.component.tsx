@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { t } from "@/services/language.service";
+
 import { type Action, Button, IconButton } from "./button.component";
 import type { IconName } from "./icon.component";
 import { Layout } from "./kitten";
@@ -23,7 +25,7 @@ export const TopBar = ({ title, actions, onBackPress }: TopBarProps): ReactEleme
 	return (
 		<Layout style={[styles.bar, { paddingTop: top, minHeight: BAR_HEIGHT + top }]}>
 			<View style={side}>
-				{onBackPress && <IconButton icon="chevron-back" label="Back" onPress={onBackPress} />}
+				{onBackPress && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBackPress} />}
 			</View>
 			<Text
 				accessibilityRole="header"

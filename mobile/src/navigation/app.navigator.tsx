@@ -2,7 +2,7 @@ import { authEndpoints } from "@bus-console/domain/contract/auth";
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ComponentType, lazy, type ReactElement, useDeferredValue } from "react";
+import { type ComponentType, lazy, type ReactElement, useDeferredValue, useLayoutEffect } from "react";
 
 import { Button } from "@/components/button.component";
 import { SalesStoppedContext } from "@/components/sales-stopped.context";
@@ -10,6 +10,7 @@ import { Screen } from "@/components/screen.component";
 import { Loaded, Loading } from "@/components/states.component";
 import { CreateCompanyScene } from "@/scenes/auth/create-company.component";
 import { SignInScene } from "@/scenes/auth/sign-in.component";
+import { holdEnglish, t } from "@/services/language.service";
 import { signOut } from "@/store/session";
 import { useAppSelector } from "@/store/store";
 import { AccountContext } from "@/store/use-account";
@@ -46,11 +47,16 @@ const MemberNavigator = ({ role }: { role: Role }): ReactElement => {
 const SignedIn = (): ReactElement => {
 	const query = useQuery(authEndpoints.account, {});
 	const account = query.data;
+	const isEnglish = account !== undefined && account.member?.role !== "driver";
+	useLayoutEffect(() => {
+		holdEnglish(isEnglish);
+		return () => holdEnglish(false);
+	}, [isEnglish]);
 	if (!account) {
 		return (
 			<Screen
 				title="Bus Console"
-				footer={query.failure && <Button appearance="ghost" label="Sign out" onPress={signOut} />}
+				footer={query.failure && <Button appearance="ghost" label={t("account.signOut")} onPress={signOut} />}
 			>
 				<Loaded query={query}>{() => null}</Loaded>
 			</Screen>

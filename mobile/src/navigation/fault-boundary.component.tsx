@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { Button } from "@/components/button.component";
 import { Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
+import { t } from "@/services/language.service";
 import { forgetCachedData, signOut } from "@/store/session";
 import { store } from "@/store/store";
 
@@ -30,13 +31,13 @@ export class FaultBoundary extends Component<{ children: ReactNode }, { hasFaile
 		if (!this.state.hasFailed) return this.props.children;
 		return (
 			<Screen
-				title="Something went wrong"
-				footer={<Button appearance="ghost" label="Sign out" onPress={this.onSignOutPress} />}
+				title={t("failure.wentWrong")}
+				footer={<Button appearance="ghost" label={t("account.signOut")} onPress={this.onSignOutPress} />}
 			>
 				<EmptyState
 					icon="alert-circle-outline"
-					title="This screen could not be shown"
-					action={{ label: "Try again", onPress: this.onRetryPress }}
+					title={t("failure.notShown")}
+					action={{ label: t("common.tryAgain"), onPress: this.onRetryPress }}
 				/>
 			</Screen>
 		);

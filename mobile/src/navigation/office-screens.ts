@@ -20,6 +20,7 @@ import { deletionScreens } from "@/scenes/settings/deletion-screens";
 import { settingsScreens } from "@/scenes/settings/screens";
 import { TAB_NAMES } from "@/scenes/shared/modules";
 import type { ScreenEntry } from "@/scenes/shared/screens";
+import { trackerScreens } from "@/scenes/trackers/screens";
 import { tripScreens } from "@/scenes/trips/screens";
 
 import { linkingTo, pathsOf, SECTION_OWNERS } from "./linking";
@@ -45,6 +46,7 @@ export const OFFICE_SCREENS: ScreenEntry[] = [
 	deletionScreens,
 	memberScreens,
 	channelScreens,
+	trackerScreens,
 	demoScreens,
 ].flat();
 

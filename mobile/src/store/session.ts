@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { requestFor, watchCalls } from "@/services/api-client.service";
 import type { ApiFailure } from "@/services/api-failure";
 import { checkConnection, watchConnection } from "@/services/connection.service";
+import { restoreLanguage } from "@/services/language.service";
 import { clearCache } from "@/services/list-cache.service";
 import { queueRevocation, sendRevocations } from "@/services/revocation.service";
 import { loadServerAddress } from "@/services/server-address.service";
@@ -65,7 +66,7 @@ const onCallEnded = async (failure: ApiFailure | null, token: string | null): Pr
 
 /** Shows the sign-in that the stored token belongs to, at launch and whenever another tab has changed it. */
 const followStoredToken = async (): Promise<void> => {
-	await loadServerAddress();
+	await Promise.all([loadServerAddress(), restoreLanguage()]);
 	const token = await tokenStorage.read();
 	const { status } = store.getState().session;
 	if (status !== "loading" && token === shownToken) return;

@@ -23,6 +23,7 @@ import { reportsModule } from "./reports/module";
 import { reviewsModule } from "./reviews/module";
 import { routesModule } from "./routes/module";
 import { systemModule } from "./system/module";
+import { trackersModule } from "./trackers/module";
 import { trackingModule } from "./tracking/module";
 import { tripsModule } from "./trips/module";
 import { namingEditors } from "./writes/editors";
@@ -53,6 +54,7 @@ export const modules: Module[] = [
 	routesModule,
 	placesModule,
 	systemModule,
+	trackersModule,
 	trackingModule,
 	tripsModule,
 	writesModule,

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import type { ReplyOf } from "@bus-console/domain/contract/endpoint";
 
 import type { Client } from "../platform/http/client";

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { dayOf, toIso } from "@bus-console/domain/calendar";
 import { campaignEndpoints } from "@bus-console/domain/contract/campaigns";
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { reportEndpoints, type ReportQuery } from "@bus-console/domain/contract/reports";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 

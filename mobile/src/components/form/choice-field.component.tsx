@@ -9,6 +9,8 @@ export interface Option<Value> {
 	value: Value;
 	label: string;
 	detail?: string;
+	/** Why it may be a poor choice. */
+	warning?: string;
 }
 
 export const optionsOf = <Value extends string>(labels: Record<Value, string>): Option<Value>[] =>

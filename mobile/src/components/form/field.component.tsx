@@ -58,8 +58,12 @@ export const asField =
 	<Values extends FieldValues, Output>({
 		control,
 		name,
+		wordError = (error) => error,
 		...props
-	}: Binding<Values, Output> & Omit<Props, "value" | "onChange" | "error">): ReactElement => {
+	}: Binding<Values, Output> & { wordError?(error: string): string } & Omit<
+			Props,
+			"value" | "onChange" | "error"
+		>): ReactElement => {
 		const { field, fieldState } = useController({ control, name });
 		noteField(control, name, props);
 		return (
@@ -69,7 +73,7 @@ export const asField =
 				{...(props as unknown as Props)}
 				value={field.value}
 				onChange={field.onChange}
-				error={fieldState.error?.message}
+				error={fieldState.error?.message && wordError(fieldState.error.message)}
 			/>
 		);
 	};

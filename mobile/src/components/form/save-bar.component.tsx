@@ -1,5 +1,7 @@
 import { type ReactElement, useContext } from "react";
 
+import { t } from "@/services/language.service";
+
 import { Button } from "../button.component";
 import { Notice } from "../notice.component";
 import { UnsettledContext } from "../offline.context";
@@ -28,14 +30,14 @@ export const SaveBar = ({
 				<Notice
 					tone="warning"
 					message="No answer came, so this may or may not be saved. The app keeps asking, and will not save it twice."
-					action={{ label: "Retry", onPress: checkNow }}
+					action={{ label: t("common.retry"), onPress: checkNow }}
 				/>
 			)}
 			{problem && (
 				<Notice
 					tone={problem.tone ?? "danger"}
 					message={problem.message}
-					action={problem.canRetry ? { label: "Retry", onPress: submit } : undefined}
+					action={problem.canRetry ? { label: t("common.retry"), onPress: submit } : undefined}
 				/>
 			)}
 			<Button label={label} edits={edits} isBusy={isSaving} onPress={submit} />

@@ -50,7 +50,7 @@ const OptionList = <Value,>({
 	return (
 		<Stack gap={6}>
 			{options.length >= SEARCH_FROM && <SearchBox label="Search" value={search} onChange={setSearch} />}
-			{matches.slice(0, MOST_SHOWN).map(({ value, label, detail }) => (
+			{matches.slice(0, MOST_SHOWN).map(({ value, label, detail, warning }) => (
 				<Touchable
 					key={String(value)}
 					accessibilityRole={role}
@@ -62,6 +62,11 @@ const OptionList = <Value,>({
 						detail={detail}
 						accessory={<Icon name={icons[chosen.includes(value) ? 0 : 1]} tone="primary" />}
 					/>
+					{warning ? (
+						<Text variant="label" tone="warning">
+							{warning}
+						</Text>
+					) : null}
 				</Touchable>
 			))}
 			{matches.length === 0 && (

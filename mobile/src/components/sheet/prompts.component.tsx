@@ -1,5 +1,7 @@
 import { type ComponentProps, type ReactElement, type ReactNode, useEffect, useState } from "react";
 
+import { t } from "@/services/language.service";
+
 import { type Action, Button } from "../button.component";
 import { ListRow } from "../list-row.component";
 import { Stack } from "../stack.component";
@@ -78,7 +80,7 @@ export const confirm = async ({
 	title,
 	message,
 	confirmLabel,
-	cancelLabel = "Cancel",
+	cancelLabel = t("common.cancel"),
 	tone,
 }: Question): Promise<boolean> => {
 	const answers = [{ label: confirmLabel, tone, value: true }];
@@ -89,7 +91,7 @@ export const confirm = async ({
 
 /** For what must be read before going on. */
 export const tell = (title: string, message: string): Promise<unknown> =>
-	ask({ title, content: <Text>{message}</Text>, answers: [{ label: "OK", value: true }] });
+	ask({ title, content: <Text>{message}</Text>, answers: [{ label: t("common.ok"), value: true }] });
 
 /** Offers actions in a sheet, and runs the one that is chosen. */
 export const showActions = (

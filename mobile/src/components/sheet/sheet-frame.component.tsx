@@ -3,6 +3,8 @@ import { ScrollView, View } from "react-native";
 import RawSheet from "react-native-raw-bottom-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { t } from "@/services/language.service";
+
 import { IconButton } from "../button.component";
 import { useKeyboardHeight } from "../keyboard.component";
 import { RailContext } from "../rail.context";
@@ -51,7 +53,7 @@ export const SheetFrame = ({ title, onClose, footer, children }: SheetProps): Re
 						{title}
 					</Text>
 				</Stack>
-				<IconButton icon="close" label="Close" onPress={onClose} />
+				<IconButton icon="close" label={t("common.close")} onPress={onClose} />
 			</Row>
 			<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
 				{children}

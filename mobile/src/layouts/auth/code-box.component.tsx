@@ -5,6 +5,7 @@ import { OtpInput, type OtpInputRef } from "react-native-otp-entry";
 import { FieldFrame } from "@/components/form/field.component";
 import { font } from "@/components/text.component";
 import { createStyles, RADIUS, useColors, useStyles } from "@/components/theme";
+import { t } from "@/services/language.service";
 
 export const CodeBox = ({
 	error,
@@ -18,7 +19,7 @@ export const CodeBox = ({
 	const styles = useStyles(themedStyles);
 	const input = useRef<OtpInputRef>(null);
 	return (
-		<FieldFrame label="Sign-in code" hideLabel error={error}>
+		<FieldFrame label={t("signIn.code")} hideLabel error={error}>
 			<OtpInput
 				ref={input}
 				numberOfDigits={CODE_LENGTH}
@@ -26,7 +27,7 @@ export const CodeBox = ({
 				onTextChange={onChange}
 				onFilled={onFilled}
 				textInputProps={{
-					accessibilityLabel: "Sign-in code",
+					accessibilityLabel: t("signIn.code"),
 					// A pasted code may hold spaces, which would count against the length.
 					maxLength: undefined,
 					onChangeText: (typed) => input.current?.setValue(typed.replace(/\D/g, "")),

@@ -1,7 +1,7 @@
 import type { BoardingEntry } from "@bus-console/domain/contract/boarding";
 import { formatRupees } from "@bus-console/domain/money";
 import { formatPhone } from "@bus-console/domain/passengers/phone";
-import { formatTicketNo, seatsInWords } from "@bus-console/domain/passengers/ticket";
+import { formatTicketNo } from "@bus-console/domain/passengers/ticket";
 import { seatsOf } from "@bus-console/domain/printing/boarding-list";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -14,6 +14,8 @@ import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { TOUCH_SIZE } from "@/components/theme";
 import { Touchable } from "@/components/touchable.component";
+import { t } from "@/services/language.service";
+import { seatWords } from "@/services/wording.service";
 
 interface Handlers {
 	onTickPress(entry: BoardingEntry): void;
@@ -26,7 +28,8 @@ const PassengerRow = ({
 	onCallPress,
 }: Handlers & { entry: BoardingEntry }): ReactElement => {
 	const { passengerName, passengerPhone, boarded, toPay } = entry;
-	const ticket = `Ticket ${formatTicketNo(entry.ticketNo)}`;
+	const ticket = t("boarding.ticket", { number: formatTicketNo(entry.ticketNo) });
+	const seats = [seatWords(entry.seats), entry.seatNumbers.join(", ")].filter(Boolean).join(": ");
 	return (
 		<Row>
 			<Touchable
@@ -42,7 +45,7 @@ const PassengerRow = ({
 				/>
 				<Stack grow gap={2}>
 					<Text variant="strong">{passengerName ?? ticket}</Text>
-					<Text variant="caption">{`${seatsInWords(entry)} · to ${entry.toStopName}`}</Text>
+					<Text variant="caption">{`${seats} · ${t("boarding.to", { stop: entry.toStopName })}`}</Text>
 					{Boolean(passengerName ?? passengerPhone) && (
 						<Text variant="caption" tone="hint">
 							{[passengerName && ticket, passengerPhone && formatPhone(passengerPhone)]
@@ -54,7 +57,7 @@ const PassengerRow = ({
 						<Row>
 							<Tag
 								tone="warning"
-								label={toPay === undefined ? "Pays on boarding" : `To pay ${formatRupees(toPay)}`}
+								label={toPay === undefined ? t("boarding.pays") : `To pay ${formatRupees(toPay)}`}
 							/>
 						</Row>
 					)}
@@ -63,7 +66,7 @@ const PassengerRow = ({
 			{passengerPhone && (
 				<IconButton
 					icon="call-outline"
-					label={`Call ${passengerName ?? formatPhone(passengerPhone)}`}
+					label={t("common.call", { name: passengerName ?? formatPhone(passengerPhone) })}
 					onPress={() => onCallPress(passengerPhone)}
 				/>
 			)}
@@ -81,7 +84,12 @@ export const BoardingStopCard = ({
 	return (
 		<Card
 			title={title}
-			accessory={<Tag label={`${aboard} of ${booked} on`} tone={aboard === booked ? "success" : "basic"} />}
+			accessory={
+				<Tag
+					label={t("boarding.aboard", { aboard, booked })}
+					tone={aboard === booked ? "success" : "basic"}
+				/>
+			}
 		>
 			{entries.map((entry) => (
 				<PassengerRow key={entry.ticketNo} entry={entry} {...handlers} />

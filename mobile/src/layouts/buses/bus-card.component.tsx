@@ -37,6 +37,7 @@ export const BusCard = ({ bus, onPress }: { bus: Bus; onPress(): void }): ReactE
 					<Row wrap gap={6}>
 						<Tag label={busClassLabel(bus)} tone="primary" />
 						<Tag label={countOf(bus.seats, "seat")} />
+						{bus.inWorkshop && <Tag label="In the workshop" tone="warning" />}
 					</Row>
 				</Stack>
 				<Icon name="chevron-forward" tone="hint" size={18} />

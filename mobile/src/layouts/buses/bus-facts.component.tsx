@@ -10,12 +10,14 @@ import { RADIUS } from "@/components/theme";
 import { photoUrl } from "@/services/api-client.service";
 
 /** A bus for those who may not edit it. */
-export const BusFacts = ({ bus }: { bus: Bus }): ReactElement => (
+export const BusFacts = ({ bus, heard }: { bus: Bus; heard?: string }): ReactElement => (
 	<>
 		<Card>
 			<Fact label="Registration number" value={bus.regNo} />
 			<Fact label="Class" value={busClassLabel(bus)} />
 			<Fact label="Seats" value={String(bus.seats)} />
+			{heard && <Fact label="GPS box" value={heard} />}
+			{bus.inWorkshop && <Fact label="Now" value="In the workshop" />}
 			<Fact label="Amenities" value={bus.amenities.join(", ") || "None listed"} />
 			{bus.description ? <Text>{bus.description}</Text> : null}
 		</Card>

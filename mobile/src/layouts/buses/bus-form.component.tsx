@@ -21,9 +21,11 @@ interface BusFormProps {
 	control: Control<Omit<z.infer<typeof busInput>, "active">>;
 	/** Kept as choices even when they are not among the common ones. */
 	ownAmenities: string[];
+	/** Of the box that is saved. */
+	heard?: string;
 }
 
-export const BusForm = ({ control, ownAmenities }: BusFormProps): ReactElement => (
+export const BusForm = ({ control, ownAmenities, heard }: BusFormProps): ReactElement => (
 	<>
 		<Card title="The bus">
 			<TextField
@@ -68,6 +70,22 @@ export const BusForm = ({ control, ownAmenities }: BusFormProps): ReactElement =
 				label="Photos"
 				most={MAX_BUS_PHOTOS}
 				hint={`Up to ${MAX_BUS_PHOTOS}`}
+			/>
+		</Card>
+		<Card title="On the road">
+			<TextField
+				control={control}
+				name="trackerId"
+				label="GPS box (optional)"
+				hint={heard ?? "Its IMEI or other id. Connect boxes in Settings"}
+				autoCapitalize="none"
+				autoCorrect={false}
+			/>
+			<SwitchField
+				control={control}
+				name="inWorkshop"
+				label="In the workshop"
+				hint="Its trips show a warning, and you are asked before giving it another"
 			/>
 		</Card>
 	</>

@@ -1,6 +1,5 @@
 import { formatClock } from "@bus-console/domain/calendar";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
-import { formatDelay } from "@bus-console/domain/live/wording";
 import type { DriverProgress } from "@bus-console/domain/sharing/driver-progress";
 import { LATE_AFTER_MIN } from "@bus-console/domain/tracking/status";
 import type { ReactElement } from "react";
@@ -8,6 +7,8 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/card.component";
 import { Columns, Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
+import { t } from "@/services/language.service";
+import { delayWords } from "@/services/wording.service";
 
 const Figure = ({ value, label }: { value: string | number; label: string }): ReactElement => (
 	<Stack gap={0} accessible accessibilityLabel={`${label}: ${value}`} role="group">
@@ -37,11 +38,11 @@ export const NextStopCard = ({
 			<Stack gap={2}>
 				<Row spread wrap>
 					<Text variant="label" tone="hint">
-						Next stop, {index + 1} of {trip.stops.length}
+						{t("stop.next", { number: index + 1, total: trip.stops.length })}
 					</Text>
 					{(motion === "moving" || motion === "stopped") && (
 						<Text variant="title" tone={delayMin > LATE_AFTER_MIN ? "warning" : "basic"}>
-							{formatDelay(delayMin)}
+							{delayWords(delayMin)}
 						</Text>
 					)}
 				</Row>
@@ -51,9 +52,9 @@ export const NextStopCard = ({
 				{stop.landmark ? <Text tone="hint">{stop.landmark}</Text> : null}
 			</Stack>
 			<Columns minWidth={78} gap={8}>
-				<Figure value={stop.seatsBoarding} label="Seats boarding" />
-				<Figure value={stop.seatsLeaving} label="Getting off" />
-				<Figure value={formatClock(stops[index]!.scheduledAt)} label="Timetable" />
+				<Figure value={stop.seatsBoarding} label={t("stop.seatsBoarding")} />
+				<Figure value={stop.seatsLeaving} label={t("stop.gettingOff")} />
+				<Figure value={formatClock(stops[index]!.scheduledAt)} label={t("stop.timetable")} />
 			</Columns>
 		</Card>
 	);

@@ -1,6 +1,5 @@
 import { formatClock } from "@bus-console/domain/calendar";
 import type { Circumstances, SharingStatus } from "@bus-console/domain/sharing/status";
-import { countOf } from "@bus-console/domain/words";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,6 +8,7 @@ import { Icon, type IconName } from "@/components/icon.component";
 import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { GUTTER, RADIUS, tintColor, type Tone, useColors } from "@/components/theme";
+import { t } from "@/services/language.service";
 
 interface SharingCardProps {
 	status: SharingStatus;
@@ -20,19 +20,20 @@ interface SharingCardProps {
 }
 
 /** "Start, 3 positions and End", or "" when nothing is waiting. */
-export const waitingWords = ({ positions, startsAndEnds }: Circumstances["waiting"]): string =>
-	[
-		startsAndEnds.includes("start") && "Start",
-		positions > 0 && countOf(positions, "position"),
-		startsAndEnds.includes("end") && "End",
-	]
-		.filter(Boolean)
-		.join(", ")
-		.replace(/(.*), /, "$1 and ");
+export const waitingWords = ({ positions, startsAndEnds, hasReport }: Circumstances["waiting"]): string => {
+	const parts = [
+		startsAndEnds.includes("start") && t("sharing.start"),
+		positions > 0 && t("sharing.positions", { count: positions }),
+		hasReport && t("sharing.report"),
+		startsAndEnds.includes("end") && t("sharing.end"),
+	].filter(Boolean);
+	const last = parts.pop() || "";
+	return parts.length > 0 ? t("common.and", { first: parts.join(", "), last }) : last;
+};
 
-const offlineDetail = (isRunning: boolean, isBrowser: boolean): string => {
-	if (isRunning) return "Saved here, and sent when the signal is back.";
-	return `Your location is no longer recorded. ${isBrowser ? "Keep this page open" : "You can close the app"}: the rest is sent when the signal is back.`;
+const offlineDetail = (isEndWaiting: boolean, isBrowser: boolean): string => {
+	if (!isEndWaiting) return t("sharing.kept");
+	return t(isBrowser ? "sharing.afterEndInBrowser" : "sharing.afterEnd");
 };
 
 const wordsFor = ({
@@ -41,41 +42,42 @@ const wordsFor = ({
 	isRunning,
 	isBrowser,
 }: SharingCardProps): { tone: Tone; icon: IconName; title: string; detail: string } => {
+	const unsent = waitingWords(waiting);
 	switch (status.kind) {
 		case "idle":
 			return {
 				tone: "basic",
 				icon: "location-outline",
-				title: "Not sharing",
-				detail: "Your location is shared only during a trip.",
+				title: t("sharing.off"),
+				detail: t("sharing.idle"),
 			};
 		case "sharing":
 			return {
 				tone: "success",
 				icon: "radio-outline",
-				title: "Sharing location",
-				detail: "The office can see the bus.",
+				title: t("sharing.on"),
+				detail: t("sharing.seen"),
 			};
 		case "offline":
 			return {
 				tone: "warning",
 				icon: "cloud-offline-outline",
-				title: `Offline: ${waitingWords(waiting) || "nothing"} waiting`,
-				detail: offlineDetail(isRunning, isBrowser),
+				title: unsent ? t("sharing.offline", { waiting: unsent }) : t("sharing.offlineEmpty"),
+				detail: offlineDetail(!isRunning && waiting.startsAndEnds.includes("end"), isBrowser),
 			};
 		case "server":
 			return {
 				tone: "warning",
 				icon: "cloud-offline-outline",
-				title: `Server trouble: ${waitingWords(waiting)} waiting`,
-				detail: "Saved here, and sent in order when the server takes them.",
+				title: t("sharing.server", { waiting: unsent }),
+				detail: t("sharing.keptForServer"),
 			};
 		case "refused":
 			return {
 				tone: "danger",
 				icon: "alert-circle-outline",
-				title: `The server refused the last ${status.count === 1 ? "position" : countOf(status.count, "position")}`,
-				detail: "The office is not seeing the bus move. If this goes on, call the office.",
+				title: t("sharing.refused", { count: status.count }),
+				detail: t("sharing.unseen"),
 			};
 		case "no_fix":
 			return {
@@ -83,12 +85,17 @@ const wordsFor = ({
 				icon: "locate-outline",
 				title:
 					status.since === null
-						? "Finding the bus's position"
-						: `No position since ${formatClock(status.since)}`,
-				detail: "Keep the phone near the windscreen, where it can see the sky.",
+						? t("sharing.finding")
+						: t("sharing.noFixSince", { time: formatClock(status.since) }),
+				detail: t("sharing.needsSky"),
 			};
 		case "not_sharing":
-			return { tone: "danger", icon: "alert-circle-outline", title: "Not sharing", detail: status.reason };
+			return {
+				tone: "danger",
+				icon: "alert-circle-outline",
+				title: t("sharing.off"),
+				detail: [t(`sharing.reason.${status.reason}`), status.cause].filter(Boolean).join(" "),
+			};
 	}
 };
 
@@ -98,9 +105,9 @@ export const SharingCard = (props: SharingCardProps): ReactElement => {
 	const isStalled = status.kind === "no_fix" || status.kind === "not_sharing";
 	const unsent = waitingWords(waiting);
 	const notes = [
-		isStalled && unsent && `${unsent} waiting to be sent.`,
-		isStorageFull && "Storage is full, so new positions are lost if the app closes. Free some space.",
-		isBrowser && isRunning && "A browser shares only while this page is open and on screen.",
+		isStalled && unsent && t("sharing.unsent", { waiting: unsent }),
+		isStorageFull && t("sharing.storageFull"),
+		isBrowser && isRunning && t("sharing.browserOnly"),
 	];
 	return (
 		<Stack style={[styles.card, { backgroundColor: useColors()(tintColor(tone)) }]}>
@@ -114,7 +121,7 @@ export const SharingCard = (props: SharingCardProps): ReactElement => {
 				</Stack>
 			</Row>
 			{status.kind === "not_sharing" && status.canRetry && (
-				<Button label="Try again" onPress={onRetryPress} />
+				<Button label={t("common.tryAgain")} onPress={onRetryPress} />
 			)}
 		</Stack>
 	);

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Row, Stack } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 import { TimelineRow } from "@/components/timeline-row.component";
+import { t } from "@/services/language.service";
 
 type DutyStop = TripDetail["stops"][number];
 
@@ -14,11 +15,9 @@ const dueAt = ({ departAt }: TripDetail, { offsetMin }: DutyStop): string =>
 	formatClockFrom(departAt, Date.parse(departAt) + offsetMin * MINUTE);
 
 const seatsOf = ({ seatsBoarding, seatsLeaving }: DutyStop): string[] => [
-	...(seatsBoarding > 0 ? [`${seatsBoarding} boarding`] : []),
-	...(seatsLeaving > 0 ? [`${seatsLeaving} getting off`] : []),
+	...(seatsBoarding > 0 ? [t("stop.boarding", { seats: seatsBoarding })] : []),
+	...(seatsLeaving > 0 ? [t("stop.leaving", { seats: seatsLeaving })] : []),
 ];
-
-const BEHIND_WORDS: Partial<Record<StopProgress["state"], string>> = { passed: "Passed", skipped: "Skipped" };
 
 export const StopList = ({
 	trip,
@@ -30,7 +29,7 @@ export const StopList = ({
 	<View>
 		{trip.stops.map((stop, index) => {
 			const state = progress[index]?.state ?? "ahead";
-			const behind = BEHIND_WORDS[state];
+			const behind = (state === "passed" || state === "skipped") && t(`stop.${state}`);
 			const tone = behind ? "hint" : "basic";
 			const detail = [behind, ...(state === "passed" ? [] : seatsOf(stop))].filter(Boolean).join(" · ");
 			return (

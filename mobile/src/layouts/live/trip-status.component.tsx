@@ -1,4 +1,5 @@
 import { formatClockFrom } from "@bus-console/domain/calendar";
+import { REPORT_LABELS } from "@bus-console/domain/contract/driver-reports";
 import type { Motion, TripProblem, TripStatus } from "@bus-console/domain/contract/tracking";
 import { formatAge, formatDelay, formatMissedStop, formatMotion } from "@bus-console/domain/live/wording";
 import { formatCount } from "@bus-console/domain/money";
@@ -47,6 +48,13 @@ export const TripTags = ({ status, now, onlyProblems }: TripTagsProps): ReactEle
 	const showsMotion = !onlyProblems || motionProblem !== undefined || motion === "arrived";
 	return (
 		<Row wrap gap={6}>
+			{status.reported && (
+				<Tag
+					label={`${REPORT_LABELS[status.reported]} reported`}
+					icon={NOTICE_LOOKS.driver_report.icon}
+					tone={NOTICE_LOOKS.driver_report.tone}
+				/>
+			)}
 			{showsMotion && (
 				<Tag
 					label={formatMotion({ ...status, motion }, now)}

@@ -12,6 +12,12 @@ import { Text } from "@/components/text.component";
 import { tintColor, type Tone, useColors } from "@/components/theme";
 
 export const NOTICE_LOOKS: Record<NoticeKind, { title: string; when: string; icon: IconName; tone: Tone }> = {
+	driver_report: {
+		title: "Driver's report",
+		when: "A driver reports a breakdown, an accident or a hold-up",
+		icon: "warning-outline",
+		tone: "danger",
+	},
 	not_started: {
 		title: "Not started",
 		when: "A trip is overdue to leave",

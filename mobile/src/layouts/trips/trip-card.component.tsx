@@ -18,9 +18,13 @@ const STATE_TONES: Record<TripState, Tone> = {
 	cancelled: "danger",
 };
 
-export const TripStateTag = ({ state }: { state: TripState }): ReactElement => (
-	<Tag label={TRIP_STATE_LABELS[state]} tone={STATE_TONES[state]} />
-);
+export const TripStateTag = ({
+	state,
+	label = TRIP_STATE_LABELS[state],
+}: {
+	state: TripState;
+	label?: string;
+}): ReactElement => <Tag label={label} tone={STATE_TONES[state]} />;
 
 /** "21:30 – 07:40 +1" */
 export const tripHours = ({ departAt, arriveAt }: Pick<Trip, "departAt" | "arriveAt">): string =>

@@ -1,7 +1,7 @@
 import { formatInstant } from "@bus-console/domain/calendar";
 import { busClassLabel } from "@bus-console/domain/contract/buses";
 import { routeLabel } from "@bus-console/domain/contract/routes";
-import type { Trip } from "@bus-console/domain/contract/trips";
+import type { Trip, TripDetail } from "@bus-console/domain/contract/trips";
 import { formatRupees } from "@bus-console/domain/money";
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
@@ -16,9 +16,10 @@ import { Notice } from "@/components/notice.component";
 import { Row } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
 
+import { CallDriverButton } from "./call-driver-button.component";
 import { tripHours, TripStateTag } from "./trip-card.component";
 
-export const TripSummary = ({ trip }: { trip: Trip }): ReactElement => (
+export const TripSummary = ({ trip }: { trip: TripDetail }): ReactElement => (
 	<Card title={routeLabel(trip)} accessory={<TripStateTag state={trip.state} />}>
 		<Text>{`${formatInstant(trip.departAt, "EEE d MMM yyyy")}, ${tripHours(trip)}`}</Text>
 		<Row wrap gap={6}>
@@ -30,6 +31,7 @@ export const TripSummary = ({ trip }: { trip: Trip }): ReactElement => (
 		</Row>
 		<Fact label="Bus" value={trip.busName} />
 		<Fact label="Driver" value={trip.driverName ?? "None"} />
+		<CallDriverButton trip={trip} />
 		{trip.needsDriver && trip.driverName && (
 			<Notice
 				tone="warning"

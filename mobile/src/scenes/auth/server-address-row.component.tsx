@@ -4,7 +4,9 @@ import { Button } from "@/components/button.component";
 import { TextBox } from "@/components/form/text-field.component";
 import { ListRow } from "@/components/list-row.component";
 import { Sheet } from "@/components/sheet/sheet.component";
+import { t } from "@/services/language.service";
 import { addressProblem, saveServerAddress, serverAddress } from "@/services/server-address.service";
+import { explained } from "@/services/wording.service";
 import { forgetCachedData } from "@/store/session";
 
 export const ServerAddressRow = (): ReactElement => {
@@ -25,20 +27,20 @@ export const ServerAddressRow = (): ReactElement => {
 		<>
 			<ListRow
 				icon="server-outline"
-				label="Server"
-				detail={serverAddress() || "Not set"}
+				label={t("server.label")}
+				detail={serverAddress() || t("server.notSet")}
 				onPress={() => setIsOpen(true)}
 			/>
 			{isOpen && (
 				<Sheet
-					title="Your company's server"
+					title={t("server.title")}
 					onClose={() => setIsOpen(false)}
-					footer={<Button label="Save address" onPress={onSavePress} />}
+					footer={<Button label={t("server.save")} onPress={onSavePress} />}
 				>
 					<TextBox
-						label="Address"
-						hint="The one that your office opens in its browser"
-						error={problem ?? undefined}
+						label={t("server.address")}
+						hint={t("server.hint")}
+						error={problem ? explained(problem, "server.badAddress") : undefined}
 						value={typed}
 						onChange={setTyped}
 						inputMode="url"

@@ -3,6 +3,7 @@ import { type Role, ROLES } from "@bus-console/domain/contract/endpoint";
 import { standInEndpoints } from "@bus-console/domain/contract/stand-in";
 import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { randomUUID } from "expo-crypto";
+import { openURL } from "expo-linking";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
@@ -10,17 +11,22 @@ import { Card } from "@/components/card.component";
 import { attempt } from "@/components/flash.component";
 import { SaveBar } from "@/components/form/save-bar.component";
 import { TextField } from "@/components/form/text-field.component";
+import { ListRow } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { Text } from "@/components/text.component";
 import { CodeBox } from "@/layouts/auth/code-box.component";
 import { WelcomeFrame } from "@/layouts/auth/welcome-frame.component";
+import { askLanguage } from "@/scenes/shared/ask-language";
 import { useEditor } from "@/scenes/shared/use-editor";
 import { callApi } from "@/services/api-client.service";
 import { asFailure } from "@/services/api-failure";
-import { canChooseServer } from "@/services/server-address.service";
+import { LANGUAGES, shownLanguage, t, useLanguage } from "@/services/language.service";
+import { canChooseServer, serverAddress } from "@/services/server-address.service";
+import { explained } from "@/services/wording.service";
 import { signIn } from "@/store/session";
 import { useQuery } from "@/store/use-query";
 
+import { JoinStep } from "./join-step.component";
 import { ServerAddressRow } from "./server-address-row.component";
 
 const requestCode = (email: string): Promise<void> => callApi(authEndpoints.requestCode, { body: { email } });
@@ -40,6 +46,12 @@ const SampleFleetCard = (): ReactElement => {
 					onPress={() => onRolePress(role)}
 				/>
 			))}
+			<Button
+				appearance="outline"
+				size="small"
+				label="Open as passenger"
+				onPress={() => attempt(() => openURL(`${serverAddress()}/t/sample`))}
+			/>
 		</Card>
 	);
 };
@@ -49,11 +61,13 @@ const EmailStep = ({
 	isStandIn,
 	isSignUpOpen,
 	onSent,
+	onJoinPress,
 }: {
 	email: string;
 	isStandIn: boolean;
 	isSignUpOpen: boolean;
 	onSent(email: string): void;
+	onJoinPress(): void;
 }): ReactElement => {
 	const editor = useEditor({
 		schema: codeRequest,
@@ -65,22 +79,28 @@ const EmailStep = ({
 	return (
 		<WelcomeFrame
 			title="Bus Console"
-			message={
-				isSignUpOpen ? "Sign in, or start a new company, with your email." : "Sign in with your email."
-			}
+			message={isSignUpOpen ? t("signIn.welcomeOrStart") : t("signIn.welcome")}
 		>
 			<TextField
 				control={editor.control}
 				name="email"
-				label="Email"
+				label={t("signIn.email")}
+				wordError={(error) => explained(error, "signIn.badEmail")}
 				inputMode="email"
 				autoComplete="email"
 				autoCapitalize="none"
 				autoCorrect={false}
 				onSubmitEditing={editor.submit}
 			/>
-			<SaveBar editor={editor} label="Send code" edits={false} />
+			<SaveBar editor={editor} label={t("signIn.sendCode")} edits={false} />
+			<Button appearance="outline" label={t("signIn.haveJoinCode")} onPress={onJoinPress} />
 			{isStandIn && <SampleFleetCard />}
+			<ListRow
+				icon="language-outline"
+				label={t("common.language")}
+				detail={LANGUAGES[shownLanguage()].name}
+				onPress={askLanguage}
+			/>
 			{canChooseServer && <ServerAddressRow />}
 		</WelcomeFrame>
 	);
@@ -113,29 +133,28 @@ const CodeStep = ({
 		onSaved: () => {},
 	});
 	const { setValue, formState } = editor.form;
+	const error = formState.errors.code?.message;
 	return (
 		<WelcomeFrame
-			title="Enter your code"
-			message={`The code for ${email} works for ${CODE_MINUTES} minutes.`}
+			title={t("signIn.enterCode")}
+			message={t("signIn.codeLife", { email, minutes: CODE_MINUTES })}
 		>
-			{codesGoToTerminal && (
-				<Notice message="This server has no mail set up, so it prints the code in its terminal." />
-			)}
+			{codesGoToTerminal && <Notice message={t("signIn.codeInTerminal")} />}
 			<CodeBox
 				// A refused code gives way to empty boxes.
 				key={refusals}
-				error={formState.errors.code?.message}
+				error={error && explained(error, "signIn.badCode")}
 				onChange={(code) => setValue("code", code)}
 				onFilled={editor.submit}
 			/>
-			<SaveBar editor={editor} label="Sign in" edits={false} />
+			<SaveBar editor={editor} label={t("signIn.submit")} edits={false} />
 			<Button
 				appearance="ghost"
 				size="small"
-				label="Send a new code"
-				onPress={() => attempt(() => requestCode(email), "A new code is on its way")}
+				label={t("signIn.resend")}
+				onPress={() => attempt(() => requestCode(email), t("signIn.resent"))}
 			/>
-			<Button appearance="ghost" size="small" label="Use another email" onPress={onBackPress} />
+			<Button appearance="ghost" size="small" label={t("signIn.otherEmail")} onPress={onBackPress} />
 		</WelcomeFrame>
 	);
 };
@@ -143,6 +162,9 @@ const CodeStep = ({
 export const SignInScene = (): ReactElement => {
 	const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
 	const settings = useQuery(systemEndpoints.settings, {}).data;
+	const [isJoining, setIsJoining] = useState(false);
+	useLanguage();
+	if (isJoining) return <JoinStep onBackPress={() => setIsJoining(false)} />;
 	return isSent ? (
 		<CodeStep
 			email={email}
@@ -154,6 +176,7 @@ export const SignInScene = (): ReactElement => {
 			email={email}
 			isStandIn={settings?.isStandIn ?? false}
 			isSignUpOpen={settings?.isSignUpOpen ?? true}
+			onJoinPress={() => setIsJoining(true)}
 			onSent={(sentTo) => setStep({ email: sentTo, isSent: true })}
 		/>
 	);

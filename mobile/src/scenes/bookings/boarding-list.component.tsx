@@ -1,13 +1,12 @@
 import { formatClockFrom } from "@bus-console/domain/calendar";
 import { boardingEndpoints } from "@bus-console/domain/contract/boarding";
-import { tripEndpoints, tripLabel } from "@bus-console/domain/contract/trips";
+import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { formatRupees } from "@bus-console/domain/money";
 import { boardingListPage, seatsOf } from "@bus-console/domain/printing/boarding-list";
-import { countOf } from "@bus-console/domain/words";
-import { openURL } from "expo-linking";
 import { type ReactElement, useContext } from "react";
 
 import { Card } from "@/components/card.component";
+import { dial } from "@/components/dial";
 import { attempt } from "@/components/flash.component";
 import { Fact } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
@@ -16,7 +15,9 @@ import { Screen } from "@/components/screen.component";
 import { EmptyState, Loaded } from "@/components/states.component";
 import { BoardingStopCard } from "@/layouts/bookings/boarding-stop-card.component";
 import type { SceneProps } from "@/scenes/shared/screens";
+import { t } from "@/services/language.service";
 import { printPage } from "@/services/print.service";
+import { tripWords } from "@/services/wording.service";
 import { useAccount } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
@@ -45,12 +46,12 @@ export const BoardingListScene = ({ route }: SceneProps<"BoardingList">): ReactE
 
 	return (
 		<Screen
-			title="Boarding list"
-			offlineMessage="ticks are kept and sent later"
+			title={t("boarding.title")}
+			offlineMessage={t("boarding.offline")}
 			actions={[
 				trip &&
 					entries.length > 0 && {
-						label: "Print",
+						label: t("boarding.print"),
 						icon: "print-outline",
 						onPress: () =>
 							attempt(() => printPage(boardingListPage(company?.name ?? "", trip, { stops }, Date.now()))),
@@ -62,15 +63,18 @@ export const BoardingListScene = ({ route }: SceneProps<"BoardingList">): ReactE
 					entries.length === 0 ? (
 						<EmptyState
 							icon="people-outline"
-							title="No passengers yet"
-							message="Each booking appears here under its pickup."
+							title={t("boarding.none")}
+							message={t("boarding.noneMessage")}
 						/>
 					) : (
 						<>
-							<Card title={trip && tripLabel(trip)}>
+							<Card title={trip && tripWords(trip)}>
 								<Fact
-									label="Boarded"
-									value={`${seatsOf(entries.filter(({ boarded }) => boarded))} of ${seatsOf(entries)}`}
+									label={t("boarding.boarded")}
+									value={t("boarding.ofTotal", {
+										aboard: seatsOf(entries.filter(({ boarded }) => boarded)),
+										booked: seatsOf(entries),
+									})}
 								/>
 								{owed > 0 && <Fact label="Still to be paid on boarding" value={formatRupees(owed)} />}
 							</Card>
@@ -80,11 +84,11 @@ export const BoardingListScene = ({ route }: SceneProps<"BoardingList">): ReactE
 									title={`${formatClockFrom(trip?.departAt ?? at, at)} ${name}`}
 									entries={bookings}
 									onTickPress={({ ticketNo, boarded }) => void tick(ticketNo, !boarded)}
-									onCallPress={(phone) => attempt(() => openURL(`tel:${phone}`))}
+									onCallPress={dial}
 								/>
 							))}
 							{isOffline && unsentCount > 0 && (
-								<Notice message={`${countOf(unsentCount, "tick is", "ticks are")} waiting to be sent.`} />
+								<Notice message={t("boarding.unsent", { count: unsentCount })} />
 							)}
 						</>
 					)

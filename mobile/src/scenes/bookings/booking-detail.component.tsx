@@ -7,11 +7,11 @@ import { formatPhone } from "@bus-console/domain/passengers/phone";
 import { formatTicketNo, PAYMENT_LABELS } from "@bus-console/domain/passengers/ticket";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
+import { dial } from "@/components/dial";
 import { attempt } from "@/components/flash.component";
 import { Fact, ListRow } from "@/components/list-row.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
@@ -79,7 +79,7 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 								<ListRow
 									label={`Call ${formatPhone(passengerPhone)}`}
 									icon="call-outline"
-									onPress={() => attempt(() => openURL(`tel:${passengerPhone}`))}
+									onPress={() => dial(passengerPhone)}
 								/>
 							)}
 							<ListRow

@@ -5,6 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
+import { t } from "@/services/language.service";
 import { useQuery } from "@/store/use-query";
 
 /** Opens a driver's boarding list. It also reads the list, so that the phone has it before the signal goes. */
@@ -18,7 +19,7 @@ export const PassengersButton = ({ trip, now }: { trip: Trip; now: number }): Re
 	return (
 		request && (
 			<Button
-				label="Passengers"
+				label={t("boarding.passengers")}
 				icon="people-outline"
 				appearance="outline"
 				onPress={() => navigation.navigate("BoardingList", { tripId: trip.id })}

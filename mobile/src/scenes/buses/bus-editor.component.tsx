@@ -1,6 +1,9 @@
 import { type Bus, busEndpoints, busInput } from "@bus-console/domain/contract/buses";
 import { removalEndpoints } from "@bus-console/domain/contract/removals";
+import { trackerEndpoints } from "@bus-console/domain/contract/trackers";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 
 import { attempt } from "@/components/flash.component";
 import { SaveBar } from "@/components/form/save-bar.component";
@@ -9,6 +12,8 @@ import { LoadedScreen, Screen } from "@/components/screen.component";
 import { EmptyState } from "@/components/states.component";
 import { BusFacts } from "@/layouts/buses/bus-facts.component";
 import { BusForm } from "@/layouts/buses/bus-form.component";
+import { heardWords } from "@/layouts/buses/heard-words";
+import { openModule } from "@/scenes/shared/modules";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { askingAbout, useEditor } from "@/scenes/shared/use-editor";
 import { useRemoval } from "@/scenes/shared/use-removal";
@@ -25,13 +30,16 @@ const NEW_BUS = {
 	amenities: [],
 	description: "",
 	photoIds: [],
+	trackerId: "",
+	inWorkshop: false,
 };
 
-const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
+const BusEditor = ({ bus, heard }: { bus?: Bus; heard?: string }): ReactElement => {
+	const navigation = useNavigation();
 	const [create, update] = [useMutation(busEndpoints.create), useMutation(busEndpoints.update)];
 	const editor = useEditor({
 		schema: busInput.omit({ active: true }),
-		defaultValues: bus ?? NEW_BUS,
+		defaultValues: bus ? { ...bus, trackerId: bus.trackerId ?? "" } : NEW_BUS,
 		updatedAt: bus?.updatedAt,
 		savedMessage: "Bus saved",
 		save: (body, version, changes) =>
@@ -44,6 +52,8 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 					)
 				: create({ body }),
 	});
+
+	const isSavedBox = useWatch({ control: editor.control, name: "trackerId" }) === bus?.trackerId;
 
 	// The form stays open, with whatever has been typed in it.
 	const onRestorePress = ({ id }: Bus): Promise<boolean> =>
@@ -83,7 +93,21 @@ const BusEditor = ({ bus }: { bus?: Bus }): ReactElement => {
 					}}
 				/>
 			)}
-			<BusForm control={editor.control} ownAmenities={bus?.amenities ?? []} />
+			{bus?.active && bus.inWorkshop && (
+				<Notice
+					tone="warning"
+					message="This bus is in the workshop. It keeps its trips until you give them another bus."
+					action={{
+						label: "Its trips",
+						onPress: () => navigation.dispatch(openModule("Trips", { busId: bus.id })),
+					}}
+				/>
+			)}
+			<BusForm
+				control={editor.control}
+				ownAmenities={bus?.amenities ?? []}
+				heard={isSavedBox ? heard : undefined}
+			/>
 		</Screen>
 	);
 };
@@ -92,6 +116,8 @@ export const BusEditorScene = ({ route }: SceneProps<"BusEditor">): ReactElement
 	const id = route.params?.id;
 	const canEdit = useCan(busEndpoints.update);
 	const query = useQuery(busEndpoints.read, id ? { id } : null, { fresh: canEdit });
+	const box = useQuery(trackerEndpoints.ofBus, query.data?.trackerId ? { id: query.data.id } : null).data;
+	const heard = box && heardWords(box.heardAt);
 	if (!id && canEdit) return <BusEditor />;
 	if (!id)
 		return (
@@ -103,10 +129,10 @@ export const BusEditorScene = ({ route }: SceneProps<"BusEditor">): ReactElement
 		<LoadedScreen title="Bus" query={query}>
 			{(bus) =>
 				canEdit ? (
-					<BusEditor key={bus.id} bus={bus} />
+					<BusEditor key={bus.id} bus={bus} heard={heard} />
 				) : (
 					<Screen title={bus.name}>
-						<BusFacts bus={bus} />
+						<BusFacts bus={bus} heard={heard} />
 					</Screen>
 				)
 			}

@@ -6,27 +6,38 @@ import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
+import { dial } from "@/components/dial";
 import { attempt } from "@/components/flash.component";
 import { Notice } from "@/components/notice.component";
 import { Screen } from "@/components/screen.component";
 import { EmptyState, Loading, ReadFailure } from "@/components/states.component";
 import { DutyCard } from "@/layouts/driver/duty-card.component";
 import { BatteryAdvice, LocationExplainer } from "@/layouts/driver/location-explainer.component";
+import { ReportNotice } from "@/layouts/driver/report-notice.component";
 import { SharingCard } from "@/layouts/driver/sharing-card.component";
 import { WithdrawalNotice } from "@/layouts/driver/withdrawal-notice.component";
 import { PassengersButton } from "@/scenes/bookings/passengers-button.component";
 import { CompanyNotices } from "@/scenes/shared/company-notices.component";
+import { t, useLanguage } from "@/services/language.service";
 import { locationSource } from "@/services/sharing/location-source.service";
-import { askForLocation, dismissWithdrawal, refreshShift } from "@/services/sharing/sharing.service";
+import {
+	askForLocation,
+	dismissReport,
+	dismissWithdrawal,
+	refreshShift,
+} from "@/services/sharing/sharing.service";
 import { useAccount } from "@/store/use-account";
 
+import { ReportButton } from "./report-button.component";
 import { RunningTrip } from "./running-trip.component";
 import { endTrip, startTrip } from "./start-and-end";
 import { useDriverMenu } from "./use-driver-menu";
 import { useShift } from "./use-shift";
 
 export const DriverScene = (): ReactElement => {
-	const memberId = useAccount().member?.id ?? "";
+	useLanguage();
+	const { member, company } = useAccount();
+	const memberId = member?.id ?? "";
 	const openMenu = useDriverMenu();
 	const state = useShift();
 	const { access, listFailure, now } = state;
@@ -36,19 +47,26 @@ export const DriverScene = (): ReactElement => {
 	const others = (trips ?? [])
 		.filter((trip) => trip !== running)
 		.sort((a, b) => Number(isOpen(b.state)) - Number(isOpen(a.state)));
+	const reportable = running ?? others.find((trip) => isOpen(trip.state));
+	const officePhone = company?.phone;
+	const callOffice = officePhone
+		? { label: t("report.callOffice"), icon: "call-outline" as const, onPress: () => dial(officePhone) }
+		: undefined;
 	const isBlocked = access === "denied" || access === "approximate";
 	const retry = (): Promise<void> => refreshShift(memberId, { isRestart: true });
 
 	const buttonFor = (trip: TripDetail, isMain: boolean): ReactElement | undefined => {
 		const look = { size: "giant", appearance: isMain ? "filled" : "outline" } as const;
 		if (trip.state === "in_progress")
-			return <Button {...look} label="End trip" icon="stop" tone="danger" onPress={() => endTrip(trip)} />;
+			return (
+				<Button {...look} label={t("trip.end")} icon="stop" tone="danger" onPress={() => endTrip(trip)} />
+			);
 		if (trip.state !== "scheduled") return undefined;
 		const onPress = (): Promise<boolean> => startTrip(trip, trips ?? [], state);
 		return (
 			<Button
 				{...look}
-				label="Start trip"
+				label={t("trip.start")}
 				icon="play"
 				tone="success"
 				disabled={isBlocked}
@@ -59,10 +77,18 @@ export const DriverScene = (): ReactElement => {
 
 	return (
 		<Screen
-			title="Your trips"
-			offlineMessage="Start, End and positions are kept and sent later"
-			actions={[{ label: "Menu", icon: "ellipsis-vertical", onPress: openMenu }]}
-			footer={running && buttonFor(running, true)}
+			title={t("trip.title")}
+			offlineMessage={t("trip.offline")}
+			actions={[callOffice, { label: t("common.menu"), icon: "ellipsis-vertical", onPress: openMenu }]}
+			footer={
+				(reportable ?? shift?.report) && (
+					<>
+						{shift?.report && <ReportNotice report={shift.report} onDismiss={dismissReport} />}
+						{reportable && <ReportButton tripId={reportable.id} callOffice={callOffice} />}
+						{running && buttonFor(running, true)}
+					</>
+				)
+			}
 		>
 			<CompanyNotices />
 			{shift?.withdrawal && <WithdrawalNotice withdrawal={shift.withdrawal} onDismiss={dismissWithdrawal} />}
@@ -70,7 +96,7 @@ export const DriverScene = (): ReactElement => {
 				<Notice
 					tone="warning"
 					icon="play-circle-outline"
-					message={`It is past ${formatClock(running.departAt)}, so your location is shared for this trip. Press Start trip when you set out.`}
+					message={t("trip.due", { time: formatClock(running.departAt) })}
 				/>
 			)}
 			{shift && trips && (
@@ -114,11 +140,7 @@ export const DriverScene = (): ReactElement => {
 				</DutyCard>
 			))}
 			{trips?.length === 0 && (
-				<EmptyState
-					icon="bus-outline"
-					title="No trips today"
-					message="A trip shows here on its day, or 12 hours before it leaves, once the office has given it to you."
-				/>
+				<EmptyState icon="bus-outline" title={t("trip.none")} message={t("trip.noneMessage")} />
 			)}
 		</Screen>
 	);

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { operatorEndpoints } from "@bus-console/domain/contract/operator";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { AppState, Linking, PermissionsAndroid, Platform } from "react-native";
@@ -94,6 +95,23 @@ test("Start explains before the system asks, the screen stays awake, and End ask
 	await find("Your location is shared only during a trip.");
 	await eventually(async () => expect((await duty.readTrip()).state).toBe("completed"));
 	await eventually(() => expect([phone.updates, mockAwake.holders]).toEqual([null, 0]));
+});
+
+test("the office is one tap away, and a new language reaches the screen and the running service", async () => {
+	await duty.admin.call(operatorEndpoints.update, { body: { phone: "98450 12345" } });
+	await startFromOffice();
+	render(<App />);
+	await isLocating();
+	await tap("Call the office");
+	await eventually(() => expect(Linking.openURL).toHaveBeenCalledWith("tel:+919845012345"));
+
+	for (const name of ["Menu", /Language/, /हिन्दी/]) await tap(name);
+	await find("ट्रिप खत्म करें");
+	await eventually(() =>
+		expect(phone.updates.foregroundService).toMatchObject({ notificationTitle: "बस की लोकेशन भेजी जा रही है" }),
+	);
+	for (const name of ["मेन्यू", /Language/, /English/]) await tap(name);
+	await find("End trip");
 });
 
 test("Start asks first when it is over an hour early", async () => {

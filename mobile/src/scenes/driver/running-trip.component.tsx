@@ -1,7 +1,6 @@
 import { type Instant, SECOND } from "@bus-console/domain/calendar";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
-import { formatMissedStop } from "@bus-console/domain/live/wording";
 import { driverProgress } from "@bus-console/domain/sharing/driver-progress";
 import type { Shift } from "@bus-console/domain/sharing/shift";
 import { AUTO_START_AFTER } from "@bus-console/domain/trips/lifecycle";
@@ -15,6 +14,9 @@ import { Text } from "@/components/text.component";
 import { DutyCard } from "@/layouts/driver/duty-card.component";
 import { NextStopCard } from "@/layouts/driver/next-stop-card.component";
 import { StopList } from "@/layouts/driver/stop-list.component";
+import { PassengersButton } from "@/scenes/bookings/passengers-button.component";
+import { t } from "@/services/language.service";
+import { seatWords } from "@/services/wording.service";
 import { useQuery } from "@/store/use-query";
 
 import { endTrip } from "./start-and-end";
@@ -42,23 +44,24 @@ export const RunningTrip = ({ shift, trip, isDelivering, now }: RunningTripProps
 				<Notice
 					key={stop.problem + stop.name}
 					tone="danger"
-					message={`${formatMissedStop(stop)} booked. Call the office.`}
+					message={t(`stop.${stop.problem}`, { stop: stop.name, seats: seatWords(stop.seats) })}
 				/>
 			))}
 			{progress.motion === "arrived" && (
 				<Card>
 					<Text accessibilityRole="header" variant="figure">
-						You have arrived
+						{t("trip.arrived")}
 					</Text>
-					<Text>{`Press End trip once everyone is off at ${trip.stops.at(-1)?.name}.`}</Text>
+					<Text>{t("trip.arrivedMessage", { stop: trip.stops.at(-1)?.name })}</Text>
 				</Card>
 			)}
 			<NextStopCard trip={trip} progress={progress} />
+			<PassengersButton trip={trip} now={now} />
 			<DutyCard trip={trip}>
 				<StopList trip={trip} progress={progress.stops} />
 				{hasStartedUnheard && (
 					<Button
-						label="End trip"
+						label={t("trip.end")}
 						icon="stop"
 						tone="danger"
 						appearance="outline"

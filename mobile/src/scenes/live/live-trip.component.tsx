@@ -1,6 +1,6 @@
 import { formatInstant } from "@bus-console/domain/calendar";
 import { routeLabel } from "@bus-console/domain/contract/routes";
-import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
+import { type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/card.component";
@@ -9,13 +9,14 @@ import { LoadedScreen, Screen } from "@/components/screen.component";
 import { Text } from "@/components/text.component";
 import { busToFollow } from "@/layouts/live/trip-drawing";
 import { TripProgressView } from "@/layouts/live/trip-progress.component";
+import { CallDriverButton } from "@/layouts/trips/call-driver-button.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useQuery } from "@/store/use-query";
 
 import { ShareLinkButton } from "./share-link-button.component";
 import { useTripTracking } from "./use-trip-tracking";
 
-const TripOnMap = ({ trip }: { trip: Trip }): ReactElement => {
+const TripOnMap = ({ trip }: { trip: TripDetail }): ReactElement => {
 	const { map, ...tracking } = useTripTracking(trip);
 	const details = (
 		<Card>
@@ -23,6 +24,7 @@ const TripOnMap = ({ trip }: { trip: Trip }): ReactElement => {
 				{`${formatInstant(trip.departAt)} · ${trip.driverName ?? "No driver"}\n${trip.busName} · ${trip.regNo}`}
 			</Text>
 			<ShareLinkButton trip={trip} />
+			<CallDriverButton trip={trip} />
 			<TripProgressView {...tracking} />
 		</Card>
 	);

@@ -8,8 +8,10 @@ import {
 	memberLabel,
 	ROLE_LABELS,
 } from "@bus-console/domain/contract/members";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { z } from "zod";
 
 import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
@@ -30,6 +32,7 @@ import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
 import { confirmRoleChange } from "./confirm-role-change";
+import { JoinCodeSheet } from "./join-code-sheet.component";
 import { RemoveMemberSheet } from "./remove-member-sheet.component";
 
 const ROLE_HINTS: Record<Role, string> = {
@@ -37,6 +40,9 @@ const ROLE_HINTS: Record<Role, string> = {
 	staff: "Runs trips and answers reviews. Cannot change prices.",
 	driver: "Sees only their own trips, and shares the bus's position.",
 };
+
+/** A saved member's email cannot be edited, and may be empty. */
+const savedMemberForm = memberInput.extend({ email: z.string() });
 
 const invitedMessage = (invited: Member, chosenRole: Role): string =>
 	invited.role === chosenRole
@@ -55,12 +61,16 @@ const tellIfNotMailed = async (invited: Invited): Promise<Member> => {
 const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 	const [invite, update] = [useMutation(memberEndpoints.invite), useMutation(memberEndpoints.update)];
 	const isSelf = useAccount().member?.id === member?.id;
+	const navigation = useNavigation<SceneProps<"MemberEditor">["navigation"]>();
 	const [isRemoving, setIsRemoving] = useState(false);
+	const [isShowingCode, setIsShowingCode] = useState(false);
+	const joinsByCode = member?.email === "";
 	const editor = useEditor({
-		schema: memberInput,
+		schema: member ? savedMemberForm : memberInput,
 		defaultValues: {
 			email: member?.email ?? "",
 			name: member?.name ?? "",
+			phone: member?.phone ?? "",
 			role: member?.role ?? "driver",
 			canSell: member?.canSell ?? false,
 		},
@@ -102,14 +112,14 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 			]}
 			footer={<SaveBar editor={editor} label={member ? "Save member" : "Send invitation"} />}
 		>
-			{member?.status !== "active" && (
+			{member?.status !== "active" && !joinsByCode && (
 				<Notice
 					message={`They have ${INVITATION_DAYS} days to sign in with this email and join. Anyone who is in another company is asked whether to switch.`}
 				/>
 			)}
 			<Card>
 				{member ? (
-					<Fact label="Email" value={member.email} />
+					<Fact label="Email" value={member.email || "None: they sign in with a join code"} />
 				) : (
 					<TextField
 						control={control}
@@ -120,14 +130,24 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 						autoCorrect={false}
 					/>
 				)}
-				<TextField control={control} name="name" label="Name (optional)" autoCapitalize="words" />
-				<ChoiceField
+				<TextField
 					control={control}
-					name="role"
-					label="Role"
-					options={optionsOf(ROLE_LABELS)}
-					hint={ROLE_HINTS[role]}
+					name="name"
+					label={joinsByCode ? "Name" : "Name (optional)"}
+					autoCapitalize="words"
 				/>
+				<TextField control={control} name="phone" label="Phone (optional)" inputMode="tel" />
+				{joinsByCode ? (
+					<Fact label="Role" value={ROLE_LABELS.driver} />
+				) : (
+					<ChoiceField
+						control={control}
+						name="role"
+						label="Role"
+						options={optionsOf(ROLE_LABELS)}
+						hint={ROLE_HINTS[role]}
+					/>
+				)}
 				{role === "staff" && (
 					<SwitchField
 						control={control}
@@ -137,7 +157,18 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 					/>
 				)}
 			</Card>
-			{member?.status === "invited" && (
+			{!member && (
+				<Button
+					label="Add a driver with no email"
+					appearance="ghost"
+					onPress={() => navigation.replace("NewDriver")}
+				/>
+			)}
+			{joinsByCode && (
+				<Button label="Show a join code" appearance="outline" edits onPress={() => setIsShowingCode(true)} />
+			)}
+			{member && isShowingCode && <JoinCodeSheet member={member} onClose={() => setIsShowingCode(false)} />}
+			{member?.status === "invited" && !joinsByCode && (
 				<Button
 					label="Send invitation again"
 					appearance="outline"

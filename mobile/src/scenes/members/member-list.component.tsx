@@ -1,4 +1,5 @@
 import { type Member, memberEndpoints, memberLabel, ROLE_LABELS } from "@bus-console/domain/contract/members";
+import { formatPhone } from "@bus-console/domain/passengers/phone";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -18,11 +19,14 @@ const MemberCard = ({ member, onPress }: { member: Member; onPress(): void }): R
 		<Card onPress={onPress} style={styles.card}>
 			<ListRow
 				label={memberLabel(member)}
-				detail={member.name ? member.email : undefined}
+				detail={[member.name && member.email, formatPhone(member.phone)].filter(Boolean).join(" · ")}
 				accessory={
 					<Stack gap={4} style={styles.tags}>
 						<Tag label={ROLE_LABELS[member.role]} tone="primary" />
-						{member.status === "invited" && (
+						{member.status === "invited" && member.email === "" && (
+							<Tag label="Not joined yet" tone="warning" />
+						)}
+						{member.status === "invited" && member.email !== "" && (
 							<Tag
 								label={hasExpired ? "Invitation expired" : "Invited"}
 								tone={hasExpired ? "danger" : "warning"}

@@ -21,15 +21,32 @@ interface RemoveMemberSheetProps {
 	onRemoved(): void;
 }
 
-const describeKeys = (keys: Duties["keys"]): string =>
-	[
-		`${countOf(keys.length, "marketplace key")} that they made can still sell your seats:`,
-		...keys.map(
-			({ name, lastUsedAt }) =>
-				`• ${name}, ${lastUsedAt ? `last used ${formatInstant(lastUsedAt)}` : "never used"}`,
-		),
-		"A marketplace cannot sell with a revoked key. Give it a new one of the same name.",
-	].join("\n");
+const KEY_WORDS = {
+	channel: {
+		noun: "marketplace key",
+		power: "sell your seats",
+		ifRevoked: "A marketplace cannot sell with a revoked key. Give it a new one of the same name.",
+	},
+	tracker: {
+		noun: "GPS box key",
+		power: "send positions for your buses",
+		ifRevoked: "Boxes on a revoked key are not heard until they are given a new one.",
+	},
+};
+
+const describeKeys = (all: Duties["keys"]): string =>
+	Object.entries(KEY_WORDS)
+		.flatMap(([kind, { noun, power, ifRevoked }]) => {
+			const lines = all
+				.filter((key) => key.kind === kind)
+				.map(
+					({ name, lastUsedAt }) =>
+						`• ${name}, ${lastUsedAt ? `last used ${formatInstant(lastUsedAt)}` : "never used"}`,
+				);
+			const heading = `${countOf(lines.length, noun)} that they made can still ${power}:`;
+			return lines.length > 0 ? [heading, ...lines, ifRevoked].join("\n") : [];
+		})
+		.join("\n\n");
 
 export const RemoveMemberSheet = ({ member, onClose, onRemoved }: RemoveMemberSheetProps): ReactElement => {
 	const { id, status } = member;

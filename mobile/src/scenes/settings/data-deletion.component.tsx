@@ -11,6 +11,7 @@ import { confirm } from "@/components/sheet/prompts.component";
 import { Text } from "@/components/text.component";
 import { CompanyDeletion } from "@/layouts/settings/company-deletion.component";
 import { useEraseAccount } from "@/scenes/shared/use-erase-account";
+import { t } from "@/services/language.service";
 import { useAccount, useCan } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
@@ -66,14 +67,11 @@ const CompanyDeletionScene = (): ReactElement => {
 
 const AccountDeletionScene = (): ReactElement => (
 	<Screen
-		title={TITLE}
-		footer={<Button label="Erase my account" tone="danger" edits onPress={useEraseAccount()} />}
+		title={t("account.deletion")}
+		footer={<Button label={t("account.eraseMine")} tone="danger" edits onPress={useEraseAccount()} />}
 	>
-		<Card title="Erasing your account">
-			<Text>
-				You leave the company at once, and your email address and name are erased. The company keeps its
-				trips, which then show “Former member”.
-			</Text>
+		<Card title={t("account.erasing")}>
+			<Text>{t("account.erasingMessage")}</Text>
 		</Card>
 	</Screen>
 );

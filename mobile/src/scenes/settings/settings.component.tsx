@@ -21,7 +21,7 @@ export const SettingsScene = ({ navigation }: SceneProps<"Settings">): ReactElem
 					<ListRow
 						icon="business-outline"
 						label="Company details"
-						detail="Name, base city and GSTIN"
+						detail="Name, base city, phone and GSTIN"
 						onPress={() => navigation.navigate("CompanyEditor")}
 					/>
 					<ListRow
@@ -35,6 +35,12 @@ export const SettingsScene = ({ navigation }: SceneProps<"Settings">): ReactElem
 						label="Alert limits"
 						detail="What counts as speeding, and as a long halt"
 						onPress={() => navigation.navigate("AlertLimits")}
+					/>
+					<ListRow
+						icon="hardware-chip-outline"
+						label="GPS boxes"
+						detail="Track buses by the boxes that they carry"
+						onPress={() => navigation.navigate("GpsBoxes")}
 					/>
 					<ListRow
 						icon="key-outline"

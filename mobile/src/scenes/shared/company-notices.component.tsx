@@ -1,5 +1,5 @@
 import { MINUTE } from "@bus-console/domain/calendar";
-import { memberEndpoints, ROLE_LABELS } from "@bus-console/domain/contract/members";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -10,6 +10,7 @@ import { attempt } from "@/components/flash.component";
 import { Notice } from "@/components/notice.component";
 import { Columns } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
+import { t } from "@/services/language.service";
 import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
@@ -42,11 +43,11 @@ export const CompanyNotices = (): ReactElement => {
 				/>
 			)}
 			{justJoined && member && (
-				<Card title={`You have joined ${company?.name}`}>
-					<Text tone="hint">Your role: {ROLE_LABELS[member.role]}</Text>
+				<Card title={t("account.joined", { company: company?.name })}>
+					<Text tone="hint">{t("account.role", { role: t(`role.${member.role}`) })}</Text>
 					<Columns minWidth={180}>
-						<Button label="That's right" edits onPress={() => attempt(() => acknowledge({}))} />
-						<Button label="Not my company" appearance="outline" edits onPress={leave} />
+						<Button label={t("account.right")} edits onPress={() => attempt(() => acknowledge({}))} />
+						<Button label={t("account.wrongCompany")} appearance="outline" edits onPress={leave} />
 					</Columns>
 				</Card>
 			)}
@@ -54,7 +55,7 @@ export const CompanyNotices = (): ReactElement => {
 			{company?.deletionRequestedAt && (
 				<Notice
 					tone="danger"
-					message="This company has asked for its data to be deleted. Sales are stopped."
+					message={t("account.companyClosing")}
 					action={
 						member?.role === "admin"
 							? { label: "Review", onPress: () => navigation.navigate("DataDeletion") }

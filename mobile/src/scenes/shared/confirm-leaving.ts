@@ -5,6 +5,8 @@ import { flash } from "@/components/flash.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import { callApi } from "@/services/api-client.service";
 import { asFailure } from "@/services/api-failure";
+import { shownLanguage, t } from "@/services/language.service";
+import { failureWords } from "@/services/wording.service";
 
 interface LeavingQuestion {
 	title: string;
@@ -14,13 +16,21 @@ interface LeavingQuestion {
 	messageIfAlone?: string;
 }
 
+const lostTripWords = (duties: Duties): string =>
+	shownLanguage() === "en" || duties.tripCount === 0
+		? describeLostTrips(duties)
+		: [
+				t("account.lostTrips", { total: duties.tripCount }),
+				...duties.trips.map(({ label }) => `• ${label}`),
+			].join("\n");
+
 /** Asks before the person leaves their company, naming the trips that they leave without a driver. */
 export const confirmLeaving = async ({ messageIfAlone, ...question }: LeavingQuestion): Promise<boolean> => {
 	let duties: Duties;
 	try {
 		duties = await callApi(memberEndpoints.ownDuties);
 	} catch (error) {
-		flash(asFailure(error).message, "danger");
+		flash(failureWords(asFailure(error)), "danger");
 		return false;
 	}
 	if (duties.isAlone && messageIfAlone)
@@ -29,6 +39,6 @@ export const confirmLeaving = async ({ messageIfAlone, ...question }: LeavingQue
 		flash(LAST_ADMIN_MESSAGE, "danger");
 		return false;
 	}
-	const message = `${question.message}\n\n${describeLostTrips(duties)}`.trim();
+	const message = `${question.message}\n\n${lostTripWords(duties)}`.trim();
 	return confirm({ ...question, message, tone: "danger" });
 };

@@ -1,5 +1,5 @@
 import type { Account } from "@bus-console/domain/contract/auth";
-import { memberEndpoints, ROLE_LABELS } from "@bus-console/domain/contract/members";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
@@ -8,6 +8,7 @@ import { attempt } from "@/components/flash.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import { Columns } from "@/components/stack.component";
 import { Text } from "@/components/text.component";
+import { t } from "@/services/language.service";
 import { forgetCachedData } from "@/store/session";
 import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
@@ -23,29 +24,42 @@ export const InvitationCards = (): ReactElement => {
 
 	const onSwitchPress = async ({ id, companyName }: Invitation): Promise<void> => {
 		const isSure = await confirmLeaving({
-			title: `Leave ${company?.name} for ${companyName}?`,
-			message: "You can be in one company at a time, and will need a new invitation to come back.",
+			title: t("account.switchTitle", { company: company?.name, other: companyName }),
+			message: t("account.switchMessage"),
 			messageIfAlone: `${company?.name} has no other members, buses or routes, so it will be deleted.`,
-			confirmLabel: "Leave and join",
+			confirmLabel: t("account.leaveAndJoin"),
 		});
 		if (isSure)
 			await attempt(() => join({ body: { invitationId: id, leaveCompany: true } }).then(forgetCachedData));
 	};
 
 	const onDeclinePress = async ({ id, companyName }: Invitation): Promise<void> => {
-		const question = { title: `Decline the invitation from ${companyName}?`, confirmLabel: "Decline" };
+		const question = {
+			title: t("account.declineTitle", { company: companyName }),
+			confirmLabel: t("account.decline"),
+		};
 		if (await confirm(question))
-			await attempt(() => decline({ body: { invitationId: id } }), "Invitation declined");
+			await attempt(() => decline({ body: { invitationId: id } }), t("account.declined"));
 	};
 
 	return (
 		<>
 			{invitations.map((invitation) => (
-				<Card key={invitation.id} title={`${invitation.companyName} has invited you`}>
-					<Text tone="hint">Your role there: {ROLE_LABELS[invitation.role]}</Text>
+				<Card key={invitation.id} title={t("account.invited", { company: invitation.companyName })}>
+					<Text tone="hint">{t("account.roleThere", { role: t(`role.${invitation.role}`) })}</Text>
 					<Columns minWidth={140}>
-						<Button label="Switch" appearance="outline" edits onPress={() => onSwitchPress(invitation)} />
-						<Button label="No, thanks" appearance="ghost" edits onPress={() => onDeclinePress(invitation)} />
+						<Button
+							label={t("account.switch")}
+							appearance="outline"
+							edits
+							onPress={() => onSwitchPress(invitation)}
+						/>
+						<Button
+							label={t("account.noThanks")}
+							appearance="ghost"
+							edits
+							onPress={() => onDeclinePress(invitation)}
+						/>
 					</Columns>
 				</Card>
 			))}

@@ -10,6 +10,7 @@ import type { Saving } from "@/components/form/save-bar.component";
 import { haveUploadsWorked } from "@/components/form/uploads";
 import { closePrompts, confirm, tell } from "@/components/sheet/prompts.component";
 import { type ApiFailure, asFailure, isTemporary } from "@/services/api-failure";
+import { failureWords } from "@/services/wording.service";
 import { watchWrites } from "@/store/writes";
 
 import { firstProblem } from "./form-problems";
@@ -121,7 +122,7 @@ export const useEditor = <Input extends FieldValues, Output extends FieldValues,
 			([path]) => path.split(".")[0]! in form.getValues(),
 		);
 		for (const [path, message] of fields) form.setError(path as FieldPath<Input>, { message });
-		if (fields.length === 0) setFailure({ message: refusal.message, canRetry: isTemporary(refusal) });
+		if (fields.length === 0) setFailure({ message: failureWords(refusal), canRetry: isTemporary(refusal) });
 	};
 
 	const saveWithOthersEdits = async (mergesLeft: number): Promise<void> => {

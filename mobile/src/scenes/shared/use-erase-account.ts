@@ -3,6 +3,7 @@ import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
 import { attempt } from "@/components/flash.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import { asFailure } from "@/services/api-failure";
+import { t } from "@/services/language.service";
 import { signOut } from "@/store/session";
 import { useAccount } from "@/store/use-account";
 import { write } from "@/store/writes";
@@ -23,11 +24,11 @@ export const useEraseAccount = (): (() => Promise<void>) => {
 	const { email, member } = useAccount();
 	return async () => {
 		const question = {
-			title: `Erase ${email}?`,
-			message: "This cannot be undone.",
-			confirmLabel: "Erase",
+			title: t("account.eraseTitle", { name: email || member?.name }),
+			message: t("account.eraseMessage"),
+			confirmLabel: t("account.erase"),
 			tone: "danger",
 		} as const;
-		if (await (member ? confirmLeaving : confirm)(question)) await attempt(erase, "Your account is erased");
+		if (await (member ? confirmLeaving : confirm)(question)) await attempt(erase, t("account.erased"));
 	};
 };

@@ -1,6 +1,7 @@
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 
 import { attempt } from "@/components/flash.component";
+import { t } from "@/services/language.service";
 import { forgetCachedData } from "@/store/session";
 import { useAccount } from "@/store/use-account";
 import { write } from "@/store/writes";
@@ -12,9 +13,9 @@ export const useLeaveCompany = (): (() => Promise<void>) => {
 	const { company } = useAccount();
 	return async () => {
 		const question = {
-			title: `Leave ${company?.name}?`,
-			message: "You will need a new invitation to come back.",
-			confirmLabel: "Leave",
+			title: t("account.leaveTitle", { company: company?.name }),
+			message: t("account.leaveMessage"),
+			confirmLabel: t("account.leave"),
 		};
 		if (await confirmLeaving(question))
 			await attempt(() => write(memberEndpoints.leave, {}).then(forgetCachedData));

@@ -1,4 +1,4 @@
-import { busClassLabel, busEndpoints } from "@bus-console/domain/contract/buses";
+import { type Bus, busClassLabel, busEndpoints } from "@bus-console/domain/contract/buses";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { routeEndpoints, routeLabel } from "@bus-console/domain/contract/routes";
 import { formatRupees } from "@bus-console/domain/money";
@@ -17,8 +17,10 @@ export const useRouteOptions = (): Options =>
 		detail: `${route.stops.length} stops · ${route.distanceKm} km · ${formatRupees(route.fare)}`,
 	}));
 
+export const useBuses = (): Bus[] | undefined => useWholeList(busEndpoints.list, EVERY_ONE);
+
 export const useBusOptions = (): Options =>
-	useWholeList(busEndpoints.list, EVERY_ONE)?.map((bus) => ({
+	useBuses()?.map((bus) => ({
 		value: bus.id,
 		label: `${bus.name} · ${bus.regNo}`,
 		detail: `${busClassLabel(bus)} · ${bus.seats} seats`,

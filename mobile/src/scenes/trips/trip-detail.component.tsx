@@ -26,6 +26,7 @@ import { useQuery } from "@/store/use-query";
 import { TripBookings } from "./trip-bookings.component";
 import { TripChangesCard } from "./trip-changes-card.component";
 import { useTripActions } from "./use-trip-actions";
+import { WorkshopNotice } from "./workshop-notice.component";
 
 const POLL_MS = 15 * SECOND;
 
@@ -121,6 +122,7 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 					</Row>
 				</Notice>
 			)}
+			<WorkshopNotice trip={trip} />
 			<SideBySide>
 				<>
 					<TripSummary trip={trip} />

@@ -25,23 +25,27 @@ import {
 import { openModule } from "@/scenes/shared/modules";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { askingAbout, type Editor, NOT_SAVED, useEditor } from "@/scenes/shared/use-editor";
-import { useBusOptions, useDriverOptions, useRouteOptions } from "@/scenes/shared/use-options";
+import { useBuses, useRouteOptions } from "@/scenes/shared/use-options";
 import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
+import { confirmIfClassChanges, confirmIfInWorkshop } from "./bus-questions";
 import { confirmAlreadyLeft, offerNextTime } from "./departure-questions";
+import { useCrewOptions } from "./use-crew-options";
 import { useReach } from "./use-reach";
 import { useTripDefaults } from "./use-trip-defaults";
 
 const Fields = ({ control, trip }: { control: Control<TripFormValues>; trip?: Trip }): ReactElement => {
 	const routeId = useWatch({ control, name: "routeId" });
+	const route = useQuery(routeEndpoints.read, routeId ? { id: routeId } : null).data;
+	const crew = useCrewOptions(control, { tripId: trip?.id, durationMin: route?.durationMin });
 	return (
 		<TripForm
 			control={control}
 			trip={trip}
-			route={useQuery(routeEndpoints.read, routeId ? { id: routeId } : null).data}
-			options={{ routes: useRouteOptions(), buses: useBusOptions(), drivers: useDriverOptions() }}
+			route={route}
+			options={{ routes: useRouteOptions(), ...crew }}
 			today={dayOf(Date.now())}
 			maySetFare={useAccount().member?.role === "admin"}
 		/>
@@ -62,6 +66,7 @@ const showScheduled = ([first, second]: Trip[]): NavigationAction => {
 const NewTrip = ({ given = {} }: { given: SceneProps<"TripEditor">["route"]["params"] }): ReactElement => {
 	const navigation = useNavigation();
 	const create = useMutation(tripEndpoints.create);
+	const buses = useBuses();
 	const editor = useEditor<TripFormValues, TripFormValues, { items: Trip[] }>({
 		schema: tripForm,
 		defaultValues: newTripValues(day.safeParse(given.date).data ?? dayOf(Date.now()), given),
@@ -70,6 +75,7 @@ const NewTrip = ({ given = {} }: { given: SceneProps<"TripEditor">["route"]["par
 			const [departAt, now] = [Date.parse(body.departAt), Date.now()];
 			const hasLeft = departAt < now && repeatDays(values.departAt, values)[0] === dayOf(now);
 			if (hasLeft && !(await confirmAlreadyLeft(departAt, now))) throw NOT_SAVED;
+			if (!(await confirmIfInWorkshop(buses?.find(({ id }) => id === body.busId)))) throw NOT_SAVED;
 			return create({ body });
 		},
 		savedMessage: ({ items }) => `${items.length === 1 ? "Trip" : countOf(items.length, "trip")} scheduled`,
@@ -85,6 +91,7 @@ const NewTrip = ({ given = {} }: { given: SceneProps<"TripEditor">["route"]["par
 
 const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 	const update = useMutation(tripEndpoints.update);
+	const buses = useBuses();
 	const { askReach, reachSheet } = useReach();
 	const isMissed = !isOpen(trip.state);
 	const editor: Editor<TripFormValues, TripFormValues> = useEditor({
@@ -103,12 +110,15 @@ const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 				editor.form.setValue("departAt", dayOf(next), { shouldDirty: true });
 			}
 			const reach = isMissed
-				? { applyTo: "this" as const, trips: 1 }
+				? { applyTo: "this" as const, trips: 1, seatsSold: trip.seatsSold }
 				: await askReach(trip, {
 						title: "Change which trips?",
 						message: "Sold tickets keep their seats and their price.",
 					});
 			if (!reach) throw NOT_SAVED;
+			const newBus = buses?.find(({ id }) => id === changes.busId);
+			if (!(await confirmIfInWorkshop(newBus))) throw NOT_SAVED;
+			if (!(await confirmIfClassChanges(trip, newBus, reach.seatsSold))) throw NOT_SAVED;
 			await askingAbout(
 				"fewer_seats_than_sold",
 				{ title: "Fewer seats than are sold", confirmLabel: "Change the bus anyway" },

@@ -2,13 +2,13 @@ import { formatInstant } from "@bus-console/domain/calendar";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { canReopen, isMissedTrip, isOpen, timesOf } from "@bus-console/domain/trips/lifecycle";
-import { startQuestions } from "@bus-console/domain/trips/start-questions";
 import { countOf } from "@bus-console/domain/words";
 import type { ReactNode } from "react";
 
 import type { Action } from "@/components/button.component";
 import { attempt, flash } from "@/components/flash.component";
 import { confirm } from "@/components/sheet/prompts.component";
+import { confirmStart } from "@/scenes/shared/confirm-start";
 import { useEndTrip } from "@/scenes/shared/use-end-trip";
 import { callApi } from "@/services/api-client.service";
 import { useMutation } from "@/store/use-mutation";
@@ -39,7 +39,7 @@ export const useTripActions = (trip: Trip): Record<Name, Action | false> & { rea
 		const running = driverMemberId
 			? (await callApi(tripEndpoints.list, { query: { state: "in_progress", driverMemberId } })).items
 			: [];
-		for (const question of startQuestions(trip, running, Date.now())) if (!(await confirm(question))) return;
+		if (!(await confirmStart(trip, running, Date.now()))) return;
 		await start({ id, body: {} });
 		flash("Trip started");
 	};

@@ -1,10 +1,17 @@
 import { toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { driverReportEndpoints } from "@bus-console/domain/contract/driver-reports";
 import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { type Trip, type TripDetail, tripEndpoints } from "@bus-console/domain/contract/trips";
 import { afterClockCheck, isCheckDue } from "@bus-console/domain/sharing/clock";
-import { afterList, afterReceipt, afterStopOrder, type Shift } from "@bus-console/domain/sharing/shift";
+import {
+	afterList,
+	afterReceipt,
+	afterReportAnswered,
+	afterStopOrder,
+	type Shift,
+} from "@bus-console/domain/sharing/shift";
 import { toPosition } from "@bus-console/domain/tracking/fix";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 
@@ -43,6 +50,7 @@ const checkClock = async (): Promise<void> => {
 
 interface Receipt {
 	shouldShare: boolean;
+	isRefused?: true;
 	/** Both count positions. */
 	taken: number;
 	refused: number;
@@ -61,7 +69,10 @@ const post = async (item: OutboxItem, { token }: Sender): Promise<Receipt> => {
 				refused: reply.rejected,
 			};
 		}
-		await callApi(tripEndpoints[item.kind], { id, body: { at: toIso(item.at) } }, { token });
+		const at = toIso(item.at);
+		if (item.kind === "report")
+			await callApi(driverReportEndpoints.report, { id, body: { kind: item.problem, at } }, { token });
+		else await callApi(tripEndpoints[item.kind], { id, body: { at } }, { token });
 		return { shouldShare: true, taken: 0, refused: 0 };
 	} catch (error) {
 		const failure = asFailure(error);
@@ -69,6 +80,7 @@ const post = async (item: OutboxItem, { token }: Sender): Promise<Receipt> => {
 		// The server will never take this item, and it must not hold up those behind it.
 		return {
 			shouldShare: failure.status !== 404,
+			isRefused: true,
 			taken: 0,
 			refused: item.kind === "positions" ? item.rows.length : 0,
 		};
@@ -79,9 +91,13 @@ const sendOutbox = async (sender: Sender, onStopOrder: () => Promise<void>): Pro
 	const outbox = outboxOf(sender.memberId);
 	for (let next = await outbox.first(); next; next = await outbox.first()) {
 		const sent = next;
-		const { shouldShare, ...counts } = await post(sent.item, sender);
-		const isStillHere = await changeShift(async (shift) => {
+		const { shouldShare, isRefused, ...counts } = await post(sent.item, sender);
+		const isStillHere = await changeShift(async (before) => {
 			await outbox.removeSent(sent);
+			const shift =
+				sent.item.kind === "report"
+					? afterReportAnswered(before, sent.item, isRefused ? "refused" : "sent")
+					: before;
 			return shouldShare
 				? afterReceipt(shift, counts)
 				: afterStopOrder(shift, sent.item.tripId, nowOf(shift));

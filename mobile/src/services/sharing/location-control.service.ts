@@ -1,5 +1,5 @@
 import { locationUse, type LocationUse } from "@bus-console/domain/sharing/location-use";
-import { isUsable, SWITCHED_OFF } from "@bus-console/domain/sharing/status";
+import { isUsable } from "@bus-console/domain/sharing/status";
 import { Mutex } from "async-mutex";
 
 import { asFailure } from "../api-failure";
@@ -38,14 +38,14 @@ const steer = async (isRestart: boolean): Promise<void> => {
 	const isOn = await locationSource.isSwitchedOn();
 	if (isOn && (isRestart || startedFor !== use)) await locationSource.start(use);
 	startedFor = isOn ? use : undefined;
-	publish({ locationProblem: isOn ? null : SWITCHED_OFF });
+	publish({ locationProblem: isOn ? null : { reason: "switched_off" } });
 };
 
 /** Expo puts the system's own reason after the name of the call that failed. */
 const reportRefusal = (error: unknown): void => {
-	const reason = asFailure(error).message.split("Caused by:").at(-1)?.trim();
+	const cause = asFailure(error).message.split("Caused by:").at(-1)?.trim();
 	startedFor = undefined;
-	publish({ locationProblem: `The phone would not start its location service. ${reason}` });
+	publish({ locationProblem: { reason: "not_started", cause } });
 };
 
 /** Safe from the background, where Android refuses to start the service. */

@@ -8,6 +8,7 @@ import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { PermissionsAndroid, Platform } from "react-native";
 
+import { restoreLanguage, t } from "../language.service";
 import { type LocationSource, readingOf } from "./location-source";
 
 const LOCATION_TASK = "share-trip-location";
@@ -24,11 +25,6 @@ const SHARING: Location.LocationTaskOptions = {
 	pausesUpdatesAutomatically: false,
 	activityType: Location.ActivityType.AutomotiveNavigation,
 	showsBackgroundLocationIndicator: true,
-	foregroundService: {
-		notificationTitle: "Sharing the bus's location",
-		notificationBody: "Your office can see the bus until you end the trip.",
-		killServiceOnDestroy: false,
-	},
 };
 
 const WAKING: Location.LocationTaskOptions = {
@@ -37,11 +33,6 @@ const WAKING: Location.LocationTaskOptions = {
 	accuracy: Location.Accuracy.Balanced,
 	timeInterval: MINUTE,
 	deferredUpdatesInterval: MINUTE / 2,
-	foregroundService: {
-		notificationTitle: "Waiting for a signal to send your trip",
-		notificationBody: "The trip has ended, and your location is no longer recorded.",
-		killServiceOnDestroy: false,
-	},
 };
 
 const UPDATES: Record<LocationUse, Location.LocationTaskOptions> = { share: SHARING, wake: WAKING };
@@ -97,7 +88,17 @@ export const locationSource: LocationSource = {
 	isSwitchedOn: () => Location.hasServicesEnabledAsync(),
 
 	// A task that is running takes the new options in place.
-	start: (use) => Location.startLocationUpdatesAsync(LOCATION_TASK, UPDATES[use]),
+	start: async (use) => {
+		await restoreLanguage();
+		await Location.startLocationUpdatesAsync(LOCATION_TASK, {
+			...UPDATES[use],
+			foregroundService: {
+				notificationTitle: t(`service.${use}.title`),
+				notificationBody: t(`service.${use}.body`),
+				killServiceOnDestroy: false,
+			},
+		});
+	},
 
 	// From the background, options that name a service are refused. Leaving it out does not stop one that is running.
 	retune: (use) => {

@@ -1,5 +1,5 @@
 import { DAY, type Instant } from "@bus-console/domain/calendar";
-import type { StartOrEnd } from "@bus-console/domain/sharing/shift";
+import type { ProblemReport, StartOrEnd } from "@bus-console/domain/sharing/shift";
 import type { Fix } from "@bus-console/domain/tracking/fix";
 
 import { durableStorage } from "./durable-storage.service";
@@ -13,7 +13,7 @@ const NUMBER_LENGTH = 9;
 type Row = [at: Instant, lat: number, lng: number, speedKmh: number | null];
 
 /** One key of storage, and one call of the API. */
-export type OutboxItem = StartOrEnd | { kind: "positions"; tripId: string; rows: Row[] };
+export type OutboxItem = StartOrEnd | ProblemReport | { kind: "positions"; tripId: string; rows: Row[] };
 
 export interface Stored {
 	key: string;
@@ -37,13 +37,13 @@ export interface Outbox {
 	all(): Promise<OutboxItem[]>;
 	startsAndEnds(): Promise<StartOrEnd[]>;
 	first(): Promise<Stored | undefined>;
-	addStartOrEnd(action: StartOrEnd): Promise<void>;
+	add(action: StartOrEnd | ProblemReport): Promise<void>;
 	addFixes(tripId: string, fixes: Fix[]): Promise<void>;
 	/** Takes out what was sent, and leaves whatever has joined its item since. */
 	removeSent(sent: Stored): Promise<void>;
 }
 
-/** One driver's Starts, Ends and positions, oldest first. Storage is the only copy, so a restart loses nothing. */
+/** One driver's Starts, Ends, reports and positions, oldest first. Storage is the only copy, so a restart loses nothing. */
 export const outboxOf = (memberId: string): Outbox => {
 	const prefix = `${PREFIX}${memberId}:`;
 	const keys = (): Promise<string[]> => durableStorage.keys(prefix);
@@ -56,9 +56,10 @@ export const outboxOf = (memberId: string): Outbox => {
 
 	return {
 		all,
-		startsAndEnds: async () => (await all()).filter((item) => item.kind !== "positions"),
+		startsAndEnds: async () =>
+			(await all()).filter((item) => item.kind !== "positions" && item.kind !== "report"),
 		first: async () => readAt((await keys())[0]),
-		addStartOrEnd: append,
+		add: append,
 
 		addFixes: async (tripId, fixes) => {
 			const rows = fixes.map(toRow);

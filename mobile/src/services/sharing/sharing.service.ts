@@ -1,4 +1,5 @@
 import { SECOND } from "@bus-console/domain/calendar";
+import type { ReportKind } from "@bus-console/domain/contract/driver-reports";
 import { onServerClock } from "@bus-console/domain/sharing/clock";
 import { afterReadings } from "@bus-console/domain/sharing/following";
 import { MOVING_INTERVAL, type Reading } from "@bus-console/domain/sharing/readings";
@@ -95,13 +96,25 @@ export const startOrEnd = async (kind: StartOrEnd["kind"], tripId: string): Prom
 	latestReading = undefined;
 	await changeShift(async (shift, outbox) => {
 		const action = { kind, tripId, at: nowOf(shift) };
-		await outbox.addStartOrEnd(action);
+		await outbox.add(action);
 		return afterStartOrEnd(shift, action);
 	});
 	wantsTrips = true;
 	void deliver();
 	await steerLocation({ isRestart: true });
 };
+
+export const reportProblem = async (problem: ReportKind, tripId: string): Promise<void> => {
+	await changeShift(async (shift, outbox) => {
+		const report = { kind: "report", problem, tripId, at: nowOf(shift) } as const;
+		await outbox.add(report);
+		return { ...shift, report: { ...report, fate: "waiting" } };
+	});
+	void deliver();
+};
+
+export const dismissReport = (): Promise<boolean> =>
+	changeShift(async (shift) => ({ ...shift, report: undefined }));
 
 /** For the Driver screen, while it is in view and may use the location. */
 export const shareDueTrip = async (): Promise<void> => {

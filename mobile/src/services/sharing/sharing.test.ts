@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { driverProgress } from "@bus-console/domain/sharing/driver-progress";
 import { sharingStatus } from "@bus-console/domain/sharing/status";
@@ -151,6 +152,35 @@ describe("the queue", () => {
 		expect(await duty.readTrip()).toMatchObject({ state: "completed", startedAt, endedAt });
 		expect(await trailTimes()).toEqual(sentTimes());
 		expect([outboxItems(), status().kind]).toEqual([[], "idle"]);
+	});
+
+	test("a report made offline is sent by the background task after a kill, and is raised once though its reply is lost", async () => {
+		await setOut();
+		phone.isOnline = false;
+		await app.reportProblem("accident", duty.trip.id);
+		await app.deliver();
+		launch();
+		phone.isOnline = true;
+		phone.intercept = async ({ url }, send) => {
+			const reply = await send();
+			if (url.endsWith("/problems")) throw new Error("Network Error");
+			return reply;
+		};
+		await bus.drive(1);
+		expect(app.sharingState().shift.report.fate).toBe("waiting");
+		phone.intercept = null;
+		await bus.drive(1);
+		expect([app.sharingState().shift.report.fate, outboxItems()]).toEqual(["sent", []]);
+		const { items } = await duty.admin.call(noticeEndpoints.list);
+		expect(items.filter(({ kind }) => kind === "driver_report")).toHaveLength(1);
+	});
+
+	test("a report on a trip that is no longer the driver's is never shown as sent", async () => {
+		await setOut();
+		await duty.admin.call(tripEndpoints.update, { id: duty.trip.id, body: { driverMemberId: null } });
+		await app.reportProblem("breakdown", duty.trip.id);
+		await app.deliver();
+		expect([app.sharingState().shift.report.fate, outboxItems()]).toEqual(["refused", []]);
 	});
 
 	test("after an End with no signal, a closed app is woken to send, and records nothing", async () => {
@@ -487,7 +517,7 @@ describe("stopping by itself", () => {
 		bus.setClock(Date.parse(duty.trip.arriveAt) + 6 * HOUR - 40 * SECOND);
 		await bus.drive(2);
 		expect([phone.updates, waiting()]).toEqual([null, 1]);
-		expect(status()).toMatchObject({ kind: "not_sharing", reason: expect.stringContaining("6 hours") });
+		expect(status()).toMatchObject({ kind: "not_sharing", reason: "overdue" });
 	});
 
 	test("when the system reports that access was taken away", async () => {
@@ -506,7 +536,7 @@ test("a trip that the office starts is shared, once location is switched on", as
 	phone.isLocationOn = false;
 	launch();
 	await open();
-	expect(status()).toMatchObject({ kind: "not_sharing", reason: expect.stringContaining("switched off") });
+	expect(status()).toMatchObject({ kind: "not_sharing", reason: "switched_off" });
 	phone.isLocationOn = true;
 	await open();
 	expect(phone.updates).not.toBeNull();

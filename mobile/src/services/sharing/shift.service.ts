@@ -35,6 +35,7 @@ const show = async (shift: Shift): Promise<void> => {
 	const waiting: SharingState["waiting"] = { positions: 0, startsAndEnds: [] };
 	for (const item of await outboxOf(shift.memberId).all()) {
 		if (item.kind === "positions") waiting.positions += item.rows.length;
+		else if (item.kind === "report") waiting.hasReport = true;
 		else waiting.startsAndEnds.push(item.kind);
 	}
 	publish({ shift, waiting, isStorageFull: durableStorage.isFull() });

@@ -2,7 +2,7 @@ import { inArray, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
 import type { ChannelActor } from "../../platform/access/actors";
-import { NO_MARKETPLACE } from "../tables/channel-keys";
+import { NO_MARKETPLACE } from "../tables/keys";
 
 export type Marketplace = Pick<ChannelActor, "operatorId" | "marketplace" | "reachesUnownedRows">;
 

@@ -9,6 +9,9 @@ import { type MemberRow, members } from "../tables/members";
 /** `memberLabel` in SQL, for joins. */
 export const memberName = sql<string | null>`coalesce(nullif(${members.name}, ''), ${members.email})`;
 
+/** Of an admin or a staff member, who always has one. */
+export const officeEmail = sql<string>`${members.email}`;
+
 /** Written out, so that it can go in a prepared statement. */
 export const mayDrive = sql`members.role = 'driver' and members.status <> 'removed'`;
 
@@ -19,8 +22,9 @@ export const memberView = (row: MemberRow): Member => ({
 	...recordView(row),
 	operatorId: row.operatorId,
 	userId: row.userId,
-	email: row.email,
+	email: row.email ?? "",
 	name: row.name,
+	phone: row.phone,
 	role: row.role,
 	canSell: row.canSell,
 	status: row.status,

@@ -10,9 +10,11 @@ import { keyset } from "../../platform/database/keyset";
 import { conflict, found } from "../../platform/errors";
 import { bookings } from "../tables/bookings";
 import type { BusRow } from "../tables/buses";
+import { members } from "../tables/members";
 import { type PlanRow, routePlans } from "../tables/routes";
 import type { TripBus } from "../tables/trip-log";
 import { isOpenTrip, type TripRow, trips } from "../tables/trips";
+import { mayDrive } from "./members";
 import { selectTrips, tripView } from "./trip-view";
 
 export const idsOf = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
@@ -44,10 +46,11 @@ export const readTickets = (db: Db, tripId: string): Promise<SoldPair[]> =>
 
 export const readTripDetail = async (db: Db, id: string, role: Role): Promise<TripDetail> => {
 	const named = found(await selectTrips(db, eq(trips.id, id)));
-	const { stops } = only(
+	const { stops, driverPhone } = only(
 		await db
-			.select({ stops: routePlans.stops })
+			.select({ stops: routePlans.stops, driverPhone: members.phone })
 			.from(trips)
+			.leftJoin(members, and(eq(members.id, trips.driverMemberId), mayDrive))
 			.innerJoin(routePlans, eq(routePlans.id, trips.planId))
 			.where(eq(trips.id, id)),
 	);
@@ -56,6 +59,7 @@ export const readTripDetail = async (db: Db, id: string, role: Role): Promise<Tr
 		tickets.reduce((sum, ticket) => sum + (ticket[end] === stopId ? ticket.seats : 0), 0);
 	return {
 		...tripView(named, role),
+		driverPhone: driverPhone || undefined,
 		stops: stops.map((stop) => ({
 			...stop,
 			seatsBoarding: seatsAt("fromStopId", stop.id),

@@ -15,7 +15,7 @@ import {
 
 import { changeColumn } from "../../platform/database/change-column";
 import { instant, paise } from "../../platform/database/columns";
-import { marketplaceColumn } from "./channel-keys";
+import { marketplaceColumn } from "./keys";
 import { operatorId, tenantColumns } from "./operators";
 import { trips } from "./trips";
 

@@ -1,4 +1,5 @@
 import { BUS_TYPES } from "@bus-console/domain/contract/buses";
+import { sql } from "drizzle-orm";
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { tenantColumns } from "./operators";
@@ -15,10 +16,13 @@ export const buses = pgTable(
 		amenities: text().array().notNull().default([]),
 		description: text().notNull().default(""),
 		photoIds: uuid().array().notNull().default([]),
+		trackerId: text(),
 		active: boolean().notNull().default(true),
+		inWorkshop: boolean().notNull().default(false),
 	},
 	(table) => [
 		uniqueIndex().on(table.operatorId, table.regNo),
+		uniqueIndex("buses_by_tracker").on(table.operatorId, sql`lower(${table.trackerId})`),
 		index().on(table.operatorId, table.name, table.id),
 	],
 );

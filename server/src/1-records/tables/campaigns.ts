@@ -12,7 +12,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { instant, paise } from "../../platform/database/columns";
-import { marketplaceColumn } from "./channel-keys";
+import { marketplaceColumn } from "./keys";
 import { operatorId, tenantColumns } from "./operators";
 
 export const campaigns = pgTable(

@@ -12,11 +12,15 @@ export const members = pgTable(
 	{
 		...tenantColumns(),
 		userId: uuid().references(() => users.id, { onDelete: "set null" }),
-		email: text().notNull(),
+		/** Null only for a driver who joins by code, and who then has a name. */
+		email: text(),
 		name: text().notNull().default(""),
+		phone: text().notNull().default(""),
 		role: text({ enum: ROLES }).notNull(),
 		status: text({ enum: MEMBER_STATUSES }).notNull(),
 		invitationExpiresAt: instant(),
+		joinCodeHash: text(),
+		joinCodeExpiresAt: instant(),
 		/** Counts only for staff. */
 		canSell: boolean().notNull().default(false),
 		justJoined: boolean().notNull().default(false),
@@ -27,6 +31,7 @@ export const members = pgTable(
 			.on(table.userId)
 			.where(sql`status = 'active'`),
 		index().on(table.email),
+		uniqueIndex().on(table.joinCodeHash),
 	],
 );
 export type MemberRow = typeof members.$inferSelect;

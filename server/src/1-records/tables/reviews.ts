@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { changeColumn } from "../../platform/database/change-column";
-import { marketplaceColumn } from "./channel-keys";
+import { marketplaceColumn } from "./keys";
 import { operatorId, tenantColumns } from "./operators";
 import { trips } from "./trips";
 

@@ -4,7 +4,8 @@ import { instant, newId } from "../../platform/database/columns";
 
 export const users = pgTable("users", {
 	id: uuid().primaryKey().$defaultFn(newId),
-	email: text().notNull().unique(),
+	/** Null for a driver who joined by code. That account ends with its membership. */
+	email: text().unique(),
 	createdAt: instant().notNull(),
 });
 

@@ -27,6 +27,7 @@ export const hasLooseTrail = sql`tracks.trail = 'loose'`;
 export const hasPackedTrail = sql`tracks.trail = 'packed'`;
 export const hasNoLog = sql`not tracks.has_log`;
 export const isOpenAlert = sql`trip_alerts.until is null`;
+export const isOpenReport = sql`trip_alerts.problem = 'driver_report' and ${isOpenAlert}`;
 
 /** A track without the parts that grow with its trip. */
 export type TrackState = Omit<Track, "progress" | "log"> & {
@@ -93,6 +94,7 @@ export const positions = pgTable(
 		lat: doublePrecision().notNull(),
 		lng: doublePrecision().notNull(),
 		speedKmh: doublePrecision(),
+		fromBox: boolean().notNull().default(false),
 		/** Kept out of the trail. A later or missing fix may still prove it right. */
 		isJump: boolean().notNull(),
 		checkpoint: json().$type<Track>(),

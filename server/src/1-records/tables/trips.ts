@@ -67,6 +67,8 @@ export const trips = pgTable(
 		startedAutomatically: boolean().notNull().default(false),
 		startedByOffice: boolean().notNull().default(false),
 		endedAutomatically: boolean().notNull().default(false),
+		/** It ended by itself and the office reopened it, so its arrival does not end it again. */
+		endsOnlyByHand: boolean().notNull().default(false),
 		untracked: boolean().notNull().default(false),
 		switches: jsonb().$type<Switches>().notNull().default({}),
 		pausedOfferIds: jsonb().$type<string[]>().notNull().default([]),

@@ -5,7 +5,7 @@ import type { PersonActor } from "../../platform/access/actors";
 import type { AccessRules } from "../../platform/access/guard";
 import { batched } from "../../platform/batch";
 import type { Services } from "../../platform/runtime/services";
-import { CHANNEL_KEY_PREFIX, hashSecret } from "../../platform/secrets";
+import { hashSecret } from "../../platform/secrets";
 import { members } from "../../1-records/tables/members";
 import { sessions, users } from "../../1-records/tables/sign-ins";
 import { keyIdentifierOf } from "./identify-key";
@@ -47,11 +47,11 @@ export const identifierOf = (services: Services): AccessRules["identify"] => {
 		return hashes.map((hash) => people.get(hash));
 	});
 
-	const findMarketplace = keyIdentifierOf(services);
+	const findKeyHolder = keyIdentifierOf(services);
 
 	return async (authorization) => {
 		const secret = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
 		if (!secret) return undefined;
-		return secret.startsWith(CHANNEL_KEY_PREFIX) ? findMarketplace(secret) : findPerson(hashSecret(secret));
+		return findKeyHolder(secret) ?? findPerson(hashSecret(secret));
 	};
 };

@@ -13,6 +13,7 @@ import { readOperator } from "../../1-records/queries/operators";
 import { sessions, signInCodes } from "../../1-records/tables/sign-ins";
 import { activeMembership, openInvitations } from "../members/membership";
 import { issueCode, spendCode, withdrawCode } from "./codes";
+import { issueJoinCode, joinByCode } from "./join-codes";
 import { isRepeatedSignIn, noteSignIn, signInKeyOf } from "./repeated-sign-in";
 import { extendSession, signIn } from "./sessions";
 
@@ -69,7 +70,7 @@ const account = route(authEndpoints.account, async ({ db, actor, now }) => {
 	const operator = member && (await readOperator(db, member));
 	return {
 		userId: actor.userId,
-		email: actor.email,
+		email: actor.email ?? "",
 		member: member ? memberView(member) : null,
 		company: operator
 			? {
@@ -80,7 +81,7 @@ const account = route(authEndpoints.account, async ({ db, actor, now }) => {
 				}
 			: null,
 		justJoined: member?.justJoined ?? false,
-		invitations: await openInvitations(db, actor.email, now),
+		invitations: actor.email ? await openInvitations(db, actor.email, now) : [],
 	};
 });
 
@@ -98,6 +99,6 @@ const forgetExpiredSignIns: Job = {
 };
 
 export const authModule: Module = {
-	routes: [requestCode, verify, signOut, account],
+	routes: [requestCode, verify, issueJoinCode, joinByCode, signOut, account],
 	jobs: [forgetExpiredSignIns],
 };

@@ -18,6 +18,12 @@ export const extendSession = async (db: Db, tokenHash: string, now: Instant): Pr
 		.where(and(eq(sessions.tokenHash, tokenHash), lt(sessions.expiresAt, now + SESSION_LIFE - DAY)));
 };
 
+export const openSession = async (db: Db, userId: string, now: Instant): Promise<string> => {
+	const token = newSecret(SESSION_PREFIX);
+	await db.insert(sessions).values({ tokenHash: hashSecret(token), userId, expiresAt: now + SESSION_LIFE });
+	return token;
+};
+
 /** Signs in the owner of a proven address. A single open invitation is accepted on the way. */
 export const signIn = async (
 	db: Db,
@@ -31,10 +37,7 @@ export const signIn = async (
 			.onConflictDoUpdate({ target: users.email, set: { email } })
 			.returning(),
 	);
-	const token = newSecret(SESSION_PREFIX);
-	await db
-		.insert(sessions)
-		.values({ tokenHash: hashSecret(token), userId: user.id, expiresAt: now + SESSION_LIFE });
+	const token = await openSession(db, user.id, now);
 
 	await lockUser(db, user.id);
 	let member = await activeMembership(db, user.id);

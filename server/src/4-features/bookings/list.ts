@@ -1,5 +1,5 @@
 import { bookingEndpoints, type BookingFilter } from "@bus-console/domain/contract/bookings";
-import { marketplaceOf } from "@bus-console/domain/contract/channel-keys";
+import { marketplaceOf } from "@bus-console/domain/contract/keys";
 import { keysWanted } from "@bus-console/domain/passengers/search";
 import { ticketNoOf } from "@bus-console/domain/passengers/ticket";
 import type { PgColumn } from "drizzle-orm/pg-core";
@@ -12,7 +12,7 @@ import { bookingView, type NamedBooking, selectBookings } from "../../1-records/
 import { memberName } from "../../1-records/queries/members";
 import { departsIn } from "../../1-records/queries/trip-sums";
 import { bookings } from "../../1-records/tables/bookings";
-import { channelKeys } from "../../1-records/tables/channel-keys";
+import { channelKeys } from "../../1-records/tables/keys";
 import { members } from "../../1-records/tables/members";
 import { passengers } from "../../1-records/tables/passengers";
 import { trips } from "../../1-records/tables/trips";

@@ -1,7 +1,7 @@
 import { type Bus, busEndpoints } from "@bus-console/domain/contract/buses";
 import { type Removal, removalEndpoints } from "@bus-console/domain/contract/removals";
 import { compactCode } from "@bus-console/domain/identifiers";
-import { and, eq, ilike, or } from "drizzle-orm";
+import { and, eq, ilike, or, sql } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { containing, type Db, only } from "../../platform/database/database";
@@ -42,6 +42,25 @@ const refuseDuplicate = async (db: Db, actor: MemberActor, regNo: string): Promi
 	});
 };
 
+/** The field to store. A box is on one bus, and an archived bus gives its own up. */
+const claimTracker = async (
+	db: Db,
+	actor: MemberActor,
+	{ id, trackerId }: { id?: string; trackerId?: string | null },
+): Promise<Partial<Pick<BusRow, "trackerId">>> => {
+	if (!trackerId) return trackerId === undefined ? {} : { trackerId: null };
+	const hasIt = and(ownedBy(buses, actor), sql`lower(${buses.trackerId}) = lower(${trackerId})`);
+	const [holder] = await db.select().from(buses).where(hasIt);
+	if (holder && holder.id !== id) {
+		if (holder.active)
+			throw invalid({
+				trackerId: `This box is on ${holder.name}, ${holder.regNo}. Take it off that bus first`,
+			});
+		await db.update(buses).set({ trackerId: null }).where(hasIt);
+	}
+	return { trackerId };
+};
+
 const list = route(busEndpoints.list, async ({ db, actor, query }) => {
 	const matches = query.q
 		? or(
@@ -62,11 +81,12 @@ const create = route(busEndpoints.create, async ({ db, actor, body, now }) => {
 	await lockOperator(db, actor);
 	await refuseDuplicate(db, actor, body.regNo);
 	await requireOwnPhotos(db, actor, body.photoIds ?? [], "photoIds");
+	const tracker = await claimTracker(db, actor, body);
 	return busView(
 		only(
 			await db
 				.insert(buses)
-				.values({ ...body, operatorId: actor.operatorId, ...created(now) })
+				.values({ ...body, ...tracker, operatorId: actor.operatorId, ...created(now) })
 				.returning(),
 		),
 	);
@@ -93,10 +113,11 @@ const update = route(busEndpoints.update, async ({ db, actor, params, body, now 
 			);
 		return toEach({ set })(scheduled);
 	});
+	const tracker = await claimTracker(db, actor, { id: before.id, ...changes });
 	const bus = only(
 		await db
 			.update(buses)
-			.set({ ...changes, ...edited(buses, now) })
+			.set({ ...changes, ...tracker, ...edited(buses, now) })
 			.where(eq(buses.id, before.id))
 			.returning(),
 	);

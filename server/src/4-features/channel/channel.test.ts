@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { trackingEndpoints } from "@bus-console/domain/contract/tracking";

@@ -4,7 +4,7 @@ import { MINUTE, toIso } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { campaignEndpoints } from "@bus-console/domain/contract/campaigns";
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { reviewEndpoints } from "@bus-console/domain/contract/reviews";

@@ -5,7 +5,7 @@ import { and, eq, gt, inArray, isNotNull, notInArray, type SQL } from "drizzle-o
 import type { Db } from "../../platform/database/database";
 import { lockOperator, ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { readOperator } from "../../1-records/queries/operators";
-import { channelKeys, isLiveKey } from "../../1-records/tables/channel-keys";
+import { isLiveKey, KEY_TABLES } from "../../1-records/tables/keys";
 import { members } from "../../1-records/tables/members";
 import { type OperatorRow, operators } from "../../1-records/tables/operators";
 import { sessions } from "../../1-records/tables/sign-ins";
@@ -46,10 +46,11 @@ export const closeCompany = async (
 		.set({ expiresAt: now })
 		.where(and(inArray(sessions.userId, people), gt(sessions.expiresAt, now)));
 	await db.update(members).set({ status: "removed" }).where(ownedBy(members, tenant));
-	await db
-		.update(channelKeys)
-		.set({ revokedAt: now })
-		.where(and(ownedBy(channelKeys, tenant), isLiveKey));
+	for (const keys of KEY_TABLES)
+		await db
+			.update(keys)
+			.set({ revokedAt: now })
+			.where(and(ownedBy(keys, tenant), isLiveKey(keys)));
 	await db.update(operators).set({ closedAt: now }).where(eq(operators.id, operator.id));
 	return operator;
 };
@@ -68,9 +69,10 @@ export const reopenCompany = async (db: Db, tenant: Tenant, now: Instant): Promi
 		.update(members)
 		.set({ status: "invited" })
 		.where(and(ownedBy(members, tenant), isNotNull(members.invitationExpiresAt)));
-	await db
-		.update(channelKeys)
-		.set({ revokedAt: null })
-		.where(and(ownedBy(channelKeys, tenant), eq(channelKeys.revokedAt, operator.closedAt)));
+	for (const keys of KEY_TABLES)
+		await db
+			.update(keys)
+			.set({ revokedAt: null })
+			.where(and(ownedBy(keys, tenant), eq(keys.revokedAt, operator.closedAt)));
 	await db.update(operators).set({ closedAt: null }).where(eq(operators.id, operator.id));
 };

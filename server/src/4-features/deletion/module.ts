@@ -84,7 +84,7 @@ const withdraw = route(deletionEndpoints.withdraw, async ({ db, actor, now, serv
 });
 
 const eraseAccount = route(deletionEndpoints.eraseAccount, ({ db, actor, now }) =>
-	erasePerson(db, actor.email, now),
+	erasePerson(db, actor, now),
 );
 
 export const deletionModule: Module = {

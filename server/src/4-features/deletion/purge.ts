@@ -54,12 +54,12 @@ const purge = async (services: Services, operator: OperatorRow): Promise<void> =
 	}
 	await database.transaction(async (db) => {
 		const people = await db
-			.select({ email: members.email })
+			.select({ userId: members.userId })
 			.from(members)
 			.where(isShutOut(db, { operatorId: operator.id }));
 		await deleteAccounts(
 			db,
-			people.map(({ email }) => email),
+			people.flatMap(({ userId }) => userId ?? []),
 		);
 	});
 	const tenantTables = (await tablesInOrder(database.db)).filter(

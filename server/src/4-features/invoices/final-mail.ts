@@ -5,6 +5,7 @@ import { and, desc, eq, isNotNull, or } from "drizzle-orm";
 import { ownedBy } from "../../platform/database/tenancy";
 import type { Services } from "../../platform/runtime/services";
 import { invoiceView } from "../../1-records/queries/invoices";
+import { officeEmail } from "../../1-records/queries/members";
 import { invoices } from "../../1-records/tables/invoices";
 import { members } from "../../1-records/tables/members";
 import type { OperatorRow } from "../../1-records/tables/operators";
@@ -29,7 +30,7 @@ export const mailFinalInvoice = async (
 		.where(and(ownedBy(invoices, tenant), or(eq(invoices.isFinal, true), eq(invoices.status, "open"))))
 		.orderBy(desc(invoices.period));
 	const admins = await db
-		.select()
+		.select({ id: members.id, email: officeEmail })
 		.from(members)
 		.where(and(ownedBy(members, tenant), eq(members.role, "admin"), isNotNull(members.userId)));
 	const text = [

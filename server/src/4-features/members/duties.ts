@@ -6,7 +6,7 @@ import { and, desc, eq, ne, type SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import { ownedBy } from "../../platform/database/tenancy";
 import { buses } from "../../1-records/tables/buses";
-import { channelKeys, isLiveKey } from "../../1-records/tables/channel-keys";
+import { channelKeys, isLiveKey, type KeyTable, trackerKeys } from "../../1-records/tables/keys";
 import { type MemberRow, members } from "../../1-records/tables/members";
 import { routePlans, routes } from "../../1-records/tables/routes";
 import { isOpenTrip, isRunningTrip, trips } from "../../1-records/tables/trips";
@@ -25,8 +25,8 @@ export const isAloneInEmptyCompany = async (db: Db, member: MemberRow): Promise<
 	(await db.$count(buses, ownedBy(buses, member))) === 0 &&
 	(await db.$count(routes, ownedBy(routes, member))) === 0;
 
-export const isLiveKeyOf = (member: MemberRow): SQL | undefined =>
-	and(ownedBy(channelKeys, member), eq(channelKeys.madeByMemberId, member.id), isLiveKey);
+export const isLiveKeyOf = (keys: KeyTable, member: MemberRow): SQL | undefined =>
+	and(ownedBy(keys, member), eq(keys.madeByMemberId, member.id), isLiveKey(keys));
 
 export const readTripsOf = async (
 	db: Db,
@@ -52,10 +52,13 @@ export const readTripsOf = async (
 };
 
 export const readDuties = async (db: Db, member: MemberRow): Promise<Duties> => {
-	const keys = await db.select().from(channelKeys).where(isLiveKeyOf(member)).orderBy(channelKeys.id);
+	const keysIn = async (table: KeyTable, kind: "channel" | "tracker"): Promise<Duties["keys"]> => {
+		const keys = await db.select().from(table).where(isLiveKeyOf(table, member)).orderBy(table.id);
+		return keys.map(({ id, name, lastUsedAt }) => ({ id, kind, name, lastUsedAt: toIsoOrNull(lastUsedAt) }));
+	};
 	return {
 		...(await readTripsOf(db, member)),
-		keys: keys.map(({ id, name, lastUsedAt }) => ({ id, name, lastUsedAt: toIsoOrNull(lastUsedAt) })),
+		keys: [...(await keysIn(channelKeys, "channel")), ...(await keysIn(trackerKeys, "tracker"))],
 		isLastAdmin: await isLastAdmin(db, member),
 		isAlone: await isAloneInEmptyCompany(db, member),
 	};

@@ -1,7 +1,7 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import type { Account } from "@bus-console/domain/contract/auth";
 import { LAST_ADMIN_MESSAGE } from "@bus-console/domain/members";
-import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
+import { and, eq, gt, isNull, type SQL, sql } from "drizzle-orm";
 
 import { newId } from "../../platform/database/columns";
 import { type Db, lockNamed } from "../../platform/database/database";
@@ -11,6 +11,7 @@ import { raiseNotices } from "../../1-records/queries/notices";
 import { isScheduledTrip } from "../../1-records/queries/trips";
 import { type MemberRow, members } from "../../1-records/tables/members";
 import { operators } from "../../1-records/tables/operators";
+import { users } from "../../1-records/tables/sign-ins";
 import { trips } from "../../1-records/tables/trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
 import { isAloneInEmptyCompany, isLastAdmin, readTripsOf } from "./duties";
@@ -31,8 +32,10 @@ export const requireNoCompany = async (db: Db, userId: string): Promise<void> =>
 		throw conflict("already_in_company", "You are already in a company. Leave it first.");
 };
 
-export const isOpenInvitation = (email: string, now: Instant): SQL | undefined =>
-	and(eq(members.email, email), eq(members.status, "invited"), gt(members.invitationExpiresAt, now));
+export const isOpenInvitation = (email: string | null, now: Instant): SQL | undefined =>
+	email === null
+		? sql`false`
+		: and(eq(members.email, email), eq(members.status, "invited"), gt(members.invitationExpiresAt, now));
 
 export const openInvitations = (db: Db, email: string, now: Instant): Promise<Account["invitations"]> =>
 	db
@@ -45,7 +48,7 @@ export const openInvitations = (db: Db, email: string, now: Instant): Promise<Ac
 
 export const joinByInvitation = async (
 	db: Db,
-	{ userId, email }: { userId: string; email: string },
+	{ userId, email }: { userId: string; email: string | null },
 	invitationId: string,
 	now: Instant,
 ): Promise<MemberRow> => {
@@ -106,6 +109,8 @@ export const markRemoved = async (db: Db, member: MemberRow, now: Instant): Prom
 			...edited(members, now),
 		})
 		.where(eq(members.id, member.id));
+	// Without an email, nothing leads to the account any more.
+	if (member.email === null && member.userId) await db.delete(users).where(eq(users.id, member.userId));
 };
 
 /** The operator must be locked. */

@@ -1,24 +1,25 @@
 import { toIso } from "@bus-console/domain/calendar";
+import { joinCodeEndpoints } from "@bus-console/domain/contract/join-codes";
 import { memberEndpoints, memberLabel } from "@bus-console/domain/contract/members";
 import type { PageQuery } from "@bus-console/domain/contract/paging";
-import { and, eq, ne, type SQL } from "drizzle-orm";
+import { and, eq, ne, type SQL, sql } from "drizzle-orm";
 
 import type { MemberActor } from "../../platform/access/actors";
 import { type Db, only } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { edited, refuseStaleEdit } from "../../platform/database/records";
 import { lockOperator, ownedBy, type Tenant } from "../../platform/database/tenancy";
-import { found } from "../../platform/errors";
+import { found, invalid } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { memberView } from "../../1-records/queries/members";
 import { readOperator } from "../../1-records/queries/operators";
-import { channelKeys } from "../../1-records/tables/channel-keys";
+import { KEY_TABLES } from "../../1-records/tables/keys";
 import { type MemberRow, members } from "../../1-records/tables/members";
 import { sessions } from "../../1-records/tables/sign-ins";
 import { isLiveKeyOf, readDuties } from "./duties";
 import { mailInvitation } from "./invitation-mail";
-import { invite } from "./invitations";
+import { addDriverWithoutEmail, invite } from "./invitations";
 import {
 	endMembership,
 	isOpenInvitation,
@@ -29,8 +30,8 @@ import {
 } from "./membership";
 
 const byEmail = keyset<MemberRow>({
-	by: [members.email],
-	keyOf: (row) => [row.email],
+	by: [sql<string>`coalesce(${members.email}, ${members.name})`, members.id],
+	keyOf: (row) => [row.email ?? row.name, row.id],
 	updatedAt: members.updatedAt,
 });
 const isCurrent = ne(members.status, "removed");
@@ -68,7 +69,7 @@ const drivers = route(memberEndpoints.drivers, async ({ db, actor, query }) =>
 		query,
 		(row) => ({
 			id: row.id,
-			name: memberLabel(row),
+			name: memberLabel(memberView(row)),
 			status: row.status,
 			updatedAt: toIso(row.updatedAt),
 		}),
@@ -91,6 +92,10 @@ const create = route(
 	{ ownTransaction: true },
 );
 
+const addDriver = route(joinCodeEndpoints.addDriver, async ({ db, actor, body, now }) =>
+	memberView(await addDriverWithoutEmail(db, actor, body, now)),
+);
+
 const readMember = async (db: Db, id: string): Promise<MemberRow> =>
 	found(await db.select().from(members).where(eq(members.id, id)));
 
@@ -111,7 +116,10 @@ const update = route(
 	async ({ db, actor, params, body: { updatedAt, ...changes }, now }) => {
 		const member = await lockMember(db, actor, params.id);
 		refuseStaleEdit(member, updatedAt);
+		if (member.email === null && changes.name === "")
+			throw invalid({ name: "A driver with no email needs a name" });
 		if (changes.role && changes.role !== member.role) {
+			if (member.email === null) throw invalid({ role: "Someone with no email can only be a driver" });
 			await refuseLosingLastAdmin(db, member);
 			await unassignDriver(db, member, now, actor.memberId);
 		}
@@ -130,11 +138,11 @@ const update = route(
 const remove = route(memberEndpoints.remove, async ({ db, actor, params, query, now }) => {
 	const member = await lockMember(db, actor, params.id);
 	await endMembership(db, member, now, actor.memberId);
-	if (query.revokeKeys)
+	for (const keys of query.revokeKeys ? KEY_TABLES : [])
 		await db
-			.update(channelKeys)
-			.set({ revokedAt: now, ...edited(channelKeys, now) })
-			.where(isLiveKeyOf(member));
+			.update(keys)
+			.set({ revokedAt: now, ...edited(keys, now) })
+			.where(isLiveKeyOf(keys, member));
 	if (member.userId) await db.delete(sessions).where(eq(sessions.userId, member.userId));
 });
 
@@ -161,5 +169,19 @@ const decline = route(memberEndpoints.decline, async ({ db, actor, body, now }) 
 });
 
 export const membersModule: Module = {
-	routes: [list, drivers, create, read, duties, ownDuties, update, remove, leave, acknowledge, join, decline],
+	routes: [
+		list,
+		drivers,
+		create,
+		addDriver,
+		read,
+		duties,
+		ownDuties,
+		update,
+		remove,
+		leave,
+		acknowledge,
+		join,
+		decline,
+	],
 };

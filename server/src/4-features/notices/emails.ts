@@ -10,6 +10,7 @@ import { prune } from "../../platform/database/prune";
 import type { Mail } from "../../platform/mail";
 import type { Job } from "../../platform/runtime/jobs";
 import type { Services } from "../../platform/runtime/services";
+import { officeEmail } from "../../1-records/queries/members";
 
 /** After this an alert is history, which Notices keeps. */
 const TRIED_FOR = DAY;
@@ -65,7 +66,7 @@ const dueEmails = (
 		.select({
 			id: noticeEmails.id,
 			createdAt: noticeEmails.createdAt,
-			to: members.email,
+			to: officeEmail,
 			subject: noticeEmails.subject,
 			text: noticeEmails.text,
 		})

@@ -10,7 +10,7 @@ import { tripAlerts } from "../../1-records/tables/tracking";
 import { type AlertRow, readAlerts } from "./stored-alerts";
 import type { WatchedTrip } from "./watch";
 
-const noticeOf = (
+export const noticeOf = (
 	{ tripId, operatorId, problem, key, since, text }: AlertRow,
 	watched: WatchedTrip,
 ): NewNotice => ({

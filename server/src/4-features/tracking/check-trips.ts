@@ -16,7 +16,9 @@ import { eachWatchedSlice, isWatched, watchTrips } from "./watch";
 
 const checkSlice = async (database: Database, which: SQL, now: Instant): Promise<void> => {
 	let watched = await watchTrips(database.db, which, now);
-	const due = watched.filter((row) => isOutdated(row) || automaticChange(row.trip, row.tracked.track, now));
+	const due = watched.filter(
+		(row) => isOutdated(row) || automaticChange(row.trip, row.tracked.course, row.tracked.track, now),
+	);
 	await eachInTurn(due, ({ trip }) => takeFixes(database, { tripId: trip.id, now }));
 	if (due.length > 0) watched = await watchTrips(database.db, which, now);
 	await updateAlerts(database, watched, now);

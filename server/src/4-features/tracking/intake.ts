@@ -9,6 +9,7 @@ import type { Database } from "../../platform/database/database";
 import { notFound, unavailable } from "../../platform/errors";
 import { trips } from "../../1-records/tables/trips";
 import { changeTrip } from "../../3-trip-changes/change-trips";
+import { readCourse } from "./courses";
 import { fixesOfDriver } from "./handovers";
 import { saveLearned } from "./learned";
 import { selectTracked, trackedReader, type TrackRow, trackOf, wasStartUndone } from "./queries";
@@ -32,12 +33,13 @@ const applyAutomaticChange = async (
 	track: Track,
 	now: Instant,
 ): Promise<Trip> => {
-	if (!automaticChange(trip, track, now)) return trip;
+	if (!automaticChange(trip, await readCourse(database.db, trip.planId), track, now)) return trip;
 	return database.transaction(async (db) => {
 		let latest = trip;
 		await changeTrip(db, trip.id, { now }, async (locked) => {
 			const [row] = await selectTracked(db).where(eq(trips.id, trip.id));
-			const set = row && !wasStartUndone(row) && automaticChange(locked, trackOf(row.stored), now);
+			const course = await readCourse(db, row?.stored?.planId ?? locked.planId);
+			const set = row && !wasStartUndone(row) && automaticChange(locked, course, trackOf(row.stored), now);
 			latest = { ...locked, ...set };
 			return set ? { set } : undefined;
 		});
@@ -49,13 +51,22 @@ const mayReport = ({ role, operatorId, memberId }: MemberActor, trip: Trip): boo
 	trip.operatorId === operatorId &&
 	(role !== "driver" || trip.driverMemberId === memberId || trip.earlierDriverIds.includes(memberId));
 
+interface Delivery {
+	tripId: string;
+	fixes?: Fix[];
+	now: Instant;
+	sender?: MemberActor;
+	/** For a box's fixes: from when its bus may be on its next trip. */
+	nextDueAt?: Instant;
+}
+
 /**
  * Stores a trip's fixes with their effect on its track and its state. With no fixes, it brings those up to date.
  * A sender who may not report for the trip gets 404. Not to be called inside a transaction.
  */
 export const takeFixes = (
 	database: Database,
-	{ tripId, fixes = [], now, sender }: { tripId: string; fixes?: Fix[]; now: Instant; sender?: MemberActor },
+	{ tripId, fixes = [], now, sender, nextDueAt }: Delivery,
 ): Promise<{ trip: Trip; outcome: Outcome }> =>
 	inTurn(tripId, async () => {
 		const { db } = database;
@@ -67,7 +78,7 @@ export const takeFixes = (
 			if (wasStartUndone(row)) await forgetAlerts(db, tripId);
 			const own =
 				sender?.role === "driver" ? await fixesOfDriver(db, row.trip, sender.memberId, fixes) : fixes;
-			const outcome = await runStages(db, row, own, now);
+			const outcome = await runStages(db, row, own, now, nextDueAt);
 			if (outcome.write && !(await trackSaver(db)(outcome.write))) continue;
 			return { trip: await applyAutomaticChange(database, row.trip, outcome.track, now), outcome };
 		}

@@ -1,34 +1,33 @@
-import { type Instant, toIso } from "@bus-console/domain/calendar";
+import { toIso } from "@bus-console/domain/calendar";
 import { MAX_DRAWN_POINTS, type StopReason, trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { drivingLogOf } from "@bus-console/domain/tracking/driving-log";
 import { toFix, toPosition } from "@bus-console/domain/tracking/fix";
 import { learnOffsets } from "@bus-console/domain/tracking/learned-offsets";
 import { NOTHING_LEARNED } from "@bus-console/domain/tracking/learning";
 import { byUrgency, isLocated, type LiveTrip } from "@bus-console/domain/tracking/live-list";
-import { eq } from "drizzle-orm";
 import { z } from "zod";
 
 import type { MemberActor } from "../../platform/access/actors";
-import type { Db } from "../../platform/database/database";
 import { decodeCursor, encodeCursor } from "../../platform/database/keyset";
 import { ownedBy } from "../../platform/database/tenancy";
-import { found } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { readRoute } from "../../1-records/queries/routes";
 import { trips } from "../../1-records/tables/trips";
 import { checkTrips } from "./check-trips";
 import { readCourse } from "./courses";
+import { takeDriverReport } from "./driver-reports";
 import { readHistory } from "./history";
 import { takeFixes } from "./intake";
 import { latestLearned, learnRoads } from "./learned";
 import { logOldTracks } from "./old-tracks";
+import { readProgress, watchTrip } from "./progress";
 import { discardedUpToOf, type TrackRow, wasStartUndone } from "./queries";
 import { tidyTrails } from "./retention";
 import { readAlerts } from "./stored-alerts";
 import { readFixes } from "./trails";
-import { learnedRoadView, liveView, progressView } from "./views";
-import { eachWatchedSlice, type WatchedTrip, watchTrips } from "./watch";
+import { learnedRoadView, liveView } from "./views";
+import { eachWatchedSlice, watchTrips } from "./watch";
 
 const stopReasonOf = (
 	trip: TrackRow["trip"],
@@ -50,17 +49,14 @@ const report = route(
 			now,
 			sender: actor,
 		});
-		const { accepted, repeated, isHeldBack } = outcome;
-		const stopReason = stopReasonOf(trip, actor, isHeldBack);
+		const [accepted, repeated] = [outcome.accepted.length, outcome.repeated.length];
+		const stopReason = stopReasonOf(trip, actor, outcome.isHeldBack);
 		const rejected = body.positions.length - accepted - repeated;
 		return { accepted, rejected, repeated, shouldShare: !stopReason, stopReason };
 	},
 	// A repeat changes nothing, so it needs no Idempotency-Key.
 	{ ownTransaction: true, ownTenancyCheck: true },
 );
-
-const watchTrip = async (db: Db, tripId: string, now: Instant): Promise<WatchedTrip> =>
-	found(await watchTrips(db, eq(trips.id, tripId), now));
 
 const timeCursor = z.number().int().min(0).max(8e12);
 
@@ -110,14 +106,9 @@ const latest = route(trackingEndpoints.latest, async ({ db, actor, now }) => {
 	};
 });
 
-const progress = route(trackingEndpoints.progress, async ({ db, actor, params, now }) => {
-	const watched = await watchTrip(db, params.id, now);
-	const { trip, stored, tracked } = watched;
-	// A bus on the road is shown the roads that it is being judged by.
-	const isJudged = actor.role === "driver" || (stored !== null && trip.state === "in_progress");
-	const learned = isJudged ? tracked.learned : (await latestLearned(db, trip))?.learned;
-	return progressView(watched, learned ?? NOTHING_LEARNED, actor.role);
-});
+const progress = route(trackingEndpoints.progress, ({ db, actor, params, now }) =>
+	readProgress(db, params.id, now, actor.role),
+);
 
 const drivingLog = route(trackingEndpoints.drivingLog, async ({ db, params, now }) => {
 	const watched = await watchTrip(db, params.id, now);
@@ -139,6 +130,16 @@ const learnedOffsets = route(trackingEndpoints.learnedOffsets, async ({ db, para
 });
 
 export const trackingModule: Module = {
-	routes: [report, positions, trail, latest, progress, drivingLog, learnedRoad, learnedOffsets],
+	routes: [
+		report,
+		positions,
+		trail,
+		latest,
+		progress,
+		drivingLog,
+		learnedRoad,
+		learnedOffsets,
+		takeDriverReport,
+	],
 	jobs: [checkTrips, learnRoads, tidyTrails, logOldTracks],
 };

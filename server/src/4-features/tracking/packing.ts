@@ -31,11 +31,12 @@ export const packTrail = (fixes: StoredFix[]): Promise<Buffer> =>
 			toSteps(fixes.map(({ lng }) => Math.round(lng * PER_DEGREE))),
 			fixes.map(({ speedKmh }) => (speedKmh === null ? UNKNOWN_SPEED : Math.round(speedKmh * PER_KMH))),
 			fixes.map(({ isJump }) => Number(isJump)),
+			fixes.map(({ fromBox = false }) => Number(fromBox)),
 		]),
 	);
 
 export const unpackTrail = async (packed: Buffer): Promise<StoredFix[]> => {
-	const [at, lat, lng, speeds, jumps] = JSON.parse((await inflate(packed)).toString()) as number[][];
+	const [at, lat, lng, speeds, jumps, boxes] = JSON.parse((await inflate(packed)).toString()) as number[][];
 	const [lats, lngs] = [fromSteps(lat!), fromSteps(lng!)];
 	return fromSteps(at!).map((time, index) => ({
 		at: time,
@@ -43,5 +44,7 @@ export const unpackTrail = async (packed: Buffer): Promise<StoredFix[]> => {
 		lng: lngs[index]! / PER_DEGREE,
 		speedKmh: speeds![index] === UNKNOWN_SPEED ? null : speeds![index]! / PER_KMH,
 		isJump: jumps![index] === 1,
+		// Release 0.2.0 packed no such column.
+		fromBox: boxes?.[index] === 1,
 	}));
 };

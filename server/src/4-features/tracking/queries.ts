@@ -23,6 +23,8 @@ export const trackedColumns = {
 		startedAt: trips.startedAt,
 		startedAutomatically: trips.startedAutomatically,
 		endedAt: trips.endedAt,
+		endedAutomatically: trips.endedAutomatically,
+		endsOnlyByHand: trips.endsOnlyByHand,
 	},
 	stored: {
 		version: tracks.version,

@@ -66,12 +66,14 @@ const prepareSave = (db: Db) => {
 		where tracks.version = excluded.version - 1
 		returning trip_id, operator_id, updated_at`);
 	const stored = db.$with("stored", {}).as(sql`
-		insert into positions (trip_id, at, operator_id, lat, lng, speed_kmh, is_jump, checkpoint, updated_at)
-		select trip_id, ${time("at")}, operator_id, lat, lng, "speedKmh", "isJump", checkpoint, updated_at
+		insert into positions (trip_id, at, operator_id, lat, lng, speed_kmh, from_box, is_jump, checkpoint, updated_at)
+		select trip_id, ${time("at")}, operator_id, lat, lng, "speedKmh", "fromBox" is true, "isJump", checkpoint,
+			updated_at
 		from json_to_recordset(${sql.placeholder("fixes")}::text::json) as sent (trip_id uuid, at float8, lat float8,
-			lng float8, "speedKmh" float8, "isJump" boolean, checkpoint json)
+			lng float8, "speedKmh" float8, "fromBox" boolean, "isJump" boolean, checkpoint json)
 		join saved using (trip_id)
-		on conflict (trip_id, at) do update set is_jump = excluded.is_jump, checkpoint = excluded.checkpoint,
+		on conflict (trip_id, at) do update set lat = excluded.lat, lng = excluded.lng, speed_kmh = excluded.speed_kmh,
+			from_box = excluded.from_box, is_jump = excluded.is_jump, checkpoint = excluded.checkpoint,
 			updated_at = excluded.updated_at`);
 	return db
 		.with(saved, stored)

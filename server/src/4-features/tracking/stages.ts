@@ -1,4 +1,5 @@
 import type { Instant } from "@bus-console/domain/calendar";
+import { isPastTheTrip } from "@bus-console/domain/tracking/box-trips";
 import type { PlannedTrip } from "@bus-console/domain/tracking/course";
 import { figuresOf } from "@bus-console/domain/tracking/driving-log";
 import type { DrivingRules } from "@bus-console/domain/tracking/episodes";
@@ -15,8 +16,10 @@ import type { TrackWrite } from "./save";
 import { FIXES_PER_SLICE, readCheckpoint, readFixes, type TrailFix } from "./trails";
 
 export interface Outcome {
-	accepted: number;
-	repeated: number;
+	accepted: Fix[];
+	repeated: Fix[];
+	/** Stored fixes that a backlog has shown to be from after the trip. */
+	givenUp: Fix[];
 	track: Track;
 	/** The Start was undone, and the phone has not heard yet. */
 	isHeldBack: boolean;
@@ -43,9 +46,12 @@ const basisFor = async (db: Db, row: TrackRow, earliest: Instant, after: Instant
 	};
 };
 
+/** A box's fix takes the place of the phone's of the same instant. */
 const withoutRepeats = (fixes: Fix[], known: Map<Instant, TrailFix>): Fix[] => {
 	const seen = new Set<Instant>();
-	return fixes.filter(({ at }) => !known.has(at) && !seen.has(at) && seen.add(at));
+	const isNew = ({ at, fromBox }: Fix): boolean =>
+		!known.has(at) || (fromBox === true && !known.get(at)!.fromBox);
+	return fixes.filter((fix) => isNew(fix) && !seen.has(fix.at) && seen.add(fix.at));
 };
 
 const isAsStored = (fix: JudgedFix, stored: TrailFix | undefined): boolean =>
@@ -56,13 +62,16 @@ const followInSlices = async (
 	rules: PlannedTrip & DrivingRules,
 	before: Track,
 	fixes: Fix[],
+	isPastTheEnd: (track: Track, fix: Fix) => boolean,
 ): Promise<{ track: Track; judged: JudgedFix[] }> => {
-	if (fixes.length <= FIXES_PER_SLICE) return follow(rules, before, fixes);
+	if (fixes.length <= FIXES_PER_SLICE) return follow(rules, before, fixes, isPastTheEnd);
 	const verdicts = new Map<Instant, JudgedFix>();
-	let track = before;
+	let [track, isOver] = [before, false];
 	await eachSlice(fixes, FIXES_PER_SLICE, async (slice) => {
-		const step = follow(rules, track, slice);
+		if (isOver) return;
+		const step = follow(rules, track, slice, isPastTheEnd);
 		track = step.track;
+		isOver = track.lastFixAt < slice.at(-1)!.at;
 		for (const fix of step.judged) verdicts.set(fix.at, fix);
 	});
 	return { track, judged: [...verdicts.values()] };
@@ -80,7 +89,13 @@ const countsFrom = ({ trip }: TrackRow, discardedUpTo: Instant | null, now: Inst
 };
 
 /** Takes fixes through every stage short of storing them: validate, drop repeats, filter, advance. */
-export const runStages = async (db: Db, row: TrackRow, sent: Fix[], now: Instant): Promise<Outcome> => {
+export const runStages = async (
+	db: Db,
+	row: TrackRow,
+	sent: Fix[],
+	now: Instant,
+	nextDueAt = Infinity,
+): Promise<Outcome> => {
 	const { trip, stored, speedLimitKmh } = row;
 	const discardedUpTo = discardedUpToOf(row);
 	const from = countsFrom(row, discardedUpTo, now);
@@ -90,8 +105,9 @@ export const runStages = async (db: Db, row: TrackRow, sent: Fix[], now: Instant
 	const valid = isClosed ? [] : sent.filter((fix) => fix.at >= from && isAdmissible(fix, trip, now));
 
 	const unchanged = (): Outcome => ({
-		accepted: 0,
-		repeated: valid.length,
+		accepted: [],
+		repeated: valid,
+		givenUp: [],
 		track: trackOf(stored),
 		isHeldBack,
 		write: null,
@@ -104,15 +120,25 @@ export const runStages = async (db: Db, row: TrackRow, sent: Fix[], now: Instant
 
 	const planned = { course: await readCourse(db, trip.planId), departAt: trip.departAt };
 	const { roads } = await readLearned(db, row);
-	const inOrder = [...basis.since, ...fresh].sort((a, b) => a.at - b.at);
-	const { track, judged } = await followInSlices({ ...planned, speedLimitKmh, roads }, basis.track, inOrder);
-	const jumps = new Set(judged.filter((fix) => fix.isJump).map((fix) => fix.at));
-	const trail = stored?.isPacked
-		? { fixes: [], packed: await packTrail(judged) }
-		: { fixes: judged.filter((fix) => !isAsStored(fix, known.get(fix.at))) };
+	for (const { at } of fresh) known.delete(at);
+	const { track, judged } = await followInSlices(
+		{ ...planned, speedLimitKmh, roads },
+		basis.track,
+		[...known.values(), ...fresh].sort((a, b) => a.at - b.at),
+		(soFar, fix) => !trip.endsOnlyByHand && isPastTheTrip(planned.course, soFar, fix, nextDueAt),
+	);
+	const sound = new Set(judged.filter((fix) => !fix.isJump || fix.isSpare).map((fix) => fix.at));
+	const givenUp = basis.since.filter((fix) => fix.at > track.lastFixAt && !fix.isJump);
+	const changed = [
+		...judged.filter((fix) => !isAsStored(fix, known.get(fix.at))),
+		...givenUp.map((fix) => ({ ...fix, isJump: true, checkpoint: null })),
+	];
+	const isFresh = new Set(fresh);
+	const trail = stored?.isPacked ? { fixes: [], packed: await packTrail(judged) } : { fixes: changed };
 	return {
-		accepted: fresh.filter(({ at }) => !jumps.has(at)).length,
-		repeated: valid.length - fresh.length,
+		accepted: fresh.filter(({ at }) => sound.has(at)),
+		repeated: valid.filter((fix) => !isFresh.has(fix)),
+		givenUp,
 		track,
 		isHeldBack,
 		write: { trip, stored, track, figures: figuresOf(planned, track), ...trail, discardedUpTo, now },

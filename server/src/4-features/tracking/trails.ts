@@ -22,6 +22,7 @@ const readLoose = (db: Db, tripId: string, which: SQL | undefined, limit: number
 			lat: positions.lat,
 			lng: positions.lng,
 			speedKmh: positions.speedKmh,
+			fromBox: positions.fromBox,
 			isJump: positions.isJump,
 			updatedAt: positions.updatedAt,
 			hasCheckpoint: sql<boolean>`${positions.checkpoint} is not null`,

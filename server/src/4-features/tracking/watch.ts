@@ -11,7 +11,7 @@ import { hasIdAmong } from "../../1-records/queries/trips";
 import { members } from "../../1-records/tables/members";
 import { operators } from "../../1-records/tables/operators";
 import { routePlans } from "../../1-records/tables/routes";
-import { learnedRoads, tracks } from "../../1-records/tables/tracking";
+import { isOpenReport, learnedRoads, tracks, tripAlerts } from "../../1-records/tables/tracking";
 import { isOpenTripOfFleet, isRunningTrip, trips } from "../../1-records/tables/trips";
 import { readCourse } from "./courses";
 import { historyFor } from "./history";
@@ -57,6 +57,7 @@ const selectNamed = (db: Db, which: SQL | undefined) =>
 			destination: routePlans.destination,
 			nickname: routePlans.nickname,
 			driverName: memberName,
+			report: { key: tripAlerts.key, since: tripAlerts.since, lat: tripAlerts.lat, lng: tripAlerts.lng },
 		})
 		.from(trips)
 		.leftJoin(tracks, eq(tracks.tripId, trips.id))
@@ -64,6 +65,7 @@ const selectNamed = (db: Db, which: SQL | undefined) =>
 		.innerJoin(operators, eq(operators.id, trips.operatorId))
 		.leftJoin(learnedRoads, eq(learnedRoads.planId, trips.planId))
 		.leftJoin(members, eq(members.id, trips.driverMemberId))
+		.leftJoin(tripAlerts, and(eq(tripAlerts.tripId, trips.id), isOpenReport))
 		.where(which);
 
 type NamedRow = Awaited<ReturnType<typeof selectNamed>>[number];
@@ -83,6 +85,7 @@ const trackedOf = async (db: Db, row: NamedRow, now: Instant): Promise<TrackedTr
 		history: isOpen(trip.state) && isOnItsPlan ? await historyFor(db, row, now) : [],
 		learned: isOnItsPlan ? await readLearned(db, row) : undefined,
 		longHaltMin,
+		report: row.report,
 		nextDepartAt,
 		now,
 	};

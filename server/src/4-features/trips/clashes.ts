@@ -1,5 +1,6 @@
-import { formatInstant, MINUTE } from "@bus-console/domain/calendar";
-import { MAX_DURATION_MIN } from "@bus-console/domain/contract/routes";
+import { formatInstant, MINUTE, toIso } from "@bus-console/domain/calendar";
+import { holdEndpoints } from "@bus-console/domain/contract/holds";
+import { MAX_DURATION_MIN, routeLabel } from "@bus-console/domain/contract/routes";
 import { type Clash, tripLabel } from "@bus-console/domain/contract/trips";
 import {
 	type Duty,
@@ -11,7 +12,9 @@ import {
 import { and, eq, gt, lt, or, type SQL, sql } from "drizzle-orm";
 
 import { type Db, uuidArray } from "../../platform/database/database";
+import { ownedBy } from "../../platform/database/tenancy";
 import { ApiError } from "../../platform/errors";
+import { route } from "../../platform/http/route";
 import { routePlans } from "../../1-records/tables/routes";
 import { isOpenTrip, trips } from "../../1-records/tables/trips";
 
@@ -35,6 +38,9 @@ const openDuties = (db: Db, which: SQL | undefined): Promise<NamedDuty[]> =>
 		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
 		.where(and(isOpenTrip, which));
 
+const mayOverlap = (from: number, to: number): SQL | undefined =>
+	and(gt(trips.departAt, from - MAX_DURATION_MIN * MINUTE), lt(trips.departAt, to));
+
 /** The open trips that share a bus or driver with `duties` and are close enough in time to overlap. */
 const neighboursOf = async (db: Db, duties: Duty[]): Promise<NamedDuty[]> => {
 	if (duties.length === 0) return [];
@@ -42,15 +48,26 @@ const neighboursOf = async (db: Db, duties: Duty[]): Promise<NamedDuty[]> => {
 	const to = duties.reduce((last, duty) => Math.max(last, duty.arriveAt), 0);
 	const holds = (field: (typeof FIELDS)[Resource]): SQL =>
 		sql`${trips[field]} = any(${uuidArray([...new Set(duties.flatMap((duty) => duty[field] ?? []))])})`;
-	return openDuties(
-		db,
-		and(
-			or(holds("busId"), holds("driverMemberId")),
-			gt(trips.departAt, from - MAX_DURATION_MIN * MINUTE),
-			lt(trips.departAt, to),
-		),
-	);
+	return openDuties(db, and(or(holds("busId"), holds("driverMemberId")), mayOverlap(from, to)));
 };
+
+export const listHolds = route(holdEndpoints.list, async ({ db, actor, query }) => {
+	const departAt = Date.parse(query.departAt);
+	const span = { departAt, arriveAt: departAt + query.durationMin * MINUTE };
+	const near = await openDuties(db, and(ownedBy(trips, actor), mayOverlap(span.departAt, span.arriveAt)));
+	return {
+		items: near
+			.filter((duty) => overlapInTime(duty, span))
+			.sort((a, b) => a.arriveAt - b.arriveAt)
+			.map((duty) => ({
+				tripId: duty.id,
+				busId: duty.busId,
+				driverMemberId: duty.driverMemberId,
+				route: routeLabel(duty),
+				arriveAt: toIso(duty.arriveAt),
+			})),
+	};
+});
 
 /** Refuses `duties` if one would overlap another trip on one of `resources`. The operator must be locked. */
 export const refuseOverlaps = async (

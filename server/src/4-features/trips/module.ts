@@ -10,6 +10,7 @@ import { selectTrips, tripView } from "../../1-records/queries/trip-view";
 import { isAmong, readTripDetail } from "../../1-records/queries/trips";
 import type { TripRow } from "../../1-records/tables/trips";
 import { changeTrip } from "../../3-trip-changes/change-trips";
+import { listHolds } from "./clashes";
 import { scheduleTrips } from "./create";
 import { listTrips } from "./list";
 import { listTripLog } from "./log";
@@ -75,6 +76,7 @@ export const tripsModule: Module = {
 		read,
 		following,
 		listTripLog,
+		listHolds,
 		update,
 		startOrEnd(tripEndpoints.start, startByHand, "startedAt"),
 		startOrEnd(tripEndpoints.end, endByHand, "endedAt"),

@@ -83,7 +83,7 @@ export const reopen = async (db: Db, actor: MemberActor, id: string, now: Instan
 		}
 		const set = await reopening(db, trip);
 		await refuseOverlaps(db, [trip]);
-		return { set };
+		return { set: { ...set, endsOnlyByHand: trip.endsOnlyByHand || trip.endedAutomatically } };
 	});
 };
 

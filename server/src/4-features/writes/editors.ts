@@ -11,6 +11,7 @@ import { ApiError } from "../../platform/errors";
 import type { Call, Route } from "../../platform/http/route";
 import { trustedTime } from "../../platform/runtime/clock-runs";
 import type { Job } from "../../platform/runtime/jobs";
+import { officeEmail } from "../../1-records/queries/members";
 import { members } from "../../1-records/tables/members";
 import { recordEdits } from "../../1-records/tables/record-edits";
 
@@ -37,7 +38,7 @@ const editorsSince = async (
 	since: number,
 ): Promise<string[]> => {
 	const rows = await db
-		.select({ name: members.name, email: members.email })
+		.select({ name: members.name, email: officeEmail })
 		.from(recordEdits)
 		.innerJoin(members, eq(members.id, recordEdits.memberId))
 		.where(

@@ -4,7 +4,7 @@ import { DAY, MINUTE, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
-import { channelKeyEndpoints } from "@bus-console/domain/contract/channel-keys";
+import { channelKeyEndpoints } from "@bus-console/domain/contract/keys";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { removalEndpoints } from "@bus-console/domain/contract/removals";

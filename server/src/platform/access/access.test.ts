@@ -6,7 +6,7 @@ import { accessRulesOf } from "../../4-features/auth/access-rules";
 import { routes } from "../../server";
 import { seedSample } from "../../stand-in/sample/seed";
 import { plausibleRequests } from "../../testing/plausible-requests";
-import { channelClientFor } from "../../testing/sample-callers";
+import { channelClientFor, trackerClientFor } from "../../testing/sample-callers";
 import { dumpTables, mentioning } from "../../testing/table-dump";
 import { START, startTestServer } from "../../testing/test-server";
 import { guardFor } from "./guard";
@@ -17,20 +17,27 @@ const { operatorId } = fleet;
 const driver = (await fleet.addMember("driver", 99)).client;
 const staff = (await fleet.addMember("staff", 99)).client;
 const channel = await channelClientFor(server, operatorId);
+const tracker = await trackerClientFor(server, operatorId);
 const rival = await server.newCompany("Rival Travels");
 await rival.addTrip();
-const rivalChannel = await channelClientFor(server, rival.operator.id);
+const rivalsByAccess = {
+	channel: await channelClientFor(server, rival.operator.id),
+	tracker: await trackerClientFor(server, rival.operator.id),
+	driver: await rival.addMember("driver"),
+};
 
 // The rules restated, so that a wrong `access` in the contract fails here.
-const OPEN = /^(GET \/(health|time|settings|photos\/:photoId)|POST \/auth\/(code|verify))$/;
+const OPEN =
+	/^(GET \/(health|time|settings|photos\/:photoId|track\/:token(\/map)?)|POST \/auth\/(code|verify|join))$/;
 const PERSONAL = /^(\w+ \/me\b.*|POST \/auth\/sign-out|POST \/operator|GET \/cities)$/;
 const FOR_DRIVERS =
-	/^(GET \/trips(\/:id(\/(progress|positions|trail|boarding))?)?|POST \/trips\/:id\/(start|end|positions|boarding))$/;
+	/^(GET \/trips(\/:id(\/(progress|positions|trail|boarding))?)?|POST \/trips\/:id\/(start|end|positions|boarding|problems))$/;
 const FOR_STAFF = new RegExp(
 	[
 		String.raw`^GET /(dashboard|operator$|drivers|buses|routes|stops|(bulk-)?fare-|offers|planner|bookings|sellers|rides|positions|trips)`,
 		String.raw`^(POST|PATCH) /trips(?!/:id/bookings)`,
 		String.raw`^POST /bookings/:id/cancel`,
+		String.raw`^DELETE /(trips|bookings)/:id/tracking-link`,
 		String.raw`^\w+ /(reviews|notice)`,
 	].join("|"),
 );
@@ -50,6 +57,7 @@ describe.each(guarded)("$name", ({ name, endpoint }) => {
 		expect(await statusFor(server.nobody)).toBe(401);
 		expect(await statusFor(server.clientWith("bcs_forged"))).toBe(401);
 		expect(await statusFor(isChannel ? fleet.admin : channel)).toBe(403);
+		expect(await statusFor(endpoint.path.startsWith("/trackers/") ? fleet.admin : tracker)).toBe(403);
 		if (PERSONAL.test(name)) return;
 		if (!FOR_STAFF.test(name)) expect(await statusFor(staff)).toBe(403);
 		if (!FOR_DRIVERS.test(name)) expect(await statusFor(driver)).toBe(403);
@@ -71,7 +79,7 @@ test("another operator can neither read, change nor refer to our records, throug
 	for (const { name, endpoint } of guarded.filter(
 		({ name }) => !PERSONAL.test(name) && !/deletion/.test(name),
 	)) {
-		const caller = endpoint.access === "channel" ? rivalChannel : rival.admin;
+		const caller = rivalsByAccess[String(endpoint.access)] ?? rival.admin;
 		const [own] = (await samplesFor(endpoint, 1, rival.operator.id)) as { id?: string }[];
 		const answers = new Set();
 		for (const request of await samplesFor(endpoint, 12)) {

@@ -2,7 +2,8 @@ import type { Access, Role } from "@bus-console/domain/contract/endpoint";
 
 interface Person {
 	userId: string;
-	email: string;
+	/** Null for a driver who joined by code. */
+	email: string | null;
 	tokenHash: string;
 }
 
@@ -27,13 +28,17 @@ export interface ChannelActor {
 	reachesUnownedRows: boolean;
 }
 
+export interface TrackerActor {
+	kind: "tracker";
+	operatorId: string;
+}
+
 export type PersonActor = UserActor | MemberActor;
-export type Actor = PersonActor | ChannelActor;
+export type Actor = PersonActor | ChannelActor | TrackerActor;
 
 export type ActorFor<A extends Access> = A extends "public"
 	? undefined
 	: A extends "user"
 		? PersonActor
-		: A extends "channel"
-			? ChannelActor
+		: A extends "channel" ? ChannelActor : A extends "tracker" ? TrackerActor
 			: MemberActor;

@@ -7,12 +7,8 @@ import { forbidden, notFound, unauthorized } from "../errors";
 import type { Actor } from "./actors";
 import { requireReachable, tableOfPath } from "./reach";
 
-const isAllowed = (actor: Actor, endpoint: Endpoint): boolean => {
-	const { access } = endpoint;
-	if (access === "channel") return actor.kind === "channel";
-	if (access === "user") return actor.kind !== "channel";
-	return actor.kind === "member" && mayCall(actor, endpoint);
-};
+const isAllowed = (actor: Actor, endpoint: Endpoint): boolean =>
+	actor.kind === "member" ? mayCall(actor, endpoint) : actor.kind === endpoint.access;
 
 const normaliseIds = (params: Record<string, string>): void => {
 	for (const [name, value] of Object.entries(params)) {

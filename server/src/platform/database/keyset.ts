@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from "@bus-console/domain/contract/paging";
-import { and, asc, desc, gte, type SQL, sql } from "drizzle-orm";
+import { and, asc, desc, gte, SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 
@@ -28,21 +28,25 @@ export interface Keyset<Row> {
 
 /** Paging that costs the same on every page. `by` must end in a unique column, and `keyOf` gives its values. */
 export const keyset = <Row>(options: {
-	by: PgColumn[];
+	by: (PgColumn | SQL<string>)[];
 	keyOf: (row: Row) => Key;
 	updatedAt: PgColumn;
 	descending?: boolean;
 }): Keyset<Row> => {
 	const { by, keyOf, updatedAt, descending } = options;
+	const columns = by.map((part) => (part instanceof SQL ? undefined : part));
 	const keyShape = z
 		.array(z.union([z.string(), z.number().min(-8e15).max(8e15)]))
 		.length(by.length)
 		.refine((key) =>
-			key.every((value, index) => (typeof value === "string") === (by[index]?.dataType === "string")),
+			key.every(
+				(value, index) =>
+					(typeof value === "string") === ((columns[index]?.dataType ?? "string") === "string"),
+			),
 		);
 
 	const after = (cursor: string): SQL => {
-		const values = decodeCursor(cursor, keyShape).map((value, index) => sql.param(value, by[index]));
+		const values = decodeCursor(cursor, keyShape).map((value, index) => sql.param(value, columns[index]));
 		return sql`(${sql.join(by, sql`, `)}) ${sql.raw(descending ? "<" : ">")} (${sql.join(values, sql`, `)})`;
 	};
 

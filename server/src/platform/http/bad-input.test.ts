@@ -6,7 +6,7 @@ import { expect, test } from "vitest";
 import { routes } from "../../server";
 import { seedSample } from "../../stand-in/sample/seed";
 import { plausibleRequests } from "../../testing/plausible-requests";
-import { channelClientFor } from "../../testing/sample-callers";
+import { channelClientFor, trackerClientFor } from "../../testing/sample-callers";
 import { START, startTestServer } from "../../testing/test-server";
 import { encodeCursor } from "../database/keyset";
 
@@ -95,6 +95,7 @@ const endpoints = routes
 let admins = 1;
 const callerFor = async ({ access, path }: Endpoint) => {
 	if (access === "channel") return channelClientFor(server, fleet.operatorId);
+	if (access === "tracker") return trackerClientFor(server, fleet.operatorId);
 	const isRisky = /^\/(me|auth|members)\b/.test(path);
 	return isRisky ? (await server.newCompany(`Spare ${admins++}`)).admin : fleet.admin;
 };
@@ -154,7 +155,9 @@ test.each(Object.entries(MALFORMED))(
 				seed: 1,
 				numRuns: 1,
 			});
-			const token = endpoint.access === "channel" ? (await callerFor(endpoint)).token : fleet.admin.token;
+			const token = ["channel", "tracker"].includes(String(endpoint.access))
+				? (await callerFor(endpoint)).token
+				: fleet.admin.token;
 			const response = await server.app.inject({
 				method: endpoint.method,
 				url: `/api${fillPath(endpoint.path, request!)}`,

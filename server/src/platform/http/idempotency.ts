@@ -30,11 +30,12 @@ const GIVEN_UP = "";
 export const writeKeyOf = ({ headers }: FastifyRequest): string | undefined =>
 	headers[WRITE_KEY_HEADER.toLowerCase()]?.toString();
 
-const keyOf = (actor: Actor, sentKey: string): string => {
-	const sender =
-		actor.kind === "channel" ? JSON.stringify([actor.operatorId, actor.marketplace]) : actor.userId;
-	return hashSecret(`${sender} ${sentKey}`);
+const senderOf = (actor: Actor): string => {
+	if (actor.kind === "channel") return JSON.stringify([actor.operatorId, actor.marketplace]);
+	return actor.kind === "tracker" ? actor.operatorId : actor.userId;
 };
+
+const keyOf = (actor: Actor, sentKey: string): string => hashSecret(`${senderOf(actor)} ${sentKey}`);
 
 /** Takes the key, or gives the row of whoever has it. It waits for a transaction that is still using the key. */
 const claim = async (

@@ -22,7 +22,12 @@ declare module "fastify" {
 
 const describeAccess = ({ access, alsoForSellers }: Endpoint): string =>
 	typeof access === "string"
-		? { public: "Open to anyone.", user: "For any signed-in person.", channel: "For a channel key." }[access]
+		? {
+				public: "Open to anyone.",
+				user: "For any signed-in person.",
+				channel: "For a channel key.",
+				tracker: "For a tracker key.",
+			}[access]
 		: `For these roles: ${access.join(", ")}${alsoForSellers ? ", and staff with canSell" : ""}.`;
 
 /** Read only by the OpenAPI document. */

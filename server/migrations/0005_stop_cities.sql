@@ -1,1 +1,0 @@
--- code step: stop_cities

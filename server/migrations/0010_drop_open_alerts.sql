@@ -1,1 +1,0 @@
-DROP TABLE "open_alerts" CASCADE;
