@@ -28,14 +28,14 @@ test("the office shares a stop's link, and a passenger follows the bus on a smal
 			id,
 			body: {
 				positions: minutesAgo.map((ago) => ({
-					lat: 13.3 - ago / 100,
-					lng: 77.58,
+					lat: stops[0].lat + (28 - ago) / 100,
+					lng: stops[0].lng,
 					speedKmh: 60,
 					recordedAt: toIso(Date.now() - ago * MINUTE),
 				})),
 			},
 		});
-	await report(14, 13, 12);
+	await report(28, 27, 14, 13, 12);
 
 	await open(company.admin, `/trips/${id}`);
 	await button(page, "Share with a passenger").click();

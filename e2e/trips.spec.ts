@@ -63,6 +63,8 @@ test("staff swap the bus for the rest of a series, start and undo, and cancel it
 	await expect(button(page, "End trip")).toBeVisible();
 	await button(page, "More actions").click();
 	await button(page, /Undo Start/).click();
+	await expect(words(page, "No position has been recorded yet")).toBeVisible();
+	await button(page, "Undo Start").click();
 	await expect(button(page, "Start trip")).toBeVisible();
 
 	await button(page, "More actions").click();

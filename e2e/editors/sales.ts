@@ -25,6 +25,21 @@ export const salesEditors: Editor[] = [
 		}),
 	},
 	{
+		name: "a correction of a sale",
+		file: "bookings/correction-sheet.component.tsx",
+		visit: async ({ page, company }) => ({
+			path: `/bookings/${(await company.admin.call(bookingEndpoints.sell, { id: (await company.addTrip()).id, body: { seats: 1 } })).id}`,
+			fill: async () => {
+				await button(page, /Correct the name/).click();
+				await field(page, "Name").fill("Asha Rao");
+			},
+			save: () => button(page, "Save booking").click(),
+			saved: "Booking corrected",
+			count: () =>
+				countIn(company.admin, bookingEndpoints.list, ({ passengerName }) => passengerName === "Asha Rao"),
+		}),
+	},
+	{
 		name: "a new trip",
 		file: "trips/trip-editor.component.tsx",
 		visit: async ({ page, company }) => {

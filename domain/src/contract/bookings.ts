@@ -63,6 +63,13 @@ export type Sale = z.infer<typeof saleInput>;
 
 export const counterSaleInput = saleInput.extend({ payment: z.enum(PAYMENTS).nullish() });
 
+export const correctionInput = counterSaleInput.pick({
+	passengerName: true,
+	passengerPhone: true,
+	seatNumbers: true,
+	payment: true,
+});
+
 export const bookingSchema = z.object({
 	...recordFields,
 	ticketNo: z.string(),
@@ -158,6 +165,15 @@ export const bookingEndpoints = {
 		body: counterSaleInput,
 		reply: bookingSchema,
 		status: 201,
+	}),
+	correct: endpoint({
+		method: "PATCH",
+		path: "/bookings/:id",
+		summary: "Correct a counter sale's passenger or seat numbers, or on the day of sale its way of payment",
+		access: ADMIN,
+		alsoForSellers: true,
+		body: correctionInput,
+		reply: bookingSchema,
 	}),
 	cancel: endpoint({
 		method: "POST",

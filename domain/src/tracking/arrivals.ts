@@ -10,8 +10,8 @@ import { clamp, mean, median, withoutExtremes } from "./statistics";
 import type { Track } from "./track";
 import { LEFT_EARLY_BY, lengthOf } from "./visits";
 
-/** The timetable counts as one recent trip at the same hour. */
-const TIMETABLE_WEIGHT = 1;
+/** The timetable counts as two recent trips at the same hour. */
+const TIMETABLE_WEIGHT = 2;
 const HALF_LIFE = 30 * DAY;
 const SAME_HOUR = 1.5 * HOUR;
 /** A trip within this time has met the same day's traffic and weather, and counts this many times over. */
@@ -32,7 +32,7 @@ const weightOf = (past: PastTrip, departAt: Instant, newest: Instant): number =>
 	const apart = Math.abs(departAt - past.departAt);
 	const likeness = Math.exp(-((Math.min(apart % DAY, DAY - (apart % DAY)) / SAME_HOUR) ** 2) / 2);
 	const recency = 0.1 + 0.9 * 0.5 ** ((newest - past.departAt) / HALF_LIFE);
-	return (0.25 + 0.75 * likeness) * recency * (apart < SAME_DAY.within ? SAME_DAY.weight : 1);
+	return (0.1 + 0.9 * likeness) * recency * (apart < SAME_DAY.within ? SAME_DAY.weight : 1);
 };
 
 /** The timetable and the finished trips, with how much each counts. */
@@ -114,7 +114,7 @@ const usualLegs = (history: PastTrip[], trips: PastTrip[]): { halt: number; leg:
 
 /**
  * The soonest that a bus which waits at each pickup for its time can reach each stop, in minutes after departure.
- * Once trips have shown what is usual, the bound is only that it does not leave early.
+ * Once trips have shown what is usual, the bound is only that it does not leave the pickup before early.
  */
 const soonestArrivals = (
 	{ course }: PlannedTrip,
@@ -126,10 +126,13 @@ const soonestArrivals = (
 	const soonest = Array<number>(next + 1).fill(-Infinity);
 	for (let index = next; index < course.legs.length; index++) {
 		const stop = course.stops[index]!;
-		const waitsUntil =
-			history.length >= TRIPS_TO_A_HABIT ? stop.offsetMin - LEFT_EARLY_BY / MINUTE : leavesAt(stop);
 		const { halt, leg } = usual[index]!;
-		soonest.push(Math.max(soonest[index]! + halt, stop.kind === "drop" ? -Infinity : waitsUntil) + leg);
+		const readyAt = soonest[index]! + halt;
+		const waitsUntil =
+			history.length >= TRIPS_TO_A_HABIT
+				? stop.offsetMin - LEFT_EARLY_BY / MINUTE
+				: Math.max(readyAt, leavesAt(stop));
+		soonest.push((stop.kind === "drop" ? readyAt : waitsUntil) + leg);
 	}
 	return soonest;
 };

@@ -74,7 +74,9 @@ export const approachAfter = (before: Approach | null, stop: CourseStop, hop: Ho
 	if (isCloser && !hasLongBeenThere) return { ...approach, ...best };
 	if (missKm >= before.missKm && outKm > before.nearestKm) return before;
 	const closestAt = Math.min(Math.max(at, before.at), before.cameAt + SETTLES_WITHIN);
-	return { ...before, ...best, at: closestAt, leftAt: Math.max(before.leftAt, closestAt) };
+	// Once the bus has stood, neither drifting nor pulling out makes its arrival later.
+	const arrivedAt = hop.km > CLOSER_KM && before.leftAt === before.at ? closestAt : before.at;
+	return { ...before, ...best, at: arrivedAt, leftAt: Math.max(before.leftAt, closestAt) };
 };
 
 /** A bus that has not been seen at the stop must be further off, since it may be circling the block to enter it. */

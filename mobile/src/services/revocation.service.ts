@@ -30,8 +30,9 @@ export const queueRevocation = async (token: string): Promise<void> => {
 	await changeEnded((ended) => [...ended, { token, address }]);
 };
 
-/** What cannot be sent now stays for the next time. */
-export const sendRevocations = async (): Promise<void> => {
+/** What cannot be sent now stays for the next time. Answers whether everything went. */
+export const sendRevocations = async (): Promise<boolean> => {
+	let isAllSent = true;
 	for (const { token, address } of await readEnded()) {
 		if (address !== (await loadServerAddress())) continue;
 		const isOver = await callApi(authEndpoints.signOut, {}, { token }).then(
@@ -39,5 +40,7 @@ export const sendRevocations = async (): Promise<void> => {
 			(error: unknown) => !isTemporary(asFailure(error)),
 		);
 		if (isOver) await changeEnded((ended) => ended.filter((other) => other.token !== token));
+		else isAllSent = false;
 	}
+	return isAllSent;
 };

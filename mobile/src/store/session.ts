@@ -1,3 +1,4 @@
+import { SECOND } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
 import { AppState } from "react-native";
 
@@ -19,7 +20,15 @@ import { store } from "./store";
 let shownToken: string | null = null;
 
 const ignore = (): void => {};
-const revokeEndedSignIns = (): void => void sendRevocations().catch(ignore);
+
+let nextRevocation: ReturnType<typeof setTimeout> | undefined;
+
+/** One call can fail without the app going offline, so coming back online is not enough. */
+const revokeEndedSignIns = (): void =>
+	void sendRevocations().then((isAllSent) => {
+		clearTimeout(nextRevocation);
+		if (!isAllSent) nextRevocation = setTimeout(revokeEndedSignIns, 10 * SECOND);
+	}, ignore);
 
 /** Drops everything read so far, as when the person leaves their company. */
 export const forgetCachedData = async (): Promise<void> => {
@@ -98,6 +107,7 @@ export const startSession = (): (() => void) => {
 		}),
 		keepCacheSaved(() => shownToken),
 		() => foreground?.remove(),
+		() => clearTimeout(nextRevocation),
 	];
 	return () => stops.forEach((stop) => stop());
 };

@@ -21,7 +21,7 @@ export interface BookingChange {
 	/** A booking's id, or every booking of the trip. One that is already cancelled stays as it is. */
 	cancel?: { id: string } | "all";
 	/** A change to a booking that moves no total. */
-	amend?: { id: string; set: Partial<Pick<BookingRow, "trackingToken">> };
+	amend?: { id: string; set: Partial<Pick<BookingRow, "trackingToken" | "seatNumbers" | "payment">> };
 }
 
 /** A booking that now counts, or no longer does. */

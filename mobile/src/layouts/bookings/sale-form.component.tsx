@@ -1,4 +1,4 @@
-import type { Payment, saleInput } from "@bus-console/domain/contract/bookings";
+import type { saleInput } from "@bus-console/domain/contract/bookings";
 import type { Stop } from "@bus-console/domain/contract/routes";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import { seatsLeft } from "@bus-console/domain/occupancy";
@@ -18,14 +18,10 @@ import { NumberBox } from "@/components/form/number-field.component";
 import { SelectBox, SelectField } from "@/components/form/select-field.component";
 import { Columns, Row, Stack } from "@/components/stack.component";
 
+import type { PassengerValues } from "./passenger-fields.component";
+
 type Ticket = Pick<z.input<typeof saleInput>, "seats" | "segment" | "fromStopId" | "toStopId">;
-export type SaleValues = Ticket & {
-	farePaid?: number | null;
-	passengerName: string;
-	passengerPhone: string;
-	seatNumbers: string;
-	payment: Payment;
-};
+export type SaleValues = Ticket & PassengerValues & { farePaid?: number | null };
 
 interface TicketFieldsProps<Output> {
 	control: Control<SaleValues, unknown, Output>;

@@ -7,7 +7,7 @@ import { formatPhone } from "@bus-console/domain/passengers/phone";
 import { formatTicketNo, PAYMENT_LABELS } from "@bus-console/domain/passengers/ticket";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
@@ -20,9 +20,11 @@ import { Text } from "@/components/text.component";
 import { BookingTags } from "@/layouts/bookings/booking-card.component";
 import { PriceSteps } from "@/layouts/bookings/price-steps.component";
 import type { SceneProps } from "@/scenes/shared/screens";
+import { useCan } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
+import { CorrectionSheet } from "./correction-sheet.component";
 import { TicketButtons } from "./ticket-buttons.component";
 import { TicketLinkCard } from "./ticket-link-card.component";
 
@@ -31,6 +33,8 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 	const tripId = query.data?.tripId;
 	const trip = useQuery(tripEndpoints.read, tripId ? { id: tripId } : null).data;
 	const cancel = useMutation(bookingEndpoints.cancel);
+	const mayCorrect = useCan(bookingEndpoints.correct);
+	const [isCorrecting, setIsCorrecting] = useState(false);
 
 	const onCancelPress = async ({ id, seats, farePaid }: Booking): Promise<void> => {
 		const isSure = await confirm({
@@ -47,6 +51,7 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 		<LoadedScreen title="Booking" query={query}>
 			{(booking) => {
 				const { offerId, passengerPhone } = booking;
+				const isAhead = booking.status === "confirmed" && trip !== undefined && isOpen(trip.state);
 				return (
 					<Screen
 						title="Booking"
@@ -64,10 +69,16 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 							{booking.payment && <Fact label="Paid by" value={PAYMENT_LABELS[booking.payment]} />}
 							{booking.cancelledAt && <Fact label="Cancelled" value={formatInstant(booking.cancelledAt)} />}
 							{booking.externalRef && <Fact label="Reference" value={booking.externalRef} />}
+							{isAhead && mayCorrect && booking.channel === "counter" && (
+								<ListRow
+									label="Correct the name, phone or seats"
+									icon="create-outline"
+									edits
+									onPress={() => setIsCorrecting(true)}
+								/>
+							)}
 						</Card>
-						{booking.status === "confirmed" && trip && isOpen(trip.state) && (
-							<TicketLinkCard booking={booking} trip={trip} />
-						)}
+						{isAhead && <TicketLinkCard booking={booking} trip={trip} />}
 						<Card title="Why this fare?">
 							<PriceSteps
 								steps={booking.steps}
@@ -95,9 +106,8 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 								/>
 							)}
 						</Card>
-						{booking.status === "confirmed" &&
-							trip &&
-							isOpen(trip.state) &&
+						{isCorrecting && <CorrectionSheet booking={booking} onClose={() => setIsCorrecting(false)} />}
+						{isAhead &&
 							(booking.channel === "counter" ? (
 								<Button
 									label="Cancel sale"

@@ -123,7 +123,9 @@ const CounterSale = ({ trip, ride }: { trip: TripDetail; ride: Ride }): ReactEle
 					<TicketFields control={editor.control} trip={trip} />
 				</>
 				<>
-					<PassengerFields control={editor.control} />
+					<Card title="Who is travelling (optional)">
+						<PassengerFields control={editor.control} />
+					</Card>
 					<Card title="Why this fare?">
 						{!ticket ? (
 							<Text tone="hint">Enter the number of seats to see the price.</Text>

@@ -76,6 +76,8 @@ const MemberEditor = ({ member }: { member?: Member }): ReactElement => {
 		},
 		updatedAt: member?.updatedAt,
 		savedMessage: (saved: Member): string => (member ? "Member saved" : invitedMessage(saved, role)),
+		// Members is closed to someone who has just given up being an admin.
+		onSaved: (saved) => (isSelf && saved.role !== "admin" ? navigation.popToTop() : navigation.goBack()),
 		save: async (body, version, changes) => {
 			if (!member) return invite({ body: { ...body, keepIfInvited: true } }).then(tellIfNotMailed);
 			if (body.role !== member.role && !(await confirmRoleChange(member, body.role, isSelf))) throw NOT_SAVED;

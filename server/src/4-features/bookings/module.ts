@@ -12,6 +12,7 @@ import { trips } from "../../1-records/tables/trips";
 import { priceTicket, quoteView } from "../../2-pricing/quote";
 import { boardingRoutes } from "./boarding";
 import { cancelBooking } from "./cancel";
+import { correctSale } from "./correct";
 import { erasePassengers } from "./erase-passengers";
 import { findRides } from "./find-rides";
 import { listBookings, listSellers } from "./list";
@@ -61,6 +62,6 @@ const cancel = route(bookingEndpoints.cancel, async ({ db, params, now, address 
 });
 
 export const bookingsModule: Module = {
-	routes: [listBookings, listSellers, read, searchRides, quote, sell, cancel, ...boardingRoutes],
+	routes: [listBookings, listSellers, read, searchRides, quote, sell, correctSale, cancel, ...boardingRoutes],
 	jobs: [erasePassengers],
 };

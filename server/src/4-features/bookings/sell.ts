@@ -2,55 +2,22 @@ import type { Instant } from "@bus-console/domain/calendar";
 import type { Payment, Sale } from "@bus-console/domain/contract/bookings";
 import { formatPaise, toPaise } from "@bus-console/domain/money";
 import { seatsLeft } from "@bus-console/domain/occupancy";
-import { passengerKeys } from "@bus-console/domain/passengers/search";
-import { seatLabelsProblem } from "@bus-console/domain/passengers/seats";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
-import { and, eq } from "drizzle-orm";
 
 import { type Db, only } from "../../platform/database/database";
-import { conflict, invalid } from "../../platform/errors";
+import { conflict } from "../../platform/errors";
 import type { NamedBooking } from "../../1-records/queries/bookings";
 import { readMemberName } from "../../1-records/queries/members";
-import { type BookingRow, bookings } from "../../1-records/tables/bookings";
-import { passengers } from "../../1-records/tables/passengers";
-import type { TripRow } from "../../1-records/tables/trips";
 import { priceWith, quoteView } from "../../2-pricing/quote";
 import { readSaleContext, type SaleContext } from "../../2-pricing/sale-context";
 import type { NewBooking } from "../../3-trip-changes/bookings";
 import { changeTrip } from "../../3-trip-changes/change-trips";
+import { recordPassenger, refuseTakenSeats } from "./passengers";
 
 type Seller =
 	| { channel: "counter"; soldByMemberId: string; payment?: Payment | null }
 	| { channel: "marketplace"; externalRef: string; marketplace: string; marketplaceName: string };
-
-const refuseTakenSeats = async (db: Db, trip: TripRow, { seatNumbers, seats }: Sale): Promise<void> => {
-	if (!seatNumbers?.length) return;
-	const problem = seatLabelsProblem(seatNumbers, seats);
-	if (problem) throw invalid({ seatNumbers: problem });
-	const sold = await db
-		.select({ labels: bookings.seatNumbers })
-		.from(bookings)
-		.where(and(eq(bookings.tripId, trip.id), eq(bookings.status, "confirmed")));
-	const taken = seatNumbers.filter((label) => sold.some(({ labels }) => labels.includes(label)));
-	if (taken.length === 0) return;
-	const message = `${taken.join(", ")} ${taken.length === 1 ? "is" : "are"} already sold on this trip.`;
-	throw conflict("seat_taken", message, { fields: { seatNumbers: message }, seatNumbers: taken });
-};
-
-const recordPassenger = async (
-	db: Db,
-	booking: BookingRow,
-	sale: Sale,
-): Promise<Pick<NamedBooking, "passengerName" | "passengerPhone">> => {
-	const [name, phone] = [sale.passengerName || null, sale.passengerPhone || null];
-	const { id: bookingId, operatorId, bookedAt } = booking;
-	if (name ?? phone)
-		await db
-			.insert(passengers)
-			.values({ bookingId, operatorId, bookedAt, name, phone, searchKeys: passengerKeys(name, phone) });
-	return { passengerName: name, passengerPhone: phone };
-};
 
 export const refuseClosedSales = ({ trip, deletionRequestedAt }: SaleContext): void => {
 	if (!isOpen(trip.state))
@@ -76,7 +43,7 @@ const bookingFor = async (
 			{ seatsLeft: left },
 		);
 
-	await refuseTakenSeats(db, trip, sale);
+	await refuseTakenSeats(db, trip.id, sale);
 
 	const ticket = await priceWith(db, context, sale, now);
 	if (sale.expectedTotal !== undefined && toPaise(sale.expectedTotal) !== ticket.total) {
