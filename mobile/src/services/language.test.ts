@@ -46,7 +46,8 @@ test.each([
 	expect(blanksOf(lines)).toEqual(blanksOf(await read("en")));
 	const own = new RegExp(`\\p{sc=${script}}`, "u");
 	const foreign = new RegExp(`(?![\\p{sc=${script}}\\p{sc=Latin}])[\\p{L}\\p{M}]`, "u");
-	expect(lines.filter(([, line]) => !own.test(line) || foreign.test(line))).toEqual([]);
+	const hasWords = (line) => /\p{L}/u.test(line.replace(/{{\w+}}/g, ""));
+	expect(lines.filter(([, line]) => (hasWords(line) && !own.test(line)) || foreign.test(line))).toEqual([]);
 	await chooseLanguage(language as never);
 	expect([t("time.weekdays"), t("time.months")].map((names) => names.split(" ").length)).toEqual([7, 12]);
 });

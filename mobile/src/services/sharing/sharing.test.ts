@@ -472,7 +472,7 @@ describe("the systems' limits", () => {
 			data: null,
 			error: { code: 1, message: "kCLErrorDomain" },
 		});
-		expect(status().reason).toContain("switched off");
+		expect(status().reason).toBe("switched_off");
 		phone.isLocationOn = true;
 		await bus.drive(1);
 		expect(await duty.trail()).toHaveLength(1);
@@ -527,7 +527,7 @@ describe("stopping by itself", () => {
 			data: null,
 			error: { code: 1, message: "kCLErrorDomain" },
 		});
-		expect([phone.updates, status().reason]).toEqual([null, "Location is not allowed."]);
+		expect([phone.updates, status().reason]).toEqual([null, "denied"]);
 	});
 });
 
