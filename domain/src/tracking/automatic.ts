@@ -4,8 +4,8 @@ import {
 	AUTO_START_AFTER,
 	automaticDeadline,
 	isOpen,
-	type RunChange,
-	type TripRun,
+	type LifecycleChange,
+	type TripLifecycle,
 } from "../trips/lifecycle";
 import { ENDS_AFTER_ARRIVAL, SETS_OUT_WITHIN } from "./box-trips";
 import type { Course } from "./course";
@@ -14,8 +14,8 @@ import { arrivalBy } from "./status";
 import type { Track } from "./track";
 import { presentHalt } from "./visits";
 
-type Trip = Pick<TripRun, "state" | "departAt" | "arriveAt" | "startedAt" | "endedAt"> &
-	Partial<Pick<TripRun, "endedAutomatically">> & { endsOnlyByHand?: boolean };
+type Trip = Pick<TripLifecycle, "state" | "departAt" | "arriveAt" | "startedAt" | "endedAt"> &
+	Partial<Pick<TripLifecycle, "endedAutomatically">> & { endsOnlyByHand?: boolean };
 
 /** When a bus with a box left its first stop. Before the departure, it must have called there and gone on. */
 const setOutAt = ({ departAt }: Trip, course: Course, { box, progress }: Track): Instant => {
@@ -49,7 +49,7 @@ const overdueStartAt = (trip: Trip, course: Course, track: Track, now: Instant):
 };
 
 /** A backlog also proves that an untracked trip ran. */
-const startByPositions = (trip: Trip, course: Course, track: Track, now: Instant): RunChange => {
+const startByPositions = (trip: Trip, course: Course, track: Track, now: Instant): LifecycleChange => {
 	if (trip.startedAt !== null || trip.state === "cancelled") return {};
 	const at = Math.min(setOutAt(trip, course, track), overdueStartAt(trip, course, track, now));
 	if (at === Infinity) return {};
@@ -68,7 +68,7 @@ const endByBox = (trip: Trip, course: Course, track: Track, now: Instant): Insta
 };
 
 /** A box's backlog also brings an automatic end forward. */
-const endByItself = (trip: Trip, course: Course, track: Track, now: Instant): RunChange => {
+const endByItself = (trip: Trip, course: Course, track: Track, now: Instant): LifecycleChange => {
 	const endedAt = Math.min(automaticDeadline(trip), endByBox(trip, course, track, now));
 	const isEarlier = track.box && trip.endedAutomatically && endedAt < (trip.endedAt ?? 0);
 	if (now < endedAt || !(isOpen(trip.state) || isEarlier)) return {};
@@ -76,7 +76,12 @@ const endByItself = (trip: Trip, course: Course, track: Track, now: Instant): Ru
 };
 
 /** What time and positions do to a trip when nobody presses Start or End; null when nothing is due. */
-export const automaticChange = (trip: Trip, course: Course, track: Track, now: Instant): RunChange | null => {
+export const automaticChange = (
+	trip: Trip,
+	course: Course,
+	track: Track,
+	now: Instant,
+): LifecycleChange | null => {
 	const start = startByPositions(trip, course, track, now);
 	const change = { ...start, ...endByItself({ ...trip, ...start }, course, track, now) };
 	return change.state ? change : null;

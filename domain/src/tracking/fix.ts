@@ -1,7 +1,7 @@
 import { DAY, type Instant, MINUTE, toIso } from "../calendar";
 import type { Position } from "../contract/tracking";
 import type { LatLng } from "../geo";
-import { automaticDeadline, type TripRun } from "../trips/lifecycle";
+import { automaticDeadline, type TripLifecycle } from "../trips/lifecycle";
 
 export interface Moment extends LatLng {
 	at: Instant;
@@ -40,7 +40,7 @@ export const toPosition = ({ lat, lng, speedKmh, at }: Fix): Position => ({
 	recordedAt: toIso(at),
 });
 
-type Trip = Pick<TripRun, "state" | "departAt" | "arriveAt" | "startedAt" | "endedAt">;
+type Trip = Pick<TripLifecycle, "state" | "departAt" | "arriveAt" | "startedAt" | "endedAt">;
 
 /** What a receiver reports before it has found any satellite. */
 const isAtZero = ({ lat, lng }: Fix): boolean => Math.abs(lat) < 0.01 && Math.abs(lng) < 0.01;

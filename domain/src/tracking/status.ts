@@ -1,7 +1,7 @@
 import { HOUR, type Instant, MINUTE } from "../calendar";
 import type { ReportKind } from "../contract/driver-reports";
 import { type Motion, TRIP_PROBLEMS, type TripProblem } from "../contract/tracking";
-import { AUTO_START_AFTER, isOpen, type TripRun } from "../trips/lifecycle";
+import { AUTO_START_AFTER, isOpen, type TripLifecycle } from "../trips/lifecycle";
 import { arrivalForecast } from "./arrivals";
 import { arrivalOf, ARRIVES_AFTER, finalVisits, isAtTheEnd } from "./arriving";
 import { type Course, type PlannedTrip, scheduledAt } from "./course";
@@ -34,7 +34,7 @@ const MISSED_STOP_SHOWN_FOR = HOUR;
 
 /** All that is known of a trip at one moment. */
 export interface TrackedTrip {
-	trip: Pick<TripRun, "state" | "departAt" | "startedAt"> & { startedByOffice?: boolean };
+	trip: Pick<TripLifecycle, "state" | "departAt" | "startedAt"> & { startedByOffice?: boolean };
 	course: Course;
 	track: Track;
 	history: PastTrip[];

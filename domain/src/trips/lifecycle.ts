@@ -10,7 +10,7 @@ export interface TripTimes {
 	startedAt: Instant | null;
 }
 
-export interface TripRun extends TripTimes {
+export interface TripLifecycle extends TripTimes {
 	state: TripState;
 	endedAt: Instant | null;
 	startedAutomatically: boolean;
@@ -19,7 +19,9 @@ export interface TripRun extends TripTimes {
 }
 
 /** The fields that an event changes; empty when it changes nothing. */
-export type RunChange = Partial<Omit<TripRun, "departAt" | "arriveAt"> & { endReceivedAt: Instant | null }>;
+export type LifecycleChange = Partial<
+	Omit<TripLifecycle, "departAt" | "arriveAt"> & { endReceivedAt: Instant | null }
+>;
 
 export const isOpen = (state: TripState): boolean => state === "scheduled" || state === "in_progress";
 
@@ -28,7 +30,7 @@ export const automaticDeadline = ({ departAt, arriveAt, startedAt }: TripTimes):
 	Math.max(departAt, startedAt ?? departAt) + (arriveAt - departAt) + AUTO_END_GRACE;
 
 /** A Start that arrives late corrects an automatic or missing time, and never undoes a cancellation. */
-export const startByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunChange => {
+export const startByHand = (trip: TripLifecycle, pressedAt: Instant, now: Instant): LifecycleChange => {
 	if (trip.state === "cancelled" || (trip.startedAt !== null && !trip.startedAutomatically)) return {};
 	return {
 		state: trip.state === "scheduled" ? "in_progress" : trip.state,
@@ -38,7 +40,7 @@ export const startByHand = (trip: TripRun, pressedAt: Instant, now: Instant): Ru
 	};
 };
 
-export const endByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunChange => {
+export const endByHand = (trip: TripLifecycle, pressedAt: Instant, now: Instant): LifecycleChange => {
 	if (trip.state === "cancelled" || (trip.state === "completed" && !trip.endedAutomatically)) return {};
 	return {
 		state: "completed",
@@ -49,9 +51,13 @@ export const endByHand = (trip: TripRun, pressedAt: Instant, now: Instant): RunC
 	};
 };
 
-export const UNDO_START: RunChange = { state: "scheduled", startedAt: null, startedAutomatically: false };
+export const UNDO_START: LifecycleChange = {
+	state: "scheduled",
+	startedAt: null,
+	startedAutomatically: false,
+};
 
-export const CANCELLED: RunChange = {
+export const CANCELLED: LifecycleChange = {
 	state: "cancelled",
 	endedAt: null,
 	endReceivedAt: null,
@@ -66,7 +72,7 @@ export const DAYS_TO_MEND_A_MISSED_TRIP = 14;
 
 /** The clock closed it, and nothing says that it ran. For some days it can still be moved or cancelled. */
 export const isMissed = (
-	trip: Pick<TripRun, "state" | "startedAt" | "endedAt" | "endedAutomatically">,
+	trip: Pick<TripLifecycle, "state" | "startedAt" | "endedAt" | "endedAutomatically">,
 	now: Instant,
 ): boolean =>
 	trip.state === "completed" &&
@@ -86,7 +92,7 @@ export const isMissedTrip = (trip: Trip, now: Instant): boolean =>
 	);
 
 /** Takes back an End. A trip that was ended without a Start is scheduled again. */
-export const reopened = ({ startedAt }: TripTimes): RunChange => ({
+export const reopened = ({ startedAt }: TripTimes): LifecycleChange => ({
 	state: startedAt === null ? "scheduled" : "in_progress",
 	endedAt: null,
 	endReceivedAt: null,
@@ -95,7 +101,7 @@ export const reopened = ({ startedAt }: TripTimes): RunChange => ({
 });
 
 /** Takes back an automatic end, and an automatic start, that a clock which ran ahead brought on before `now`. */
-export const runAsOf = (trip: TripRun, now: Instant): RunChange => {
+export const lifecycleAsOf = (trip: TripLifecycle, now: Instant): LifecycleChange => {
 	const endedEarly = trip.state === "completed" && trip.endedAutomatically && (trip.endedAt ?? 0) > now;
 	if (!endedEarly && trip.state !== "in_progress") return {};
 	const startedEarly = trip.startedAutomatically && (trip.startedAt ?? 0) > now;

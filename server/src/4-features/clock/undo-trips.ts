@@ -1,6 +1,6 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { type Switches, switchKey } from "@bus-console/domain/offers/switches";
-import { isOpen, runAsOf } from "@bus-console/domain/trips/lifecycle";
+import { isOpen, lifecycleAsOf } from "@bus-console/domain/trips/lifecycle";
 import { and, desc, eq, gt, inArray, lte, ne, or, sql } from "drizzle-orm";
 
 import { type Db, readIds } from "../../platform/database/database";
@@ -57,7 +57,7 @@ const undoSlice = async (db: Db, tenant: Tenant, ids: string[], now: Instant): P
 		const [logged, leftBehind] = [await readLoggedSwitches(db, ids, now), await findLeftBehind(db, ids, now)];
 		const changes: TripChange[] = [];
 		for (const trip of locked) {
-			const run = runAsOf(trip, now);
+			const run = lifecycleAsOf(trip, now);
 			if (!isOpen(run.state ?? trip.state)) continue;
 			const edits = run.state === "scheduled" && leftBehind.has(trip.id) ? await latestEdits(db, trip) : {};
 			changes.push({

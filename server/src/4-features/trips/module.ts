@@ -1,6 +1,6 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
-import { endByHand, type RunChange, startByHand } from "@bus-console/domain/trips/lifecycle";
+import { endByHand, type LifecycleChange, startByHand } from "@bus-console/domain/trips/lifecycle";
 import { believedTime } from "@bus-console/domain/trips/believed-time";
 
 import { lockOperator } from "../../platform/database/tenancy";
@@ -37,7 +37,7 @@ const update = route(tripEndpoints.update, async ({ db, actor, params, body, now
 
 const startOrEnd = (
 	endpoint: typeof tripEndpoints.start | typeof tripEndpoints.end,
-	rule: (trip: TripRow, pressedAt: Instant, now: Instant) => RunChange,
+	rule: (trip: TripRow, pressedAt: Instant, now: Instant) => LifecycleChange,
 	sets: "startedAt" | "endedAt",
 ): Route =>
 	route(endpoint, async ({ db, actor, params, body, now }) => {
