@@ -47,7 +47,7 @@ export const lastingText = (problem: LastingProblem, tracked: TrackedTrip, statu
 			const isOnItsWay = nextIndex > 0 && nextAt > latest!.at;
 			const due = isOnItsWay
 				? `, and due at ${course.stops[nextIndex]!.name} at ${formatClock(nextAt)}`
-				: ` ${place}`;
+				: `, ${place}`;
 			return `is ${formatDuration(status.delayMin)} late${due}.`;
 		}
 	}
@@ -71,6 +71,9 @@ export const missedStopText = (tracked: TrackedTrip, missed: Status["missedStops
 	const { problem, index, at, seats } = missed;
 	const { name } = tracked.course.stops[index]!;
 	const booked = `${countOf(seats, "seat is", "seats are")} booked`;
+	// It may have called there long before its time, and before its first position.
+	if (problem === "skipped_stop" && index === 0)
+		return `is on its way without having been at ${name} at its time, and ${booked} to board there.`;
 	if (problem === "skipped_stop")
 		return `went past ${name} without calling, and ${booked} to board or get off there.`;
 	const early = formatDuration((scheduledAt(plannedOf(tracked), index) - at) / MINUTE);

@@ -8,6 +8,7 @@ import {
 	missedStopText,
 } from "./alert-texts";
 import { scheduledAt } from "./course";
+import { plainDelay } from "./delay";
 import { RESUMES_WITHIN } from "./episodes";
 import { LATE_AFTER_MIN, plannedOf, type Status, toMinutes, type TrackedTrip } from "./status";
 import type { Span } from "./visits";
@@ -35,10 +36,12 @@ const isOver = ({ problem }: Alert, tracked: TrackedTrip, status: Status): boole
 	if (problem === "signal_lost") return !status.signalLost;
 	if (status.problems.includes(problem)) return false;
 	if (problem === "late") {
-		// The delay gives the bus the benefit of every doubt, so the forecast must agree that it has caught up.
+		// The delay gives the bus the benefit of every doubt, so the timetable and the forecast must both agree.
 		const { nextAt, nextIndex } = status.ahead;
-		const expectedMin = toMinutes(nextAt - scheduledAt(plannedOf(tracked), nextIndex));
-		return Math.max(status.delayMin, expectedMin) <= LATE_AFTER_MIN - CLEAR_BY_MIN;
+		const planned = plannedOf(tracked);
+		const expectedMin = toMinutes(nextAt - scheduledAt(planned, nextIndex));
+		const plainMin = Math.round(plainDelay(planned, tracked.track.progress));
+		return Math.max(status.delayMin, expectedMin, plainMin) <= LATE_AFTER_MIN - CLEAR_BY_MIN;
 	}
 	return problem !== "next_trip_at_risk" || status.overrun <= -CLEAR_BY_MIN * MINUTE;
 };

@@ -1,8 +1,8 @@
 import { type Instant, MINUTE } from "../calendar";
 import { greatCircleKm, type LatLng } from "../geo";
-import { arrivalKmOf, type Course } from "./course";
+import { ARRIVAL_KM, arrivalKmOf, type Course } from "./course";
 import { visitOf } from "./halts";
-import { hasReached, hasServed } from "./passing";
+import { hasReached, hasServed, isAt } from "./passing";
 import { type Halt, lengthOf, type Progress, type Visit } from "./visits";
 
 export const ARRIVES_AFTER = 5 * MINUTE;
@@ -11,8 +11,14 @@ const HELD_UP_FOR = 30 * MINUTE;
 /** Where several stops lie round the last one, this much of their time must have run. */
 const LEAST_SHARE_OF_TIME = 0.75;
 
+const hasHadTimeToEnd = ({ legs }: Course, { visits }: Progress, at: Instant): boolean => {
+	const minutes = legs.slice(visits.length - 1).reduce((sum, leg) => sum + leg.minutes, 0);
+	return at - visits.at(-1)!.leftAt >= LEAST_SHARE_OF_TIME * minutes * MINUTE;
+};
+
 /** Whether a bus that comes to stand there at that time is at the end of its trip. */
-export const isAtTheEnd = (course: Course, { visits }: Progress, place: LatLng, at: Instant): boolean => {
+export const isAtTheEnd = (course: Course, progress: Progress, place: LatLng, at: Instant): boolean => {
+	const { visits } = progress;
 	const rangeKm = arrivalKmOf(course);
 	const legs = course.legs.slice(visits.length - 1);
 	if (visits.length === 0 || legs.some(({ to }) => greatCircleKm(to, place) > Math.max(rangeKm, to.haltKm)))
@@ -20,8 +26,22 @@ export const isAtTheEnd = (course: Course, { visits }: Progress, place: LatLng, 
 	if (greatCircleKm(course.stops.at(-1)!, place) > rangeKm) return false;
 	const { from, to } = legs[0]!;
 	if (legs.length === 1 && greatCircleKm(to, place) < greatCircleKm(from, place)) return true;
-	const minutes = legs.reduce((sum, leg) => sum + leg.minutes, 0);
-	return at - visits.at(-1)!.leftAt >= LEAST_SHARE_OF_TIME * minutes * MINUTE;
+	return hasHadTimeToEnd(course, progress, at);
+};
+
+/** The bus stands at its last stop, and has left out one that lies beside or beyond it, which it will never pass. */
+export const hasCutShort = (course: Course, progress: Progress, halt: Halt): boolean => {
+	const [last, index] = [course.stops.at(-1)!, progress.visits.length];
+	if (index === 0 || index === course.legs.length || progress.arrivedAt !== null) return false;
+	const hasPulledIn =
+		(!last.approximate && isAt(last, halt)) ||
+		(lengthOf(halt) >= ARRIVES_AFTER && greatCircleKm(last, halt) <= ARRIVAL_KM);
+	return (
+		hasPulledIn &&
+		course.stops.slice(index, -1).every((stop) => greatCircleKm(stop, halt) > stop.haltKm) &&
+		hasHadTimeToEnd(course, progress, halt.from) &&
+		!isAtTheEnd(course, progress, halt, halt.from)
+	);
 };
 
 export const arrivedAfter = (course: Course, progress: Progress, halt: Halt): Instant | null =>

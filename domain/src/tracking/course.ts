@@ -54,7 +54,7 @@ export interface PlannedTrip {
 export const OFF_ROAD_KM = 1;
 const APPROXIMATE_KM = 5;
 const MISPLACED_KM = 3;
-const ARRIVAL_KM = 2;
+export const ARRIVAL_KM = 2;
 
 /** Small among city stops, and wide enough for a bus station where stops are far apart. */
 const withRanges = (stop: PlannedStop, neighbours: (LatLng | undefined)[]): CourseStop => {

@@ -7,7 +7,7 @@ import { episodesOf, haltsOnLeg } from "./episodes";
 import { cameToNextAt, isAtNextStop } from "./halts";
 import { clamp } from "./statistics";
 import type { Track } from "./track";
-import { lengthOf, presentHalt, type Progress } from "./visits";
+import { lengthOf, presentHalt, type Progress, timeOfVisit } from "./visits";
 
 // All times here are minutes after the departure.
 
@@ -66,6 +66,16 @@ const behindOnLeg = ({ course, departAt }: PlannedTrip, { progress, log }: Track
 		0,
 		behind - clamp(lostDriving, 0, doubtOn(leg, share)) - clamp(room, 0, Math.min(stood, MEAL_MIN)),
 	);
+};
+
+/** How far behind its timetable the bus is, with no benefit of any doubt. */
+export const plainDelay = ({ course, departAt }: PlannedTrip, { visits, share, seen }: Progress): number => {
+	const [leg, last] = [course.legs[visits.length - 1], visits.at(-1)];
+	if (!leg || !last || !seen) return 0;
+	const behind = (seen.at - departAt) / MINUTE - timetableAt(leg, share);
+	// Just past a pin, the stop's planned halt may be still to come.
+	if (greatCircleKm(leg.from, seen) > leg.from.haltKm) return behind;
+	return Math.max(behind, (timeOfVisit(last, visits.length - 1) - departAt) / MINUTE - leg.from.offsetMin);
 };
 
 /** What both say: finished trips may excuse a delay or deny a lead, and never make one. */

@@ -22,9 +22,18 @@ export const ERRAND = 30 * MINUTE;
 /** A standing phone reports every 2 minutes, and one stray fix must not count as leaving. */
 const STRAY_FIX_WITHIN = 2.5 * MINUTE;
 
+/** A bus from its depot may drive this far the other way, to turn or to fuel, and still come to its first stop. */
+const TURNS_WITHIN_KM = 5;
+
 /** It is too far on to be only finding somewhere to stand. */
-const hasGoneOn = ({ course }: PlannedTrip, { visits, seen, halt }: Progress, index: number): boolean => {
+const hasGoneOn = (
+	{ course, departAt }: PlannedTrip,
+	{ visits, seen, halt }: Progress,
+	index: number,
+): boolean => {
 	const [stop, visit] = [course.stops[index]!, visits[index]!];
+	if (visit.turnedAway)
+		return seen!.at >= departAt && greatCircleKm(stop, seen!) > visit.turnedAway.nearestKm + TURNS_WITHIN_KM;
 	const mayStillStand =
 		halt && seen!.at - halt.to <= STRAY_FIX_WITHIN && greatCircleKm(stop, halt) <= stop.haltKm;
 	if (mayStillStand) return false;
@@ -43,10 +52,11 @@ const hasLeftEarly = (planned: PlannedTrip, { visits, seen }: Progress, index: n
 /** The stops that the bus has gone past or left early, whether or not anyone was booked there. */
 export const missedStopsOf = (planned: PlannedTrip, { progress }: Track): MissedStop[] =>
 	progress.visits.flatMap((visit, index): MissedStop[] => {
-		if (visit.isUnseen || !progress.seen) return [];
+		if ((visit.isUnseen && !visit.isSkipped) || !progress.seen) return [];
 		const isMissed = visit.isSkipped || hasLeftEarly(planned, progress, index);
 		if (!isMissed || !hasGoneOn(planned, progress, index)) return [];
-		return [{ problem: visit.isSkipped ? "skipped_stop" : "left_early", index, at: visit.leftAt }];
+		const at = visit.turnedAway ? Math.max(visit.turnedAway.at, planned.departAt) : visit.leftAt;
+		return [{ problem: visit.isSkipped ? "skipped_stop" : "left_early", index, at }];
 	});
 
 export const seatsAffected = (

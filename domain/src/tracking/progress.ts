@@ -1,13 +1,14 @@
 import { HOUR, MINUTE } from "../calendar";
 import { greatCircleKm } from "../geo";
-import { arrivedAfter, hasArrived } from "./arriving";
+import { arrivedAfter, hasArrived, hasCutShort } from "./arriving";
 import { type Course, type Leg, OFF_ROAD_KM, placeOnLeg, type PlannedTrip, scheduledAt } from "./course";
-import type { Moment } from "./fix";
+import { isFresh, type Moment } from "./fix";
 import { creditHalt, DRIFT_KM, haltAfter, visitOf } from "./halts";
 import {
 	approachAfter,
 	type Approach,
 	hasReached,
+	hasServed,
 	type Hop,
 	hopBetween,
 	isAt,
@@ -16,7 +17,7 @@ import {
 	reachOf,
 	TOP_KMH,
 } from "./passing";
-import { isEarly, type Progress, type Visit } from "./visits";
+import { type Halt, isEarly, type Progress, type Visit } from "./visits";
 
 /** Nearer than this to the first stop, a bus first seen on the route may be coming from its depot. */
 const DEPOT_KM = 30;
@@ -125,6 +126,19 @@ const settleOnLeg = (course: Course, progress: Progress, hop: Hop): Progress => 
 	return { ...moved, offRoadSince: isAway ? (progress.offRoadSince ?? hop.to.at) : null };
 };
 
+/** Only if the positions leave no room for a call at about its time. */
+const withFirstStopSkipped = (
+	planned: PlannedTrip,
+	progress: Progress,
+	turnedAway: NonNullable<Visit["turnedAway"]>,
+): Progress => {
+	const [first, ...others] = progress.visits;
+	// Passengers may have boarded anywhere in the town whose pin it has.
+	if (planned.course.stops[0]!.approximate && turnedAway.nearestKm < TOWN_KM) return progress;
+	if (!first || !isEarly(planned, 0, progress.mayHaveCalledAt ?? Infinity)) return progress;
+	return { ...progress, visits: [{ ...first, isSkipped: true, turnedAway }, ...others] };
+};
+
 /** Passes every stop that the hop leaves behind, then places the bus on the leg that it has come to. */
 const drive = (planned: PlannedTrip, before: Progress, whole: Hop, isUnseen = false): Progress => {
 	const { course, departAt } = planned;
@@ -146,9 +160,11 @@ const drive = (planned: PlannedTrip, before: Progress, whole: Hop, isUnseen = fa
 		const visit = visitOf(course, progress, passing, isUnseen);
 		if (index === 0 && visit.isSkipped && !isUnseen) {
 			const earlier = joinLate(planned, { ...before, rangeKm }, hop.from);
-			return earlier.visits.length > 0
-				? drive(planned, earlier, hop)
-				: joinLate(planned, { ...before, rangeKm }, hop.to);
+			const joined =
+				earlier.visits.length > 0
+					? drive(planned, earlier, hop)
+					: joinLate(planned, { ...before, rangeKm }, hop.to);
+			return withFirstStopSkipped(planned, joined, { at: hop.to.at, nearestKm: approach!.nearestKm });
 		}
 		progress = leaveStop(course, progress, hop, visit);
 		const { leftAt } = progress.visits[index]!;
@@ -180,7 +196,17 @@ const isOnItsWay = (planned: PlannedTrip, here: Moment): boolean => {
 	});
 };
 
-const moveTo = (planned: PlannedTrip, progress: Progress, here: Moment): Progress => {
+const noteUnseenTime = ({ stops: [first] }: Course, progress: Progress, here: Moment): Progress => {
+	const { seen, visits } = progress;
+	if (visits.length > 0 || (seen && isFresh(seen.at, here.at))) return progress;
+	return {
+		...progress,
+		mayHaveCalledAt: Math.round(here.at - (greatCircleKm(first!, here) * HOUR) / TOP_KMH),
+	};
+};
+
+const moveTo = (planned: PlannedTrip, before: Progress, here: Moment): Progress => {
+	const progress = noteUnseenTime(planned.course, before, here);
 	const { anchor, seen } = progress;
 	if (!anchor || !seen) {
 		const first = isOnItsWay(planned, here)
@@ -196,6 +222,22 @@ const moveTo = (planned: PlannedTrip, progress: Progress, here: Moment): Progres
 	return { ...moved, anchor: here, seen: here, drivenKm: progress.drivenKm + movedKm };
 };
 
+/** Leaves behind every stop but the last. Only the next one has been watched for, so only it can be known to be skipped. */
+const passToTheEnd = (course: Course, before: Progress, halt: Halt): Progress => {
+	const { approach, visits } = before;
+	const end = { lat: halt.lat, lng: halt.lng, at: halt.from };
+	const hop = hopBetween(end, end);
+	const guess = { at: halt.from, leftAt: halt.from, isSkipped: false, isEstimated: true };
+	const passing = approach && {
+		...{ at: approach.at, leftAt: approach.leftAt, isEstimated: approach.inGap },
+		isSkipped: !approach.inGap && !hasServed(course.stops[visits.length]!, approach),
+	};
+	let progress = leaveStop(course, before, hop, visitOf(course, before, passing ?? guess, !passing));
+	while (progress.visits.length < course.legs.length)
+		progress = leaveStop(course, progress, hop, { ...guess, isUnseen: true });
+	return settleOnLeg(course, { ...progress, approach: approachAfter(null, course.stops.at(-1)!, hop) }, hop);
+};
+
 /** The trip's progress after its next fix in time order. */
 export const advance = (planned: PlannedTrip, before: Progress, fix: Moment): Progress => {
 	const here = { lat: fix.lat, lng: fix.lng, at: fix.at };
@@ -203,6 +245,8 @@ export const advance = (planned: PlannedTrip, before: Progress, fix: Moment): Pr
 	if (!halt || halt === before.halt) return moveTo(planned, before, here);
 	// A halt that is only now found is over, and came before this move.
 	if (halt.to < here.at) return moveTo(planned, creditHalt(planned, { ...before, halt }, halt), here);
-	const standing = creditHalt(planned, { ...moveTo(planned, before, here), halt }, halt);
-	return { ...standing, arrivedAt: arrivedAfter(planned.course, standing, halt) };
+	const { course } = planned;
+	const credited = creditHalt(planned, { ...moveTo(planned, before, here), halt }, halt);
+	const standing = hasCutShort(course, credited, halt) ? passToTheEnd(course, credited, halt) : credited;
+	return { ...standing, arrivedAt: arrivedAfter(course, standing, halt) };
 };

@@ -56,7 +56,7 @@ export interface Status {
 	inUsualDeadZone: boolean;
 	problems: TripProblem[];
 	reported?: ReportKind;
-	/** With those that are over. None once the bus has arrived. */
+	/** With those that are over. None from after the arrival. */
 	incidents: Incident[];
 	missedStops: (MissedStop & { seats: number; isRecent: boolean })[];
 	arrivedAt: Instant | null;
@@ -82,8 +82,11 @@ export const knownAt = ({ trip, track, now }: TrackedTrip): Instant => {
 	return latest && isFresh(latest.at, now) ? latest.at : now;
 };
 
-const isStanding = ({ filter, progress }: Track): boolean =>
-	(filter.latest?.speedKmh ?? (presentHalt(progress) ? 0 : Infinity)) < WALKING_KMH;
+/** With no speed, it stands if its latest fix has not moved it on. */
+const isStanding = ({ filter, progress }: Track): boolean => {
+	const hasStayed = presentHalt(progress) !== null || progress.anchor?.at !== progress.seen?.at;
+	return (filter.latest?.speedKmh ?? (hasStayed ? 0 : Infinity)) < WALKING_KMH;
+};
 
 /** A driver who parks near the last stop and switches the phone off has arrived too. */
 export const arrivalBy = (course: Course, track: Track, now: Instant): Instant | null => {
@@ -128,14 +131,15 @@ const overrunOf = (tracked: TrackedTrip, lastAt: Instant): number => {
 };
 
 const problemsOf = ({ trip, track, now }: TrackedTrip, status: Omit<Status, "problems">): TripProblem[] => {
-	if (!status.ahead) return [];
+	const missed = status.missedStops.flatMap(({ problem, isRecent }) => (isRecent ? problem : []));
+	if (!status.ahead) return TRIP_PROBLEMS.filter((problem) => missed.some((other) => other === problem));
 	if (trip.state === "scheduled") return now >= trip.departAt + AUTO_START_AFTER ? ["not_started"] : [];
 	const holding = new Set<TripProblem | false>([
 		status.signalLost && !status.inUsualDeadZone && "signal_lost",
 		status.overrun > 0 && status.delayMin > ON_TIME_MIN && "next_trip_at_risk",
 		status.delayMin > LATE_AFTER_MIN && "late",
 		...status.incidents.map(({ problem, to }) => to === track.progress.seen?.at && problem),
-		...status.missedStops.map(({ problem, isRecent }) => isRecent && problem),
+		...missed,
 	]);
 	return TRIP_PROBLEMS.filter((problem) => holding.has(problem));
 };
@@ -143,11 +147,10 @@ const problemsOf = ({ trip, track, now }: TrackedTrip, status: Omit<Status, "pro
 /** Rounded, and never the -0 that `Math.round` gives for a few seconds early. */
 export const toMinutes = (span: number): number => Math.round(span / MINUTE) + 0;
 
-type Outlook = Pick<Status, "ahead" | "delayMin" | "incidents" | "missedStops">;
+type Outlook = Pick<Status, "ahead" | "delayMin">;
 
 const outlookOf = (tracked: TrackedTrip): Outlook => {
-	const { trip, course, track, history, seats = {}, now } = tracked;
-	const { learned = NOTHING_LEARNED, longHaltMin = DEFAULT_LONG_HALT_MIN } = tracked;
+	const { trip, course, track, history, now } = tracked;
 	const planned = plannedOf(tracked);
 	const forecast = arrivalForecast(planned, track, history, knownAt(tracked));
 	const nextIndex = track.progress.visits.length;
@@ -157,20 +160,7 @@ const outlookOf = (tracked: TrackedTrip): Outlook => {
 	const delay = isOverdue
 		? Math.max(0, now - scheduledAt(planned, 0))
 		: ownDelay(planned, track, forecast) * MINUTE;
-	if (trip.state === "scheduled")
-		return { ahead, delayMin: toMinutes(delay), incidents: [], missedStops: [] };
-	return {
-		ahead,
-		delayMin: toMinutes(delay),
-		incidents: incidentsOf(planned, track, learned, longHaltMin),
-		missedStops: missedStopsOf(planned, track)
-			.map((missed) => ({
-				...missed,
-				seats: seatsAffected(planned, seats, missed),
-				isRecent: now - missed.at <= MISSED_STOP_SHOWN_FOR,
-			}))
-			.filter((missed) => missed.seats > 0),
-	};
+	return { ahead, delayMin: toMinutes(delay) };
 };
 
 /** The delay is that at the last stop where the bus was seen. */
@@ -182,7 +172,30 @@ const afterTheEnd = (tracked: TrackedTrip, arrivedAt: Instant | null): Outlook =
 		index < 0
 			? 0
 			: (arrivedAt ?? timeOfVisit(visits[index]!, index)) - scheduledAt(plannedOf(tracked), index);
-	return { ahead: null, delayMin: toMinutes(delay), incidents: [], missedStops: [] };
+	return { ahead: null, delayMin: toMinutes(delay) };
+};
+
+/** What has gone wrong on the way. An arrival does not hide it, since a backlog may bring both at once. */
+const faultsOf = (
+	tracked: TrackedTrip,
+	arrivedAt: Instant | null,
+): Pick<Status, "incidents" | "missedStops"> => {
+	const { trip, track, seats = {}, now } = tracked;
+	if (trip.state !== "in_progress") return { incidents: [], missedStops: [] };
+	const { learned = NOTHING_LEARNED, longHaltMin = DEFAULT_LONG_HALT_MIN } = tracked;
+	const planned = plannedOf(tracked);
+	return {
+		incidents: incidentsOf(planned, track, learned, longHaltMin).filter(
+			({ kind, from, to }) => (kind === "halt" ? to : from) < (arrivedAt ?? Infinity),
+		),
+		missedStops: missedStopsOf(planned, track)
+			.map((missed) => ({
+				...missed,
+				seats: seatsAffected(planned, seats, missed),
+				isRecent: now - missed.at <= MISSED_STOP_SHOWN_FOR,
+			}))
+			.filter((missed) => missed.seats > 0),
+	};
 };
 
 export const statusOf = (tracked: TrackedTrip): Status => {
@@ -197,6 +210,7 @@ export const statusOf = (tracked: TrackedTrip): Status => {
 	const neverCame = motion === "no_position" && !trip.startedByOffice && !isFresh(trip.startedAt ?? now, now);
 	const status = {
 		...outlook,
+		...faultsOf(tracked, arrivedAt),
 		motion,
 		stoppedSince: motion === "stopped" ? track.progress.halt!.from : null,
 		signalLost: motion === "signal_lost" || neverCame,

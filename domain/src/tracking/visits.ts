@@ -18,6 +18,8 @@ export interface Visit extends Passing {
 	isUnseen: boolean;
 	/** The pin is approximate or was not reached, so a halt near it tells the times better. */
 	isOffPin?: boolean;
+	/** For a skipped first stop: when the bus turned away, and the nearest that it had come. */
+	turnedAway?: { at: Instant; nearestKm: number };
 	/** When the bus passed evenly spaced places on the leg to this stop. They show where on a long leg time goes. */
 	marks: Instant[];
 }
@@ -29,6 +31,8 @@ export interface Progress {
 	anchor: Moment | null;
 	seen: Moment | null;
 	approach: Approach | null;
+	/** The latest that it can have been at its first stop unseen: before its first fix, or in a gap. */
+	mayHaveCalledAt?: Instant;
 	/** The latest halt, which may still last. */
 	halt: Halt | null;
 	/** The halt that looks most like the call at the next stop. */

@@ -72,6 +72,50 @@ test("a stop with booked seats that is passed 14 km away is skipped, for office 
 	]);
 });
 
+test("a bus that goes from its depot straight on has skipped its first stop, unless it may have called unseen", async () => {
+	const outcomeOf = async (positions: ReturnType<typeof through>) => {
+		server.clock.now = minute(-30);
+		const bus = await roadTrip(server);
+		await sellFrom(bus, 0, 12);
+		await bus.driveWatched(positions);
+		return [(await bus.states())[0], ...(await bus.notices()).map(({ message }) => message)];
+	};
+	const fromDepot = through([-20, 0, 8], [0, 0, 8], [20, 20], [30, 30]);
+	expect(await outcomeOf(fromDepot)).toEqual([
+		"skipped",
+		expect.stringContaining("is on its way without having been at A at its time, and 12 seats are booked"),
+	]);
+	const isUnheard = ({ recordedAt }: { recordedAt: string }) => Math.abs(minutesOf(recordedAt) + 5) < 12;
+	expect(await outcomeOf(fromDepot.filter((position) => !isUnheard(position)))).toEqual(["passed"]);
+	const turningRound = through([-25, 5], [-20, 5], [-15, 9], [-4, 0], [0, 0], [20, 20]);
+	expect(await outcomeOf(turningRound)).toEqual(["passed"]);
+});
+
+test("a bus that leaves out a stop beside its last one has skipped it, and has arrived", async () => {
+	server.clock.now = minute(0);
+	const bus = await roadTrip(server, { route: routeOf([0, 0], [30, 30], [60, 60, 14], [75, 60]) });
+	await sellFrom(bus, 2, 3);
+	await bus.driveWatched(through([0, 0], [70, 60], [120, 60]));
+	expect(await bus.states()).toEqual(["passed", "passed", "skipped", "passed"]);
+	expect(await bus.marker()).toMatchObject({ motion: "arrived", delayMin: -5, problems: ["skipped_stop"] });
+	expect(await bus.noticeKinds()).toEqual(["skipped_stop"]);
+});
+
+test("speeding in a backlog that ends with the arrival is raised, and what follows the arrival is not", async () => {
+	const bus = await roadTrip(server);
+	await bus.drive([...through([0, 0], [150, 150]), ...atSpeed(120, through([150.5, 151], [165, 180]))]);
+	await bus.driveWatched(atSpeed(120, through([165.5, 181], [185, 220])));
+	await bus.driveWatched(through([185.5, 220], [225, 220]));
+	expect(await bus.noticeKinds()).toEqual(["speeding"]);
+});
+
+test("a late bus that makes its planned halt just past the pin stays one event", async () => {
+	const stops = STRAIGHT.stops.map((stop, index) => ({ ...stop, haltMin: index === 1 ? 25 : 0 }));
+	const bus = await roadTrip(server, { route: { ...STRAIGHT, stops } });
+	await bus.driveWatched(through([0, 0], [25, 0], [84, 60], [87, 61.5], [110, 61.5], [120, 71]));
+	expect(await bus.noticeKinds()).toEqual(["late"]);
+});
+
 test("leaving a pickup 17 minutes early is raised, and the bus is expected to wait at the next", async () => {
 	const bus = await roadTrip(server);
 	await sellFrom(bus, 1, 3);
