@@ -11,8 +11,7 @@ import { allowsDrop, allowsPickup } from "@bus-console/domain/routes/stops";
 import type { Db } from "../platform/database/database";
 import { invalid } from "../platform/errors";
 import { stepsView } from "../1-records/queries/bookings";
-import type { TripRow } from "../1-records/tables/trips";
-import { readSaleContext, type SaleContext } from "./sale-context";
+import type { SaleContext } from "./sale-context";
 import { ticketFare } from "./ticket-fare";
 
 export interface PricedTicket {
@@ -61,13 +60,6 @@ export const priceWith = async (
 		steps: label ? [...full.steps, { kind: "offer", label, fare }] : full.steps,
 	};
 };
-
-export const priceTicket = async (
-	db: Db,
-	trip: TripRow,
-	request: TicketRequest,
-	now: Instant,
-): Promise<PricedTicket> => priceWith(db, await readSaleContext(db, trip, now), request, now);
 
 export const quoteView = ({ fare, total, offerId, offerName, discount, steps }: PricedTicket): Quote => ({
 	fare: toRupees(fare),

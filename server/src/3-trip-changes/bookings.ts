@@ -5,9 +5,11 @@ import type { Paise } from "@bus-console/domain/money";
 import { TICKET_NUMBERS } from "@bus-console/domain/passengers/ticket";
 import { and, eq, sql } from "drizzle-orm";
 
+import { newId } from "../platform/database/columns";
 import { type Db, uuidArray } from "../platform/database/database";
+import { prepared } from "../platform/database/prepared";
 import { created, touched } from "../platform/database/records";
-import { type BookingRow, bookings } from "../1-records/tables/bookings";
+import { type BookingRow, bookings, dailySales } from "../1-records/tables/bookings";
 import type { LockedTrip } from "./locked-trips";
 
 export type NewBooking = Omit<
@@ -30,21 +32,26 @@ export interface BookingMove {
 	sign: 1 | -1;
 }
 
+const insertStatement = prepared((db, fields: string[]) =>
+	db
+		.insert(bookings)
+		.values(Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)])) as never)
+		.onConflictDoNothing({ target: [bookings.operatorId, bookings.ticketNo] })
+		.returning(),
+);
+
 /** The number is random, so it tells a marketplace nothing of other sales. One that is taken is drawn again. */
 const insertSale = async (db: Db, trip: LockedTrip, sale: NewBooking, now: Instant): Promise<BookingRow> => {
-	const ticketNo = String(TICKET_NUMBERS.first + randomInt(TICKET_NUMBERS.count));
-	const [booking] = await db
-		.insert(bookings)
-		.values({
-			...sale,
-			...created(now),
-			ticketNo,
-			operatorId: trip.operatorId,
-			tripId: trip.id,
-			bookedAt: now,
-		})
-		.onConflictDoNothing({ target: [bookings.operatorId, bookings.ticketNo] })
-		.returning();
+	const row: typeof bookings.$inferInsert = {
+		...sale,
+		...created(now),
+		id: newId(),
+		ticketNo: String(TICKET_NUMBERS.first + randomInt(TICKET_NUMBERS.count)),
+		operatorId: trip.operatorId,
+		tripId: trip.id,
+		bookedAt: now,
+	};
+	const [booking] = await insertStatement(db, Object.keys(row)).execute(row);
 	return booking ?? insertSale(db, trip, sale, now);
 };
 
@@ -93,6 +100,29 @@ export const takingsByTrip = (moves: BookingMove[]): Map<string, { seats: number
 	return takings;
 };
 
+const totalsStatement = prepared((db) => {
+	const moves = db.$with("moves", {}).as(sql`
+		select * from json_to_recordset(${sql.placeholder("moves")}::text::json)
+			as move (operator_id uuid, offer_id uuid, day date, seats int, revenue bigint, discount bigint)`);
+	const ofOffers = db.$with("of_offers", {}).as(sql`
+		insert into offer_results (offer_id, operator_id, seats, revenue, discount)
+		select offer_id, operator_id, sum(seats), sum(revenue), sum(discount) from moves
+		where offer_id is not null group by 1, 2 order by 1
+		on conflict (offer_id) do update set seats = offer_results.seats + excluded.seats,
+			revenue = offer_results.revenue + excluded.revenue, discount = offer_results.discount + excluded.discount`);
+	return db
+		.with(moves, ofOffers)
+		.insert(dailySales)
+		.select(sql`select operator_id, day, sum(seats), sum(revenue) from moves group by 1, 2 order by 2`)
+		.onConflictDoUpdate({
+			target: [dailySales.operatorId, dailySales.day],
+			set: {
+				seats: sql`daily_sales.seats + excluded.seats`,
+				revenue: sql`daily_sales.revenue + excluded.revenue`,
+			},
+		});
+});
+
 /** Adds bookings to the totals of their offers and days, or takes them out. */
 export const addToSalesTotals = async (db: Db, moves: BookingMove[]): Promise<void> => {
 	if (moves.length === 0) return;
@@ -104,19 +134,5 @@ export const addToSalesTotals = async (db: Db, moves: BookingMove[]): Promise<vo
 		revenue: sign * booking.farePaid,
 		discount: sign * booking.discount,
 	}));
-	await db.execute(sql`
-		with moves as (
-			select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
-				as move (operator_id uuid, offer_id uuid, day date, seats int, revenue bigint, discount bigint)
-		), of_offers as (
-			insert into offer_results (offer_id, operator_id, seats, revenue, discount)
-			select offer_id, operator_id, sum(seats), sum(revenue), sum(discount) from moves
-			where offer_id is not null group by 1, 2 order by 1
-			on conflict (offer_id) do update set seats = offer_results.seats + excluded.seats,
-				revenue = offer_results.revenue + excluded.revenue, discount = offer_results.discount + excluded.discount
-		)
-		insert into daily_sales (operator_id, day, seats, revenue)
-		select operator_id, day, sum(seats), sum(revenue) from moves group by 1, 2 order by 2
-		on conflict (operator_id, day) do update
-			set seats = daily_sales.seats + excluded.seats, revenue = daily_sales.revenue + excluded.revenue`);
+	await totalsStatement(db).execute({ moves: JSON.stringify(rows) });
 };

@@ -23,6 +23,9 @@ export const hasIdAmong = (tripIds: readonly string[]): SQL => sql`${trips.id} =
 
 export const isAmong = (rows: readonly { id: string }[]): SQL => hasIdAmong(idsOf(rows));
 
+/** Whether the query's trip has ever sent a position. */
+export const hasTrack = sql<boolean>`exists (select from tracks where trip_id = trips.id)`;
+
 export const busOnTrip = (
 	bus: Pick<BusRow, "id" | "name" | "regNo" | "type" | "ac" | "seats">,
 ): TripBus & Pick<TripRow, "seats"> => ({

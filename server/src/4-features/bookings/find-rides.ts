@@ -5,12 +5,13 @@ import { type Paise, toRupees } from "@bus-console/domain/money";
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { bestOffer } from "@bus-console/domain/offers/price";
 import { ridesBetween } from "@bus-console/domain/routes/rides-between";
-import { and, eq, exists, inArray, isNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, exists, getTableColumns, inArray, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { prepared, uuidsAt } from "../../platform/database/prepared";
 import type { Tenant } from "../../platform/database/tenancy";
 import { towns } from "../../1-records/queries/towns";
+import { hasTrack, idsOf } from "../../1-records/queries/trips";
 import { operators } from "../../1-records/tables/operators";
 import { routePlans, routes } from "../../1-records/tables/routes";
 import { isOpenTrip, isRunningTrip, trips } from "../../1-records/tables/trips";
@@ -49,7 +50,7 @@ const plansStatement = prepared((db, listedEnds: End[]) => {
 
 const leavingStatement = prepared((db) =>
 	db
-		.select()
+		.select({ ...getTableColumns(trips), hasTrack })
 		.from(trips)
 		.where(
 			and(
@@ -92,11 +93,7 @@ export const findRides = async (
 	});
 
 	const ridesOfPlan = new Map(plans.map(({ id, rides }) => [id, rides]));
-	const isClosed = await closedPickupCheck(
-		db,
-		leaving.map(({ id }) => id),
-		now,
-	);
+	const isClosed = await closedPickupCheck(db, idsOf(leaving.filter((trip) => trip.hasTrack)), now);
 	const found = leaving
 		.flatMap(
 			(trip) =>

@@ -1,15 +1,13 @@
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { rideEndpoints } from "@bus-console/domain/contract/rides";
 import { formatPaise } from "@bus-console/domain/money";
-import { and, eq } from "drizzle-orm";
 
-import { ownedBy } from "../../platform/database/tenancy";
-import { conflict, forbidden, found } from "../../platform/errors";
+import { conflict, forbidden } from "../../platform/errors";
 import type { Module } from "../../platform/http/module";
 import { route } from "../../platform/http/route";
 import { bookingView, readBooking } from "../../1-records/queries/bookings";
-import { trips } from "../../1-records/tables/trips";
-import { priceTicket, quoteView } from "../../2-pricing/quote";
+import { priceWith, quoteView } from "../../2-pricing/quote";
+import { readSaleContext } from "../../2-pricing/sale-context";
 import { boardingRoutes } from "./boarding";
 import { cancelBooking } from "./cancel";
 import { correctSale } from "./correct";
@@ -24,15 +22,8 @@ const read = route(bookingEndpoints.read, async ({ db, params, address }) =>
 
 const quote = route(
 	bookingEndpoints.quote,
-	async ({ db, actor, params, query, now }) => {
-		const trip = found(
-			await db
-				.select()
-				.from(trips)
-				.where(and(eq(trips.id, params.id), ownedBy(trips, actor))),
-		);
-		return quoteView(await priceTicket(db, trip, query, now));
-	},
+	async ({ db, actor, params, query, now }) =>
+		quoteView(await priceWith(db, await readSaleContext(db, actor, params.id, now), query, now)),
 	{ ownTenancyCheck: true },
 );
 

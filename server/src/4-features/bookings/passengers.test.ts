@@ -4,8 +4,9 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { channelEndpoints } from "@bus-console/domain/contract/channel";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import { TICKET_NUMBERS } from "@bus-console/domain/passengers/ticket";
 import { randomInt } from "node:crypto";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { jobs } from "../../server";
 import { companyWithChannel } from "../../testing/marketplace";
@@ -60,7 +61,11 @@ test("a sale keeps its passenger, seats and payment, and needs none of them", as
 
 test("a ticket number that is taken is drawn again", async () => {
 	const { sellTo } = await setUp();
-	for (const number of [7, 7, 8]) vi.mocked(randomInt).mockReturnValueOnce(number as never);
+	const draws = [7, 7, 8];
+	vi.mocked(randomInt).mockImplementation(
+		(count) => (count === TICKET_NUMBERS.count ? draws.shift() : 0) as never,
+	);
+	onTestFinished(() => void vi.mocked(randomInt).mockReset());
 	expect([(await sellTo()).body.ticketNo, (await sellTo()).body.ticketNo]).toEqual(["10000007", "10000008"]);
 });
 

@@ -78,7 +78,7 @@ export const recordSale = async (
 	let context!: SaleContext;
 	let repeated: NamedBooking | undefined;
 	const { sold } = await changeTrip(db, tripId, { now, cause: "booking" }, async (trip) => {
-		context = await readSaleContext(db, trip, now);
+		context = await readSaleContext(db, trip, tripId, now);
 		repeated = await check?.(context);
 		return repeated ? undefined : { sell: await bookingFor(db, context, sale, seller, now) };
 	});

@@ -3,22 +3,23 @@ import type { TicketRequest } from "@bus-console/domain/contract/bookings";
 import { channelEndpoints, type ChannelSale } from "@bus-console/domain/contract/channel";
 import { allowsPickup } from "@bus-console/domain/routes/stops";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 
+import { isReachable } from "../../platform/access/reach";
 import { type Db, lockNamed } from "../../platform/database/database";
-import { ownedBy } from "../../platform/database/tenancy";
+import { prepared } from "../../platform/database/prepared";
 import { conflict, found, invalid } from "../../platform/errors";
 import { type Route, route } from "../../platform/http/route";
 import { bookingView, type NamedBooking, selectBookings } from "../../1-records/queries/bookings";
 import { isOpenTo, type Marketplace } from "../../1-records/queries/marketplaces";
-import { hasTrips, readTrip } from "../../1-records/queries/trips";
+import { idsOf } from "../../1-records/queries/trips";
 import { bookings } from "../../1-records/tables/bookings";
-import { type TripRow, trips } from "../../1-records/tables/trips";
+import type { TripRow } from "../../1-records/tables/trips";
 import { priceWith, quoteView } from "../../2-pricing/quote";
 import { readSaleContext, type SaleContext } from "../../2-pricing/sale-context";
 import { cancelBooking } from "../bookings/cancel";
 import { recordSale, refuseClosedSales } from "../bookings/sell";
-import { isPickupClosed } from "../tracking/pickups";
+import { closedPickupCheck } from "../tracking/pickups";
 import { readFeed } from "./feed";
 import { isSameSale } from "./repeated-sale";
 
@@ -42,6 +43,18 @@ const list = route(channelEndpoints.bookings, ({ db, actor, query, address }) =>
 	),
 );
 
+const referenceStatement = prepared((db) =>
+	db
+		.select({ id: bookings.id })
+		.from(bookings)
+		.where(
+			and(
+				eq(bookings.operatorId, sql.placeholder("operatorId")),
+				eq(bookings.externalRef, sql.placeholder("externalRef")),
+			),
+		),
+);
+
 /** The marketplace's booking that already has the sale's `externalRef`, if it is the same sale. */
 const findRepeated = async (
 	db: Db,
@@ -51,9 +64,12 @@ const findRepeated = async (
 ): Promise<NamedBooking | undefined> => {
 	// The trip's lock is not enough, since one reference may be racing for two trips.
 	await lockNamed(db, `booking:${trip.operatorId}:${sale.externalRef}`);
-	const [first] = await selectBookings(db).where(
-		and(ownedBy(bookings, trip), isSoldBy(seller), eq(bookings.externalRef, sale.externalRef)),
-	);
+	const taken = await referenceStatement(db).execute({
+		operatorId: trip.operatorId,
+		externalRef: sale.externalRef,
+	});
+	if (taken.length === 0) return undefined;
+	const [first] = await selectBookings(db).where(and(inArray(bookings.id, idsOf(taken)), isSoldBy(seller)));
 	if (!first || (await isSameSale(db, first.booking, sale, trip.routeId))) return first;
 	throw conflict("external_ref_reused", "This externalRef already belongs to a different booking.", {
 		bookingId: first.booking.id,
@@ -62,26 +78,31 @@ const findRepeated = async (
 
 const refuseClosedPickup = async (
 	db: Db,
-	{ trip, stops }: SaleContext,
+	{ trip, stops, hasTrack }: SaleContext,
 	{ fromStopId }: TicketRequest,
 	now: Instant,
 ): Promise<void> => {
 	// The sale itself refuses a closed trip and a stop that is no pickup, in its own words.
 	const pickup = fromStopId ? stops.find((stop) => stop.id === fromStopId) : stops[0];
-	if (isOpen(trip.state) && pickup && allowsPickup(pickup) && (await isPickupClosed(db, trip, pickup, now)))
+	const isClosed = await closedPickupCheck(db, hasTrack ? [trip.id] : [], now);
+	if (isOpen(trip.state) && pickup && allowsPickup(pickup) && isClosed(trip, pickup))
 		throw conflict("sales_closed", `Sales from ${pickup.name} have closed: the bus has left, or was due to.`);
 };
 
-const quote = route(channelEndpoints.quote, async ({ db, params, query, now }) => {
-	const context = await readSaleContext(db, await readTrip(db, params.id), now);
-	refuseClosedSales(context);
-	await refuseClosedPickup(db, context, query, now);
-	return quoteView(await priceWith(db, context, query, now));
-});
+const quote = route(
+	channelEndpoints.quote,
+	async ({ db, actor, params, query, now }) => {
+		const context = await readSaleContext(db, actor, params.id, now);
+		refuseClosedSales(context);
+		await refuseClosedPickup(db, context, query, now);
+		return quoteView(await priceWith(db, context, query, now));
+	},
+	{ ownTenancyCheck: true },
+);
 
 const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, now, address }) => {
 	const { externalRef, tripId } = sale;
-	if (!(await hasTrips(db, and(ownedBy(trips, actor), eq(trips.id, tripId)))))
+	if (!(await isReachable(db, { table: "trips", id: tripId }, actor)))
 		throw invalid({ tripId: "This is not one of this operator's trips" });
 	const seller = {
 		channel: "marketplace",

@@ -16,18 +16,15 @@ const trackedStatement = prepared((db) =>
 	selectTracked(db).where(sql`${tracks.tripId} = any(${uuidsAt("tripIds")})`),
 );
 
-/** Tells for any of these trips whether the channel may no longer sell a seat from one of its stops. */
+/** Tells whether the channel may no longer sell a seat from a stop. `tripIds` are those that may have a track. */
 export const closedPickupCheck = async (
 	db: Db,
 	tripIds: string[],
 	now: Instant,
 ): Promise<(trip: Trip, stop: Pickup) => boolean> => {
-	const rows = await trackedStatement(db).execute({ tripIds });
+	const rows = tripIds.length > 0 ? await trackedStatement(db).execute({ tripIds }) : [];
 	const usable = new Map(
 		rows.map((row) => [row.trip.id, wasStartUndone(row) || wasReplanned(row) ? null : row.stored]),
 	);
 	return (trip, stop) => hasPickupClosed(trip.departAt, stop, trackOf(usable.get(trip.id) ?? null), now);
 };
-
-export const isPickupClosed = async (db: Db, trip: Trip, stop: Pickup, now: Instant): Promise<boolean> =>
-	(await closedPickupCheck(db, [trip.id], now))(trip, stop);

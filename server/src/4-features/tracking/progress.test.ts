@@ -3,7 +3,7 @@ import { trackingEndpoints } from "@bus-console/domain/contract/tracking";
 import { expect, test } from "vitest";
 
 import { startTestServer } from "../../testing/test-server";
-import { isPickupClosed } from "./pickups";
+import { closedPickupCheck } from "./pickups";
 import { fix, minute, minutesOf, place, roadTrip, routeOf, STRAIGHT, through } from "./testing/road-trip";
 
 const server = await startTestServer();
@@ -153,7 +153,9 @@ test("a pickup closes when the bus leaves it or, with no fresh position, at its 
 	const bus = await roadTrip(server);
 	const { stops } = await bus.read();
 	const isClosedAt = (minutes: number) =>
-		isPickupClosed(server.db, { id: bus.id, departAt: minute(0) }, stops[1]!, minute(minutes));
+		closedPickupCheck(server.db, [bus.id], minute(minutes)).then((isClosed) =>
+			isClosed({ id: bus.id, departAt: minute(0) }, stops[1]!),
+		);
 	expect([await isClosedAt(59), await isClosedAt(60)]).toEqual([false, true]);
 	await bus.drive(through([0, 0], [70, 60], [75, 60]));
 	expect([await isClosedAt(75), await isClosedAt(81)]).toEqual([false, true]);
