@@ -1,5 +1,5 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
+import { Image } from "react-native";
 
 export const Logo = ({ size }: { size: number }): ReactElement => (
 	<Image

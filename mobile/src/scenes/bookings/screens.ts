@@ -1,11 +1,9 @@
 import { OFFICE } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
-import { BookingDetailScene } from "./booking-detail.component";
 import { BookingListScene } from "./booking-list.component";
-import { CounterSaleScene } from "./counter-sale.component";
-import { FindRideScene } from "./find-ride.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -18,7 +16,7 @@ declare module "@/scenes/shared/screens" {
 
 export const bookingScreens: ScreenEntry[] = [
 	screen("Bookings", "bookings", OFFICE, BookingListScene),
-	screen("FindRide", "bookings/sell", OFFICE, FindRideScene),
-	screen("BookingDetail", "bookings/:id", OFFICE, BookingDetailScene),
-	screen("CounterSale", "trips/:tripId/sell", OFFICE, CounterSaleScene),
+	screen("FindRide", "bookings/sell", OFFICE, later("FindRideScene")),
+	screen("BookingDetail", "bookings/:id", OFFICE, later("BookingDetailScene")),
+	screen("CounterSale", "trips/:tripId/sell", OFFICE, later("CounterSaleScene")),
 ];

@@ -1,9 +1,7 @@
 import { OFFICE } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { BusEditorScene } from "./bus-editor.component";
-import { BusListScene } from "./bus-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -13,6 +11,6 @@ declare module "@/scenes/shared/screens" {
 }
 
 export const busScreens: ScreenEntry[] = [
-	screen("Buses", "buses", OFFICE, BusListScene),
-	screen("BusEditor", "buses/edit/:id?", OFFICE, BusEditorScene),
+	screen("Buses", "buses", OFFICE, later("BusListScene")),
+	screen("BusEditor", "buses/edit/:id?", OFFICE, later("BusEditorScene")),
 ];

@@ -1,10 +1,7 @@
 import { ADMIN } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { CampaignDetailScene } from "./campaign-detail.component";
-import { CampaignEditorScene } from "./campaign-editor.component";
-import { CampaignListScene } from "./campaign-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -15,7 +12,7 @@ declare module "@/scenes/shared/screens" {
 }
 
 export const campaignScreens: ScreenEntry[] = [
-	screen("Campaigns", "campaigns", ADMIN, CampaignListScene),
-	screen("CampaignDetail", "campaigns/:id", ADMIN, CampaignDetailScene),
-	screen("CampaignEditor", "campaigns/edit/:id?", ADMIN, CampaignEditorScene),
+	screen("Campaigns", "campaigns", ADMIN, later("CampaignListScene")),
+	screen("CampaignDetail", "campaigns/:id", ADMIN, later("CampaignDetailScene")),
+	screen("CampaignEditor", "campaigns/edit/:id?", ADMIN, later("CampaignEditorScene")),
 ];

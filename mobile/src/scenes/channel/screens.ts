@@ -1,8 +1,7 @@
 import { ADMIN } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { ChannelKeysScene } from "./channel-keys.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -10,4 +9,6 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-export const channelScreens: ScreenEntry[] = [screen("ChannelKeys", "channel-keys", ADMIN, ChannelKeysScene)];
+export const channelScreens: ScreenEntry[] = [
+	screen("ChannelKeys", "channel-keys", ADMIN, later("ChannelKeysScene")),
+];

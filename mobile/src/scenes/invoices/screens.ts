@@ -1,9 +1,7 @@
 import { ADMIN } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { InvoiceDetailScene } from "./invoice-detail.component";
-import { InvoiceListScene } from "./invoice-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -13,6 +11,6 @@ declare module "@/scenes/shared/screens" {
 }
 
 export const invoiceScreens: ScreenEntry[] = [
-	screen("Invoices", "invoices", ADMIN, InvoiceListScene),
-	screen("InvoiceDetail", "invoices/:id", ADMIN, InvoiceDetailScene),
+	screen("Invoices", "invoices", ADMIN, later("InvoiceListScene")),
+	screen("InvoiceDetail", "invoices/:id", ADMIN, later("InvoiceDetailScene")),
 ];

@@ -1,9 +1,9 @@
 import { OFFICE } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
 import { LiveScene } from "./live.component";
-import { LiveTripScene } from "./live-trip.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -14,5 +14,5 @@ declare module "@/scenes/shared/screens" {
 
 export const liveScreens: ScreenEntry[] = [
 	screen("Live", "live", OFFICE, LiveScene),
-	screen("LiveTrip", "live/:id", OFFICE, LiveTripScene),
+	screen("LiveTrip", "live/:id", OFFICE, later("LiveTripScene")),
 ];

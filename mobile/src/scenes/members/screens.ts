@@ -1,10 +1,7 @@
 import { ADMIN } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { MemberEditorScene } from "./member-editor.component";
-import { MemberListScene } from "./member-list.component";
-import { NewDriverScene } from "./new-driver.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -15,7 +12,7 @@ declare module "@/scenes/shared/screens" {
 }
 
 export const memberScreens: ScreenEntry[] = [
-	screen("Members", "members", ADMIN, MemberListScene),
-	screen("NewDriver", "members/new-driver", ADMIN, NewDriverScene),
-	screen("MemberEditor", "members/edit/:id?", ADMIN, MemberEditorScene),
+	screen("Members", "members", ADMIN, later("MemberListScene")),
+	screen("NewDriver", "members/new-driver", ADMIN, later("NewDriverScene")),
+	screen("MemberEditor", "members/edit/:id?", ADMIN, later("MemberEditorScene")),
 ];

@@ -1,9 +1,7 @@
 import { OFFICE } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { NoticeListScene } from "./notice-list.component";
-import { NoticeSettingsScene } from "./notice-settings.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -13,6 +11,6 @@ declare module "@/scenes/shared/screens" {
 }
 
 export const noticeScreens: ScreenEntry[] = [
-	screen("Notices", "notices", OFFICE, NoticeListScene),
-	screen("NoticeSettings", "notices/settings", OFFICE, NoticeSettingsScene),
+	screen("Notices", "notices", OFFICE, later("NoticeListScene")),
+	screen("NoticeSettings", "notices/settings", OFFICE, later("NoticeSettingsScene")),
 ];

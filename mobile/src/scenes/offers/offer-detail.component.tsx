@@ -168,9 +168,8 @@ const OfferBoard = ({ offer }: { offer: OfferDetail }): ReactElement => {
 	);
 };
 
-const OfferDetailScene = ({ route }: SceneProps<"OfferDetail">): ReactElement => (
+export const OfferDetailScene = ({ route }: SceneProps<"OfferDetail">): ReactElement => (
 	<LoadedScreen title="Offer" query={useQuery(offerEndpoints.read, { id: route.params.id }, KEPT_LIVE)}>
 		{(offer) => <OfferBoard key={offer.id} offer={offer} />}
 	</LoadedScreen>
 );
-export default OfferDetailScene;

@@ -159,7 +159,7 @@ const OfferEditor = ({ navigation, offer, copyOf, scope = {} }: OfferEditorProps
 	);
 };
 
-const OfferEditorScene = ({ navigation, route }: SceneProps<"OfferEditor">): ReactElement => {
+export const OfferEditorScene = ({ navigation, route }: SceneProps<"OfferEditor">): ReactElement => {
 	const { id, copyOf, routeId, day } = route.params ?? {};
 	const source = id ?? copyOf;
 	const query = useQuery(offerEndpoints.read, source ? { id: source } : null, { fresh: true });
@@ -177,4 +177,3 @@ const OfferEditorScene = ({ navigation, route }: SceneProps<"OfferEditor">): Rea
 		</LoadedScreen>
 	);
 };
-export default OfferEditorScene;

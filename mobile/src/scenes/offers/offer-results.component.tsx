@@ -47,9 +47,8 @@ const Results = ({ offer }: { offer: Offer }): ReactElement => {
 	);
 };
 
-const OfferResultsScene = ({ route }: SceneProps<"OfferResults">): ReactElement => (
+export const OfferResultsScene = ({ route }: SceneProps<"OfferResults">): ReactElement => (
 	<LoadedScreen title="Results" query={useQuery(offerEndpoints.read, { id: route.params.id })}>
 		{(offer) => <Results key={offer.id} offer={offer} />}
 	</LoadedScreen>
 );
-export default OfferResultsScene;

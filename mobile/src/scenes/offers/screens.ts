@@ -1,6 +1,6 @@
 import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
-import { lazy } from "react";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
 import { OfferListScene } from "./offer-list.component";
@@ -15,13 +15,9 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-const OfferEditorScene = lazy(() => import("./offer-editor.component"));
-const OfferDetailScene = lazy(() => import("./offer-detail.component"));
-const OfferResultsScene = lazy(() => import("./offer-results.component"));
-
 export const offerScreens: ScreenEntry[] = [
 	screen("Offers", "offers", OFFICE, OfferListScene),
-	screen("OfferEditor", "offers/edit/:id?", ADMIN, OfferEditorScene),
-	screen("OfferDetail", "offers/:id", OFFICE, OfferDetailScene),
-	screen("OfferResults", "offers/:id/results", OFFICE, OfferResultsScene),
+	screen("OfferEditor", "offers/edit/:id?", ADMIN, later("OfferEditorScene")),
+	screen("OfferDetail", "offers/:id", OFFICE, later("OfferDetailScene")),
+	screen("OfferResults", "offers/:id/results", OFFICE, later("OfferResultsScene")),
 ];

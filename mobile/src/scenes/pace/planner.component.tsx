@@ -24,7 +24,7 @@ import type { SceneProps } from "@/scenes/shared/screens";
 import { useCan } from "@/store/use-account";
 import { usePagedQuery } from "@/store/use-paged-query";
 
-const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
+export const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 	const isWide = useIsWide();
 	const isAdmin = useCan(offerEndpoints.create);
 	const today = dayOf(Date.now());
@@ -122,4 +122,3 @@ const PlannerScene = ({ navigation }: SceneProps<"Planner">): ReactElement => {
 		</Screen>
 	);
 };
-export default PlannerScene;

@@ -1,6 +1,6 @@
 import { OFFICE } from "@bus-console/domain/contract/endpoint";
-import { lazy } from "react";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
 declare module "@/scenes/shared/screens" {
@@ -9,6 +9,4 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-const PlannerScene = lazy(() => import("./planner.component"));
-
-export const paceScreens: ScreenEntry[] = [screen("Planner", "planner", OFFICE, PlannerScene)];
+export const paceScreens: ScreenEntry[] = [screen("Planner", "planner", OFFICE, later("PlannerScene"))];

@@ -1,8 +1,7 @@
 import { ADMIN } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { ReportsScene } from "./reports.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -10,4 +9,4 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-export const reportScreens: ScreenEntry[] = [screen("Reports", "reports", ADMIN, ReportsScene)];
+export const reportScreens: ScreenEntry[] = [screen("Reports", "reports", ADMIN, later("ReportsScene"))];

@@ -1,9 +1,7 @@
 import { OFFICE } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { ReviewDetailScene } from "./review-detail.component";
-import { ReviewListScene } from "./review-list.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -13,6 +11,6 @@ declare module "@/scenes/shared/screens" {
 }
 
 export const reviewScreens: ScreenEntry[] = [
-	screen("Reviews", "reviews", OFFICE, ReviewListScene),
-	screen("ReviewDetail", "reviews/:id", OFFICE, ReviewDetailScene),
+	screen("Reviews", "reviews", OFFICE, later("ReviewListScene")),
+	screen("ReviewDetail", "reviews/:id", OFFICE, later("ReviewDetailScene")),
 ];

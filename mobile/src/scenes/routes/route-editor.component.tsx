@@ -227,7 +227,10 @@ const RouteEditor = ({ route, navigation }: RouteEditorProps): ReactElement => {
 	);
 };
 
-const RouteEditorScene = ({ route: { params }, navigation }: SceneProps<"RouteEditor">): ReactElement => {
+export const RouteEditorScene = ({
+	route: { params },
+	navigation,
+}: SceneProps<"RouteEditor">): ReactElement => {
 	const id = params?.id;
 	const query = useQuery(routeEndpoints.read, id ? { id } : null, { fresh: true });
 	if (!id) return <RouteEditor navigation={navigation} />;
@@ -237,5 +240,3 @@ const RouteEditorScene = ({ route: { params }, navigation }: SceneProps<"RouteEd
 		</LoadedScreen>
 	);
 };
-
-export default RouteEditorScene;

@@ -1,9 +1,8 @@
 import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
-import { lazy } from "react";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
-import { RouteDetailScene } from "./route-detail.component";
 import { RouteListScene } from "./route-list.component";
 
 declare module "@/scenes/shared/screens" {
@@ -14,10 +13,8 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-const RouteEditorScene = lazy(() => import("./route-editor.component"));
-
 export const routeScreens: ScreenEntry[] = [
 	screen("Routes", "routes", OFFICE, RouteListScene),
-	screen("RouteEditor", "routes/edit/:id?", ADMIN, RouteEditorScene),
-	screen("RouteDetail", "routes/:id", OFFICE, RouteDetailScene),
+	screen("RouteEditor", "routes/edit/:id?", ADMIN, later("RouteEditorScene")),
+	screen("RouteDetail", "routes/:id", OFFICE, later("RouteDetailScene")),
 ];

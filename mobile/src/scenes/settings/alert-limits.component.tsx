@@ -46,10 +46,8 @@ const AlertLimits = ({
 	);
 };
 
-const AlertLimitsScene = (): ReactElement => (
+export const AlertLimitsScene = (): ReactElement => (
 	<LoadedScreen title={TITLE} query={useQuery(operatorEndpoints.read, {}, { fresh: true })}>
 		{(operator) => <AlertLimits operator={operator} />}
 	</LoadedScreen>
 );
-
-export default AlertLimitsScene;

@@ -1,10 +1,7 @@
 import { ADMIN, OFFICE } from "@bus-console/domain/contract/endpoint";
-import { lazy } from "react";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
-
-import { CompanyEditorScene } from "./company-editor.component";
-import { SettingsScene } from "./settings.component";
 
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
@@ -14,10 +11,8 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-const AlertLimitsScene = lazy(() => import("./alert-limits.component"));
-
 export const settingsScreens: ScreenEntry[] = [
-	screen("Settings", "settings", OFFICE, SettingsScene),
-	screen("CompanyEditor", "settings/company", ADMIN, CompanyEditorScene),
-	screen("AlertLimits", "settings/alerts", ADMIN, AlertLimitsScene),
+	screen("Settings", "settings", OFFICE, later("SettingsScene")),
+	screen("CompanyEditor", "settings/company", ADMIN, later("CompanyEditorScene")),
+	screen("AlertLimits", "settings/alerts", ADMIN, later("AlertLimitsScene")),
 ];

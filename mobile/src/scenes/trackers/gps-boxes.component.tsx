@@ -21,7 +21,7 @@ import { AssignBoxSheet } from "./assign-box-sheet.component";
 
 const POWER = "send positions for your buses";
 
-const GpsBoxesScene = (): ReactElement => {
+export const GpsBoxesScene = (): ReactElement => {
 	const [isAdding, setIsAdding] = useState(false);
 	const [assigned, setAssigned] = useState<string>();
 	const keys = useQuery(trackerKeyEndpoints.list, { query: { limit: MAX_KEYS } });
@@ -104,4 +104,3 @@ const GpsBoxesScene = (): ReactElement => {
 		</Screen>
 	);
 };
-export default GpsBoxesScene;

@@ -1,6 +1,6 @@
 import { ADMIN } from "@bus-console/domain/contract/endpoint";
-import { lazy } from "react";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
 declare module "@/scenes/shared/screens" {
@@ -9,6 +9,6 @@ declare module "@/scenes/shared/screens" {
 	}
 }
 
-const GpsBoxesScene = lazy(() => import("./gps-boxes.component"));
-
-export const trackerScreens: ScreenEntry[] = [screen("GpsBoxes", "settings/gps-boxes", ADMIN, GpsBoxesScene)];
+export const trackerScreens: ScreenEntry[] = [
+	screen("GpsBoxes", "settings/gps-boxes", ADMIN, later("GpsBoxesScene")),
+];

@@ -1,9 +1,8 @@
 import { OFFICE } from "@bus-console/domain/contract/endpoint";
 
+import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
-import { TripDetailScene } from "./trip-detail.component";
-import { TripEditorScene } from "./trip-editor.component";
 import { TripListScene } from "./trip-list.component";
 
 declare module "@/scenes/shared/screens" {
@@ -27,6 +26,6 @@ declare module "@/scenes/shared/screens" {
 
 export const tripScreens: ScreenEntry[] = [
 	screen("Trips", "trips", OFFICE, TripListScene),
-	screen("TripEditor", "trips/edit/:id?", OFFICE, TripEditorScene),
-	screen("TripDetail", "trips/:id", OFFICE, TripDetailScene),
+	screen("TripEditor", "trips/edit/:id?", OFFICE, later("TripEditorScene")),
+	screen("TripDetail", "trips/:id", OFFICE, later("TripDetailScene")),
 ];
