@@ -14,6 +14,7 @@ import { route } from "../../platform/http/route";
 import { requireOwnPhotos } from "../../1-records/queries/photos";
 import { busOnTrip, hasTrips, isScheduledTrip, refuseIfTripsAhead } from "../../1-records/queries/trips";
 import { buses, type BusRow } from "../../1-records/tables/buses";
+import { tripLog } from "../../1-records/tables/trip-log";
 import { trips } from "../../1-records/tables/trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
 import { refuseFewerSeats } from "../trips/fewer-seats";
@@ -127,7 +128,10 @@ const update = route(busEndpoints.update, async ({ db, actor, params, body, now 
 const removalOf = async (db: Db, id: string): Promise<Removal> => {
 	const usesBus = eq(trips.busId, id);
 	await refuseIfTripsAhead(db, usesBus, "bus");
-	return { outcome: (await hasTrips(db, usesBus)) ? "archived" : "deleted" };
+	// A bus that was relieved on the road is no longer on that trip, but reports give it the distance that it ran.
+	const hasPast =
+		(await hasTrips(db, usesBus)) || (await db.$count(tripLog, eq(tripLog.relievedBusId, id))) > 0;
+	return { outcome: hasPast ? "archived" : "deleted" };
 };
 
 const removal = route(removalEndpoints.bus, ({ db, params }) => removalOf(db, params.id));

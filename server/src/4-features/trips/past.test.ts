@@ -221,6 +221,15 @@ describe("a change of bus on the road", () => {
 		expect(await distances()).toEqual([0, 0, 570]);
 	});
 
+	test("leaves the first bus its distance when that bus is then deleted", async () => {
+		const { call, trip, swap, distances } = await running();
+		clock.now += 2 * HOUR;
+		await swap();
+		await call(busEndpoints.remove, { id: trip.busId });
+		expect(await distances()).toEqual([114, 456]);
+		expect((await call(busEndpoints.read, { id: trip.busId })).active).toBe(false);
+	});
+
 	test("goes by the bus's positions when it has sent any", async () => {
 		const { call, driver, trip, swap, distances } = await running();
 		const { stops } = await call(tripEndpoints.read, { id: trip.id });
