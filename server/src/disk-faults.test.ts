@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
@@ -6,6 +7,7 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { systemEndpoints } from "@bus-console/domain/contract/system";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
+import { writeEndpoints } from "@bus-console/domain/contract/writes";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
 import { type Company, HYDERABAD_ROUTE } from "./testing/company";
@@ -65,6 +67,8 @@ describe.skipIf(postgresUrl)("the embedded database's disk", () => {
 		expect([await sell(), await health()]).toEqual([DISK_FULL, DISK_FULL]);
 		await (await server.signIn(company.email)).call(authEndpoints.account);
 		expect(await warnings()).toEqual([DISK_FULL.body.message]);
+		const unanswered = { body: { key: randomUUID() } };
+		expect(await admin().call(writeEndpoints.settle, unanswered)).toEqual({ isDone: false });
 
 		setFault("");
 		expect([(await sell()).status, (await health()).status, await warnings()]).toEqual([201, 200, []]);

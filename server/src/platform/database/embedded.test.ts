@@ -28,6 +28,12 @@ describe.skipIf(postgresUrl)("the embedded database", () => {
 		await database.close();
 	});
 
+	test("runs with its full cache, though it was made with a small one", async () => {
+		const database = await openDatabase(config);
+		expect(await rowsOf(database.db, sql`show shared_buffers`)).toEqual([{ shared_buffers: "128MB" }]);
+		await database.close();
+	});
+
 	test("is still PostgreSQL 19, the only version that opens the folders of released versions", async () => {
 		const database = await openDatabase(config);
 		expect(

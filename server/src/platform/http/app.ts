@@ -1,7 +1,9 @@
 import { readFileSync } from "node:fs";
 import { createSecureContext } from "node:tls";
 
+import type { Endpoint } from "@bus-console/domain/contract/endpoint";
 import { MAX_PHOTO_BYTES } from "@bus-console/domain/contract/photos";
+import { writeEndpoints } from "@bus-console/domain/contract/writes";
 import compress from "@fastify/compress";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
@@ -76,6 +78,10 @@ const parseBodies = async (app: FastifyInstance): Promise<void> => {
 	await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, parts: 10 } });
 };
 
+/** On a full disk people can still sign in, read, and learn what became of a write. Those calls use the reserve. */
+const needsRoom = (endpoint: Endpoint): boolean =>
+	endpoint.method !== "GET" && !endpoint.path.startsWith("/auth/") && endpoint !== writeEndpoints.settle;
+
 export const mountApi = async (
 	app: FastifyInstance,
 	services: Services,
@@ -95,11 +101,9 @@ export const mountApi = async (
 			request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
 		return reply.code(statusCode).send(body);
 	});
-	// Signing in still works, on the reserve, so that people can read their data and the warning.
 	app.addHook("preHandler", ({ routeOptions: { config } }, _reply, done) => {
-		const isWrite =
-			config.endpoint && config.endpoint.method !== "GET" && !config.endpoint.path.startsWith("/auth/");
-		done(isWrite && services.storage.isFull() ? (diskFull() as never) : undefined);
+		const isRefused = config.endpoint && needsRoom(config.endpoint) && services.storage.isFull();
+		done(isRefused ? (diskFull() as never) : undefined);
 	});
 	app.addHook("onRoute", ({ url, config }) => {
 		if (url.startsWith("/api") && url !== OPENAPI_PATH && !config?.endpoint) {
