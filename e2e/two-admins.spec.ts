@@ -3,6 +3,7 @@ import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
+import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 
@@ -115,6 +116,44 @@ test("a trip's new bus is saved beside another admin's new time, and a clash nam
 	await button(page, "Use mine").click();
 	await expect(words(page, "Trip saved")).toBeVisible();
 	expect(await asha.call(tripEndpoints.read, { id })).toMatchObject({ busId: relief.id, departAt });
+});
+
+test("one admin's time never lands on another's date, nor their rupees on another's percent", async ({
+	page,
+	company,
+	open,
+}) => {
+	const [day, nextDay] = [2, 3].map((days) => addDays(dayOf(Date.now()), days));
+	const [asha, { id }] = [
+		await addAsha(company),
+		await company.addTrip({ departAt: `${day}T23:30:00+05:30` }),
+	];
+	await open(company.admin, `/trips/edit/${id}`);
+	await field(page, "Departure time").fill("22:00");
+	await asha.call(tripEndpoints.update, { id, body: { departAt: `${nextDay}T00:15:00+05:30` } });
+
+	await button(page, "Save trip").click();
+	await expect(page.getByRole("dialog")).toContainText(
+		/Departure dateYours.*Departure timeYours22:00Theirs00:15/,
+	);
+	await button(page, "Use mine").click();
+	await expect(words(page, "Trip saved")).toBeVisible();
+	expect(Date.parse((await asha.call(tripEndpoints.read, { id })).departAt)).toBe(
+		Date.parse(`${day}T22:00:00+05:30`),
+	);
+
+	const offer = await asha.call(offerEndpoints.create, {
+		body: { name: "Diwali", type: "flat", value: 50, validFrom: day, validTo: nextDay },
+	});
+	await open(company.admin, `/offers/edit/${offer.id}`);
+	await field(page, "Discount").fill("80");
+	await asha.call(offerEndpoints.update, { id: offer.id, body: { type: "percent", value: 10 } });
+	await button(page, "Save offer").click();
+	await expect(page.getByRole("dialog")).toContainText(/TypeYoursFlat.*TheirsPercent.*AmountYours80Theirs10/);
+	await page.waitForTimeout(800);
+	await button(page, "Use mine").click();
+	await expect(words(page, "Offer saved")).toBeVisible();
+	expect(await asha.call(offerEndpoints.read, { id: offer.id })).toMatchObject({ type: "flat", value: 80 });
 });
 
 test("a form that opened on a cached copy takes the newer values when they arrive", async ({

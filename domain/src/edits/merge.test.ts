@@ -106,3 +106,34 @@ test("without a clash, every stop that either added or changed is kept, once, an
 	};
 	fc.assert(fc.property(edits("mine"), edits("theirs"), holds), { seed: 12, numRuns: 300 });
 });
+
+describe("tied fields", () => {
+	const base = { name: "Diwali", type: "flat", value: 50 };
+	const tied = (mine, theirs, winner = "mine") =>
+		merge(
+			{ base, mine: { ...base, ...mine }, theirs: { ...base, ...theirs } },
+			{ winner, tiedFields: [["type", "value"]] },
+		);
+
+	test("one person's ₹80 never meets another's percent", () => {
+		const [mine, theirs] = [{ value: 80 }, { name: "Deepavali", type: "percent", value: 10 }];
+		expect(tied(mine, theirs)).toMatchObject({
+			merged: { name: "Deepavali", type: "flat", value: 80 },
+			clashes: [
+				{ path: ["type"], mine: "flat", theirs: "percent" },
+				{ path: ["value"], mine: 80, theirs: 10 },
+			],
+		});
+		expect(tied(mine, theirs, "theirs").merged).toEqual(theirs);
+		expect(tied(mine, { type: "percent" }).merged).toMatchObject({ type: "flat", value: 80 });
+	});
+
+	test("raise no question when only one person changed them, or both alike", () => {
+		const percent = { type: "percent", value: 10 };
+		for (const mine of [{}, percent])
+			expect(tied({ ...mine, name: "Holi" }, percent)).toEqual({
+				merged: { ...percent, name: "Holi" },
+				clashes: [],
+			});
+	});
+});

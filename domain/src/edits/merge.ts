@@ -18,6 +18,8 @@ export interface Clash {
 	item?: Fields;
 	mine: unknown;
 	theirs: unknown;
+	/** A field that is tied to this one differs too, so the two values may be in different units. */
+	isPartOfMore?: boolean;
 }
 
 export interface MergeRules {
@@ -25,6 +27,8 @@ export interface MergeRules {
 	winner: "mine" | "theirs";
 	/** True for a list that is a fixed row of separate fields. Any other list without ids is one value. */
 	isRowOfFields?(path: Path): boolean;
+	/** Fields that make sense only together, such as an amount and its unit. They are never taken from both people. */
+	tiedFields?: readonly (readonly string[])[];
 }
 
 /** An item's `order` only repeats its place in the list, so a change of it is nobody's edit. */
@@ -46,6 +50,15 @@ export const isSame = (a: unknown, b: unknown): boolean => {
 	return Object.is(a ?? "", b ?? "");
 };
 
+const partOf = (whole: unknown, key: string | number): unknown => (whole as Fields | undefined)?.[key];
+
+/** The tied fields in which two people differ, if each has changed one of them. */
+const disputedAmong = (tied: readonly string[], { base, mine, theirs }: Versions): string[] => {
+	const differing = (a: unknown, b: unknown): string[] =>
+		tied.filter((key) => !isSame(partOf(a, key), partOf(b, key)));
+	return [mine, theirs].every((side) => differing(side, base).length > 0) ? differing(mine, theirs) : [];
+};
+
 /** The ids of `items` in order, and each that only `other` has after the one that it follows there. */
 const joinedIds = (items: Item[], other: Item[]): string[] => {
 	const ids = idsOf(items);
@@ -61,11 +74,11 @@ const joinedIds = (items: Item[], other: Item[]): string[] => {
 /** Joins two people's edits of the same values: objects field by field, and lists of items with ids item by item. */
 export const merge = <Values>(
 	versions: Versions<Values>,
-	{ winner, isRowOfFields }: MergeRules,
+	{ winner, isRowOfFields, tiedFields = [] }: MergeRules,
 ): { merged: Values; clashes: Clash[] } => {
 	const clashes: Clash[] = [];
-	const clash = ({ mine, theirs }: Versions, path: Path, item?: Fields): unknown => {
-		clashes.push({ path, item, mine, theirs });
+	const clash = ({ mine, theirs }: Versions, path: Path, item?: Fields, isPartOfMore?: boolean): unknown => {
+		clashes.push({ path, item, mine, theirs, isPartOfMore });
 		return winner === "mine" ? mine : theirs;
 	};
 
@@ -101,9 +114,12 @@ export const merge = <Values>(
 		if (isSame(mine, base) || isSame(mine, theirs)) return theirs;
 		if (isSame(theirs, base)) return mine;
 		const mergeAt = (key: string | number): unknown => {
-			const at = (whole: unknown): unknown => (whole as Fields | undefined)?.[key];
-			if (item && key === PLACE_FIELD) return at(theirs);
-			return mergeValue({ base: at(base), mine: at(mine), theirs: at(theirs) }, [...path, key], item);
+			const part = { base: partOf(base, key), mine: partOf(mine, key), theirs: partOf(theirs, key) };
+			if (item && key === PLACE_FIELD) return part.theirs;
+			const disputed = disputedAmong(tiedFields.find((keys) => keys.includes(String(key))) ?? [], value);
+			return disputed.includes(String(key))
+				? clash(part, [...path, key], item, disputed.length > 1)
+				: mergeValue(part, [...path, key], item);
 		};
 		// A table has no row for a pickup without fares, so a row that is gone is one whose cells are.
 		const [myFields, theirFields] = item ? [mine, theirs] : [mine ?? {}, theirs ?? {}];

@@ -51,6 +51,7 @@ const CampaignEditor = ({ campaign }: { campaign?: Campaign }): ReactElement => 
 		schema,
 		defaultValues: valuesOf(campaign),
 		updatedAt: campaign?.updatedAt,
+		tiedFields: [["origin", "destination"]],
 		savedMessage: "Campaign saved",
 		save: async (body, version, changes) => {
 			if (!campaign) return create({ body: { ...body, ...(await settleCities(body)) } });

@@ -44,6 +44,7 @@ const RuleEditor = ({ fares, rule }: { fares: RouteFares; rule?: FareRule }): Re
 		schema: formSchema,
 		defaultValues: { ...(rule ?? newRule(fares)), routeIds: [fares.routeId] },
 		updatedAt: rule?.updatedAt,
+		tiedFields: [["adjustment", "value"]],
 		savedMessage: "Rule saved",
 		save: async (body, version) => {
 			const question = { title: `Save “${body.name}”?`, confirmLabel: "Save rule" };

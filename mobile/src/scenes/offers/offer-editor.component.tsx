@@ -83,6 +83,7 @@ const OfferEditor = ({ navigation, offer, copyOf, scope = {} }: OfferEditorProps
 			? { ...valuesOf(offer), status: isUnpublished ? "draft" : undefined }
 			: { ...blankOffer(today), ...scope, ...(copyOf && valuesOfCopy(copyOf)) },
 		updatedAt: offer?.updatedAt,
+		tiedFields: [["type", "valueKind", "value"]],
 		savedMessage: ({ status }) => (status === "draft" ? "Draft saved" : "Offer saved"),
 		save: async (body, version, changes) => {
 			const isRenaming = offer && Object.keys(changes).every((field) => field === "name");

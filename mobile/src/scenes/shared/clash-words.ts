@@ -16,6 +16,8 @@ const UNDRAWN: Record<string, FieldWords> = {
 	lat: { label: "Latitude" },
 	lng: { label: "Longitude" },
 	kind: { label: "Used for" },
+	type: { label: "Type", format: (type: string) => spelledOut(type.replace("_", " ")) },
+	valueKind: { label: "Discount in", format: (kind: string) => (kind === "flat" ? "Rupees" : "Percent") },
 	imageId: { label: "Picture", format: () => "Another picture" },
 };
 
@@ -41,14 +43,16 @@ const valueText = (value: unknown, field: FieldWords): string => {
 
 /** A clash in the words of the form that it is in. */
 export const clashWords = (
-	{ path, item, mine, theirs }: Clash,
+	{ path, item, mine, theirs, isPartOfMore }: Clash,
 	fields: ReadonlyMap<string, FieldWords>,
 ): ClashWords => {
 	const itemName = typeof item?.name === "string" ? item.name : spelledOut(String(path[0]));
 	if (item && path.at(-1) === item.id)
 		return { label: itemName, mine: mine ? "Changed" : "Removed", theirs: theirs ? "Changed" : "Removed" };
 	const name = String(path.at(-1));
-	const field = fields.get(path.join(".")) ?? UNDRAWN[name] ?? { label: spelledOut(name) };
+	const drawn = fields.get(path.join(".")) ?? UNDRAWN[name] ?? { label: spelledOut(name) };
+	// The form shows this person's unit, which may not be the other's.
+	const field = isPartOfMore && (drawn.prefix ?? drawn.suffix) ? { label: "Amount" } : drawn;
 	return {
 		label: item ? `${itemName}: ${field.label}` : field.label,
 		mine: valueText(mine, field),

@@ -28,6 +28,7 @@ export interface EditedRecord<Input> {
 	defaultValues: DefaultValues<Input>;
 	updatedAt?: string;
 	beside?: ValuesBeside;
+	tiedFields?: (keyof Input & string)[][];
 }
 
 export interface Contents {
@@ -76,7 +77,10 @@ export const useMerging = <Input extends FieldValues, Output>(
 	const isRowOfFields = ([part, ...path]: Path): boolean =>
 		part === "values" && fieldsOf(form.control).has([...path, 0].join("."));
 	const joined = (winner: MergeRules["winner"]): { merged: Contents; clashes: Clash[] } =>
-		merge({ base: base.contents, mine: mine(), theirs: theirs() }, { winner, isRowOfFields });
+		merge(
+			{ base: base.contents, mine: mine(), theirs: theirs() },
+			{ winner, isRowOfFields, tiedFields: record.tiedFields },
+		);
 
 	const moveToLatest = async (merged: Contents): Promise<void> => {
 		const isOnlyNewer = isSame(base.contents, theirs());

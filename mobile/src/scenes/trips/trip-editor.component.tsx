@@ -98,6 +98,7 @@ const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 		schema: tripForm,
 		defaultValues: valuesOfTrip(trip),
 		updatedAt: trip.updatedAt,
+		tiedFields: [["departAt", "departTime"]],
 		savedMessage: (count: number) =>
 			count === 0 ? "Nothing was changed" : `${count === 1 ? "Trip" : countOf(count, "trip")} saved`,
 		save: async (values, version) => {
