@@ -1,4 +1,4 @@
-import { addDays, dayOf } from "@bus-console/domain/calendar";
+import { addDays, dayOf, formatDay } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { fareEndpoints } from "@bus-console/domain/contract/fares";
@@ -134,7 +134,7 @@ test("one admin's time never lands on another's date, nor their rupees on anothe
 
 	await button(page, "Save trip").click();
 	await expect(page.getByRole("dialog")).toContainText(
-		/Departure dateYours.*Departure timeYours22:00Theirs00:15/,
+		`Departure dateYours${formatDay(day)}Theirs${formatDay(nextDay)}Departure timeYours22:00Theirs00:15`,
 	);
 	await button(page, "Use mine").click();
 	await expect(words(page, "Trip saved")).toBeVisible();
@@ -154,6 +154,27 @@ test("one admin's time never lands on another's date, nor their rupees on anothe
 	await button(page, "Use mine").click();
 	await expect(words(page, "Offer saved")).toBeVisible();
 	expect(await asha.call(offerEndpoints.read, { id: offer.id })).toMatchObject({ type: "flat", value: 80 });
+});
+
+test("a Start of a trip that was just cancelled, and a save after losing one's role, say that they did not work", async ({
+	page,
+	company,
+	open,
+}) => {
+	const [asha, { id, busId }] = [await addAsha(company), await company.addTrip()];
+	await open(asha, `/trips/${id}`);
+	await button(page, "Start trip").click();
+	await expect(button(page, "Start now")).toBeVisible();
+	await company.admin.call(tripEndpoints.cancel, { id, body: {} });
+	await button(page, "Start now").click();
+	await expect(words(page, "This trip is already cancelled")).toBeVisible();
+
+	await open(asha, `/buses/edit/${busId}`);
+	await field(page, "Name").fill("Mine");
+	await company.admin.call(memberEndpoints.update, { id: asha.member.id, body: { role: "staff" } });
+	await button(page, "Save bus").click();
+	await expect(button(page, "Save bus")).toHaveCount(0);
+	await expect(words(page, "Not saved. Not allowed")).toBeVisible();
 });
 
 test("a form that opened on a cached copy takes the newer values when they arrive", async ({

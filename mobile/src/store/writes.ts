@@ -17,6 +17,9 @@ type Outcome = ReplyOf<typeof writeEndpoints.settle>;
 
 const LONGEST_WAIT_MS = 10_000;
 
+/** Said once the server answers again, when what went wrong is over. */
+const NOT_RECEIVED = "Nothing was saved: the connection failed. Try again.";
+
 const STILL_CHECKING: ApiFailure = {
 	status: 0,
 	code: "still_checking",
@@ -98,10 +101,7 @@ const sendAndSettle = async <E extends Endpoint>(
 		if (isUnanswered(failure)) outcome = await awaitOutcome(key, token);
 		else if (mayHideSuccess(endpoint, failure)) outcome = await askOutcome(key).catch(() => undefined);
 
-		if (!outcome?.isDone)
-			throw isUnanswered(failure)
-				? { ...failure, message: `Nothing was saved. ${failure.message}` }
-				: failure;
+		if (!outcome?.isDone) throw isUnanswered(failure) ? { ...failure, message: NOT_RECEIVED } : failure;
 		if (!outcome.withheld) return outcome.reply as ReplyOf<E>;
 		store.dispatch(dataChanged());
 		throw { status: 409, code: "already_done", message: "This was saved.", ...outcome.withheld };

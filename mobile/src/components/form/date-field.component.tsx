@@ -1,3 +1,4 @@
+import { formatDay } from "@bus-console/domain/calendar";
 import type { ReactElement } from "react";
 
 import { asField } from "./field.component";
@@ -10,5 +11,5 @@ export const TimeBox = (props: Omit<MomentBoxProps, "mode" | "from">): ReactElem
 	<MomentBox {...props} mode="time" />
 );
 
-export const DateField = asField(DateBox);
+export const DateField = asField(DateBox, { format: formatDay });
 export const TimeField = asField(TimeBox);

@@ -4,7 +4,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 import { Stack } from "../stack.component";
 import { Text } from "../text.component";
 import { createStyles, RADIUS } from "../theme";
-import { noteField } from "./field-labels";
+import { type FieldWords, noteField } from "./field-labels";
 
 export interface FieldFrameProps {
 	label: string;
@@ -54,7 +54,10 @@ interface Binding<Values extends FieldValues, Output> {
 
 /** Turns an input (`value`, `onChange`) into a field of a form (`control`, `name`). */
 export const asField =
-	<Props extends InputProps<unknown, never>>(Input: ComponentType<Props>) =>
+	<Props extends InputProps<unknown, never>>(
+		Input: ComponentType<Props>,
+		words?: Pick<FieldWords, "format">,
+	) =>
 	<Values extends FieldValues, Output>({
 		control,
 		name,
@@ -65,7 +68,7 @@ export const asField =
 			"value" | "onChange" | "error"
 		>): ReactElement => {
 		const { field, fieldState } = useController({ control, name });
-		noteField(control, name, props);
+		noteField(control, name, { ...words, ...props });
 		return (
 			<Input
 				// A text box takes the focus when it is the first that is wrong.

@@ -118,6 +118,8 @@ export const useEditor = <Input extends FieldValues, Output extends FieldValues,
 
 	const showRefusal = (refusal: ApiFailure): void => {
 		if (!isMounted.current) return flash(refusal.message, "danger");
+		// The person's role has changed, and the form may be about to give way to what they can still see.
+		if (refusal.status === 403) return flash(`Not saved. ${failureWords(refusal)}`, "danger");
 		const fields = Object.entries(refusal.fields ?? {}).filter(
 			([path]) => path.split(".")[0]! in form.getValues(),
 		);

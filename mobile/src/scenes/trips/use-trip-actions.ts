@@ -9,7 +9,7 @@ import type { Action } from "@/components/button.component";
 import { attempt, flash } from "@/components/flash.component";
 import { confirm } from "@/components/sheet/prompts.component";
 import { confirmStart } from "@/scenes/shared/confirm-start";
-import { useEndTrip } from "@/scenes/shared/use-end-trip";
+import { flashOutcome, useEndTrip } from "@/scenes/shared/use-end-trip";
 import { callApi } from "@/services/api-client.service";
 import { useMutation } from "@/store/use-mutation";
 
@@ -40,8 +40,7 @@ export const useTripActions = (trip: Trip): Record<Name, Action | false> & { rea
 			? (await callApi(tripEndpoints.list, { query: { state: "in_progress", driverMemberId } })).items
 			: [];
 		if (!(await confirmStart(trip, running, Date.now()))) return;
-		await start({ id, body: {} });
-		flash("Trip started");
+		flashOutcome(await start({ id, body: {} }), "in_progress", "Trip started");
 	};
 
 	const askAndUndoStart = async (): Promise<void> => {
