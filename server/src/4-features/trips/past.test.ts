@@ -16,6 +16,7 @@ import { describe, expect, test } from "vitest";
 import { jobs } from "../../server";
 import { companyWithChannel } from "../../testing/marketplace";
 import { START, startTestServer } from "../../testing/test-server";
+import { minute, place, roadTrip, through } from "../tracking/testing/road-trip";
 
 const server = await startTestServer();
 const { clock } = server;
@@ -245,4 +246,19 @@ describe("a change of bus on the road", () => {
 		expect(first).toBeCloseTo(215, -1);
 		expect(first! + second!).toBeCloseTo(570);
 	});
+});
+
+test("a driver who stays behind and uploads 90 minutes later adds only what came before the handover", async () => {
+	const bus = await roadTrip(server);
+	const relief = await bus.company.addMember("driver");
+	await bus.drive(through([0, 0], [40, 40]));
+	clock.now = minute(60);
+	await bus.admin.call(tripEndpoints.update, { id: bus.id, body: { driverMemberId: relief.member.id } });
+	clock.now = minute(150);
+	await bus.post(through([61, 61], [149, 149]), relief);
+
+	const answer = await bus.post(through([40.5, 40.5], [60, 60], [150, 60]));
+	expect(answer).toMatchObject({ accepted: 40, rejected: 180, shouldShare: false });
+	expect(await bus.marker()).toMatchObject({ lat: expect.closeTo(place(149).lat, 4) });
+	expect((await bus.progress()).drivenKm).toBeCloseTo(149, 0);
 });

@@ -14,6 +14,7 @@ import type { Job } from "../../platform/runtime/jobs";
 import { officeEmail } from "../../1-records/queries/members";
 import { members } from "../../1-records/tables/members";
 import { recordEdits } from "../../1-records/tables/record-edits";
+import { tripLog } from "../../1-records/tables/trip-log";
 
 const names = new Intl.ListFormat("en-IN");
 
@@ -37,15 +38,23 @@ const editorsSince = async (
 	recordId: string,
 	since: number,
 ): Promise<string[]> => {
-	const rows = await db
-		.select({ name: members.name, email: officeEmail })
+	const person = { name: members.name, email: officeEmail };
+	const direct = await db
+		.select(person)
 		.from(recordEdits)
 		.innerJoin(members, eq(members.id, recordEdits.memberId))
 		.where(
 			and(eq(recordEdits.recordId, recordId), ownedBy(recordEdits, actor), gt(recordEdits.editedAt, since)),
 		)
 		.orderBy(recordEdits.editedAt);
-	return rows.map(memberLabel).filter(Boolean);
+	// A trip is also changed by a PATCH of an earlier trip of its repeat.
+	const logged = await db
+		.select(person)
+		.from(tripLog)
+		.innerJoin(members, eq(members.id, tripLog.memberId))
+		.where(and(eq(tripLog.tripId, recordId), ownedBy(tripLog, actor), gt(tripLog.at, since)))
+		.orderBy(tripLog.id);
+	return [...new Set([...direct, ...logged].map(memberLabel).filter(Boolean))];
 };
 
 /** Notes who makes each PATCH, and adds `editedBy` to a `stale_edit` refusal where that is known. */

@@ -107,6 +107,20 @@ test("a stale edit, and its preview, name those who edited since it was opened",
 		});
 });
 
+test("a stale edit of a trip names whoever changed it with its repeat", async () => {
+	const other = await company.addMember("admin");
+	const first = await company.addTrip({ repeatUntil: "2027-03-11" });
+	const [, second] = (await admin.call(tripEndpoints.list, { query: { routeId: first.routeId } })).items;
+	server.clock.now += MINUTE;
+	const busId = (await company.addBus()).id;
+	await other.call(tripEndpoints.update, { id: first.id, body: { busId, applyTo: "following" } });
+
+	for (const { id, updatedAt } of [first, second!])
+		expect(
+			(await admin.attempt(tripEndpoints.update, { id, body: { busId: first.busId, updatedAt } })).body,
+		).toMatchObject({ code: "stale_edit", editedBy: other.member.email });
+});
+
 test("a used sign-in code works again only for the client that used it, and only for its ten minutes", async () => {
 	const email = newEmail();
 	await server.nobody.call(authEndpoints.requestCode, { body: { email } });
