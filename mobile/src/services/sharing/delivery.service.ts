@@ -104,7 +104,10 @@ const sendOutbox = async (sender: Sender, onStopOrder: () => Promise<void>): Pro
 		});
 		if (!isStillHere) return;
 		publish({ sendProblem: null });
-		if (!shouldShare) await onStopOrder();
+		if (shouldShare) continue;
+		// The reason may be that this person is no longer a driver.
+		confirmed = undefined;
+		await onStopOrder();
 	}
 };
 

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND, toIso } from "@bus-console/domain/calendar";
 import { authEndpoints } from "@bus-console/domain/contract/auth";
+import { memberEndpoints } from "@bus-console/domain/contract/members";
 import { noticeEndpoints } from "@bus-console/domain/contract/notices";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { driverProgress } from "@bus-console/domain/sharing/driver-progress";
@@ -529,6 +530,18 @@ describe("stopping by itself", () => {
 		});
 		expect([phone.updates, status().reason]).toEqual([null, "denied"]);
 	});
+});
+
+test("the phone of a driver who is made staff on the road stops sharing for good", async () => {
+	await setOut();
+	await bus.drive(2);
+	await duty.admin.call(memberEndpoints.update, { id: duty.driver.member.id, body: { role: "staff" } });
+	await bus.drive(2);
+	await app.deliver();
+	expect(phone.updates).toBeNull();
+	const sent = sentTimes().length;
+	await bus.drive(2);
+	expect(sentTimes()).toHaveLength(sent);
 });
 
 test("a trip that the office starts is shared, once location is switched on", async () => {

@@ -76,8 +76,7 @@ export const takeFixes = (
 			// A trip is judged by every trip that had finished when it sent its first position.
 			if (!row.stored && fixes.length > 0) row.learnedDigest = await saveLearned(db, row);
 			if (wasStartUndone(row)) await forgetAlerts(db, tripId);
-			const own =
-				sender?.role === "driver" ? await fixesOfDriver(db, row.trip, sender.memberId, fixes) : fixes;
+			const own = sender ? await fixesOfDriver(db, row.trip, sender.memberId, fixes) : fixes;
 			const outcome = await runStages(db, row, own, now, nextDueAt);
 			if (outcome.write && !(await trackSaver(db)(outcome.write))) continue;
 			return { trip: await applyAutomaticChange(database, row.trip, outcome.track, now), outcome };

@@ -35,7 +35,10 @@ const stopReasonOf = (
 	isHeldBack: boolean,
 ): StopReason | undefined => {
 	if (trip.state === "cancelled") return "cancelled";
-	if (sender.role === "driver" && trip.driverMemberId !== sender.memberId) return "handed_over";
+	// The office may report too, but not from the phone of a driver who has since been given another role.
+	const hasDriven = [trip.driverMemberId, ...trip.earlierDriverIds].includes(sender.memberId);
+	const isDriving = sender.role === "driver" && trip.driverMemberId === sender.memberId;
+	if (hasDriven && !isDriving) return "handed_over";
 	if (trip.state === "completed") return "ended";
 	return isHeldBack ? "start_undone" : undefined;
 };

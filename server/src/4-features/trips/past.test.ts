@@ -262,3 +262,12 @@ test("a driver who stays behind and uploads 90 minutes later adds only what came
 	expect(await bus.marker()).toMatchObject({ lat: expect.closeTo(place(149).lat, 4) });
 	expect((await bus.progress()).drivenKm).toBeCloseTo(149, 0);
 });
+
+test("a driver who is made staff on the road is told to stop, and adds nothing after the handover", async () => {
+	const bus = await roadTrip(server);
+	const relief = await bus.company.addMember("driver");
+	await bus.admin.call(memberEndpoints.update, { id: bus.driver.member.id, body: { role: "staff" } });
+	expect(await bus.drive(through([0, 0], [1, 1]))).toMatchObject({ shouldShare: false });
+	await bus.admin.call(tripEndpoints.update, { id: bus.id, body: { driverMemberId: relief.member.id } });
+	expect(await bus.drive(through([2, 1], [9, 1]))).toMatchObject({ accepted: 0, shouldShare: false });
+});
