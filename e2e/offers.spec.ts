@@ -38,7 +38,7 @@ test("check 5: an offer made from a starting point is on at 27 of 40 seats, and 
 	await expect(words(page, "Auto-paused")).toBeVisible();
 	await expect(words(page, "Stopped: 70% sold, stops at 70%")).toBeVisible();
 	await expect(field(page, "Discount given: ₹2,400")).toBeVisible();
-	await page.getByRole("radio", { name: "Switch history" }).click();
+	await page.getByRole("radio", { name: "History" }).click();
 	await expect(words(page, "After a booking, at 28 of 40 sold (70%)")).toBeVisible();
 	expect((await company.admin.call(offerEndpoints.list)).items).toMatchObject([{ status: "paused_auto" }]);
 });

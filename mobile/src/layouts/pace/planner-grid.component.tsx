@@ -118,7 +118,12 @@ export const PlannerGridRow = ({
 }: PlannerRowProps & { days: Day[] }): ReactElement => {
 	const styles = useStyles(themedStyles);
 	const byTime = groupBy(row.trips, ({ departAt }) => formatClock(departAt));
-	const [usualTime] = [...byTime].sort(([, a], [, b]) => b.length - a.length)[0] ?? [];
+	// The commonest departures come first in every day, so that an extra bus does not push them out of line.
+	const services = [...byTime].sort(
+		([timeA, a], [timeB, b]) => b.length - a.length || timeA.localeCompare(timeB),
+	);
+	const [usualTime] = services[0] ?? [];
+	const inLines = services.flatMap(([, trips]) => trips);
 	return (
 		<Stack gap={4}>
 			<Row>
@@ -128,7 +133,7 @@ export const PlannerGridRow = ({
 			<View style={styles.days}>
 				{days.map((day) => (
 					<View key={day} style={[styles.column, styles.slot]}>
-						{row.trips
+						{inLines
 							.filter(({ travelDate }) => travelDate === day)
 							.map((trip) => (
 								<Cell

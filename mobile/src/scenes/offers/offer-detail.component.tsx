@@ -30,7 +30,7 @@ import { useQuery } from "@/store/use-query";
 import { confirmRunning } from "./confirm-running";
 import { useStandingActions } from "./use-standing-actions";
 
-const TABS = optionsOf({ trips: "Coming trips", history: "Switch history" });
+const TABS = optionsOf({ trips: "Coming trips", history: "History" });
 const KEPT_LIVE = { pollMs: 10_000 };
 
 const useMainAction = (offer: OfferDetail): Action | undefined => {
