@@ -40,7 +40,7 @@ export const placeOf = (gazetteer: Gazetteer, known: Known, ends: readonly Town[
 		source,
 		city,
 		landmark: own?.landmark ?? "",
-		detail: own?.detail ?? town?.state ?? city,
+		detail: own?.detail ?? (town?.name === name ? town.state : city),
 	};
 };
 

@@ -142,7 +142,9 @@ const withoutStrays = (way: Step[]): Step[] => {
 		const count =
 			misfits(neighbours, step, candidate) +
 			Number(!candidate.item.town && !isWellKnown(candidate) && extraKm > USUAL_DETOUR_KM);
-		return count && count + extraKm / USUAL_DETOUR_KM + priceOf(candidate) / 10;
+		const fault = count && count + extraKm / USUAL_DETOUR_KM + priceOf(candidate) / 10;
+		// If its neighbours disagree without it, one of them is the likelier stray.
+		return timeMisfit(...neighbours) ? Math.min(fault, 1) : fault;
 	});
 	const worst = Math.max(0, ...faults);
 	return worst > 0 ? withoutStrays(way.filter((_, at) => at !== faults.indexOf(worst))) : way;

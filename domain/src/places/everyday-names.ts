@@ -43,3 +43,28 @@ export const TOWN_NICKNAMES: Record<string, string[]> = {
 	"Tirunelveli|Tamil Nadu": ["Nellai"],
 	"Visakhapatnam|Andhra Pradesh": ["Vizag"],
 };
+
+/** Well-known boarding points of cities that have no list of stops. Only their city is known. Model-written. */
+export const LOCALITIES: Record<string, string> = {
+	"Ahmedabad|Gujarat": "Paldi, Geeta Mandir, Iscon, CTM, Naroda, Shahibaug, Bapunagar",
+	"Bhopal|Madhya Pradesh": "Nadra Bus Stand, Habibganj, Lalghati",
+	"Bhubaneswar|Odisha": "Baramunda",
+	"Coimbatore|Tamil Nadu": "Gandhipuram, Ukkadam, Hope College, Peelamedu",
+	"Delhi|Delhi":
+		"Kashmere Gate, Kashmiri Gate, Anand Vihar, Sarai Kale Khan, Majnu Ka Tila, Dhaula Kuan, Akshardham, RK Ashram, Karnal Bypass",
+	"Guwahati|Assam": "Paltan Bazar, Khanapara",
+	"Indore|Madhya Pradesh": "Sarwate, Teen Imli, Gangwal",
+	"Jaipur|Rajasthan": "Sindhi Camp, Narayan Singh Circle, Durgapura",
+	"Kochi|Kerala": "Vyttila, Edappally, Kaloor, Palarivattom",
+	"Kolkata|West Bengal": "Esplanade, Babughat, Karunamoyee, Dharmatala",
+	"Lucknow|Uttar Pradesh": "Alambagh, Charbagh, Kaiserbagh",
+	"Madurai|Tamil Nadu": "Mattuthavani, Arapalayam",
+	"Mumbai|Maharashtra":
+		"Andheri, Bandra, Chembur, Dadar, Goregaon, Kandivali, Malad, Santacruz, Sion, Vile Parle",
+	"Nagpur|Maharashtra": "Ganeshpeth, Baidyanath Chowk",
+	"Patna|Bihar": "Mithapur, Bairiya",
+	"Surat|Gujarat": "Kamrej, Varachha, Adajan, Sahara Darwaja",
+	"Thiruvananthapuram|Kerala": "Thampanoor, Kazhakkoottam",
+	"Vijayawada|Andhra Pradesh": "Benz Circle, PNBS, Pandit Nehru Bus Station",
+	"Visakhapatnam|Andhra Pradesh": "Gurudwara Junction, NAD Junction, Maddilapalem, Dwaraka Bus Station",
+};

@@ -2,7 +2,7 @@ import type { Place } from "../contract/stops";
 import { greatCircleKm, type LatLng } from "../geo";
 import type { Town, TownIndex } from "../towns";
 import { isMetro } from "./city-of";
-import { BOARDING_POINTS, TOWN_NICKNAMES } from "./everyday-names";
+import { BOARDING_POINTS, LOCALITIES, TOWN_NICKNAMES } from "./everyday-names";
 import { type NameIndex, type NameMatch, newNameIndex, SURE_COST } from "./name-index";
 import { readPlusCode } from "./plus-code";
 
@@ -35,6 +35,8 @@ export interface Gazetteer {
 
 const OWN_STOP = -1.5;
 const BOARDING_POINT = -0.6;
+/** Other cities have an Esplanade too, so a locality is believed only where the times allow it. */
+const LOCALITY = 0;
 /** Boarding lists name the Madivala in the city far more often than the villages of that name around it. */
 const EACH_KM_FROM_CENTRE = 0.012;
 
@@ -62,6 +64,8 @@ export function* buildGazetteer(
 		const { name, lat, lng, state, aliases } = town;
 		const names = [name, ...aliases, ...(TOWN_NICKNAMES[`${name}|${state}`] ?? [])];
 		townNames.add({ name, lat, lng, town, source: "town", obscurity: townObscurity(town) }, names);
+		for (const locality of LOCALITIES[`${name}|${state}`]?.split(", ") ?? [])
+			stopNames.add({ name: locality, lat, lng, town, source: "town", obscurity: LOCALITY }, [locality]);
 		if (index % NAMES_A_STEP === 0) yield;
 	}
 	for (const { aliases, ...point } of BOARDING_POINTS)

@@ -36,8 +36,10 @@ export const withPlaces = (sources: Sources, table: StopTable, ends: Ends): Stop
 	const cities = located.map(({ city }) => city);
 	const townOf = (stop: Located | undefined): TownMatch | null => {
 		const town = stop && townNamed(sources.gazetteer.towns, stop);
-		// An unknown stop beside a small town is as likely to be in the city before it.
-		return town && (!stop.isGuess || town.population >= LARGE_CITY) ? townSchema.parse(town) : null;
+		if (!town) return null;
+		// An unknown stop beside a small town is as likely to be in the city before it, unless it is named after the town.
+		const isSure = !stop.isGuess || town.population >= LARGE_CITY || stop.suggestion?.name === town.name;
+		return isSure ? townSchema.parse(town) : null;
 	};
 	const slowLegs = placeWarnings(rows.map((row, index) => ({ ...row, ...located[index]! }))).filter(
 		({ kind }) => kind === "too_slow",

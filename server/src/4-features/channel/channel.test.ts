@@ -165,4 +165,8 @@ test("trips are found by a city's other name", async () => {
 		(await channel.call(channelEndpoints.trips, { query })).items.map((trip) => trip.id);
 	expect(await found({ origin: "bangalore", destination: "Hyderabad", date: "2027-03-10" })).toEqual([id]);
 	expect(await found({ destination: "Bengaluru" })).toEqual([]);
+
+	const village = await addTrip({ routeId: (await addRoute({ origin: "Gorakhpur, Haryana" })).id });
+	expect(await found({ origin: "Gorakhpur" })).toEqual([village.id]);
+	expect(await found({ origin: "Gorakhpur, Uttar Pradesh" })).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { channelEndpoints, type ChannelTrip } from "@bus-console/domain/contract
 import { MAX_STOPS } from "@bus-console/domain/contract/routes";
 import { seatsLeft } from "@bus-console/domain/occupancy";
 import { termsView } from "@bus-console/domain/offers/terms";
-import { cityPairKey } from "@bus-console/domain/towns";
+import { cityKey } from "@bus-console/domain/towns";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { and, eq, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
 
@@ -104,11 +104,14 @@ const mostTripsPerPage = async (
 	return mostWith(longest);
 };
 
-/** Compares one half of a route's key, so that Bangalore finds Bengaluru. */
+/** Compares one half of a route's key, so that Bangalore finds Bengaluru. A name without a state finds its namesakes too. */
 const hasCity = (half: 1 | 2, typed: string | undefined): SQL | undefined => {
 	if (!typed) return undefined;
 	const city = towns().resolve(typed);
-	return sql`split_part(${routePlans.routeKey}, '>', ${half}) = split_part(${cityPairKey(city, city)}, '>', 1)`;
+	const namesakes = towns()
+		.namesakes(typed)
+		.filter(({ name }) => name === city.name);
+	return inArray(sql`split_part(${routePlans.routeKey}, '>', ${half})`, [city, ...namesakes].map(cityKey));
 };
 
 export const listTrips = route(channelEndpoints.trips, ({ db, actor, query, now }) => {

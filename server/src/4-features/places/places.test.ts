@@ -2,9 +2,12 @@ import { cityEndpoints } from "@bus-console/domain/contract/cities";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { stopEndpoints } from "@bus-console/domain/contract/stops";
 import { greatCircleKm } from "@bus-console/domain/geo";
+import { LOCALITIES } from "@bus-console/domain/places/everyday-names";
+import { listedName } from "@bus-console/domain/places/renamed-towns";
 import { strToU8, zipSync } from "fflate";
 import { expect, test } from "vitest";
 
+import { towns } from "../../1-records/queries/towns";
 import { HYDERABAD_ROUTE } from "../../testing/company";
 import { startTestServer } from "../../testing/test-server";
 
@@ -77,6 +80,27 @@ test.each([
 	expect((await parse(list)).stops[1]?.suggestion?.detail).toBe(state);
 });
 
+test.each([
+	["Paldi 9 pm\nNadiad 11 pm\nVapi 5 am\nSion 8:30 am", "Ahmedabad", "Mumbai"],
+	["Esplanade 19:00\nKrishnanagar 22:30\nMalda 03:30", "Kolkata", "Malda"],
+	["Kilambakkam 21:00\nTrichy 02:30\nNellai 07:00\nNagercoil Vadasery 08:30", "Chennai", "Nagercoil"],
+])("the list %j runs from %s to %s, though an end is placed only by its city", async (list, from, to) => {
+	const { origin, destination, stops } = await parse(list);
+	expect([origin?.name, destination?.name, stops.at(-1)?.approximate]).toEqual([from, to, true]);
+});
+
+test("Gorakhpur is the city, not the village in Haryana", async () => {
+	const { items } = await admin.call(cityEndpoints.search, { query: { q: "Gorakhpur" } });
+	expect(items[0]?.state).toBe("Uttar Pradesh");
+});
+
+test("every renamed town and every city with localities is one town of the list", () => {
+	const keys = towns().all.map(({ name, state }) => `${name}|${state}`);
+	const renamed = towns().all.filter((town) => listedName(town) !== town.name);
+	const wanted = [...Object.keys(LOCALITIES), ...renamed.map(({ name, state }) => `${name}|${state}`)];
+	expect(wanted.filter((key) => keys.filter((other) => other === key).length !== 1)).toEqual([]);
+});
+
 test("a table under the operator's own headers is read and placed whole", async () => {
 	const table = await parse(
 		"Bangalore to Hyderabad night service\n\nBoarding / Dropping Point\tBus Time\tNearest Landmark\nMadiwala\t8:30 PM\tPolice station\nHebbal\t9:40 PM\tUnder the flyover\nKurnool\t3:20 AM\tBypass\nAmeerpet\t7:20 AM\tMetro pillar 1045",
@@ -132,6 +156,14 @@ test.each([
 	["Madurai 21:00\nGandhi Nagar 21:10\nDindigul 22:30", "Madurai Madurai Dindigul"],
 	["Madiwala 20:30\nHebbal 21:40\nKurnool 00:00\nAmeerpet 07:20", "Bengaluru Bengaluru Kurnool Hyderabad"],
 	["Delhi\nHyderabad", "Delhi Hyderabad"],
+	["Kashmere Gate ISBT 21:00\nKarnal Bypass 21:50\nPanipat 23:15\nKulu 09:00", "Delhi Delhi Panipat Kullu"],
+	[
+		"Dindigul 04:00\nPeriyakulam 05:10\nTheni 05:35\nBodinayakkanur 06:00\nMunnar 08:30",
+		"Dindigul Periyakulam Theni Bodinayakkanur Munnar",
+	],
+	["Gandhinagar 21:00\nKoyambedu 21:40\nVellore 00:30", "Chennai Chennai Vellore"],
+	["Nagpur 21:00\nBhandara 22:20\nRaipur 03:00", "Nagpur Bhandara Raipur"],
+	["Esplanade 21:00\nKoyambedu 21:40\nVellore 00:30", "Chennai Chennai Vellore"],
 ])("the stops %j are in %s, whatever namesakes lie elsewhere", async (list, cities) => {
 	expect((await parse(list)).stops.map(({ city }) => city).join(" ")).toBe(cities);
 });
