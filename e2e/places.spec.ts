@@ -84,6 +84,26 @@ for (const width of [390, 1280]) {
 	});
 }
 
+test("a route to a place that no list has is saved from its times, with a fare to the town before it", async ({
+	page,
+	company,
+	open,
+}) => {
+	await open(company.admin, "/routes/edit");
+	await importList(page, "Majestic 20:30\nHassan 01:20\nUjire 04:30\nDharmasthala 05:00");
+	await button(page, "Use 4 stops").click();
+	await field(page, "To").fill("Dharmasthala");
+	await field(page, "Standard fare").fill("750");
+	await field(page, "Fare from Bengaluru to Hassan").fill("450");
+	await field(page, "Fare from Hassan to Dharmasthala").fill("350");
+	await button(page, "Save route").click();
+	await expect(page.getByRole("heading", { name: "Bengaluru – Dharmasthala" })).toBeVisible();
+	const route = await onlyRoute(company);
+	const trip = await company.addTrip({ routeId: route.id });
+	const ride = { seats: 1, fromStopId: route.stops[1].id };
+	expect((await company.admin.call(bookingEndpoints.sell, { id: trip.id, body: ride })).farePaid).toBe(350);
+});
+
 test("typed cities are taken, the first stop's time is the departure, and a slip is pointed out", async ({
 	page,
 	company,

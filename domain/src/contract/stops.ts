@@ -45,6 +45,7 @@ const locatedSchema = z.object({
 	city: z.string(),
 	approximate: z.boolean(),
 	isGuess: z.boolean().describe("No place of this name is sure, so it is put by its city or its neighbours"),
+	isUnknown: z.boolean().optional().describe("Neither a city nor its time says roughly where it is"),
 	suggestion: placeSchema.optional(),
 });
 export type Located = z.infer<typeof locatedSchema>;

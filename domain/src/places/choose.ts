@@ -32,6 +32,8 @@ const USUAL_DETOUR_KM = 20;
 /** A rival place whose score is this close leaves the choice in doubt. */
 const CLEAR_LEAD = 0.5;
 const MOST_OFFERED_COST = 4.5;
+/** More than one letter differs. */
+const FAR_SPELLING_COST = 2.9;
 
 /** Large towns, main boarding points and the company's own stops are believed even against the times. */
 const isWellKnown = ({ item, cost }: Candidate): boolean => item.obscurity < 0 && cost < SURE_COST;
@@ -164,13 +166,10 @@ const chooseBetween = (
 			if (candidate.cost > MOST_OFFERED_COST || faults > mostFaults) return [];
 			// A name that is only alike needs the way to speak for it.
 			const isLoose = candidate.cost >= SURE_COST && !namesItsTown(candidate);
-			if (
-				isLoose &&
-				(candidate.item.town
-					? candidate.isPartOfTyped && candidate.isMisspelt
-					: !isBorneOut(neighbours, point, way))
-			)
-				return [];
+			const { item, cost, isMisspelt, isPartOfTyped } = candidate;
+			if (isLoose && item.town && isMisspelt && isPartOfTyped) return [];
+			const needsWay = !item.town || (isMisspelt && cost >= FAR_SPELLING_COST);
+			if (isLoose && needsWay && !isBorneOut(neighbours, point, way)) return [];
 			const score = priceOf(candidate) + legCost(neighbours[0], point) + legCost(point, neighbours[1]);
 			return { candidate, score, faults };
 		})

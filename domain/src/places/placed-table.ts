@@ -53,7 +53,7 @@ export const withPlaces = (sources: Sources, table: StopTable, ends: Ends): Stop
 		origin: townOf(located[0]),
 		destination: townOf(located.at(-1)),
 		stops: table.stops.map((row, index) => {
-			const { isGuess, ...place } = located[index]!;
+			const { isGuess, isUnknown: _isUnknown, ...place } = located[index]!;
 			return {
 				...row,
 				...place,

@@ -34,7 +34,7 @@ export const unlocated = (stops: readonly DraftStop[]): Unlocated[] =>
 export const withLocated = (stops: readonly DraftStop[], located: readonly Located[]): DraftStop[] =>
 	withUsualKinds(
 		stops.map((stop, index) => {
-			const { isGuess, suggestion, ...place } = located[index]!;
+			const { isGuess, isUnknown: _isUnknown, suggestion, ...place } = located[index]!;
 			if (!isOpen(stop)) return { ...stop, city: stop.city || place.city };
 			// A guess for a city that the list lacks keeps the name that was typed.
 			const city = stop.standsFor && isGuess ? stop.name : place.city;

@@ -66,10 +66,9 @@ export const useLocating = (
 			}),
 		);
 		const now = read().stops;
-		const ends = { origin: now[0], destination: now.at(-1) };
-		const unknownEnd = ROUTE_ENDS.map((end) =>
-			ends[end]?.isGuess && !answer[end] ? ends[end].name : undefined,
-		).find(Boolean);
+		const unknownEnd = [0, -1]
+			.map((at) => (now.at(at)?.isGuess && answer.stops.at(at)?.isUnknown ? now.at(at)?.name : undefined))
+			.find(Boolean);
 		answered.current = { question: JSON.stringify(unlocated(now)), unknownEnd };
 		return unknownEnd;
 	};

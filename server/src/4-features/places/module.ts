@@ -22,7 +22,12 @@ const endsOf = ({ gazetteer }: Sources, typed: { origin?: string; destination?: 
 	const [origin, destination] = [typed.origin, typed.destination].map((name) =>
 		name ? gazetteer.townMeant(name) : undefined,
 	);
-	return { origin, destination };
+	const nameIn = (text?: string): string | undefined => text?.split(",")[0]?.trim().slice(0, 100);
+	return {
+		origin,
+		destination,
+		names: { origin: nameIn(typed.origin), destination: nameIn(typed.destination) },
+	};
 };
 
 const search = route(stopEndpoints.places, async ({ db, actor, query }) => {

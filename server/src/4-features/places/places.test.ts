@@ -89,6 +89,29 @@ test.each([
 	expect([origin?.name, destination?.name, stops.at(-1)?.approximate]).toEqual([from, to, true]);
 });
 
+test("an end that no list has is a city of its own, put straight on by its time", async () => {
+	const { stops } = await parse("Majestic 20:30\nHassan 01:20\nUjire 04:30\nDharmasthala 05:00");
+	expect(stops.map(({ city, kind }) => `${city} ${kind}`)).toEqual([
+		"Bengaluru pickup",
+		"Hassan both",
+		"Dharmasthala drop",
+		"Dharmasthala drop",
+	]);
+	expect(stops[2]?.suggestion).toBeUndefined();
+
+	const lastOf = async (list: typeof stops) =>
+		(await admin.call(stopEndpoints.locate, { body: { destination: "Sri Kshetra", stops: list } })).stops.at(
+			-1,
+		)!;
+	const last = await lastOf(stops.map((stop) => ({ ...stop, city: "" })));
+	expect(last).toMatchObject({ city: "Sri Kshetra", approximate: true, isUnknown: false });
+	expect(greatCircleKm(last, { lat: 12.95, lng: 75.38 })).toBeLessThan(40);
+	const pinned = { ...stops[3]!, lat: 12.95, lng: 75.38, city: "" };
+	expect((await lastOf([stops[0]!, pinned])).city).toBe("Sri Kshetra");
+	// One known stop shows no direction.
+	expect((await lastOf([stops[0]!, { ...stops[3]!, city: "" }])).isUnknown).toBe(true);
+});
+
 test("Gorakhpur is the city, not the village in Haryana", async () => {
 	const { items } = await admin.call(cityEndpoints.search, { query: { q: "Gorakhpur" } });
 	expect(items[0]?.state).toBe("Uttar Pradesh");
