@@ -224,7 +224,7 @@ test("the right list replaces a wrong one with its cities, and a city typed late
 	await open(company.admin, "/routes/edit");
 	await importList(page, "Swargate 21:00\nSatara 23:00\nKolhapur 02:00");
 	await button(page, "Use 3 stops").click();
-	await importList(page, "Madiwala 21:00\nSalem 01:00\nAluva 07:20\nVyttila 08:00");
+	await importList(page, "Madiwala 21:00\nSalem 01:00\nAluva 07:20\nOur Office 08:00");
 	await button(page, "Use 4 stops").click();
 	await expect(field(page, "From")).toHaveValue("Bengaluru, Karnataka");
 

@@ -1,11 +1,13 @@
 import { type ReactElement, type Ref, useState } from "react";
-import { StyleSheet, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, type TextInputProps } from "react-native";
 
 import { Icon, type IconName } from "../icon.component";
 import { Input } from "../kitten";
 import { font, Text } from "../text.component";
 import { useStyles } from "../theme";
 import { asField, boxStyles, FieldFrame, type InputProps } from "./field.component";
+
+const IS_WEB = Platform.OS === "web";
 
 export interface TextBoxProps
 	extends InputProps<string>, Omit<TextInputProps, "value" | "onChange" | "style"> {
@@ -27,6 +29,7 @@ export const TextBox = ({
 	suffix,
 	onFocus,
 	onBlur,
+	selectTextOnFocus,
 	...props
 }: TextBoxProps): ReactElement => {
 	const box = useStyles(boxStyles);
@@ -40,7 +43,10 @@ export const TextBox = ({
 				{...props}
 				value={value ?? ""}
 				onChangeText={onChange}
+				selectTextOnFocus={selectTextOnFocus && !IS_WEB}
 				onFocus={(event) => {
+					// react-native-web selects after a timer, by when a quick typist's first digit is in the box, and is lost.
+					if (selectTextOnFocus && IS_WEB) (event.target as unknown as { select(): void }).select();
 					setIsFocused(true);
 					onFocus?.(event);
 				}}
