@@ -112,6 +112,11 @@ test("an end that no list has is a city of its own, put straight on by its time"
 	expect((await lastOf([stops[0]!, { ...stops[3]!, city: "" }])).isUnknown).toBe(true);
 });
 
+test("a town just before an unlisted end still picks up", async () => {
+	const { stops } = await parse("Majestic 21:00\nHosur 22:00\nOur Ashram 23:00", { destination: "Ashram" });
+	expect(stops.map(({ city, kind }) => `${city} ${kind}`).slice(1)).toEqual(["Hosur both", "Ashram drop"]);
+});
+
 test("Gorakhpur is the city, not the village in Haryana", async () => {
 	const { items } = await admin.call(cityEndpoints.search, { query: { q: "Gorakhpur" } });
 	expect(items[0]?.state).toBe("Uttar Pradesh");
