@@ -12,9 +12,13 @@ import { startTestServer } from "../../testing/test-server";
 
 const server = await startTestServer();
 
-test("the examples in the marketplace's guide run, and do what it says", async () => {
+const origin = await server.app.listen({ host: "127.0.0.1", port: 0 });
+
+const textOf = (path: string) => readFileSync(new URL(path, import.meta.url), "utf8");
+
+/** The lines that a marketplace's program prints, for an operator with a trip, an offer and a banner. */
+const outputOf = async (program: string) => {
 	const { admin, key, addTrip } = await companyWithChannel(server);
-	const origin = await server.app.listen({ host: "127.0.0.1", port: 0 });
 	const [from, to] = ["2027-03-10", "2027-03-31"];
 	await addTrip();
 	await admin.call(offerEndpoints.create, {
@@ -41,12 +45,27 @@ test("the examples in the marketplace's guide run, and do what it says", async (
 		},
 	});
 
-	const guide = readFileSync(new URL("../../../../docs/channel-api.md", import.meta.url), "utf8");
-	const program = [...guide.matchAll(/```js\n(.*?)```/gs)].map(([, code]) => code).join("\n");
 	const { stdout } = await promisify(execFile)(process.execPath, ["--input-type=module", "--eval", program], {
 		env: { BUS_CONSOLE_URL: origin, CHANNEL_KEY: key.key },
 	});
-	expect(stdout.trim().split("\n")).toEqual([
+	return stdout.trim().split("\n");
+};
+
+test("the program in release 0.2.0's guide runs unchanged", async () => {
+	expect(await outputOf(textOf("releases/guide-0.2.0.txt"))).toEqual([
+		"Bengaluru to Hyderabad: 40 seats, 1 offer on",
+		"Paid 1700",
+		"Same booking: true",
+		"price_changed: now 1700",
+		"cancelled; 1 trip changed",
+		"Review of 4 stars",
+		'Showed "Sleep well"',
+	]);
+});
+
+test("the examples in the marketplace's guide run, and do what it says", async () => {
+	const examples = textOf("../../../../docs/channel-api.md").matchAll(/```js\n(.*?)```/gs);
+	expect(await outputOf([...examples].map(([, code]) => code).join("\n"))).toEqual([
 		"Bengaluru to Hyderabad: 40 seats, 1 offer on",
 		"From 1000, with 40 seats left",
 		"Paid 1700",
