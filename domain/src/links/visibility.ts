@@ -24,11 +24,11 @@ export type SharedProgress = Pick<TripProgress, "state" | "position" | "place"> 
 
 type Visible = Pick<LinkedTrip, "phase" | "position" | "stale" | "place" | "stops">;
 
-/** The stop where the ride has ended. One that is only a pickup ends no ride. */
+/** The stop where the ride has ended. The first stop, or one that is only a pickup, ends no ride. */
 const reachedEndOf = ({ stops }: SharedProgress, { toStopId }: LinkScope): number =>
 	stops.findIndex(
-		({ stopId, kind, state }) =>
-			stopId === toStopId && kind !== "pickup" && (state === "passed" || state === "skipped"),
+		({ stopId, kind, state }, index) =>
+			index > 0 && stopId === toStopId && kind !== "pickup" && (state === "passed" || state === "skipped"),
 	);
 
 const phaseOf = (

@@ -105,9 +105,7 @@ test("a bus that is out early is shown only from an hour before departure, and n
 });
 
 test("a ride's link stops following the bus at its drop, and every link expires a day after it is over", async () => {
-	const bus = await sharedTrip({
-		route: { ...route, stops: route.stops.with(0, { ...route.stops[0]!, kind: "pickup" }) },
-	});
+	const bus = await sharedTrip();
 	const rides = [await bus.share(1), tokenOf(await bus.sell({ toStopId: bus.stopIds[1] }))];
 	const wholeWay = [await bus.share(), await bus.share(0)];
 	await bus.drive(through([0, 0], [130, 130]));
