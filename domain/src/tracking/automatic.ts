@@ -15,7 +15,7 @@ import type { Track } from "./track";
 import { presentHalt } from "./visits";
 
 type Trip = Pick<TripLifecycle, "state" | "departAt" | "arriveAt" | "startedAt" | "endedAt"> &
-	Partial<Pick<TripLifecycle, "endedAutomatically">> & { endsOnlyByHand?: boolean };
+	Partial<Pick<TripLifecycle, "startedAutomatically" | "endedAutomatically">> & { endsOnlyByHand?: boolean };
 
 /** When a bus with a box left its first stop. Before the departure, it must have called there and gone on. */
 const setOutAt = ({ departAt }: Trip, course: Course, { box, progress }: Track): Instant => {
@@ -48,14 +48,17 @@ const overdueStartAt = (trip: Trip, course: Course, track: Track, now: Instant):
 		: Infinity;
 };
 
-/** A backlog also proves that an untracked trip ran. */
+/** A backlog also proves that an untracked trip ran, and a box's corrects a start that was judged without it. */
 const startByPositions = (trip: Trip, course: Course, track: Track, now: Instant): LifecycleChange => {
-	if (trip.startedAt !== null || trip.state === "cancelled") return {};
+	const isSettled = trip.startedAt !== null && !(track.box && trip.startedAutomatically);
+	if (isSettled || trip.state === "cancelled") return {};
 	const at = Math.min(setOutAt(trip, course, track), overdueStartAt(trip, course, track, now));
-	if (at === Infinity) return {};
+	const startedAt = Math.round(Math.min(at, trip.endedAt ?? at));
+	const isAsKnown = trip.startedAt !== null && (startedAt === trip.startedAt || startedAt > now);
+	if (at === Infinity || isAsKnown) return {};
 	return {
 		state: trip.state === "scheduled" ? "in_progress" : trip.state,
-		startedAt: Math.min(at, now, trip.endedAt ?? now),
+		startedAt: Math.min(startedAt, now),
 		startedAutomatically: true,
 		untracked: false,
 	};

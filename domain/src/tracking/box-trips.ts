@@ -28,13 +28,22 @@ export const nextTripDueAt = (duty: BusDuty, next: BusDuty | undefined): Instant
 
 /**
  * The fixes of a bus's box that its trip has first call on. A late bus stays on its trip into the time of the next,
- * but a trip with no sign of having run does not take the next one's fixes.
+ * so `ifStarted` are its too, unless the trip shows no sign of having run.
  */
-export const fixesOfDuty = (busId: string, duty: BusDuty, next: BusDuty | undefined, fixes: Fix[]): Fix[] => {
+export const fixesOfDuty = (
+	busId: string,
+	duty: BusDuty,
+	next: BusDuty | undefined,
+	fixes: Fix[],
+): { sure: Fix[]; ifStarted: Fix[] } => {
 	const [from, to] = [duty.departAt - SETS_OUT_WITHIN, duty.endedAt ?? automaticDeadline(duty)];
 	const own = fixes.filter(({ at }) => at >= from && at <= to && wasOnTrip(busId, duty, at));
+	if (duty.startedAt !== null) return { sure: own, ifStarted: [] };
 	const sharedFrom = Math.max(duty.arriveAt, (next?.departAt ?? Infinity) - SETS_OUT_WITHIN);
-	return duty.startedAt !== null || own.some(({ at }) => at < sharedFrom) ? own : [];
+	return {
+		sure: own.filter(({ at }) => at < sharedFrom),
+		ifStarted: own.filter(({ at }) => at >= sharedFrom),
+	};
 };
 
 /**

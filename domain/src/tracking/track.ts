@@ -80,7 +80,7 @@ export const follow = (
 			track = { ...track, box: { ...track.box, overAt: fix.at - 1 } };
 			break;
 		}
-		const box = boxAfter(track.box, track.filter.latest, fix);
+		const box = boxAfter(track.box, track.filter.latest, fix, planned.course.stops.at(-1)!);
 		const spare = isSpare(box, fix);
 		const { filter, believed, disproved } = spare
 			? { filter: track.filter, believed: [], disproved: [] }

@@ -2,7 +2,7 @@ import { DAY, HOUR, type Instant, MINUTE } from "../calendar";
 import type { Trip, TripState } from "../contract/trips";
 
 export const AUTO_START_AFTER = 15 * MINUTE;
-const AUTO_END_GRACE = 6 * HOUR;
+export const AUTO_END_GRACE = 6 * HOUR;
 
 export interface TripTimes {
 	departAt: Instant;

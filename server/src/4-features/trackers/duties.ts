@@ -1,7 +1,7 @@
 import { type Instant, MINUTE } from "@bus-console/domain/calendar";
 import { MAX_DURATION_MIN } from "@bus-console/domain/contract/routes";
 import { type BusDuty, SETS_OUT_WITHIN } from "@bus-console/domain/tracking/box-trips";
-import { automaticDeadline } from "@bus-console/domain/trips/lifecycle";
+import { AUTO_END_GRACE, automaticDeadline } from "@bus-console/domain/trips/lifecycle";
 import { type SQL, sql } from "drizzle-orm";
 
 import { batched } from "../../platform/batch";
@@ -27,8 +27,9 @@ const LONGEST_TRIP = automaticDeadline({ departAt: 0, arriveAt: MAX_DURATION_MIN
 
 const ms = (column: string): SQL => sql.raw(`round(date_part('epoch', ${column}) * 1000)`);
 
+/** A trip that has ended is still the next one to an earlier trip that is open. */
 const isAround = sql`trips.state <> 'cancelled' and trips.depart_at between asked.earliest and asked.latest
-	and (trips.ended_at is null or trips.ended_at >= asked.first_fix)`;
+	and (trips.ended_at is null or trips.ended_at >= asked.ended_since)`;
 
 const tripColumns = sql`trips.id, depart_at, arrive_at, started_at, ended_at`;
 
@@ -54,7 +55,7 @@ export const boxReader = oncePer((db: Db) => {
 		})
 		.from(
 			sql`json_to_recordset(${sql.placeholder("asked")}::text::json) as asked (place int, operator_id uuid,
-				tracker_id text, earliest timestamptz, latest timestamptz, first_fix timestamptz)
+				tracker_id text, earliest timestamptz, latest timestamptz, ended_since timestamptz)
 			left join lateral (select id from buses where ${isTheBox} and active limit 1) buses on true`,
 		)
 		.orderBy(sql`asked.place`)
@@ -66,7 +67,7 @@ export const boxReader = oncePer((db: Db) => {
 			tracker_id: trackerId,
 			earliest: new Date(from - LONGEST_TRIP),
 			latest: new Date(to + SETS_OUT_WITHIN),
-			first_fix: new Date(from),
+			ended_since: new Date(from - AUTO_END_GRACE),
 		}));
 		return statement.execute({ asked: JSON.stringify(asked) });
 	});

@@ -30,17 +30,27 @@ const giveToTrips = async (
 	let waiting = fixes;
 	for (const [index, duty] of duties.entries()) {
 		const next = duties[index + 1];
-		const own = fixesOfDuty(box.busId!, duty, next, waiting);
-		if (own.length === 0) continue;
-		const delivery = { tripId: duty.tripId, fixes: own, now, nextDueAt: nextTripDueAt(duty, next) };
-		const { trip, outcome } = await takeFixes(database, delivery);
-		for (const fix of outcome.repeated) fates.set(fix, fates.get(fix) ?? "repeated");
-		for (const fix of outcome.accepted) fates.set(fix, "accepted");
+		const give = async (own: Fix[]): ReturnType<typeof takeFixes> => {
+			const taken = await takeFixes(database, {
+				tripId: duty.tripId,
+				fixes: own,
+				now,
+				nextDueAt: nextTripDueAt(duty, next),
+			});
+			for (const fix of taken.outcome.repeated) fates.set(fix, fates.get(fix) ?? "repeated");
+			for (const fix of taken.outcome.accepted) fates.set(fix, "accepted");
+			return taken;
+		};
+		const { sure, ifStarted } = fixesOfDuty(box.busId!, duty, next, waiting);
+		if (sure.length === 0) continue;
+		const first = await give(sure);
 		if (!next) return;
+		const later = first.trip.startedAt === null ? [] : ifStarted;
+		const { trip, outcome } = later.length > 0 ? await give(later) : first;
 
 		const arrivedAt = arrivalOf(await readCourse(database.db, trip.planId), outcome.track.progress);
 		const freeFrom = arrivedAt ?? outcome.track.box?.overAt ?? Infinity;
-		const kept = new Set(own.filter(({ at }) => at < freeFrom));
+		const kept = new Set([...sure, ...later].filter(({ at }) => at < freeFrom));
 		waiting = [
 			...waiting.filter((fix) => !kept.has(fix)),
 			...outcome.givenUp.filter(({ fromBox }) => fromBox),

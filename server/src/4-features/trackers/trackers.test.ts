@@ -83,13 +83,11 @@ describe("an overnight trip", () => {
 	);
 	/** The phone reads 150 m to one side, `lateMs` after the box. */
 	const phoneOf = (lateMs: number) =>
-		box
-			.filter(between(0, 610))
-			.map((each) => ({
-				...each,
-				lng: each.lng + 0.00135,
-				recordedAt: toIso(Date.parse(each.recordedAt) + lateMs),
-			}));
+		box.filter(between(0, 610)).map((each) => ({
+			...each,
+			lng: each.lng + 0.00135,
+			recordedAt: toIso(Date.parse(each.recordedAt) + lateMs),
+		}));
 	const withSilentHour = box.filter((each) => !between(210, 270)(each));
 
 	test.each([
@@ -253,6 +251,47 @@ test("a phone that was left behind does not pull the trail back when the box goe
 	expect((await run.drive(through([0.2, 0], [80.2, 0]))).rejected).toBe(0);
 	await run.send(through([80, 80], [90, 90]));
 	expect((await run.summaryOf()).distanceKm).toEqual(near(90));
+});
+
+test("a phone that drives on ahead of a silent box takes over, as when the swap to a bus with no box is entered late", async () => {
+	const run = await boxTrip();
+	await run.send(through([-30, 0, 15], [20, 0, 15]));
+	await run.press("start");
+	await run.drive(through([20.2, 20], [22.2, 22]));
+	await run.admin.call(tripEndpoints.update, {
+		id: run.id,
+		body: { busId: (await run.company.addBus()).id },
+	});
+	await run.drive(through([22.7, 22.5], [130.2, 130]));
+	expect((await run.summaryOf()).stopTimes.slice(1)).toEqual([near(60), near(120), NaN]);
+	expect((await run.marker())!.motion).toBe("moving");
+});
+
+test.each([
+	["as they happen", 10],
+	["in one batch", 1000],
+])("a trip that never ran takes nothing of its bus's next one, with positions sent %s", async (_, atOnce) => {
+	const run = await boxTrip({ route: routeOf([0, 0], [30, 30], [60, 60]) });
+	const { routeId, busId } = run.trip;
+	const later = await run.company.addTrip({ routeId, busId, departAt: toIso(minute(180)) });
+	const way = through([-10, 0, 8], [160, 0, 8], [170, 0], [182, 0], [242, 60], [280, 60]);
+	for (const slice of slicesOf(way, atOnce)) await run.send(slice);
+	expect(await run.summaryOf()).toMatchObject({ state: "scheduled", distanceKm: 0 });
+	expect((await run.summaryOf(later.id)).stopTimes).toEqual([near(182), near(212), near(242)]);
+});
+
+test("positions that Traccar sends again in any order, after an outage, give the trip its true times", async () => {
+	const run = await boxTrip({ route: routeOf([0, 0], [15, 15], [30, 30]) });
+	const way = through([-20, 0], [2, 0], [32, 30], [50, 30]);
+	server.clock.now = minute(60);
+	const turnOf = (index: number) => (index * 37) % way.length;
+	await run.forward(way.map((_, index) => way[turnOf(index)]));
+	expect(await run.summaryOf()).toMatchObject({
+		started: near(2),
+		ended: near(47),
+		stopTimes: [near(2), near(17), near(32)],
+		distanceKm: near(30),
+	});
 });
 
 test("a bus that stays in its depot is Not started, and one that waits at its first stop is late", async () => {
