@@ -44,6 +44,7 @@ test("the office shares a stop's link, and a passenger follows the bus on a smal
 		page,
 		/Last seen \d+ km before Anantapur[^]*expected at Anantapur[^]*Follow the bus/,
 	).innerText();
+	await expect(words(page, "This link opens only on this computer")).toBeVisible();
 
 	const passenger = await (await browser.newContext({ viewport: { width: 360, height: 640 } })).newPage();
 	await passenger.clock.install();

@@ -168,6 +168,15 @@ li.skipped {
 	text-align: right;
 }
 
+.map-root .leaflet-container .leaflet-bar a {
+	width: 44px;
+	height: 44px;
+	border-color: var(--line);
+	background: var(--card);
+	color: var(--primary-text);
+	line-height: 44px;
+}
+
 /* Drawn here, in place of the app's icon font. */
 .map-root .map-bus .map-dot {
 	background: var(--fill) center / 18px no-repeat

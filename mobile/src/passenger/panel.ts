@@ -42,11 +42,12 @@ const stopRow = (stop: LinkedStop, trip: LinkedTrip): HTMLElement => {
 	const etaAt = expectedAt(stop, trip);
 	const time = stop.actualAt ? clock(stop.actualAt) : etaAt && `about ${clock(etaAt)}`;
 	const real = stop.state === "skipped" ? "Skipped" : time;
+	const due = clock(stop.scheduledAt);
 	return element(
 		"li",
 		stop.state,
 		element("div", "", element(stop.yours ? "strong" : "p", "", stop.name), hint(stop.landmark)),
-		element("div", "times", real ?? clock(stop.scheduledAt), real && hint(`Due ${clock(stop.scheduledAt)}`)),
+		element("div", "times", real ?? due, real !== null && !real.endsWith(due) && hint(`Timetable ${due}`)),
 	);
 };
 

@@ -14,6 +14,7 @@ import { confirm } from "@/components/sheet/prompts.component";
 import { Columns } from "@/components/stack.component";
 import { Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
+import { LocalLinkNotice } from "@/layouts/live/local-link-notice.component";
 import { LIVE_POLL_MS } from "@/scenes/live/use-trip-tracking";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
@@ -46,6 +47,7 @@ export const TicketLinkCard = ({ booking, trip }: { booking: Booking; trip: Trip
 					return (
 						<>
 							<Text selectable>{message}</Text>
+							<LocalLinkNotice url={booking.trackingUrl} />
 							<Columns>
 								<Button label="Replace link" appearance="ghost" size="small" edits onPress={onReplacePress} />
 								<Button

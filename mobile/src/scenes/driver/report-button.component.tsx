@@ -1,5 +1,5 @@
 import { REPORT_KINDS, type ReportKind } from "@bus-console/domain/contract/driver-reports";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import { type Action, Button } from "@/components/button.component";
 import { attempt } from "@/components/flash.component";
@@ -13,6 +13,27 @@ const ICONS: Record<ReportKind, IconName> = {
 	breakdown: "construct-outline",
 	accident: "medkit-outline",
 	hold_up: "hourglass-outline",
+};
+
+/** The choices open under the finger, and a report cannot be taken back, so a double tap must not make one. */
+const READY_AFTER_MS = 700;
+
+const ProblemButtons = ({ onPress }: { onPress(problem: ReportKind): unknown }): ReactElement[] => {
+	const [isReady, setIsReady] = useState(false);
+	useEffect(() => {
+		const timer = setTimeout(() => setIsReady(true), READY_AFTER_MS);
+		return () => clearTimeout(timer);
+	}, []);
+	return REPORT_KINDS.map((problem) => (
+		<Button
+			key={problem}
+			label={t(`report.${problem}`)}
+			icon={ICONS[problem]}
+			size="giant"
+			disabled={!isReady}
+			onPress={() => onPress(problem)}
+		/>
+	));
 };
 
 export const ReportButton = ({
@@ -39,15 +60,7 @@ export const ReportButton = ({
 			{isOpen && (
 				<Sheet title={t("report.title")} onClose={() => setIsOpen(false)}>
 					<Text tone="hint">{t("report.hint")}</Text>
-					{REPORT_KINDS.map((problem) => (
-						<Button
-							key={problem}
-							label={t(`report.${problem}`)}
-							icon={ICONS[problem]}
-							size="giant"
-							onPress={() => onProblemPress(problem)}
-						/>
-					))}
+					<ProblemButtons onPress={onProblemPress} />
 					{callOffice && <Button {...callOffice} appearance="outline" />}
 				</Sheet>
 			)}

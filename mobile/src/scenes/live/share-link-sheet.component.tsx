@@ -13,6 +13,7 @@ import { confirm } from "@/components/sheet/prompts.component";
 import { Sheet } from "@/components/sheet/sheet.component";
 import { Loading } from "@/components/states.component";
 import { Text } from "@/components/text.component";
+import { LocalLinkNotice } from "@/layouts/live/local-link-notice.component";
 import { useAccount } from "@/store/use-account";
 import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
@@ -71,6 +72,7 @@ export const ShareLinkSheet = ({ trip, onClose }: { trip: Trip; onClose(): void 
 				options={[{ value: "", label: "The whole trip" }, ...stops]}
 			/>
 			<Card>{message ? <Text selectable>{message}</Text> : <Loading />}</Card>
+			{url && <LocalLinkNotice url={url} />}
 			<Text variant="caption" tone="hint">
 				Anyone with the link sees the bus, from an hour before it leaves until the ride is over.
 				{!company?.phone && " An admin can add a phone number for passengers in Company details."}
