@@ -71,6 +71,7 @@ test("the examples in the marketplace's guide run, and do what it says", async (
 		"Paid 1700",
 		"Same booking: true",
 		"price_changed: now 1700",
+		expect.stringContaining(`No fresh position; Kurnool is ahead. Follow it at ${origin}/t/`),
 		"cancelled; 1 trip changed",
 		"Review of 4 stars",
 		'Showed "Sleep well"',
