@@ -107,7 +107,7 @@ test("a chosen language and a report made with no signal both outlive a reload, 
 	await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
 	await context.setOffline(true);
-	await button(page, report.title).dblclick({ delay: 150 });
+	await button(page, report.title).click();
 	await button(page, report.breakdown).click();
 	const waiting = words(page, report.waiting.split("}}").at(-1));
 	await expect(waiting).toBeVisible();
