@@ -239,7 +239,7 @@ export const logEntrySchema = z.object({
 	/** Null when the bus had sent no position, or its trail has been removed. */
 	lat: z.number().nullable(),
 	lng: z.number().nullable(),
-	/** A whole sentence, such as "Stood for 32 min, 12 km before Hosur." */
+	/** A whole sentence, such as "The bus stood for 32 min from 23:10, 12 km before Hosur." */
 	text: z.string(),
 	/** It was a problem, and not only a halt or a usual dead zone. */
 	isAlert: z.boolean(),

@@ -40,7 +40,7 @@ const isOver = ({ problem }: Alert, tracked: TrackedTrip, status: Status): boole
 		const { nextAt, nextIndex } = status.ahead;
 		const planned = plannedOf(tracked);
 		const expectedMin = toMinutes(nextAt - scheduledAt(planned, nextIndex));
-		const plainMin = Math.round(plainDelay(planned, tracked.track.progress));
+		const plainMin = Math.round(plainDelay(planned, tracked.track.progress, tracked.history));
 		return Math.max(status.delayMin, expectedMin, plainMin) <= LATE_AFTER_MIN - CLEAR_BY_MIN;
 	}
 	return problem !== "next_trip_at_risk" || status.overrun <= -CLEAR_BY_MIN * MINUTE;

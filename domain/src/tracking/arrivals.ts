@@ -5,7 +5,7 @@ import type { PlannedTrip } from "./course";
 import { latestTimetableAt } from "./delay";
 import { episodesOf, haltsOnLeg } from "./episodes";
 import { cameToNextAt, isAtNextStop } from "./halts";
-import { drivingLeft, type PastTrip, timetableTrip, totalMinutes } from "./past-trips";
+import { drivingLeft, type PastTrip, SAME_PLACE_KM, timetableTrip, totalMinutes } from "./past-trips";
 import { clamp, mean, median, withoutExtremes } from "./statistics";
 import type { Track } from "./track";
 import { LEFT_EARLY_BY, lengthOf } from "./visits";
@@ -24,8 +24,6 @@ const MOST_GROWTH = 0.3;
 const DEPOT_RUN_KMH = 60;
 /** One or two late departures are no habit. */
 const TRIPS_TO_A_HABIT = 3;
-/** Halts this near each other are at the same place. */
-const SAME_PLACE_KM = 2;
 
 /** Recent trips count for more, and so do those that left at the same time of day. None counts for nothing. */
 const weightOf = (past: PastTrip, departAt: Instant, newest: Instant): number => {

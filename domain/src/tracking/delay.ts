@@ -5,7 +5,8 @@ import { isAtTheEnd } from "./arriving";
 import { type Course, type Leg, placeOnLeg, type PlannedTrip, straightShare } from "./course";
 import { episodesOf, haltsOnLeg } from "./episodes";
 import { cameToNextAt, isAtNextStop } from "./halts";
-import { clamp } from "./statistics";
+import { type PastTrip, SAME_PLACE_KM, totalMinutes } from "./past-trips";
+import { clamp, median } from "./statistics";
 import type { Track } from "./track";
 import { lengthOf, presentHalt, type Progress, timeOfVisit } from "./visits";
 
@@ -69,10 +70,19 @@ const behindOnLeg = ({ course, departAt }: PlannedTrip, { progress, log }: Track
 };
 
 /** How far behind its timetable the bus is, with no benefit of any doubt. */
-export const plainDelay = ({ course, departAt }: PlannedTrip, { visits, share, seen }: Progress): number => {
+export const plainDelay = (
+	{ course, departAt }: PlannedTrip,
+	{ visits, share, seen }: Progress,
+	history: PastTrip[],
+): number => {
 	const [leg, last] = [course.legs[visits.length - 1], visits.at(-1)];
 	if (!leg || !last || !seen) return 0;
-	const behind = (seen.at - departAt) / MINUTE - timetableAt(leg, share);
+	// The timetable spreads a meal over its leg, so a bus that has yet to stop for it seems further on than it is.
+	const haltsAhead = history.map(({ stops }) =>
+		totalMinutes(stops[visits.length]!.halts.filter((halt) => halt.share >= share - SAME_PLACE_KM / leg.km)),
+	);
+	const mealMin = history.length > 0 ? median(haltsAhead) : 0;
+	const behind = (seen.at - departAt) / MINUTE - timetableAt(leg, share) + mealMin * share;
 	// Just past a pin, the stop's planned halt may be still to come.
 	if (greatCircleKm(leg.from, seen) > leg.from.haltKm) return behind;
 	return Math.max(behind, (timeOfVisit(last, visits.length - 1) - departAt) / MINUTE - leg.from.offsetMin);
@@ -102,8 +112,12 @@ export const ownDelay = (
 
 	const now = minutes(progress.seen.at);
 	const isThere = isAtNextStop(course, progress);
-	if (index === 0)
-		return Math.max(0, now - (isThere ? leavesAt(stop) : latestTimetableAt(course, progress, progress.seen)));
+	if (index === 0) {
+		const behind = now - (isThere ? leavesAt(stop) : latestTimetableAt(course, progress, progress.seen));
+		// From its real first stop, a bus may have some way to drive to an approximate pin.
+		const sinceLeaving = stop.approximate && progress.stood ? now - minutes(progress.stood.to) : 0;
+		return Math.max(0, behind - Math.min(sinceLeaving, MOST_FOR_A_PIN_MIN));
+	}
 	if (!isThere || course.legs[index]?.isBlind || course.legs[index - 1]!.isBlind) {
 		const hasCome = cameToNextAt(course, progress) !== null && index < course.legs.length;
 		return agreed(behindOnLeg(planned, track, now), expected(hasCome ? index + 1 : index));

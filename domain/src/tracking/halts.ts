@@ -51,7 +51,8 @@ export const visitOf = (
 	const { stood, visits } = progress;
 	const stop = stops[visits.length]!;
 	if (!isOffPin(stop, progress) && !(hasDrivenThrough(passing) && isPlannedHalt(stop, stood)))
-		return { ...passing, isUnseen };
+		// It may have crossed the pin on its way to the place where it waited.
+		return { ...passing, leftAt: Math.max(passing.leftAt, stood?.to ?? 0), isUnseen };
 	const call = stood && { at: stood.from, leftAt: stood.to, isSkipped: false, isEstimated: false };
 	return { ...(call ?? passing), isUnseen: isUnseen && !stood, isOffPin: true };
 };

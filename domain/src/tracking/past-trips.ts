@@ -8,6 +8,8 @@ import { lengthOf, type Span, timeOfVisit } from "./visits";
 
 /** The number of a route's latest finished trips that its arrival times learn from. */
 export const TRIPS_REMEMBERED = 40;
+/** Halts this near each other are at the same place. */
+export const SAME_PLACE_KM = 2;
 
 /** A finished trip's times at one stop, in minutes after its planned departure. */
 export interface PastStop {

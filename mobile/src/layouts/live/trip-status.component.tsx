@@ -42,6 +42,8 @@ export const TripTags = ({ status, now, onlyProblems }: TripTagsProps): ReactEle
 	// A phone that has sent nothing since Start is lost too.
 	const motion = status.signalLost ? "signal_lost" : status.motion;
 	const motionProblem = problems.find((problem) => problem === "not_started" || problem === "signal_lost");
+	// A speed that is over the limit must not be green.
+	const tintedBy = motionProblem ?? problems.find((problem) => problem === "speeding");
 	const isLate = problems.includes("late");
 	// With no fresh position, "On time" would be a guess.
 	const showsDelay = isLate || (!onlyProblems && ["moving", "stopped", "arrived"].includes(motion));
@@ -59,7 +61,7 @@ export const TripTags = ({ status, now, onlyProblems }: TripTagsProps): ReactEle
 				<Tag
 					label={formatMotion({ ...status, motion }, now)}
 					{...MOTION_LOOKS[motion]}
-					{...(motionProblem && { tone: NOTICE_LOOKS[motionProblem].tone })}
+					{...(tintedBy && { tone: NOTICE_LOOKS[tintedBy].tone })}
 				/>
 			)}
 			{showsDelay && <Tag label={formatDelay(delayMin)} tone={isLate ? NOTICE_LOOKS.late.tone : "basic"} />}

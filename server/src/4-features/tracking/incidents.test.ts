@@ -116,6 +116,14 @@ test("a late bus that makes its planned halt just past the pin stays one event",
 	expect(await bus.noticeKinds()).toEqual(["late"]);
 });
 
+test("a bus that comes early, and waits just outside its first stop, has not left early", async () => {
+	server.clock.now = minute(-30);
+	const bus = await roadTrip(server);
+	await sellFrom(bus, 0, 4);
+	await bus.driveWatched(through([-26, -3, 0.55], [-20, 0, 0.55], [0, 0, 0.55], [2, 0, 2.5], [12, 10, 2.5]));
+	expect(await bus.noticeKinds()).toEqual([]);
+});
+
 test("leaving a pickup 17 minutes early is raised, and the bus is expected to wait at the next", async () => {
 	const bus = await roadTrip(server);
 	await sellFrom(bus, 1, 3);
