@@ -245,6 +245,16 @@ test("after a swap on the road, each bus's box counts only for its own part, whe
 	});
 });
 
+test("a swap before the start forgets where the earlier bus was", async () => {
+	const run = await boxTrip();
+	const relief = await run.company.addBus({ trackerId: "Relief-1" });
+	await run.send(through([-50, 0, 15], [-10, 0, 15]));
+	await run.admin.call(tripEndpoints.update, { id: run.id, body: { busId: relief.id } });
+	expect((await run.progress()).position).toBeNull();
+	await run.send(through([-20, 0], [2, 0], [12, 10]), "Relief-1");
+	expect(await run.summaryOf()).toMatchObject({ started: near(2), distanceKm: near(10), total: 65 });
+});
+
 test("a phone that was left behind does not pull the trail back when the box goes quiet", async () => {
 	const run = await boxTrip();
 	await run.send(through([0, 0], [40, 40]));

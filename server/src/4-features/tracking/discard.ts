@@ -1,8 +1,8 @@
 import { NEW_TRACK } from "@bus-console/domain/tracking/track";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, notExists, sql } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
-import { tracks } from "../../1-records/tables/tracking";
+import { positions, tracks } from "../../1-records/tables/tracking";
 import { columnsOf } from "./queries";
 import { forgetAlerts } from "./stored-alerts";
 
@@ -21,4 +21,18 @@ export const discardTrack = async (db: Db, tripId: string): Promise<void> => {
 		})
 		.where(eq(tracks.tripId, tripId));
 	await forgetAlerts(db, tripId);
+};
+
+/** For trips that change bus before they start. A track from the earlier bus's box alone says nothing of the trip. */
+export const forgetBoxTracks = async (db: Db, tripIds: string[]): Promise<void> => {
+	if (tripIds.length === 0) return;
+	const byPhone = db
+		.select({ at: positions.at })
+		.from(positions)
+		.where(and(eq(positions.tripId, tracks.tripId), eq(positions.fromBox, false)));
+	const forgotten = await db
+		.delete(tracks)
+		.where(and(inArray(tracks.tripId, tripIds), isNull(tracks.discardedUpTo), notExists(byPhone)))
+		.returning({ tripId: tracks.tripId });
+	for (const { tripId } of forgotten) await db.delete(positions).where(eq(positions.tripId, tripId));
 };

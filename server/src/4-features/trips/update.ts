@@ -15,6 +15,7 @@ import type { TripRow } from "../../1-records/tables/trips";
 import { changeTrips } from "../../3-trip-changes/change-trips";
 import type { LockedTrip } from "../../3-trip-changes/locked-trips";
 import { recordTripFare } from "../fares/history";
+import { forgetBoxTracks } from "../tracking/discard";
 import { kmBehind } from "../tracking/km-behind";
 import { fareIsTheAdmins, requireOwnDriver, requireSchedulable, usableBus } from "./checks";
 import { refuseOverlaps } from "./clashes";
@@ -149,6 +150,13 @@ export const editTrips = async (
 		},
 	);
 
+	const swapped = changed.filter(
+		({ trip, after }) => after.state === "scheduled" && trip.busId !== after.busId,
+	);
+	await forgetBoxTracks(
+		db,
+		swapped.map(({ trip }) => trip.id),
+	);
 	for (const { trip, after } of changed) {
 		const isByHand = after.fareSetByHand;
 		if (trip.fareSetByHand !== isByHand || (isByHand && trip.baseFare !== after.baseFare))
