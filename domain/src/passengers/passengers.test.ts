@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { printedPage } from "../printing/page";
 import { phoneNumberOf } from "./phone";
 import { keysWanted, passengerKeys } from "./search";
-import { splitSeatLabels } from "./seats";
+import { sortSeatLabels, splitSeatLabels } from "./seats";
 import { isFarFromTotal, ticketNoOf } from "./ticket";
 
 test.each([
@@ -69,3 +69,6 @@ test("what users typed stays text on a printed page", () => {
 	expect(html).not.toContain("<img");
 	expect(html.split("&lt;img")).toHaveLength(9);
 });
+
+test("seat labels are listed as on a seat chart", () =>
+	expect(sortSeatLabels(["U1", "L10", "L2", "17", "3"])).toEqual(["3", "17", "L2", "L10", "U1"]));

@@ -22,3 +22,7 @@ export const seatLabelsProblem = (labels: readonly string[], seats: number): str
 		? `This names ${labels.length} seats, and the ticket is for ${seats}`
 		: undefined;
 };
+
+/** In the order of a seat chart: L2 before L10. */
+export const sortSeatLabels = (labels: readonly string[]): string[] =>
+	[...labels].sort((one, other) => one.localeCompare(other, "en", { numeric: true }));

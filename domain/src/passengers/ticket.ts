@@ -1,4 +1,4 @@
-import { DAY, formatInstant, HOUR, type Instant, MINUTE } from "../calendar";
+import { DAY, dayOf, formatInstant, HOUR, type Instant, MINUTE } from "../calendar";
 import type { Booking, Payment } from "../contract/bookings";
 import type { Stop } from "../contract/routes";
 import { routeLabel } from "../contract/routes";
@@ -6,7 +6,7 @@ import type { Trip, TripState } from "../contract/trips";
 import { formatRupees } from "../money";
 import { isOpen } from "../trips/lifecycle";
 import { countOf } from "../words";
-import { dialled } from "./phone";
+import { dialled, formatPhone } from "./phone";
 
 /** Eight digits, which can be read over the phone in any language. */
 export const TICKET_NUMBERS = { first: 10_000_000, count: 90_000_000 };
@@ -36,28 +36,44 @@ export const mayDriverSeePassengers = (
 /** Under half the total, or over one and a half times it, is more likely a slip than a deal. */
 export const isFarFromTotal = (paid: number, total: number): boolean => Math.abs(paid - total) >= total / 2;
 
+/** Only on the day of sale, so that past days' collections stay as they were. */
+export const mayChangePayment = (bookedAt: Instant, now: Instant): boolean => dayOf(bookedAt) === dayOf(now);
+
 export const timeAtStop = (departAt: string, { offsetMin }: Pick<Stop, "offsetMin">): Instant =>
 	Date.parse(departAt) + offsetMin * MINUTE;
+
+/** Where and when the passenger gets on and off. Without the trip's stops, only where. */
+export const ticketEnds = (
+	booking: Pick<Booking, "departAt" | "fromStopId" | "fromStopName" | "toStopId" | "toStopName">,
+	stops: readonly Stop[] = [],
+): [label: string, value: string][] => {
+	const atStop = (id: string, name: string): string => {
+		const stop = stops.find((one) => one.id === id);
+		const place = stop?.landmark ? `${name} (${stop.landmark})` : name;
+		return stop ? `${place}, ${formatInstant(timeAtStop(booking.departAt, stop))}` : place;
+	};
+	return [
+		["Boarding", atStop(booking.fromStopId, booking.fromStopName)],
+		["Drop", atStop(booking.toStopId, booking.toStopName)],
+	];
+};
 
 /** A ticket as its passenger reads it, in a message or on paper. */
 export const ticketLines = (
 	booking: Booking,
 	trip: Pick<Trip, "regNo" | "busName"> & { stops: Stop[] },
+	officePhone?: string | null,
 ): [label: string, value: string][] => {
-	const atStop = (id: string, name: string): string => {
-		const stop = trip.stops.find((one) => one.id === id);
-		const place = stop?.landmark ? `${name} (${stop.landmark})` : name;
-		return stop ? `${place}, ${formatInstant(timeAtStop(booking.departAt, stop))}` : place;
-	};
+	const labels = booking.seatNumbers.join(", ");
 	const lines: [string, string | null][] = [
 		["Ticket", formatTicketNo(booking.ticketNo) + (booking.status === "cancelled" ? " (cancelled)" : "")],
 		["Passenger", booking.passengerName],
 		["Route", routeLabel(booking)],
-		["Boarding", atStop(booking.fromStopId, booking.fromStopName)],
-		["Drop", atStop(booking.toStopId, booking.toStopName)],
+		...ticketEnds(booking, trip.stops),
 		["Bus", `${trip.regNo} (${trip.busName})`],
-		["Seats", seatsInWords(booking)],
+		["Seats", labels ? `${booking.seats} (${labels})` : String(booking.seats)],
 		[booking.payment === "on_boarding" ? "To pay on boarding" : "Paid", formatRupees(booking.farePaid)],
+		["Office", formatPhone(officePhone ?? "")],
 		["Follow the bus", booking.trackingUrl],
 	];
 	return lines.flatMap(([label, value]) => (value ? [[label, value]] : []));

@@ -17,6 +17,12 @@ const COLUMNS = [
 	{ label: "To pay", width: "18mm", isNumeric: true },
 ];
 
+/** A driver's list has no amounts, and must still show who has not paid. */
+const dueOf = ({ paysOnBoarding, toPay }: BoardingEntry): string => {
+	if (!paysOnBoarding) return "";
+	return toPay === undefined ? "Unpaid" : formatRupees(toPay);
+};
+
 const rowOf = (entry: BoardingEntry): string[] => [
 	entry.boarded ? "[x]" : "[  ]",
 	formatTicketNo(entry.ticketNo),
@@ -26,7 +32,7 @@ const rowOf = (entry: BoardingEntry): string[] => [
 		? entry.seatNumbers.join(", ")
 		: [countOf(entry.seats, "seat"), ...entry.seatNumbers].join(", "),
 	entry.toStopName,
-	entry.toPay ? formatRupees(entry.toPay) : "",
+	dueOf(entry),
 ];
 
 export const seatsOf = (entries: readonly BoardingEntry[]): number =>

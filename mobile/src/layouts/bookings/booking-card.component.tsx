@@ -47,7 +47,7 @@ export const BookingCard = ({ booking, isInTrip, onPress }: BookingCardProps): R
 				{[booking.passengerName, `Ticket ${formatTicketNo(booking.ticketNo)}`].filter(Boolean).join(" · ")}
 			</Text>
 			<Text variant="caption" tone="hint">
-				{`${isInTrip ? "" : `${stops}\nLeaves ${formatInstant(booking.departAt)}\n`}Booked ${formatInstant(booking.bookedAt)}`}
+				{`${isInTrip ? "" : `${stops}\nTrip leaves ${formatInstant(booking.departAt)}\n`}Booked ${formatInstant(booking.bookedAt)}`}
 			</Text>
 			<BookingTags booking={booking} />
 		</Card>

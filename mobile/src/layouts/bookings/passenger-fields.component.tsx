@@ -16,6 +16,9 @@ export type PassengerValues = {
 
 export const PassengerFields = <Values extends PassengerValues, Output>(props: {
 	control: Control<Values, unknown, Output>;
+	/** The seat numbers that other tickets hold. */
+	soldSeats: string[];
+	hidePayment?: boolean;
 }): ReactElement => {
 	const control = props.control as unknown as Control<PassengerValues>;
 	return (
@@ -35,10 +38,13 @@ export const PassengerFields = <Values extends PassengerValues, Output>(props: {
 				name="seatNumbers"
 				label="Seat numbers"
 				placeholder="L4, L5"
+				hint={props.soldSeats.length > 0 ? `Taken: ${props.soldSeats.join(", ")}` : undefined}
 				autoCapitalize="characters"
 				autoCorrect={false}
 			/>
-			<ChoiceField control={control} name="payment" label="Paid by" options={optionsOf(PAYMENT_LABELS)} />
+			{!props.hidePayment && (
+				<ChoiceField control={control} name="payment" label="Paid by" options={optionsOf(PAYMENT_LABELS)} />
+			)}
 		</>
 	);
 };

@@ -4,7 +4,7 @@ import { routeLabel } from "@bus-console/domain/contract/routes";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { formatRupees } from "@bus-console/domain/money";
 import { formatPhone } from "@bus-console/domain/passengers/phone";
-import { formatTicketNo, PAYMENT_LABELS } from "@bus-console/domain/passengers/ticket";
+import { formatTicketNo, PAYMENT_LABELS, ticketEnds } from "@bus-console/domain/passengers/ticket";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
 import { type ReactElement, useState } from "react";
@@ -36,9 +36,9 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 	const mayCorrect = useCan(bookingEndpoints.correct);
 	const [isCorrecting, setIsCorrecting] = useState(false);
 
-	const onCancelPress = async ({ id, seats, farePaid }: Booking): Promise<void> => {
+	const onCancelPress = async ({ id, ticketNo, passengerName, seats, farePaid }: Booking): Promise<void> => {
 		const isSure = await confirm({
-			title: "Cancel this sale?",
+			title: `Cancel ticket ${formatTicketNo(ticketNo)}${passengerName ? ` of ${passengerName}` : ""}?`,
 			message: `This frees ${countOf(seats, "seat")} and takes ${formatRupees(farePaid)} off your revenue. It cannot be undone.`,
 			confirmLabel: "Yes, cancel it",
 			cancelLabel: "Keep it",
@@ -61,9 +61,12 @@ export const BookingDetailScene = ({ navigation, route }: SceneProps<"BookingDet
 							<BookingTags booking={booking} />
 							<Fact label="Ticket" value={formatTicketNo(booking.ticketNo)} isTotal />
 							{booking.passengerName && <Fact label="Passenger" value={booking.passengerName} />}
-							<Fact label="Leaves" value={formatInstant(booking.departAt)} />
-							<Fact label="Boarding" value={booking.fromStopName} />
-							<Fact label="Drop" value={booking.toStopName} />
+							{ticketEnds(booking, trip?.stops).map(([label, value]) => (
+								<Fact key={label} label={label} value={value} />
+							))}
+							{booking.fromStopId !== trip?.stops[0]?.id && (
+								<Fact label="Trip leaves" value={formatInstant(booking.departAt)} />
+							)}
 							<Fact label="Booked" value={formatInstant(booking.bookedAt)} />
 							{booking.soldBy && <Fact label="Sold by" value={booking.soldBy} />}
 							{booking.payment && <Fact label="Paid by" value={PAYMENT_LABELS[booking.payment]} />}

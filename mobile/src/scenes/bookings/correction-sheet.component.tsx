@@ -1,6 +1,7 @@
 import { type Booking, bookingEndpoints, correctionInput } from "@bus-console/domain/contract/bookings";
 import { formatPhone } from "@bus-console/domain/passengers/phone";
 import { splitSeatLabels } from "@bus-console/domain/passengers/seats";
+import { mayChangePayment } from "@bus-console/domain/passengers/ticket";
 import type { ReactElement } from "react";
 import { z } from "zod";
 
@@ -9,6 +10,8 @@ import { Sheet } from "@/components/sheet/sheet.component";
 import { PassengerFields, type PassengerValues } from "@/layouts/bookings/passenger-fields.component";
 import { useEditor } from "@/scenes/shared/use-editor";
 import { useMutation } from "@/store/use-mutation";
+
+import { useSoldSeats } from "./use-sold-seats";
 
 const formSchema = correctionInput.extend({ seatNumbers: z.string().transform(splitSeatLabels) });
 
@@ -20,6 +23,7 @@ export const CorrectionSheet = ({
 	onClose(): void;
 }): ReactElement => {
 	const correct = useMutation(bookingEndpoints.correct);
+	const soldSeats = useSoldSeats(booking.tripId, booking.id);
 	const editor = useEditor({
 		schema: formSchema as z.ZodType<z.output<typeof formSchema>, PassengerValues>,
 		defaultValues: {
@@ -38,7 +42,11 @@ export const CorrectionSheet = ({
 			onClose={editor.closeWith(onClose)}
 			footer={<SaveBar editor={editor} label="Save booking" />}
 		>
-			<PassengerFields control={editor.control} />
+			<PassengerFields
+				control={editor.control}
+				soldSeats={soldSeats}
+				hidePayment={!mayChangePayment(Date.parse(booking.bookedAt), Date.now())}
+			/>
 		</Sheet>
 	);
 };

@@ -21,7 +21,6 @@ import { SaveBar } from "@/components/form/save-bar.component";
 import { Fact } from "@/components/list-row.component";
 import { Notice } from "@/components/notice.component";
 import { LoadedScreen, Screen } from "@/components/screen.component";
-
 import { SideBySide } from "@/components/stack.component";
 import { EmptyState, Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
@@ -37,6 +36,7 @@ import { useAccount, useCan } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
 import { useSale } from "./use-sale";
+import { useSoldSeats } from "./use-sold-seats";
 
 const { shape } = counterSaleInput;
 const ticketSchema = counterSaleInput.pick({ seats: true, segment: true, fromStopId: true, toStopId: true });
@@ -52,6 +52,7 @@ const REFRESH_MS = 30_000;
 const CounterSale = ({ trip, ride }: { trip: TripDetail; ride: Ride }): ReactElement => {
 	const navigation = useNavigation();
 	const sell = useSale(trip.id);
+	const soldSeats = useSoldSeats(trip.id);
 	const maySetPrice = useAccount().member?.role === "admin";
 	const stopOr = (wanted: string | undefined, end: number): string | undefined =>
 		(trip.stops.find(({ id }) => id === wanted) ?? trip.stops.at(end))?.id;
@@ -124,7 +125,7 @@ const CounterSale = ({ trip, ride }: { trip: TripDetail; ride: Ride }): ReactEle
 				</>
 				<>
 					<Card title="Who is travelling (optional)">
-						<PassengerFields control={editor.control} />
+						<PassengerFields control={editor.control} soldSeats={soldSeats} />
 					</Card>
 					<Card title="Why this fare?">
 						{!ticket ? (

@@ -1,4 +1,12 @@
-import { type Day, dayOf, formatClock, formatClockFrom, formatDay } from "@bus-console/domain/calendar";
+import {
+	addDays,
+	type Day,
+	dayOf,
+	formatClock,
+	formatClockFrom,
+	formatDay,
+	formatInstant,
+} from "@bus-console/domain/calendar";
 import { type CounterRide, rideEndpoints, rideQuery } from "@bus-console/domain/contract/rides";
 import { operatorEndpoints } from "@bus-console/domain/contract/operator";
 import { formatRupees } from "@bus-console/domain/money";
@@ -18,9 +26,15 @@ import { Text } from "@/components/text.component";
 import type { SceneProps } from "@/scenes/shared/screens";
 import { useQuery } from "@/store/use-query";
 
+/** A passenger who asks for tonight's bus also means one that calls before this time tomorrow. */
+const NIGHT_ENDS = "05:00";
+const KEPT_CURRENT = { isFleeting: true, pollMs: 30_000 };
+
+const shortDay = (day: Day): string => formatDay(day, "EEE d MMM");
+
 const RideCard = ({ ride, onPress }: { ride: CounterRide; onPress(): void }): ReactElement => (
 	<Card
-		title={`${formatClock(ride.boardsAt)} – ${formatClockFrom(ride.boardsAt, ride.arrivesAt)}`}
+		title={`${formatInstant(ride.boardsAt)} – ${formatClockFrom(ride.boardsAt, ride.arrivesAt)}`}
 		accessory={<Text variant="strong">{formatRupees(ride.fare)}</Text>}
 		onPress={ride.seatsLeft > 0 ? onPress : undefined}
 	>
@@ -45,10 +59,21 @@ export const FindRideScene = ({ navigation }: SceneProps<"FindRide">): ReactElem
 	const [to, setTo] = useState("");
 	const [date, setDate] = useState<Day | null | undefined>(today);
 	const query = rideQuery.safeParse({ from: useSettled(from), to: useSettled(to), date }).data;
-	const rides = useQuery(rideEndpoints.search, query ? { query } : null, {
-		isFleeting: true,
-		pollMs: 30_000,
-	});
+	const nextDay = query && { ...query, date: addDays(query.date, 1) };
+	const rides = useQuery(rideEndpoints.search, query ? { query } : null, KEPT_CURRENT);
+	const nextRides =
+		useQuery(rideEndpoints.search, nextDay ? { query: nextDay } : null, KEPT_CURRENT).data?.items ?? [];
+	const afterMidnight = nextRides.filter(({ boardsAt }) => formatClock(boardsAt) < NIGHT_ENDS);
+	const cardOf = (ride: CounterRide): ReactElement => {
+		const { tripId, fromStopId, toStopId } = ride;
+		return (
+			<RideCard
+				key={tripId}
+				ride={ride}
+				onPress={() => navigation.navigate("CounterSale", { tripId, fromStopId, toStopId })}
+			/>
+		);
+	};
 
 	if (useContext(SalesStoppedContext))
 		return (
@@ -69,27 +94,30 @@ export const FindRideScene = ({ navigation }: SceneProps<"FindRide">): ReactElem
 					<DateBox label="Date" value={date} from={today} onChange={setDate} />
 				</Columns>
 			</Card>
-			{query && (
+			{query && nextDay && (
 				<Loaded query={rides}>
 					{({ items }) =>
-						items.length === 0 ? (
+						items.length + afterMidnight.length === 0 ? (
 							<EmptyState
 								icon="search-outline"
 								title="No bus matches"
-								message={`None is still to board in ${query.from} for ${query.to} on ${formatDay(query.date, "EEE d MMM")}.`}
+								message={`None is still to board in ${query.from} for ${query.to} on ${shortDay(query.date)}.`}
+								action={
+									nextRides.length > 0 && {
+										label: `Show ${shortDay(nextDay.date)}`,
+										onPress: () => setDate(nextDay.date),
+									}
+								}
 							/>
 						) : (
 							<>
-								{items.map((ride) => {
-									const { tripId, fromStopId, toStopId } = ride;
-									return (
-										<RideCard
-											key={tripId}
-											ride={ride}
-											onPress={() => navigation.navigate("CounterSale", { tripId, fromStopId, toStopId })}
-										/>
-									);
-								})}
+								{items.map(cardOf)}
+								{afterMidnight.length > 0 && (
+									<Text accessibilityRole="header" variant="label" tone="hint">
+										That night, after midnight
+									</Text>
+								)}
+								{afterMidnight.map(cardOf)}
 							</>
 						)
 					}

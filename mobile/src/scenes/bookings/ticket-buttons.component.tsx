@@ -13,9 +13,10 @@ import { useAccount } from "@/store/use-account";
 import { useQuery } from "@/store/use-query";
 
 export const TicketButtons = ({ booking }: { booking: Booking }): ReactElement => {
-	const title = useAccount().company?.name ?? "Ticket";
+	const { company } = useAccount();
+	const title = company?.name ?? "Ticket";
 	const trip = useQuery(tripEndpoints.read, { id: booking.tripId }).data;
-	const facts = trip ? ticketLines(booking, trip) : [];
+	const facts = trip ? ticketLines(booking, trip, company?.phone) : [];
 	const message = [title, ...facts.map(([label, value]) => `${label}: ${value}`)].join("\n");
 	return (
 		<Columns>

@@ -14,6 +14,8 @@ import { NOT_SAVED } from "@/scenes/shared/use-editor";
 import { callApi } from "@/services/api-client.service";
 import { asFailure } from "@/services/api-failure";
 import type { Loadable } from "@/services/loadable";
+import { dataChanged } from "@/store/session.slice";
+import { store } from "@/store/store";
 import { useMutation } from "@/store/use-mutation";
 
 type Sale = Omit<z.output<typeof counterSaleInput>, "expectedTotal">;
@@ -53,9 +55,10 @@ export const useSale = (id: string): ((sale: Sale, quote: Loadable<Quote>) => Pr
 				return await sell({ id, body: { ...sale, expectedTotal } });
 			} catch (error) {
 				const refusal = asFailure(error);
+				// The price or the seats on screen are out of date.
+				if (refusal.status === 409) store.dispatch(dataChanged());
 				if (refusal.code !== "price_changed") throw error;
 				const moved = refusal.quote as Quote;
-				quote.refetch();
 				if (!(await confirmNewPrice(expectedTotal, moved, farePaid))) throw NOT_SAVED;
 				expectedTotal = moved.total;
 			}

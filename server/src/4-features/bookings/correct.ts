@@ -1,5 +1,5 @@
-import { dayOf } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
+import { mayChangePayment } from "@bus-console/domain/passengers/ticket";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { eq } from "drizzle-orm";
 
@@ -23,7 +23,7 @@ export const correctSale = route(
 				throw conflict("trip_completed", "This trip is over, so its bookings cannot change.");
 
 			const { payment = booking.payment } = body;
-			if (payment !== booking.payment && dayOf(now) !== dayOf(booking.bookedAt))
+			if (payment !== booking.payment && !mayChangePayment(booking.bookedAt, now))
 				throw invalid({
 					payment: "This can change only on the day of sale, so that past collections stay as they were",
 				});
