@@ -1,8 +1,9 @@
-import { addDays, dayOf } from "@bus-console/domain/calendar";
+import { addDays, dayOf, formatDay } from "@bus-console/domain/calendar";
 import { boardingEndpoints } from "@bus-console/domain/contract/boarding";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { deletionEndpoints } from "@bus-console/domain/contract/deletion";
+import { operatorEndpoints } from "@bus-console/domain/contract/operator";
 import { formatTicketNo } from "@bus-console/domain/passengers/ticket";
 
 import { offerCalls } from "../server/src/testing/offers";
@@ -18,6 +19,7 @@ test("a clerk sells to a named passenger and finds the ticket by phone, and the 
 	const [clerk, driver] = [await company.addMember("staff"), await company.addMember("driver")];
 	const trip = await company.addTrip({ driverMemberId: driver.member.id });
 	await admin.call(bookingEndpoints.sell, { id: trip.id, body: { seats: 1, seatNumbers: ["L4"] } });
+	await admin.call(operatorEndpoints.update, { body: { phone: "98450 12345" } });
 	await open(admin, `/members/edit/${clerk.member.id}`);
 	await page.getByRole("switch", { name: "Can sell at the counter" }).click();
 	await button(page, "Save member").click();
@@ -25,6 +27,7 @@ test("a clerk sells to a named passenger and finds the ticket by phone, and the 
 
 	await open(clerk, `/trips/${trip.id}`);
 	await button(page, "Sell seats").click();
+	await expect(words(page, "Taken: L4")).toBeVisible();
 	await expect(field(page, "Fare paid")).toHaveCount(0);
 	await field(page, "Name").fill("Test <b>Passenger</b>");
 	await field(page, "Phone").fill("098765 43210");
@@ -41,6 +44,7 @@ test("a clerk sells to a named passenger and finds the ticket by phone, and the 
 	await expect
 		.poll(() => page.evaluate(() => navigator.clipboard.readText()))
 		.toContain(`Ticket: ${formatTicketNo(ticketNo)}\nPassenger: Test <b>Passenger</b>`);
+	expect(await page.evaluate(() => navigator.clipboard.readText())).toContain("Office: 98450 12345");
 	await button(page, "Print").click();
 	await expect(
 		page
@@ -62,6 +66,10 @@ test("a clerk sells to a named passenger and finds the ticket by phone, and the 
 	const row = page.getByRole("checkbox", { name: /Test <b>Passenger/ });
 	await expect(row).toContainText("Pays on boarding");
 	await expect(page.getByText("₹").filter({ visible: true })).toHaveCount(0);
+	await button(page, "Print").click();
+	await expect(
+		page.frameLocator("iframe").getByRole("row", { includeHidden: true }).filter({ hasText: "L5" }),
+	).toContainText("Unpaid");
 	await row.click();
 	await expect(row).toBeChecked();
 	await expect(words(page, "1 tick is waiting to be sent.")).toBeVisible();
@@ -93,6 +101,20 @@ test("the footer shows the amount that will be recorded, and one that is far off
 	await expect(words(page, "Sold 3 seats for ₹1,950")).toBeVisible();
 });
 
+test("a seller who loses the last seat to another sees the bus as full at once", async ({
+	page,
+	company,
+	open,
+}) => {
+	const trip = await company.addTrip();
+	await company.sell(trip, 39);
+	await open(company.admin, `/trips/${trip.id}/sell`);
+	await expect(words(page, "1 seat left")).toBeVisible();
+	await company.sell(trip, 1);
+	await button(page, "Sell").click();
+	await expect(words(page, "40 of 40 sold")).toBeVisible();
+});
+
 test("a sale starts from two cities and a date, with those stops chosen", async ({ page, company, open }) => {
 	const date = addDays(dayOf(Date.now()), 2);
 	await company.addTrip({ departAt: `${date}T21:00:00+05:30` });
@@ -105,6 +127,27 @@ test("a sale starts from two cities and a date, with those stops chosen", async 
 	await button(page, "Sell").click();
 	await expect(words(page, "Sold 1 seat")).toBeVisible();
 	expect((await company.admin.call(bookingEndpoints.list)).items).toMatchObject([{ toStopName: "Kurnool" }]);
+});
+
+test("tonight's bus is found at a stop that it reaches after midnight, and its ticket gives that time", async ({
+	page,
+	company,
+	open,
+}) => {
+	const date = addDays(dayOf(Date.now()), 2);
+	const boardsAt = `${formatDay(addDays(date, 1), "EEE d MMM")}, 00:50`;
+	await company.addTrip({ departAt: `${date}T21:00:00+05:30` });
+	await open(company.admin, "/");
+	await button(page, "Sell seats").click();
+	await field(page, "From").fill("Anantapur");
+	await field(page, "To").fill("Hyderabad");
+	await field(page, "Date").fill(date);
+	await button(page, new RegExp(boardsAt)).click();
+	await field(page, "Name").fill("Night Owl");
+	await button(page, "Sell").click();
+	await expect(words(page, `Anantapur, ${boardsAt}`)).toBeVisible();
+	await button(page, "Cancel sale").click();
+	await expect(words(page, /Cancel ticket \d{4} \d{4} of Night Owl\?/)).toBeVisible();
 });
 
 test("the Dashboard leads with a trip that has no driver and one that is nearly full", async ({
@@ -183,5 +226,14 @@ test("a desk shows at least 12 trips, bookings, buses and routes at once", async
 	] as const) {
 		await open(company.admin, `/${path}`);
 		await expect(button(page, name).nth(11)).toBeInViewport({ ratio: 1 });
+	}
+
+	await page.setViewportSize({ width: 900, height: 800 });
+	await open(company.admin, "/bookings");
+	for (const cell of [/^\d{4} \d{4}$/, "Bengaluru – Hyderabad", "₹1,000"]) {
+		const isWhole = await words(page, cell).evaluate(
+			(text) => text.scrollWidth <= text.clientWidth && text.scrollHeight <= text.clientHeight,
+		);
+		expect(isWhole, `${cell} in a narrow window`).toBe(true);
 	}
 });

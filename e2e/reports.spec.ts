@@ -72,6 +72,14 @@ test("report sharing: three completed trips make three rows and a CSV file", asy
 	]);
 });
 
+test("today's collections are one press away", async ({ page, company, open }) => {
+	await open(company.admin, "/reports");
+	await page.getByRole("radio", { name: "Collections" }).click();
+	const today = await field(page, "To").inputValue();
+	await page.getByRole("radio", { name: "Today" }).click();
+	await expect(field(page, "From")).toHaveValue(today);
+});
+
 test("Share reads every page, shows its progress, and shares nothing if a page fails", async ({
 	page,
 	company,

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 
 import { Text } from "./text.component";
-import { createStyles, GUTTER, RADIUS, TOUCH_SIZE, useStyles } from "./theme";
+import { createStyles, GUTTER, RADIUS, TOUCH_SIZE, useIsRoomy, useStyles } from "./theme";
 import { Touchable } from "./touchable.component";
 
 export interface DeskColumn<Item> {
@@ -10,15 +10,20 @@ export interface DeskColumn<Item> {
 	/** Its share of the row's width. */
 	share: number;
 	isNumeric?: boolean;
-	/** Text is kept to one line. */
+	/** Left out of a narrow window, so that the other columns stay whole. */
+	isExtra?: boolean;
+	/** Text may take two lines, which still fit the row. */
 	cell(item: Item): ReactNode;
 }
 
-/** How a list is shown in a wide window: one line for each item. */
+/** How a list is shown in a wide window: one row for each item. */
 export interface DeskRows<Item> {
 	columns: DeskColumn<Item>[];
 	onPress(item: Item): void;
 }
+
+const useFitting = <Item,>(columns: DeskColumn<Item>[]): DeskColumn<Item>[] =>
+	useIsRoomy() ? columns : columns.filter(({ isExtra }) => !isExtra);
 
 const cellStyle = ({ share, isNumeric }: DeskColumn<never>): ViewStyle => ({
 	flex: share,
@@ -28,9 +33,10 @@ const cellStyle = ({ share, isNumeric }: DeskColumn<never>): ViewStyle => ({
 
 export const DeskHeader = ({ columns }: { columns: DeskColumn<never>[] }): ReactElement => {
 	const styles = useStyles(themedStyles);
+	const fitting = useFitting(columns);
 	return (
 		<View style={[styles.row, styles.header]}>
-			{columns.map((column) => (
+			{fitting.map((column) => (
 				<View key={column.label} style={cellStyle(column)}>
 					<Text variant="label" numberOfLines={1}>
 						{column.label}
@@ -43,14 +49,15 @@ export const DeskHeader = ({ columns }: { columns: DeskColumn<never>[] }): React
 
 export const DeskRow = <Item,>({ columns, onPress, item }: DeskRows<Item> & { item: Item }): ReactElement => {
 	const styles = useStyles(themedStyles);
+	const fitting = useFitting(columns);
 	return (
 		<Touchable style={styles.row} hoverStyle={styles.hovered} onPress={() => onPress(item)}>
-			{columns.map((column, index) => {
+			{fitting.map((column, index) => {
 				const cell = column.cell(item);
 				return (
 					<View key={column.label} style={cellStyle(column)}>
 						{typeof cell === "string" ? (
-							<Text variant={index === 0 ? "label" : "caption"} numberOfLines={1} style={styles.words}>
+							<Text variant={index === 0 ? "label" : "caption"} numberOfLines={2} style={styles.words}>
 								{cell}
 							</Text>
 						) : (

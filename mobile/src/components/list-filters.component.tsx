@@ -2,11 +2,11 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Row, Stack } from "./stack.component";
-import { useIsWide } from "./theme";
+import { useIsRoomy } from "./theme";
 
-/** A list's search and filters: one above the other on a phone, and sharing a line in a wide window. */
+/** A list's search and filters: sharing a line where there is room, and otherwise one above the other. */
 export const ListFilters = ({ gap = 8, children }: { gap?: number; children: ReactNode }): ReactElement =>
-	useIsWide() ? (
+	useIsRoomy() ? (
 		<Row gap={24}>{Children.map(children, (child) => child && <View style={styles.part}>{child}</View>)}</Row>
 	) : (
 		<Stack gap={gap}>{children}</Stack>

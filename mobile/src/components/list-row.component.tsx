@@ -13,6 +13,8 @@ interface ListRowProps extends Omit<Action, "onPress"> {
 	/** On the right. A row that can be pressed shows an arrow unless this is given. */
 	accessory?: ReactNode;
 	onPress?(): unknown;
+	/** Below the label, such as tags. */
+	children?: ReactNode;
 }
 
 export const ListRow = (props: ListRowProps): ReactElement => {
@@ -22,6 +24,7 @@ export const ListRow = (props: ListRowProps): ReactElement => {
 		icon,
 		tone,
 		onPress,
+		children,
 		accessory = onPress && <Icon name="chevron-forward" tone="hint" size={18} />,
 	} = props;
 	const isDisabled = useIsDisabled(props);
@@ -40,6 +43,7 @@ export const ListRow = (props: ListRowProps): ReactElement => {
 						{detail}
 					</Text>
 				) : null}
+				{children}
 			</Stack>
 			{accessory}
 		</Frame>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Children } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { type DimensionValue, StyleSheet, View, type ViewProps } from "react-native";
 
 import { useIsWide } from "./theme";
 
@@ -29,7 +29,7 @@ export const Columns = ({
 	minWidth = 140,
 	gap = 12,
 	children,
-}: StackProps & { minWidth?: number }): ReactElement => (
+}: StackProps & { minWidth?: DimensionValue }): ReactElement => (
 	<View style={[styles.columns, { gap }]}>
 		{Children.map(
 			children,

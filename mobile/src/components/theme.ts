@@ -100,3 +100,6 @@ export const useColors = (): ((token: string) => string) => {
 
 /** Room for the side rail, and for a list beside a map. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
+
+/** Room beside the rail for every column of a list, and for its filters on one line. */
+export const useIsRoomy = (): boolean => useWindowDimensions().width >= 1200;

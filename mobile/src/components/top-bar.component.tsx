@@ -24,7 +24,7 @@ export const TopBar = ({ title, actions, onBackPress }: TopBarProps): ReactEleme
 	const side = isWide ? styles.wideSide : { width: TOUCH_SIZE * Math.max(1, actions.length) };
 	return (
 		<Layout style={[styles.bar, { paddingTop: top, minHeight: BAR_HEIGHT + top }]}>
-			<View style={side}>
+			<View style={isWide ? styles.wideBack : side}>
 				{onBackPress && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBackPress} />}
 			</View>
 			<Text
@@ -58,6 +58,7 @@ const themedStyles = createStyles({
 		borderColor: "border-basic-color-3",
 	},
 	title: { flexShrink: 1, textAlign: "center" },
+	wideBack: { flex: 1, minWidth: TOUCH_SIZE },
 	wideSide: { flex: 1, minWidth: 280 },
 	actions: { justifyContent: "flex-end" },
 });

@@ -8,16 +8,21 @@ import { Tag } from "@/components/chip.component";
 import type { DeskColumn } from "@/components/desk-rows.component";
 
 export const BOOKING_COLUMNS: DeskColumn<Booking>[] = [
-	{ label: "Ticket", share: 1.3, cell: ({ ticketNo }) => formatTicketNo(ticketNo) },
+	{ label: "Ticket", share: 1.4, cell: ({ ticketNo }) => formatTicketNo(ticketNo) },
 	{ label: "Passenger", share: 2, cell: ({ passengerName }) => passengerName ?? "–" },
-	{ label: "Route", share: 2.8, cell: routeLabel },
-	{ label: "Leaves", share: 2.1, cell: ({ departAt }) => formatInstant(departAt) },
-	{ label: "Boarding", share: 1.8, cell: ({ fromStopName }) => fromStopName },
-	{ label: "Sold by", share: 2, cell: ({ soldBy, channel }) => soldBy ?? CHANNEL_LABELS[channel] },
-	{ label: "Seats", share: 0.7, isNumeric: true, cell: ({ seats }) => String(seats) },
+	{ label: "Route", share: 3.4, cell: routeLabel },
+	{ label: "Trip leaves", share: 2.1, cell: ({ departAt }) => formatInstant(departAt) },
+	{ label: "Boarding", share: 1.6, isExtra: true, cell: ({ fromStopName }) => fromStopName },
+	{
+		label: "Sold by",
+		share: 1.7,
+		isExtra: true,
+		cell: ({ soldBy, channel }) => soldBy ?? CHANNEL_LABELS[channel],
+	},
+	{ label: "Seats", share: 0.8, isNumeric: true, cell: ({ seats }) => String(seats) },
 	{
 		label: "Fare",
-		share: 1.5,
+		share: 1.7,
 		isNumeric: true,
 		cell: ({ status, farePaid }) =>
 			status === "cancelled" ? <Tag label="Cancelled" tone="danger" /> : formatRupees(farePaid),

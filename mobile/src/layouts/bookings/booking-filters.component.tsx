@@ -41,7 +41,7 @@ export const BookingFilters = ({
 	sellers = [],
 	onChange,
 }: BookingFiltersProps): ReactElement => (
-	<Stack gap={4}>
+	<Stack gap={8}>
 		<ListFilters gap={4}>
 			<SearchBox
 				label="Ticket, name, phone or reference"

@@ -1,7 +1,7 @@
 import type { Dashboard } from "@bus-console/domain/contract/dashboard";
 import { formatCount, formatRupees } from "@bus-console/domain/money";
 import { type ReactElement, useContext } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Card } from "@/components/card.component";
 import { Icon, type IconName } from "@/components/icon.component";
@@ -64,6 +64,7 @@ const TILES: {
 ];
 
 const LONG_FIGURE = 8;
+const ONE_ROW_FROM = 1280;
 
 export const DashboardTiles = ({
 	figures,
@@ -72,10 +73,11 @@ export const DashboardTiles = ({
 	figures: Dashboard;
 	onTilePress(name: TileName): void;
 }): ReactElement => {
-	const isWide = useIsWide();
+	const { width } = useWindowDimensions();
+	const isInThrees = useIsWide() && width < ONE_ROW_FROM;
 	const areSalesStopped = useContext(SalesStoppedContext);
 	return (
-		<Columns minWidth={isWide ? 200 : 140}>
+		<Columns minWidth={isInThrees ? "30%" : 140}>
 			{TILES.map(({ name, label, note, icon, format }) => {
 				const figure = format(figures[name]);
 				return (
@@ -90,7 +92,7 @@ export const DashboardTiles = ({
 							<Text
 								variant="figure"
 								tone="primary"
-								style={!isWide && figure.length > LONG_FIGURE && styles.longFigure}
+								style={!isInThrees && figure.length > LONG_FIGURE && styles.longFigure}
 							>
 								{figure}
 							</Text>

@@ -1,5 +1,6 @@
-import type { Day } from "@bus-console/domain/calendar";
+import { addDays, type Day } from "@bus-console/domain/calendar";
 import type { FieldErrors } from "@bus-console/domain/contract/errors";
+import { type DayRange, lastDays } from "@bus-console/domain/insights/periods";
 import {
 	choosableColumns,
 	GROUPINGS,
@@ -11,7 +12,7 @@ import { type ColumnKey, COLUMNS } from "@bus-console/domain/reports/columns";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/card.component";
-import { ChoiceChips } from "@/components/form/choice-field.component";
+import { ChoiceChips, FilterChips } from "@/components/form/choice-field.component";
 import { DateBox } from "@/components/form/date-field.component";
 import { MultiSelectBox, SelectBox } from "@/components/form/select-field.component";
 import { Columns } from "@/components/stack.component";
@@ -25,12 +26,24 @@ export interface ReportChoices extends ReportShape {
 interface ReportOptionsProps {
 	choices: ReportChoices;
 	errors: FieldErrors;
+	today: Day;
 	onChange(change: Partial<ReportChoices>): void;
 }
 
 const TYPES = REPORT_TYPES.map((type) => ({ value: type, label: REPORTS[type].label }));
 
-export const ReportOptions = ({ choices, errors, onChange }: ReportOptionsProps): ReactElement => (
+/** For counting the till, which is done every day. */
+const TillDays = ({ choices, today, onChange }: Omit<ReportOptionsProps, "errors">): ReactElement => {
+	const options = [
+		{ label: "Today", value: lastDays(1, today) },
+		{ label: "Yesterday", value: lastDays(1, addDays(today, -1)) },
+		{ label: "Last 30 days", value: lastDays(30, today) },
+	];
+	const chosen = options.find(({ value }) => value.from === choices.from && value.to === choices.to);
+	return <FilterChips<DayRange> label="Days" options={options} value={chosen?.value} onChange={onChange} />;
+};
+
+export const ReportOptions = ({ choices, errors, today, onChange }: ReportOptionsProps): ReactElement => (
 	<Card>
 		<ChoiceChips
 			label="Report"
@@ -39,6 +52,7 @@ export const ReportOptions = ({ choices, errors, onChange }: ReportOptionsProps)
 			value={choices.type}
 			onChange={(type) => onChange({ type })}
 		/>
+		{choices.type === "collections" && <TillDays choices={choices} today={today} onChange={onChange} />}
 		<Columns minWidth={140}>
 			<DateBox
 				label="From"

@@ -33,17 +33,18 @@ const loadOf = (trip: Trip): ReactNode =>
 export const tripColumns = (newsOf: (trip: Trip) => ReactNode): DeskColumn<Trip>[] => [
 	{ label: "Day", share: 1.35, cell: (trip) => formatInstant(trip.departAt, "EEE d MMM") },
 	{ label: "Time", share: 1.75, cell: tripHours },
-	{ label: "Route", share: 3, cell: routeLabel },
-	{ label: "Bus", share: 1.55, cell: (trip) => trip.regNo },
-	{ label: "Driver", share: 1.9, cell: driverOf },
-	{ label: "Seats", share: 1.5, cell: loadOf },
+	{ label: "Route", share: 3.4, cell: routeLabel },
+	{ label: "Bus", share: 1.55, isExtra: true, cell: (trip) => trip.regNo },
+	{ label: "Driver", share: 1.7, cell: driverOf },
+	{ label: "Seats", share: 1.85, cell: loadOf },
 	{
 		label: "Fare",
 		share: 0.95,
+		isExtra: true,
 		isNumeric: true,
 		cell: ({ baseFare }) => (baseFare === undefined ? "" : formatRupees(baseFare)),
 	},
-	{ label: "State", share: 2.9, cell: (trip) => newsOf(trip) || <TripStateTag state={trip.state} /> },
+	{ label: "State", share: 2.4, cell: (trip) => newsOf(trip) || <TripStateTag state={trip.state} /> },
 ];
 
 const styles = StyleSheet.create({ whole: { alignSelf: "stretch" } });

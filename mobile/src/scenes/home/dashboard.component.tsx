@@ -1,3 +1,4 @@
+import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { busEndpoints } from "@bus-console/domain/contract/buses";
 import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
 import { memberEndpoints } from "@bus-console/domain/contract/members";
@@ -10,6 +11,7 @@ import { Button } from "@/components/button.component";
 import { Card } from "@/components/card.component";
 import { ListRow } from "@/components/list-row.component";
 import { Screen } from "@/components/screen.component";
+import { SideBySide } from "@/components/stack.component";
 import { Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 import { DashboardTiles, type TileName } from "@/layouts/home/dashboard-tiles.component";
@@ -70,11 +72,19 @@ const NextStep = ({ step }: { step: keyof typeof STEPS }): ReactElement => {
 
 export const DashboardScene = ({ navigation }: SceneProps<"Dashboard">): ReactElement => {
 	const dashboard = useQuery(dashboardEndpoints.read, {}, { pollMs: 30_000 });
+	const maySell = useCan(bookingEndpoints.sell) && dashboard.data?.nextStep === null;
 	const open = (name: ModuleName): void => navigation.dispatch(openModule(name));
 	return (
 		<Screen
 			title={useAccount().company?.name ?? "Dashboard"}
+			body="table"
 			actions={[
+				maySell && {
+					label: "Sell seats",
+					icon: "ticket-outline",
+					edits: true,
+					onPress: () => navigation.navigate("FindRide"),
+				},
 				{
 					label: "Notices",
 					icon: "notifications-outline",
@@ -92,30 +102,34 @@ export const DashboardScene = ({ navigation }: SceneProps<"Dashboard">): ReactEl
 					</>
 				)}
 			</Loaded>
-			<NeedsAttention />
-			<Card>
-				<ListRow
-					icon="git-branch-outline"
-					label="Routes"
-					detail="Stops, fares and festival prices"
-					onPress={() => open("Routes")}
-				/>
-				<ListRow
-					icon="bus-outline"
-					label="Buses"
-					detail="Your fleet, amenities and photos"
-					onPress={() => open("Buses")}
-				/>
-				{useCan(memberEndpoints.invite) && (
-					<ListRow
-						icon="people-outline"
-						label="Members"
-						detail="Invite drivers and staff"
-						onPress={() => navigation.navigate("Members")}
-					/>
-				)}
-			</Card>
-			<NextTrips />
+			<SideBySide>
+				<>
+					<NeedsAttention />
+					<Card>
+						<ListRow
+							icon="git-branch-outline"
+							label="Routes"
+							detail="Stops, fares and festival prices"
+							onPress={() => open("Routes")}
+						/>
+						<ListRow
+							icon="bus-outline"
+							label="Buses"
+							detail="Your fleet, amenities and photos"
+							onPress={() => open("Buses")}
+						/>
+						{useCan(memberEndpoints.invite) && (
+							<ListRow
+								icon="people-outline"
+								label="Members"
+								detail="Invite drivers and staff"
+								onPress={() => navigation.navigate("Members")}
+							/>
+						)}
+					</Card>
+				</>
+				<NextTrips />
+			</SideBySide>
 		</Screen>
 	);
 };

@@ -11,8 +11,6 @@ import { Fragment, type ReactElement } from "react";
 import { Card } from "@/components/card.component";
 import type { IconName } from "@/components/icon.component";
 import { ListRow } from "@/components/list-row.component";
-import { Text } from "@/components/text.component";
-import { Touchable } from "@/components/touchable.component";
 import { TripTags } from "@/layouts/live/trip-status.component";
 import { type ModuleName, openModule } from "@/scenes/shared/modules";
 import { useQuery } from "@/store/use-query";
@@ -65,10 +63,14 @@ export const NeedsAttention = (): ReactElement | null => {
 		<Card title="Needs attention">
 			{live &&
 				troubled.slice(0, BUSES_SHOWN).map((trip) => (
-					<Touchable key={trip.tripId} style={{ gap: 4 }} onPress={openTrip(trip.tripId)}>
-						<Text>{`${trip.regNo} · ${tripLabel(trip)}`}</Text>
+					<ListRow
+						key={trip.tripId}
+						icon="alert-circle-outline"
+						label={`${trip.regNo} · ${tripLabel(trip)}`}
+						onPress={openTrip(trip.tripId)}
+					>
 						<TripTags status={trip} now={live.now} />
-					</Touchable>
+					</ListRow>
 				))}
 			{moreRow(troubled.length - BUSES_SHOWN, "with a problem", "Live")}
 			{concerns.map(({ concern, trips, tripCount }) => (

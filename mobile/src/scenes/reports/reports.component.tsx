@@ -1,3 +1,4 @@
+import { dayOf } from "@bus-console/domain/calendar";
 import { countOf } from "@bus-console/domain/words";
 import { type ReactElement, useContext } from "react";
 
@@ -52,7 +53,7 @@ export const ReportsScene = (): ReactElement => {
 				)
 			}
 		>
-			<ReportOptions choices={choices} errors={errors} onChange={change} />
+			<ReportOptions choices={choices} errors={errors} today={dayOf(Date.now())} onChange={change} />
 			{report && <ReportRows key={JSON.stringify(report)} report={report} />}
 		</Screen>
 	);

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button.component";
+import { Notice } from "@/components/notice.component";
 import { Loaded } from "@/components/states.component";
 import { Text } from "@/components/text.component";
 import { BookingCard } from "@/layouts/bookings/booking-card.component";
@@ -10,8 +11,14 @@ import { useQuery } from "@/store/use-query";
 
 const SHOWN = 5;
 
+interface TripBookingsProps {
+	tripId: string;
+	isCancelled: boolean;
+	pollMs: number;
+}
+
 /** A trip's latest bookings, and the way to the rest. */
-export const TripBookings = ({ tripId, pollMs }: { tripId: string; pollMs: number }): ReactElement => {
+export const TripBookings = ({ tripId, isCancelled, pollMs }: TripBookingsProps): ReactElement => {
 	const navigation = useNavigation();
 	const query = useQuery(bookingEndpoints.list, { query: { tripId, limit: SHOWN } }, { pollMs });
 	return (
@@ -22,7 +29,15 @@ export const TripBookings = ({ tripId, pollMs }: { tripId: string; pollMs: numbe
 			<Loaded query={query}>
 				{({ items, nextCursor }) => (
 					<>
-						{items.length === 0 && <Text tone="hint">No bookings yet.</Text>}
+						{items.length === 0 && (
+							<Text tone="hint">{isCancelled ? "It had no bookings." : "No bookings yet."}</Text>
+						)}
+						{items.length > 0 && isCancelled && (
+							<Notice
+								tone="warning"
+								message="Bus Console sends the passengers no message. Open a booking to call its passenger."
+							/>
+						)}
 						{items.map((booking) => (
 							<BookingCard
 								key={booking.id}

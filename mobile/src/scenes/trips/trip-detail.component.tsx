@@ -37,6 +37,7 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 	const areSalesStopped = useContext(SalesStoppedContext);
 	// Until the bus moves, selling matters more than the map.
 	const hasStarted = trip.startedAt !== null;
+	const isCancelled = trip.state === "cancelled";
 	const nextStep = start || end || reopen;
 	const route = useQuery(routeEndpoints.read, { id: trip.routeId }, { isFleeting: true }).data;
 	const returnRouteId = route?.returnRouteId;
@@ -49,8 +50,11 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 			date: dayOf(Math.max(earliest, Date.now())),
 		});
 
+	const openBoardingList = (): void => navigation.navigate("BoardingList", { tripId: trip.id });
+
 	const onMorePress = (): void =>
 		showActions("Trip", [
+			!isCancelled && { label: "Boarding list", icon: "people-outline", onPress: openBoardingList },
 			{
 				label: "Open route",
 				icon: "git-branch-outline",
@@ -133,12 +137,9 @@ const TripScreen = ({ trip }: { trip: TripDetail }): ReactElement => {
 					<TripFareCard trip={trip} />
 				</>
 				<>
-					<BoardingCard
-						trip={trip}
-						onListPress={() => navigation.navigate("BoardingList", { tripId: trip.id })}
-					/>
-					<TripBookings tripId={trip.id} pollMs={POLL_MS} />
-					{!hasStarted && trip.state !== "cancelled" && <TripTrackingCard trip={trip} />}
+					{!isCancelled && <BoardingCard trip={trip} onListPress={openBoardingList} />}
+					<TripBookings tripId={trip.id} isCancelled={isCancelled} pollMs={POLL_MS} />
+					{!hasStarted && !isCancelled && <TripTrackingCard trip={trip} />}
 					<TripChangesCard tripId={trip.id} />
 				</>
 			</SideBySide>
