@@ -60,6 +60,8 @@ const Banner = ({ message }: { message: Parameters<typeof showMessage>[0] }): Re
 /** Below the top bar, whose buttons stay in reach. */
 export const FlashHost = (): ReactElement => (
 	<FlashMessage
+		// With animation, the library drops a message that arrives while another is fading.
+		animated={false}
 		position={{ top: useSafeAreaInsets().top + BAR_HEIGHT + 8, left: useContext(RailContext) }}
 		MessageComponent={Banner as never}
 	/>
@@ -68,7 +70,6 @@ export const FlashHost = (): ReactElement => (
 const styles = StyleSheet.create({
 	banner: {
 		alignSelf: "center",
-
 		paddingVertical: 11,
 		paddingHorizontal: 16,
 		borderRadius: RADIUS,
