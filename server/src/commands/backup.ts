@@ -1,5 +1,4 @@
 import { fork } from "node:child_process";
-import { constants, getPriority, setPriority } from "node:os";
 
 import { restoreBackup } from "../platform/backup/restore-backup";
 import { writeBackup, writeBackupOfFolder } from "../platform/backup/write-backup";
@@ -12,8 +11,6 @@ export const backup: Command = {
 	takes: ["FILE"],
 	summary: "Write everything to one file, also while the server runs",
 	run: async (config, [file = ""]) => {
-		// Sales on the same machine come first.
-		setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 		// An exit, unlike a signal's default, removes the half-written files. A daily backup ends with its server.
 		for (const event of ["SIGINT", "SIGTERM", "disconnect"]) process.once(event, () => process.exit(1));
 		if (process.connected === false) process.exit(1);
