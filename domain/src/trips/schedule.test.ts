@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { dayOf, formatInstant, instantOn } from "../calendar";
-import { departureProblem, movedWith, repeatDays, repeatProblem, sameTimeOn } from "./schedule";
+import { departureProblem, movedWith, repeatDays, repeatProblem, sameTimeOn, timesMeantBy } from "./schedule";
 
 test("a repeat takes its weekdays between both ends, less the skipped days", () => {
 	expect(
@@ -42,4 +42,11 @@ test("the moved trip itself lands exactly where it was sent", () => {
 		}),
 		{ seed: 1 },
 	);
+});
+
+test("a time that has passed may mean tomorrow, or pm for am while that is still ahead", () => {
+	const ist = (time: string) => Date.parse(`2027-03-${time}:00+05:30`);
+	expect(timesMeantBy(ist("10T09:45"), ist("10T18:40"))).toEqual([ist("11T09:45"), ist("10T21:45")]);
+	expect(timesMeantBy(ist("10T00:15"), ist("10T22:00"))).toEqual([ist("11T00:15")]);
+	expect(timesMeantBy(ist("10T14:00"), ist("10T18:40"))).toEqual([ist("11T14:00")]);
 });

@@ -8,6 +8,7 @@ import {
 	formatClock,
 	formatDay,
 	formatInstant,
+	HOUR,
 	type Instant,
 	startOfDay,
 	weekdayOf,
@@ -62,9 +63,16 @@ export const departureProblem = (departAt: Instant, now: Instant): string | unde
 	dayOf(departAt) < dayOf(now) ? "The departure must be today or later" : undefined;
 
 /** The next time that the clock shows `departAt`'s time of day. */
-export const nextTimeAfter = (now: Instant, departAt: Instant): Instant => {
+const nextTimeAfter = (now: Instant, departAt: Instant): Instant => {
 	const today = sameTimeOn(dayOf(now), departAt);
 	return today >= now ? today : today + DAY;
+};
+
+/** What a departure that has passed may have meant: the next such time, or pm for am if that is still to come today. */
+export const timesMeantBy = (departAt: Instant, now: Instant): Instant[] => {
+	const afternoon = departAt + 12 * HOUR;
+	const mayBePm = afternoon >= now && dayOf(afternoon) === dayOf(departAt);
+	return [nextTimeAfter(now, departAt), ...(mayBePm ? [afternoon] : [])];
 };
 
 /** A trip that is moved never goes into the past, where it would close with its sales on it. */

@@ -42,7 +42,7 @@ export const tripColumns = (newsOf: (trip: Trip) => ReactNode): DeskColumn<Trip>
 		share: 0.95,
 		isExtra: true,
 		isNumeric: true,
-		cell: ({ baseFare }) => (baseFare === undefined ? "" : formatRupees(baseFare)),
+		cell: ({ fareOnSale }) => (fareOnSale === undefined ? "" : formatRupees(fareOnSale)),
 	},
 	{ label: "State", share: 2.4, cell: (trip) => newsOf(trip) || <TripStateTag state={trip.state} /> },
 ];

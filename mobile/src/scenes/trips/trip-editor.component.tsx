@@ -1,4 +1,4 @@
-import { dayOf, toIso } from "@bus-console/domain/calendar";
+import { dayOf, formatClock, toIso } from "@bus-console/domain/calendar";
 import { day } from "@bus-console/domain/contract/fields";
 import { routeEndpoints } from "@bus-console/domain/contract/routes";
 import { type Trip, tripEndpoints } from "@bus-console/domain/contract/trips";
@@ -31,7 +31,7 @@ import { useMutation } from "@/store/use-mutation";
 import { useQuery } from "@/store/use-query";
 
 import { confirmIfClassChanges, confirmIfInWorkshop } from "./bus-questions";
-import { confirmAlreadyLeft, offerNextTime } from "./departure-questions";
+import { askWhichTimeWasMeant, confirmAlreadyLeft } from "./departure-questions";
 import { useCrewOptions } from "./use-crew-options";
 import { useReach } from "./use-reach";
 import { useTripDefaults } from "./use-trip-defaults";
@@ -105,10 +105,11 @@ const EditTrip = ({ trip }: { trip: Trip }): ReactElement => {
 			const changes = tripChanges(trip, values);
 			if (Object.keys(changes).length === 0) return 0;
 			if (changes.departAt && Date.parse(changes.departAt) < Date.now()) {
-				const next = await offerNextTime(Date.parse(changes.departAt), Date.now());
+				const next = await askWhichTimeWasMeant(Date.parse(changes.departAt), Date.now());
 				if (!next) throw NOT_SAVED;
 				changes.departAt = toIso(next);
 				editor.form.setValue("departAt", dayOf(next), { shouldDirty: true });
+				editor.form.setValue("departTime", formatClock(next), { shouldDirty: true });
 			}
 			const reach = isMissed
 				? { applyTo: "this" as const, trips: 1, seatsSold: trip.seatsSold }
