@@ -8,13 +8,13 @@ import { countOf } from "../words";
 import { type Block, printedPage } from "./page";
 
 const COLUMNS = [
-	{ label: "On", width: "8mm" },
-	{ label: "Ticket", width: "21mm" },
+	{ label: "On", width: "10mm" },
+	{ label: "Ticket", width: "25mm" },
 	{ label: "Passenger" },
-	{ label: "Phone", width: "29mm" },
+	{ label: "Phone", width: "30mm" },
 	{ label: "Seats", width: "22mm" },
-	{ label: "Drop", width: "30mm" },
-	{ label: "To pay", width: "18mm", isNumeric: true },
+	{ label: "Drop", width: "28mm" },
+	{ label: "To pay", width: "22mm", isNumeric: true },
 ];
 
 /** A driver's list has no amounts, and must still show who has not paid. */

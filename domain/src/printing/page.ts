@@ -14,7 +14,7 @@ h2 { font-size: 12pt; margin: 6mm 0 1.5mm; break-after: avoid }
 p { margin: 1.5mm 0 }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; margin: 2mm 0 }
 tr { break-inside: avoid }
-th, td { padding: 1.5mm 2mm; border-bottom: 0.2mm solid #999; text-align: left; vertical-align: top; overflow-wrap: anywhere }
+th, td { box-sizing: border-box; padding: 1.5mm 2mm; border-bottom: 0.2mm solid #999; text-align: left; vertical-align: top; overflow-wrap: anywhere }
 thead th { font-size: 9pt; border-bottom-color: #000 }
 tbody th { width: 40mm; font-weight: normal }
 .figure { text-align: right }`;

@@ -69,7 +69,7 @@ export const NeedsAttention = (): ReactElement | null => {
 						label={`${trip.regNo} · ${tripLabel(trip)}`}
 						onPress={openTrip(trip.tripId)}
 					>
-						<TripTags status={trip} now={live.now} />
+						<TripTags status={trip} now={live.now} onlyProblems />
 					</ListRow>
 				))}
 			{moreRow(troubled.length - BUSES_SHOWN, "with a problem", "Live")}
