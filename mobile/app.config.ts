@@ -20,7 +20,7 @@ const config: ExpoConfig = {
 	name: "Bus Console",
 	slug: "bus-console",
 	scheme: "busconsole",
-	version: "0.2.0",
+	version: "0.3.0",
 	icon: "./src/assets/icon.png",
 	userInterfaceStyle: "automatic",
 	ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: locationReasons("en") },
