@@ -16,7 +16,10 @@ for (const [role, heading, hasOffice] of [
 		await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 		const loaded = await page.evaluate(async () => {
 			const kept = await (await caches.open((await caches.keys())[0]!)).keys();
-			const urls = [...performance.getEntriesByType("resource").map(({ name }) => name), ...kept.map(({ url }) => url)];
+			const urls = [
+				...performance.getEntriesByType("resource").map(({ name }) => name),
+				...kept.map(({ url }) => url),
+			];
 			const scripts = [...new Set(urls)].filter((url) => url.endsWith(".js"));
 			return (await Promise.all(scripts.map(async (url) => (await fetch(url)).text()))).join();
 		});

@@ -40,5 +40,8 @@ export type ActorFor<A extends Access> = A extends "public"
 	? undefined
 	: A extends "user"
 		? PersonActor
-		: A extends "channel" ? ChannelActor : A extends "tracker" ? TrackerActor
-			: MemberActor;
+		: A extends "channel"
+			? ChannelActor
+			: A extends "tracker"
+				? TrackerActor
+				: MemberActor;
