@@ -454,3 +454,5 @@ CREATE TRIGGER "set_change_id" BEFORE UPDATE ON "bookings" FOR EACH ROW EXECUTE 
 CREATE TRIGGER "set_change_id" BEFORE UPDATE ON "offers" FOR EACH ROW EXECUTE FUNCTION "bus_console_set_change_id"();
 --> statement-breakpoint
 CREATE TRIGGER "set_change_id" BEFORE UPDATE ON "reviews" FOR EACH ROW EXECUTE FUNCTION "bus_console_set_change_id"();
+--> statement-breakpoint
+CREATE INDEX "bookings_by_marketplace" ON "bookings" USING btree ("operator_id","marketplace","booked_at","id") WHERE marketplace <> '';

@@ -65,6 +65,9 @@ export const bookings = pgTable(
 		index()
 			.on(table.soldByMemberId, table.bookedAt, table.id)
 			.where(sql`sold_by_member_id is not null`),
+		index("bookings_by_marketplace")
+			.on(table.operatorId, table.marketplace, table.bookedAt, table.id)
+			.where(sql`marketplace <> ''`),
 		index().on(table.operatorId, table.changeId, table.id),
 		index()
 			.on(table.offerId, table.bookedAt, table.id)

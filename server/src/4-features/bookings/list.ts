@@ -14,7 +14,7 @@ import { departsIn } from "../../1-records/queries/trip-sums";
 import { bookings } from "../../1-records/tables/bookings";
 import { channelKeys } from "../../1-records/tables/keys";
 import { members } from "../../1-records/tables/members";
-import { passengers } from "../../1-records/tables/passengers";
+import { isBookingsPassenger, passengers } from "../../1-records/tables/passengers";
 import { trips } from "../../1-records/tables/trips";
 
 const newestBy = (by: PgColumn[]): Keyset<NamedBooking> =>
@@ -29,6 +29,16 @@ const newestFirst = newestBy([bookings.bookedAt, bookings.id]);
 /** The same order, by columns that let a common name be read from the passengers' own index. */
 const newestPassengerFirst = newestBy([passengers.bookedAt, passengers.bookingId]);
 
+/** The trips are found first. Joined, the planner would walk back through every later booking to reach them. */
+const isOnTrips = (tenant: Tenant, { routeId, date }: BookingFilter): SQL => {
+	const which = and(
+		ownedBy(trips, tenant),
+		routeId ? eq(trips.routeId, routeId) : undefined,
+		date ? departsIn({ from: date, to: date }) : undefined,
+	);
+	return sql`${bookings.tripId} = any(array(select id from ${trips} where ${which}))`;
+};
+
 const filterOf = (tenant: Tenant, query: BookingFilter): SQL | undefined =>
 	and(
 		ownedBy(bookings, tenant),
@@ -36,8 +46,7 @@ const filterOf = (tenant: Tenant, query: BookingFilter): SQL | undefined =>
 		query.offerId ? eq(bookings.offerId, query.offerId) : undefined,
 		query.channel && eq(bookings.channel, query.channel),
 		query.status && eq(bookings.status, query.status),
-		query.routeId ? eq(trips.routeId, query.routeId) : undefined,
-		query.date ? and(ownedBy(trips, tenant), departsIn({ from: query.date, to: query.date })) : undefined,
+		query.routeId || query.date ? isOnTrips(tenant, query) : undefined,
 		query.soldByMemberId ? eq(bookings.soldByMemberId, query.soldByMemberId) : undefined,
 		query.marketplace ? eq(bookings.marketplace, marketplaceOf(query.marketplace)) : undefined,
 	);
@@ -63,11 +72,16 @@ const matchesOf = (tenant: Tenant, typed: string): [SQL | undefined, Keyset<Name
 export const listBookings = route(bookingEndpoints.list, async ({ db, actor, query, address }) => {
 	const rows = new Map<string, NamedBooking>();
 	for (const [matches, newest] of query.q ? matchesOf(actor, query.q) : [[undefined, newestFirst] as const]) {
-		const page = await selectBookings(db)
+		// The page is chosen before its joins, since a trip's or a day's bookings must all be sorted.
+		const page = db
+			.select({ id: bookings.id })
+			.from(bookings)
+			.leftJoin(passengers, isBookingsPassenger)
 			.where(and(filterOf(actor, query), matches, newest.where(query)))
 			.orderBy(...newest.order)
 			.limit(query.limit + 1);
-		for (const row of page) rows.set(row.booking.id, row);
+		for (const row of await selectBookings(db).where(inArray(bookings.id, page)))
+			rows.set(row.booking.id, row);
 	}
 	const merged = [...rows.values()].sort(
 		({ booking: a }, { booking: b }) => b.bookedAt - a.bookedAt || (a.id < b.id ? 1 : -1),

@@ -64,7 +64,7 @@ const list = route(offerEndpoints.list, async ({ db, actor, query, now }) => {
 });
 
 /** After this long, a save answers and leaves the rest of its trips to the job. */
-const REFRESH_WAIT = 2 * SECOND;
+const REFRESH_WAIT = SECOND / 2;
 
 /** A call that saves an offer, and then refreshes its trips outside the save's transaction. */
 const saving = <E extends Endpoint & { access: typeof ADMIN }>(
