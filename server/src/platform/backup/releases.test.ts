@@ -26,6 +26,7 @@ const FOLDER = join(import.meta.dirname, "releases");
 const RELEASED_MIGRATIONS = [
 	"dbb78f93d521b41b31aaba79faeeb3570745dea15a2bac74e816671abfb5fe84",
 	"86e16f2d52824f5a5f5aeb6055aaa4a96858c636daade100fdce3c52a60b7df4",
+	"3c70acf77348fc70aefe5e22b8d5066091c517204a874dc02e54fc1d38ddca6e",
 ];
 const backupOf = (format: number) => join(FOLDER, `format-${format}.backup`);
 
@@ -63,7 +64,7 @@ test.each(releases)(
 		const opened = Object.entries(await dumpTables(database.db)).map(([table, rows]) => [table, rows.length]);
 		// These two tables' rows are now part of the trips'.
 		const { trip_offers, trip_announcements, open_alerts, ...counts } = await countRowsIn(backupOf(format));
-		expect(Object.fromEntries(opened)).toMatchObject({ ...counts, trip_alerts: open_alerts });
+		expect(Object.fromEntries(opened)).toMatchObject({ trip_alerts: open_alerts, ...counts });
 
 		const admin = await server.signIn("admin1@sample.example");
 		const route = (await admin.call(routeEndpoints.list)).items.find(
