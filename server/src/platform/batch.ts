@@ -1,3 +1,5 @@
+import { admitArrivals } from "./arrivals";
+
 interface Waiter<In, Out> {
 	input: In;
 	resolve(output: Out): void;
@@ -24,13 +26,13 @@ export const batched = <In, Out>(
 			for (const waiter of batch) waiter.reject(error);
 		}
 		isBusy = waiting.length > 0;
-		if (isBusy) setImmediate(drain);
+		if (isBusy) void admitArrivals().then(drain);
 	};
 
 	return (input) =>
 		new Promise((resolve, reject) => {
 			waiting.push({ input, resolve, reject });
-			if (!isBusy) setImmediate(drain);
+			if (!isBusy) void admitArrivals().then(drain);
 			isBusy = true;
 		});
 };

@@ -1,11 +1,14 @@
-import { setImmediate } from "node:timers/promises";
+import { admitArrivals } from "./arrivals";
 
 /** A request takes a turn of the event loop to arrive, and one more for each batch that it joins. */
 const TURNS_FOR_A_REQUEST = 8;
+/** Under a steady stream of positions every turn is busy, and the long work must still get its share. */
+const LONGEST_PAUSE_MS = 50;
 
 /** Lets waiting requests run to their end. The embedded database answers on this thread, so long work must call this. */
 export const giveWay = async (): Promise<void> => {
-	for (let turn = 0; turn < TURNS_FOR_A_REQUEST; turn++) await setImmediate();
+	const until = performance.now() + LONGEST_PAUSE_MS;
+	for (let turn = 0; turn < TURNS_FOR_A_REQUEST && performance.now() < until; turn++) await admitArrivals();
 };
 
 /** Repeats `slice` while it says that work is left, letting requests in between. */

@@ -49,12 +49,12 @@ const histories = new LRUCache<string, { history: PastTrip[]; readAt: Instant }>
 export const historyFor = async (
 	db: Db,
 	{ trip, firstHeardAt }: { trip: { routeId: string; planId: string }; firstHeardAt: Instant | null },
-	now: Instant,
+	asOf: Instant,
 ): Promise<PastTrip[]> => {
 	const kept = histories.get(trip.planId);
-	const isRecent = kept && Math.abs(now - kept.readAt) < KEPT_FOR && kept.readAt > (firstHeardAt ?? 0);
+	const isRecent = kept && Math.abs(asOf - kept.readAt) < KEPT_FOR && kept.readAt > (firstHeardAt ?? 0);
 	if (isRecent) return kept.history;
 	const history = await readHistory(db, trip);
-	histories.set(trip.planId, { history, readAt: now });
+	histories.set(trip.planId, { history, readAt: asOf });
 	return history;
 };

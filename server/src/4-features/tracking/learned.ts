@@ -13,7 +13,8 @@ import { silencesOf } from "@bus-console/domain/tracking/silences";
 import { and, desc, eq, lte, ne } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 
-import type { Db } from "../../platform/database/database";
+import { batched } from "../../platform/batch";
+import { type Db, oncePer } from "../../platform/database/database";
 import type { Job } from "../../platform/runtime/jobs";
 import { eachInTurn, giveWay } from "../../platform/slices";
 import { learnedRoads, tracks } from "../../1-records/tables/tracking";
@@ -64,11 +65,18 @@ const selectFinished = (db: Db, routeId: string) =>
 		.orderBy(desc(tracks.departAt), tracks.tripId)
 		.limit(TRAILS_REMEMBERED);
 
-const learnFrom = async (
-	db: Db,
-	planId: string,
-	finished: Awaited<ReturnType<typeof selectFinished>>,
-): Promise<Learned> => {
+type Finished = Awaited<ReturnType<typeof selectFinished>>;
+
+/** Buses that set out together on one route share a query. `db` must be the pool. */
+const finishedReader = oncePer((db: Db) =>
+	batched(async (routeIds: string[]) => {
+		const byRoute = new Map<string, Finished>();
+		for (const routeId of new Set(routeIds)) byRoute.set(routeId, await selectFinished(db, routeId));
+		return routeIds.map((routeId) => byRoute.get(routeId)!);
+	}),
+);
+
+const learnFrom = async (db: Db, planId: string, finished: Finished): Promise<Learned> => {
 	const course = await readCourse(db, planId);
 	const alerts = await readAlerts(
 		db,
@@ -91,7 +99,7 @@ export const latestLearned = async (
 	db: Db,
 	{ routeId, planId }: RoutePlan,
 ): Promise<{ digest: string; learned: Learned } | null> => {
-	const finished = await selectFinished(db, routeId);
+	const finished = await finishedReader(db)(routeId);
 	if (finished.length === 0) return null;
 	const digest = createHash("sha1")
 		.update(JSON.stringify([planId, finished]))

@@ -72,7 +72,7 @@ type NamedRow = Awaited<ReturnType<typeof selectNamed>>[number];
 export type WatchedTrip = NamedRow & { tracked: TrackedTrip; status: Status };
 
 /** A track that its trip has outdated is worked out again here, and stored by the next position or check. */
-const trackedOf = async (db: Db, row: NamedRow, now: Instant): Promise<TrackedTrip> => {
+const trackedOf = async (db: Db, row: NamedRow, now: Instant, readAt: Instant): Promise<TrackedTrip> => {
 	const { trip, stored, startedByOffice, longHaltMin, nextDepartAt } = row;
 	const isRedone = isOutdated(row) && (wasReplanned(row) || wasStartUndone(row));
 	// A track whose trail is gone stays on the plan that it was measured on.
@@ -82,7 +82,7 @@ const trackedOf = async (db: Db, row: NamedRow, now: Instant): Promise<TrackedTr
 		trip: { ...trip, startedByOffice },
 		course: await readCourse(db, planId),
 		track: isRedone ? (await runStages(db, row, [], now)).track : trackOf(stored),
-		history: isOpen(trip.state) && isOnItsPlan ? await historyFor(db, row, now) : [],
+		history: isOpen(trip.state) && isOnItsPlan ? await historyFor(db, row, readAt) : [],
 		learned: isOnItsPlan ? await readLearned(db, row) : undefined,
 		longHaltMin,
 		report: row.report,
@@ -94,8 +94,10 @@ const trackedOf = async (db: Db, row: NamedRow, now: Instant): Promise<TrackedTr
 /** Trips with how they are doing, from one row each. It writes nothing. */
 export const watchTrips = async (db: Db, which: SQL | undefined, now: Instant): Promise<WatchedTrip[]> => {
 	const rows: (NamedRow & { tracked: TrackedTrip })[] = [];
-	for (const row of await selectNamed(db, which))
-		rows.push({ ...row, tracked: await trackedOf(db, row, now) });
+	const named = await selectNamed(db, which);
+	// A long list is read well after its `now`, and each trip that has set out since would read its history again.
+	const readAt = named.reduce((latest, { firstHeardAt }) => Math.max(latest, (firstHeardAt ?? 0) + 1), now);
+	for (const row of named) rows.push({ ...row, tracked: await trackedOf(db, row, now, readAt) });
 	const seats = await readSeatsByStop(
 		db,
 		rows

@@ -13,6 +13,7 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import helmet from "helmet";
 
 import type { AccessRules } from "../access/guard";
+import { noteConnection } from "../arrivals";
 import type { Config } from "../config";
 import { databaseErrorOf } from "../database/database";
 import { ApiError, diskFull, tooManyRequests } from "../errors";
@@ -64,6 +65,7 @@ export const createApp = (config: Config): FastifyInstance => {
 		bodyLimit: MAX_BODY_BYTES,
 		requestTimeout: 60_000,
 	} as FastifyServerOptions);
+	app.server.on("connection", () => void noteConnection());
 	// Closing drops only the connections that are idle at that moment. A busy one would then be kept for 72 s more.
 	return app.addHook("preClose", async () => void (app.server.keepAliveTimeout = 1));
 };
