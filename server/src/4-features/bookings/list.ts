@@ -5,6 +5,7 @@ import { ticketNoOf } from "@bus-console/domain/passengers/ticket";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { and, arrayContains, eq, exists, inArray, or, type SQL, sql } from "drizzle-orm";
 
+import { type Db, only, rowsOf, uuidArray } from "../../platform/database/database";
 import { type Keyset, keyset } from "../../platform/database/keyset";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { route } from "../../platform/http/route";
@@ -51,27 +52,41 @@ const filterOf = (tenant: Tenant, query: BookingFilter): SQL | undefined =>
 		query.marketplace ? eq(bookings.marketplace, marketplaceOf(query.marketplace)) : undefined,
 	);
 
+type Match = [SQL | undefined, Keyset<NamedBooking>];
+
+/** With more passengers than this, a page of them is soon met by reading from the newest. */
+const FEW_PASSENGERS = 2000;
+
+/** The planner cannot tell a rare name from a common one, and would read every passenger for it. So they are counted. */
+const passengersWith = async (db: Db, tenant: Tenant, keys: string[]): Promise<Match> => {
+	const hasKeys = and(ownedBy(passengers, tenant), arrayContains(passengers.searchKeys, keys));
+	const { ids } = only(
+		await rowsOf<{ ids: string[] }>(
+			db,
+			sql`with found as materialized (select booking_id from ${passengers} where ${hasKeys})
+				select to_json(array(select booking_id from found limit ${FEW_PASSENGERS + 1})) as ids`,
+		),
+	);
+	return ids.length > FEW_PASSENGERS
+		? [hasKeys, newestPassengerFirst]
+		: [sql`${bookings.id} = any(array(select unnest(${uuidArray(ids)})))`, newestFirst];
+};
+
 /** Each way to match has an index of its own, so each is a query of its own. */
-const matchesOf = (tenant: Tenant, typed: string): [SQL | undefined, Keyset<NamedBooking>][] => {
+const matchesOf = async (db: Db, tenant: Tenant, typed: string | undefined): Promise<Match[]> => {
+	if (!typed) return [[undefined, newestFirst]];
 	const [ticketNo, keys] = [ticketNoOf(typed), keysWanted(typed)];
 	const references = [typed, typed.toUpperCase(), typed.toLowerCase()];
 	const byNumber = or(
 		ticketNo ? eq(bookings.ticketNo, ticketNo) : undefined,
 		inArray(bookings.externalRef, references),
 	);
-	const byPassenger =
-		keys.length > 0
-			? and(ownedBy(passengers, tenant), arrayContains(passengers.searchKeys, keys))
-			: sql`false`;
-	return [
-		[byNumber, newestFirst],
-		[byPassenger, newestPassengerFirst],
-	];
+	return [[byNumber, newestFirst], ...(keys.length > 0 ? [await passengersWith(db, tenant, keys)] : [])];
 };
 
 export const listBookings = route(bookingEndpoints.list, async ({ db, actor, query, address }) => {
 	const rows = new Map<string, NamedBooking>();
-	for (const [matches, newest] of query.q ? matchesOf(actor, query.q) : [[undefined, newestFirst] as const]) {
+	for (const [matches, newest] of await matchesOf(db, actor, query.q)) {
 		// The page is chosen before its joins, since a trip's or a day's bookings must all be sorted.
 		const page = db
 			.select({ id: bookings.id })
