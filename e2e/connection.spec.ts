@@ -114,3 +114,20 @@ test("a long list lets go of the pages far from view, and reads them again on th
 	await expect(words(page, items[70].name)).toBeVisible();
 	expect(readsOfSecondPage()).toBe(before + 1);
 });
+
+test("a press counts though its screen is drawn again before the button is let go", async ({
+	page,
+	company,
+	open,
+}) => {
+	await open(company.admin, `/members/edit/${(await company.addMember("staff")).member.id}`);
+	await field(page, "Name (optional)").fill("Asha");
+	const save = button(page, "Save member");
+	await save.hover();
+	const heading = page.getByRole("heading", { name: "Member", exact: true });
+	await page.mouse.down();
+	await page.emulateMedia({ colorScheme: "dark" });
+	await expect(heading).toHaveCSS("color", "rgb(255, 255, 255)");
+	await page.mouse.up();
+	await expect(words(page, "Member saved")).toBeVisible();
+});

@@ -33,9 +33,27 @@ interface ButtonProps extends Action {
 	accessibilityLabel?: string;
 }
 
+type LabelProps = Pick<ButtonProps, "label" | "icon" | "size" | "isBusy"> & { tone: Tone };
+
+/** Given as a function, UI Kitten would make this anew at each render, and a browser drops a click on what has gone. */
+const Label = ({ label, icon, size, isBusy, tone }: LabelProps): ReactElement => {
+	const color = useColors();
+	return (
+		<Row style={styles.content}>
+			{isBusy ? (
+				<ActivityIndicator aria-hidden color={color(textColor(tone))} />
+			) : (
+				icon && <Icon name={icon} tone={tone} size={20} />
+			)}
+			<Text variant={size === "giant" ? "title" : "strong"} tone={tone} style={styles.label}>
+				{label}
+			</Text>
+		</Row>
+	);
+};
+
 export const Button = (props: ButtonProps): ReactElement => {
 	const { label, icon, onPress, tone = "primary", appearance = "filled", size = "medium" } = props;
-	const color = useColors();
 	const [isPending, setIsPending] = useState(false);
 	const isDisabled = useIsDisabled(props);
 	const isBusy = isPending || props.isBusy;
@@ -62,18 +80,7 @@ export const Button = (props: ButtonProps): ReactElement => {
 			onPress={onButtonPress}
 			style={[styles.pill, styles[size]]}
 		>
-			{() => (
-				<Row style={styles.content}>
-					{isBusy ? (
-						<ActivityIndicator aria-hidden color={color(textColor(labelTone as Tone))} />
-					) : (
-						icon && <Icon name={icon} tone={labelTone} size={20} />
-					)}
-					<Text variant={size === "giant" ? "title" : "strong"} tone={labelTone} style={styles.label}>
-						{label}
-					</Text>
-				</Row>
-			)}
+			<Label label={label} icon={icon} size={size} isBusy={isBusy} tone={labelTone as Tone} />
 		</KittenButton>
 	);
 };
