@@ -94,24 +94,22 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
 		expect(answers).toMatchObject([{ status: 200 }, { status: 204 }, { body: { code: "last_admin" } }]);
 	});
 
-	test.each(["bus", "route"])(
-		"an edit of a %s locks its running and scheduled trips in order",
-		async (kind) => {
-			const { admin, addTrip } = await server.newCompany();
-			const { id, busId, routeId } = await addTrip();
-			const later = await addTrip({ busId, routeId, departAt: toIso(START + 2 * DAY) });
-			await admin.call(tripEndpoints.start, { id, body: {} });
-			const edit = () =>
-				kind === "bus"
-					? admin.call(busEndpoints.update, { id: busId, body: { seats: 44 } })
-					: admin.call(routeEndpoints.update, { id: routeId, body: { fare: 1200 } });
-			await queuedBehind(
-				sql`trips where id = ${id}`,
-				[edit],
-				expectUnlocked(sql`trips where id = ${later.id}`),
-			);
-		},
-	);
+	test.each(["bus", "route"])("an edit of a %s locks its trips in order", async (kind) => {
+		const { admin, addTrip } = await server.newCompany();
+		const { id, busId, routeId } = await addTrip();
+		const later = await addTrip({ busId, routeId, departAt: toIso(START + 2 * DAY) });
+		// A running trip keeps the bus that it left with, so only a route's edit locks it.
+		if (kind === "route") await admin.call(tripEndpoints.start, { id, body: {} });
+		const edit = () =>
+			kind === "bus"
+				? admin.call(busEndpoints.update, { id: busId, body: { seats: 44 } })
+				: admin.call(routeEndpoints.update, { id: routeId, body: { fare: 1200 } });
+		await queuedBehind(
+			sql`trips where id = ${id}`,
+			[edit],
+			expectUnlocked(sql`trips where id = ${later.id}`),
+		);
+	});
 
 	test("a new registration number waits for the bus's trips before it locks the bus, which a sale checks", async () => {
 		const { admin, addTrip } = await server.newCompany();
