@@ -89,7 +89,13 @@ export const FindRideScene = ({ navigation }: SceneProps<"FindRide">): ReactElem
 		<Screen title="Sell">
 			<Card>
 				<Columns minWidth={200}>
-					<CityBox label="From" value={from} onChange={setFrom} />
+					<CityBox
+						label="From"
+						value={from}
+						onChange={setFrom}
+						// The base city may arrive late, and must not land in what is being typed.
+						onFocus={() => setFrom(from)}
+					/>
 					<CityBox label="To" value={to} onChange={setTo} />
 					<DateBox label="Date" value={date} from={today} onChange={setDate} />
 				</Columns>
