@@ -14,7 +14,13 @@ const TEXT_COLUMNS: Column[] = ["name", "landmark", "route", "routeName"];
 /** The ten digits of each Indian script begin at the same place in its block. */
 const INDIAN_DIGIT = /(?=\p{Nd})[\u0966-\u0d6f]/gu;
 
+/** Most cells need nothing, and a table may have 100,000 of them. */
+const PLAIN_NUMBER = /^[\d.:]*$/;
+const PLAIN_WORDS = /^\w[!-~]*( [!-~]+)*$/;
+
 export const cleaned = (column: Column, cell = ""): string => {
+	const isText = TEXT_COLUMNS.includes(column);
+	if ((isText ? PLAIN_WORDS : PLAIN_NUMBER).test(cell)) return cell;
 	const text = cell
 		.replace(/[\u200b\ufeff]/g, "")
 		.replace(/\s+/g, " ")
@@ -22,7 +28,7 @@ export const cleaned = (column: Column, cell = ""): string => {
 		// An export's apostrophe, which keeps text from running as a formula.
 		.replace(/^'(?=[=+\-@])/, "")
 		.normalize("NFC");
-	if (TEXT_COLUMNS.includes(column)) return text;
+	if (isText) return text;
 	return text.replace(NO_VALUE, "").replace(INDIAN_DIGIT, (digit) => String((digit.charCodeAt(0) % 16) - 6));
 };
 

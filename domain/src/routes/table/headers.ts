@@ -46,11 +46,10 @@ const FOLDED_HEADERS = Object.entries(HEADERS).map(
 );
 const [PICKUP_HEADINGS, DROP_HEADINGS] = [folded(PICKUPS), folded(DROPS)];
 
+const withoutNote = (cell: string): string => foldName(cell.slice(0, 80).replace(/\([^()]*\)/g, ""));
+
 /** A header with and without its note in brackets, which is a unit or a hint: "Time (24 h)". */
-const readingsOf = (cell: string): string[] => {
-	const header = cell.slice(0, 80);
-	return [header, header.replace(/\([^()]*\)/g, "")].map(foldName);
-};
+const readingsOf = (cell: string): string[] => [foldName(cell.slice(0, 80)), withoutNote(cell)];
 
 /** The position of each column that a row of headers names. `fits` says whether a column's cells can be that. */
 export const findColumns = (
@@ -78,7 +77,7 @@ export const columnsHintedBy = (header: string): Column[] =>
 
 /** The kind of stop that a heading such as "Boarding points" announces. */
 export const kindHeadedBy = (cell = ""): "pickup" | "drop" | undefined => {
-	const [, heading = ""] = readingsOf(cell);
+	const heading = withoutNote(cell);
 	if (PICKUP_HEADINGS.includes(heading)) return "pickup";
 	return DROP_HEADINGS.includes(heading) ? "drop" : undefined;
 };

@@ -171,3 +171,11 @@ test("an export in which only the minutes were edited says that its two times di
 	const { problems } = importStops("name,offsetMin,time,approximate\nA,0,21:00,\nB,90,22:00,");
 	expect(problems).toMatchObject([{ row: 3, message: expect.stringContaining("disagree") }]);
 });
+
+test("a list too long for one route is refused with its length, and blank lines do not count", () => {
+	const stops = (count: number) => Array.from({ length: count }, (_, index) => `Point ${index + 1}`);
+	expect(importStops(stops(5000).join("\n")).problems).toMatchObject([
+		{ message: "A route has at most 200 stops, and this list has 5,000 lines." },
+	]);
+	expect(importStops(stops(200).join("\n".repeat(10))).stops).toHaveLength(200);
+});

@@ -1,6 +1,8 @@
 import Papa from "papaparse";
 
+import { MAX_STOPS } from "../../contract/routes";
 import type { Column, TableColumn } from "../../contract/stops";
+import { formatCount } from "../../money";
 import { parseClock } from "../typed-time";
 import { cleaned, type TableRow } from "./cells";
 import { type ColumnMap, guessColumns, isValue } from "./columns";
@@ -11,14 +13,17 @@ const SEPARATORS = ["\t", ",", ";", "|"];
 const MAX_TITLE_ROWS = 30;
 const MAX_COLUMNS = 200;
 const MAX_SHOWN = 60;
+/** A plain list is one route, and gives a stop up to three lines. */
+const MAX_LIST_LINES = 5 * MAX_STOPS;
 /** Headers that, further down a plain list, are the name of a stop. */
 const COMMON_STOP = /^\s*(bus stop|station|town|city|halt)\s*$/i;
 
 const rowsOf = (lines: string[][], columns: ColumnMap, firstRow: number): TableRow[] =>
-	lines.map((line, index) => ({
-		row: firstRow + index,
-		cells: Object.fromEntries([...columns].map(([column, at]) => [column, cleaned(column, line[at])])),
-	}));
+	lines.map((line, index) => {
+		const cells: TableRow["cells"] = {};
+		columns.forEach((at, column) => (cells[column] = cleaned(column, line[at])));
+		return { row: firstRow + index, cells };
+	});
 
 /** The position at which dropping points begin, if they are listed beside the boarding points. */
 const dropsBeside = (headers: readonly string[]): number | undefined => {
@@ -30,7 +35,7 @@ const dropsBeside = (headers: readonly string[]): number | undefined => {
 };
 
 const headingOf = ({ cells }: TableRow): string | undefined =>
-	parseClock(cells.time ?? "") || /\d/.test(cells.lat ?? "") ? undefined : kindHeadedBy(cells.name);
+	/\d/.test(cells.lat ?? "") || (cells.time && parseClock(cells.time)) ? undefined : kindHeadedBy(cells.name);
 
 /** "Boarding points" and "Dropping points" give their kind to the rows below. One heading alone says nothing. */
 const withKindsFromHeadings = (rows: TableRow[]): TableRow[] => {
@@ -47,10 +52,9 @@ const withKindsFromHeadings = (rows: TableRow[]): TableRow[] => {
 
 /** A header comes again where two lists were pasted together. */
 const underHeader = (rows: TableRow[], header: TableRow | undefined): TableRow[] => {
-	const headerText = JSON.stringify(header?.cells);
-	const repeats = new Set(
-		rows.filter(({ cells }) => JSON.stringify(cells) === headerText).map(({ row }) => row),
-	);
+	const isHeader = ({ cells }: TableRow): boolean =>
+		cells.name === header?.cells.name && JSON.stringify(cells) === JSON.stringify(header?.cells);
+	const repeats = new Set(rows.filter(isHeader).map(({ row }) => row));
 	return withKindsFromHeadings(rows).filter(({ row }) => !repeats.has(row));
 };
 
@@ -144,7 +148,7 @@ export const readRows = (
 ): Table | { row: number | null; problem: string } => {
 	const lines = text.replace(/\r\n?/g, "\n");
 	const parse = (delimiter: string, preview = 0): Papa.ParseResult<string[]> => {
-		const result = Papa.parse<string[]>(lines, { delimiter, preview });
+		const result = Papa.parse<string[]>(lines, { delimiter, newline: "\n", preview });
 		return { ...result, data: result.data.map((cells) => cells.slice(0, MAX_COLUMNS)) };
 	};
 	const tops = SEPARATORS.map((delimiter) => ({ delimiter, lines: parse(delimiter, MAX_TITLE_ROWS).data }));
@@ -153,7 +157,14 @@ export const readRows = (
 	// A lone "Boarding points" or "Stops" may just as well head a plain list.
 	const isLone = (header?.cellCount ?? 1) === 1;
 	const body = isLone ? findBody(tops) : undefined;
-	const list = isLone && !body?.hasHeader && readPlainList(lines.split("\n"), header?.at);
+	const listed = isLone && !body?.hasHeader ? lines.split("\n") : [];
+	const filledAt = listed.flatMap((line, at) => (line.trim() ? at : []));
+	const list = readPlainList(listed.slice(0, filledAt[MAX_LIST_LINES]), header?.at);
+	if (list && filledAt.length > MAX_LIST_LINES)
+		return {
+			row: null,
+			problem: `A route has at most ${MAX_STOPS} stops, and this list has ${formatCount(filledAt.length)} lines.`,
+		};
 	if (list) return { rows: underHeader(list, header && list[0]), columns: [] };
 	const layout = body ?? header;
 	if (!layout)
