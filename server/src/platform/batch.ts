@@ -1,4 +1,4 @@
-import { admitArrivals } from "./arrivals";
+import { admitNewConnections } from "./new-connections";
 
 interface Waiter<In, Out> {
 	input: In;
@@ -26,13 +26,13 @@ export const batched = <In, Out>(
 			for (const waiter of batch) waiter.reject(error);
 		}
 		isBusy = waiting.length > 0;
-		if (isBusy) void admitArrivals().then(drain);
+		if (isBusy) void admitNewConnections().then(drain);
 	};
 
 	return (input) =>
 		new Promise((resolve, reject) => {
 			waiting.push({ input, resolve, reject });
-			if (!isBusy) void admitArrivals().then(drain);
+			if (!isBusy) void admitNewConnections().then(drain);
 			isBusy = true;
 		});
 };

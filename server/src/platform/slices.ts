@@ -1,4 +1,4 @@
-import { admitArrivals } from "./arrivals";
+import { admitNewConnections } from "./new-connections";
 
 /** A request takes a turn of the event loop to arrive, and one more for each batch that it joins. */
 const TURNS_FOR_A_REQUEST = 8;
@@ -8,7 +8,8 @@ const LONGEST_PAUSE_MS = 50;
 /** Lets waiting requests run to their end. The embedded database answers on this thread, so long work must call this. */
 export const giveWay = async (): Promise<void> => {
 	const until = performance.now() + LONGEST_PAUSE_MS;
-	for (let turn = 0; turn < TURNS_FOR_A_REQUEST && performance.now() < until; turn++) await admitArrivals();
+	for (let turn = 0; turn < TURNS_FOR_A_REQUEST && performance.now() < until; turn++)
+		await admitNewConnections();
 };
 
 /** Repeats `slice` while it says that work is left, letting requests in between. */

@@ -13,10 +13,10 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import helmet from "helmet";
 
 import type { AccessRules } from "../access/guard";
-import { noteConnection } from "../arrivals";
 import type { Config } from "../config";
 import { databaseErrorOf } from "../database/database";
 import { ApiError, diskFull, tooManyRequests } from "../errors";
+import { noteConnection } from "../new-connections";
 import type { Services } from "../runtime/services";
 import { StartError } from "../start-error";
 import { rateLimitKeys } from "./client-address";

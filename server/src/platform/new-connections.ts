@@ -17,7 +17,7 @@ export const noteConnection = async (): Promise<void> => {
  * Waits a turn of the event loop, and more while connections are coming in. Node accepts one a turn, so with
  * database work in every turn a large fleet's phones would queue until they timed out.
  */
-export const admitArrivals = async (): Promise<void> => {
+export const admitNewConnections = async (): Promise<void> => {
 	let turns = 0;
 	do await setImmediate();
 	while (newConnections > 0 && ++turns < MOST_TURNS);
