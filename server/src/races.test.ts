@@ -13,6 +13,7 @@ import { describe, expect, test } from "vitest";
 import { type Db, rowsOf } from "./platform/database/database";
 import { newEmail } from "./testing/company";
 import { postgresUrl } from "./testing/databases";
+import { companyWithChannel } from "./testing/marketplace";
 import { LAST_MINUTE, offerCalls } from "./testing/offers";
 import { START, startTestServer } from "./testing/test-server";
 
@@ -62,6 +63,24 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
 			isOn: true,
 			cause: "cancellation",
 			seatsSold: 0,
+		});
+	});
+
+	test("of two trips' sales that both found a reference free, the second is told whose it is", async () => {
+		const { addTrip, book } = await companyWithChannel(server);
+		const trips = [await addTrip(), await addTrip()];
+		const answers: ReturnType<typeof book>[] = [];
+		await server.services.database.transaction(async (db) => {
+			await db.execute(sql`lock table daily_sales`);
+			for (const { id } of trips) {
+				answers.push(book(id, { externalRef: "RACED" }));
+				while ((await waitingCalls()) < answers.length) await setTimeout(10);
+			}
+		});
+		const [first, second] = await Promise.all(answers);
+		expect(second).toMatchObject({
+			status: 409,
+			body: { code: "external_ref_reused", bookingId: first!.body.id },
 		});
 	});
 

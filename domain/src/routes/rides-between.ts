@@ -17,13 +17,14 @@ export const ridesBetween = (
 	fromCity: string,
 	toCity: string,
 ): { from: Stop; to: Stop }[] => {
-	const isIn = (stop: Stop, city: string): boolean =>
+	const isIn = (stop: Stop, foldedCity: string): boolean =>
 		[stop.city, stop === stops[0] && origin, stop === stops.at(-1) && destination].some(
-			(name) => name && foldName(name) === foldName(city),
+			(name) => name && foldName(name) === foldedCity,
 		);
-	const to = stops.filter((stop) => allowsDrop(stop) && isIn(stop, toCity)).at(-1);
+	const [boardsIn, leavesIn] = [foldName(fromCity), foldName(toCity)];
+	const to = stops.filter((stop) => allowsDrop(stop) && isIn(stop, leavesIn)).at(-1);
 	if (!to) return [];
 	return stops
-		.filter((stop) => stop.order < to.order && allowsPickup(stop) && isIn(stop, fromCity))
+		.filter((stop) => stop.order < to.order && allowsPickup(stop) && isIn(stop, boardsIn))
 		.map((from) => ({ from, to }));
 };

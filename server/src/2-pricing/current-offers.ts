@@ -1,5 +1,5 @@
 import { type Day, dayOf, type Instant } from "@bus-console/domain/calendar";
-import { and, eq, gte, ne, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, ne, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 
 import { newId } from "../platform/database/columns";
@@ -40,6 +40,10 @@ export const offersAtVersion = async (
 	kept.set(tenant.operatorId, { version, day, current });
 	return current;
 };
+
+/** For a query that reads the version along with something else. */
+export const offersVersionOf = (operatorId: SQLWrapper): SQL<string | null> =>
+	sql`(select version from offer_versions where operator_id = ${operatorId})`;
 
 const versionStatement = oncePer((db: Db) =>
 	db

@@ -12,7 +12,7 @@ import type { Db } from "../platform/database/database";
 import { invalid } from "../platform/errors";
 import { stepsView } from "../1-records/queries/bookings";
 import type { SaleContext } from "./sale-context";
-import { ticketFare } from "./ticket-fare";
+import { mayHaveOwnFare, ticketFare, wholeWayFare } from "./ticket-fare";
 
 export interface PricedTicket {
 	from: Stop;
@@ -39,12 +39,14 @@ const ticketStops = (stops: Stop[], { fromStopId, toStopId }: TicketRequest): { 
 /** Writes nothing. The counter and the channel both price with this, before the ticket's own seats count. */
 export const priceWith = async (
 	db: Db,
-	{ trip, stops, current }: SaleContext,
+	{ trip, stops, tariff, current }: SaleContext,
 	request: TicketRequest,
 	now: Instant,
 ): Promise<PricedTicket> => {
 	const { from, to } = ticketStops(stops, request);
-	const full = await ticketFare(db, trip, { from, to });
+	const full = mayHaveOwnFare(stops, { from, to })
+		? await ticketFare(db, trip, { from, to })
+		: wholeWayFare(tariff, trip);
 	const ticket = { segment: request.segment, fare: full.fare };
 	const { offer, fare = full.fare, nextBestFare = full.fare } = bestOffer(current, trip, ticket, now) ?? {};
 	const label = offer && describeOfferStep(offer, { fare: full.fare, wholeWay: fareOnSale(trip) });

@@ -1,17 +1,19 @@
 import type { Instant } from "@bus-console/domain/calendar";
 import type { Stop } from "@bus-console/domain/contract/routes";
+import type { Tariff } from "@bus-console/domain/fares/tariff";
 import { and, eq, sql } from "drizzle-orm";
 
+import { asJson } from "../platform/database/as-json";
 import type { Db } from "../platform/database/database";
 import { prepared } from "../platform/database/prepared";
 import type { Tenant } from "../platform/database/tenancy";
 import { found } from "../platform/errors";
-import { hasTrack } from "../1-records/queries/trips";
-import { offerVersions } from "../1-records/tables/offers";
+import { hasTrack, wholeTrip } from "../1-records/queries/trips";
 import { operators } from "../1-records/tables/operators";
 import { routePlans } from "../1-records/tables/routes";
 import { type TripRow, trips } from "../1-records/tables/trips";
-import { type CurrentOffers, offersAtVersion } from "./current-offers";
+import { type CurrentOffers, offersAtVersion, offersVersionOf } from "./current-offers";
+import { tariffOfTrip } from "./ticket-fare";
 
 /** What a quote or a sale needs. */
 export interface SaleContext {
@@ -21,26 +23,29 @@ export interface SaleContext {
 	nickname: string;
 	stops: Stop[];
 	hasTrack: boolean;
+	tariff: Tariff;
 	current: CurrentOffers;
 	deletionRequestedAt: Instant | null;
+	/** The ids of the bookings that already have the sale's `externalRef`, from any marketplace. */
+	referenceHolders: string[];
 }
+
+const { origin, destination, nickname, stops } = routePlans;
 
 const contextStatement = prepared((db) =>
 	db
 		.select({
-			trip: trips,
-			origin: routePlans.origin,
-			destination: routePlans.destination,
-			nickname: routePlans.nickname,
-			stops: routePlans.stops,
-			hasTrack,
-			deletionRequestedAt: operators.deletionRequestedAt,
-			version: offerVersions.version,
+			context: asJson({
+				...{ trip: wholeTrip, origin, destination, nickname, stops, hasTrack, tariff: tariffOfTrip },
+				deletionRequestedAt: operators.deletionRequestedAt,
+				version: offersVersionOf(trips.operatorId),
+				referenceHolders: sql<string[]>`array(select id from bookings
+					where operator_id = trips.operator_id and external_ref = ${sql.placeholder("externalRef")})`,
+			}),
 		})
 		.from(trips)
 		.innerJoin(routePlans, eq(routePlans.id, trips.planId))
 		.innerJoin(operators, eq(operators.id, trips.operatorId))
-		.leftJoin(offerVersions, eq(offerVersions.operatorId, trips.operatorId))
 		.where(and(eq(trips.id, sql.placeholder("tripId")), eq(trips.operatorId, sql.placeholder("operatorId")))),
 );
 
@@ -48,9 +53,9 @@ const contextStatement = prepared((db) =>
 export const readSaleContext = async (
 	db: Db,
 	{ operatorId }: Tenant,
-	tripId: string,
+	{ tripId, externalRef = null }: { tripId: string; externalRef?: string | null },
 	now: Instant,
 ): Promise<SaleContext> => {
-	const { version, ...rest } = found(await contextStatement(db).execute({ tripId, operatorId }));
-	return { ...rest, current: await offersAtVersion(db, rest.trip, version, now) };
+	const { context } = found(await contextStatement(db).execute({ tripId, operatorId, externalRef }));
+	return { ...context, current: await offersAtVersion(db, context.trip, context.version, now) };
 };

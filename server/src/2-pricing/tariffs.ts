@@ -5,7 +5,7 @@ import type { BusClass } from "@bus-console/domain/contract/buses";
 import { isFestivalDay } from "@bus-console/domain/fares/festival";
 import { baseFareOf, type Tariff } from "@bus-console/domain/fares/tariff";
 import type { Paise } from "@bus-console/domain/money";
-import { and, type Placeholder, sql, type SQL } from "drizzle-orm";
+import { and, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import { type Db, uuidArray } from "../platform/database/database";
 import { ownedBy, type Tenant } from "../platform/database/tenancy";
@@ -20,7 +20,7 @@ const MODIFIERS =
 	'weekdays', weekdays, 'adjustment', adjustment, 'hundredths', hundredths) order by id), '[]')`);
 
 /** The tariff of the query's `routes` row, right for every day from `from` on, or up to `to`. */
-export const tariffColumn = (from: Day | Placeholder, to?: Day | Placeholder): SQL<Tariff> => {
+export const tariffColumn = (from: Day | SQLWrapper, to?: Day | SQLWrapper): SQL<Tariff> => {
 	const isInRange = and(sql`last_day >= ${from}::date`, to ? sql`first_day <= ${to}::date` : undefined);
 	return sql`json_build_object(
 		'standard', routes.fare,

@@ -1,6 +1,8 @@
 import type { PriceStep } from "@bus-console/domain/contract/pricing";
 import type { Stop } from "@bus-console/domain/contract/routes";
 import { cityRideKey } from "@bus-console/domain/fares/cities";
+import { fareOnSale, type SteppedTrip } from "@bus-console/domain/fares/demand";
+import { isPartRide } from "@bus-console/domain/fares/pairs";
 import type { Tariff } from "@bus-console/domain/fares/tariff";
 import { type PartFare, priceSeat, seatFare } from "@bus-console/domain/fares/ticket";
 import type { Paise } from "@bus-console/domain/money";
@@ -8,24 +10,28 @@ import { sql } from "drizzle-orm";
 
 import { type Db, only } from "../platform/database/database";
 import { prepared } from "../platform/database/prepared";
-import type { TripRow } from "../1-records/tables/trips";
+import { type TripRow, trips } from "../1-records/tables/trips";
 import { busClassOf, tariffColumn } from "./tariffs";
 
 export interface Ride {
-	trip: TripRow;
+	trip: SteppedTrip & Pick<TripRow, "id" | "routeId" | "state">;
 	from: Stop;
 	to: Stop;
 }
 
-const askedFor = (rides: (Pick<Ride, "trip"> & Partial<Ride>)[]): string =>
+/** The whole way never has a fare of its own, so none need be looked up. `stops` are the trip's. */
+export const mayHaveOwnFare = (stops: Stop[], { from, to }: Omit<Ride, "trip">): boolean =>
+	isPartRide(stops, stops.indexOf(from), stops.indexOf(to));
+
+const askedFor = (rides: Ride[]): string =>
 	JSON.stringify(
 		rides.map(({ trip, from, to }, place) => ({
 			place,
 			route_id: trip.routeId,
 			started_id: trip.state === "scheduled" ? null : trip.id,
-			from_id: from?.id,
-			to_id: to?.id,
-			ride_key: from && to && cityRideKey({ from: from.city, to: to.city }),
+			from_id: from.id,
+			to_id: to.id,
+			ride_key: cityRideKey({ from: from.city, to: to.city }),
 		})),
 	);
 
@@ -43,7 +49,7 @@ const PART_FARE = sql<PartFare | null>`coalesce(
 	(select json_build_object('source', 'city', 'fare', fare, 'statedAgainst', stated_against)
 		from city_fares where set_id = ${SET_ID} and ride_key = ride.ride_key))`;
 
-// Every quote comes through here, so all that it needs is one statement of index look-ups.
+// One statement, so that the tariff and the ride's own fare are of the same moment.
 const ticketStatement = prepared((db) => {
 	const day = sql.placeholder("day");
 	return db
@@ -61,20 +67,34 @@ const ridesStatement = prepared((db) =>
 		.orderBy(sql`place`),
 );
 
-/** One seat between two stops of a trip, or for its whole way, before offers. The last step's fare is `fare`. */
-export const ticketFare = async (
-	db: Db,
-	trip: TripRow,
-	stops?: Omit<Ride, "trip">,
-): Promise<{ fare: Paise; steps: PriceStep[] }> => {
+/** The tariff that the query's `trips` row sells by: its route's, unless it kept another when it started. */
+export const tariffOfTrip = sql<Tariff>`coalesce(
+	(select tariff::json from kept_fares where trip_id = trips.id and trips.state <> 'scheduled'),
+	(select ${tariffColumn(trips.travelDate, trips.travelDate)} from routes where routes.id = trips.route_id))`;
+
+/** One seat before offers. The last step's fare is `fare`. */
+interface SeatPrice {
+	fare: Paise;
+	steps: PriceStep[];
+}
+
+export const wholeWayFare = (tariff: Tariff, trip: TripRow): SeatPrice =>
+	priceSeat(tariff, { ...trip, bus: busClassOf(trip) }, null);
+
+export const ticketFare = async (db: Db, trip: TripRow, stops: Omit<Ride, "trip">): Promise<SeatPrice> => {
 	const { current, kept, part } = only(
 		await ticketStatement(db).execute({ day: trip.travelDate, rides: askedFor([{ trip, ...stops }]) }),
 	);
 	return priceSeat(kept ?? current, { ...trip, bus: busClassOf(trip) }, part);
 };
 
-/** The `fare` of `ticketFare` for many rides, in their order, by one statement. */
-export const rideFares = async (db: Db, rides: Ride[]): Promise<Paise[]> => {
-	const rows = await ridesStatement(db).execute({ rides: askedFor(rides) });
-	return rows.map(({ standard, part }, place) => seatFare(standard, (rides[place] as Ride).trip, part));
+/** The `fare` of `ticketFare` for many rides, in their order, by at most one statement. `stops` are those of a ride's trip. */
+export const rideFares = async (db: Db, rides: (Ride & { stops: Stop[] })[]): Promise<Paise[]> => {
+	const parts = rides.filter((ride) => mayHaveOwnFare(ride.stops, ride));
+	const rows = parts.length > 0 ? await ridesStatement(db).execute({ rides: askedFor(parts) }) : [];
+	const rowOf = new Map(parts.map((ride, place) => [ride, rows[place]]));
+	return rides.map((ride) => {
+		const row = rowOf.get(ride);
+		return row ? seatFare(row.standard, ride.trip, row.part) : fareOnSale(ride.trip);
+	});
 };

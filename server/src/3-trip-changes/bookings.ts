@@ -3,9 +3,10 @@ import { randomInt } from "node:crypto";
 import { dayOf, type Instant } from "@bus-console/domain/calendar";
 import type { Paise } from "@bus-console/domain/money";
 import { TICKET_NUMBERS } from "@bus-console/domain/passengers/ticket";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
-import { newId } from "../platform/database/columns";
+import { asJson } from "../platform/database/as-json";
+import { newId, OWN_LANE } from "../platform/database/columns";
 import { type Db, uuidArray } from "../platform/database/database";
 import { prepared } from "../platform/database/prepared";
 import { created, touched } from "../platform/database/records";
@@ -37,7 +38,7 @@ const insertStatement = prepared((db, fields: string[]) =>
 		.insert(bookings)
 		.values(Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)])) as never)
 		.onConflictDoNothing({ target: [bookings.operatorId, bookings.ticketNo] })
-		.returning(),
+		.returning({ booking: asJson(getTableColumns(bookings)) }),
 );
 
 /** The number is random, so it tells a marketplace nothing of other sales. One that is taken is drawn again. */
@@ -51,8 +52,8 @@ const insertSale = async (db: Db, trip: LockedTrip, sale: NewBooking, now: Insta
 		tripId: trip.id,
 		bookedAt: now,
 	};
-	const [booking] = await insertStatement(db, Object.keys(row)).execute(row);
-	return booking ?? insertSale(db, trip, sale, now);
+	const [inserted] = await insertStatement(db, Object.keys(row)).execute(row);
+	return inserted?.booking ?? insertSale(db, trip, sale, now);
 };
 
 export const writeBookings = async (
@@ -105,17 +106,19 @@ const totalsStatement = prepared((db) => {
 		select * from json_to_recordset(${sql.placeholder("moves")}::text::json)
 			as move (operator_id uuid, offer_id uuid, day date, seats int, revenue bigint, discount bigint)`);
 	const ofOffers = db.$with("of_offers", {}).as(sql`
-		insert into offer_results (offer_id, operator_id, seats, revenue, discount)
-		select offer_id, operator_id, sum(seats), sum(revenue), sum(discount) from moves
+		insert into offer_results (offer_id, operator_id, seats, revenue, discount, lane)
+		select offer_id, operator_id, sum(seats), sum(revenue), sum(discount), ${OWN_LANE} from moves
 		where offer_id is not null group by 1, 2 order by 1
-		on conflict (offer_id) do update set seats = offer_results.seats + excluded.seats,
+		on conflict (offer_id, lane) do update set seats = offer_results.seats + excluded.seats,
 			revenue = offer_results.revenue + excluded.revenue, discount = offer_results.discount + excluded.discount`);
 	return db
 		.with(moves, ofOffers)
 		.insert(dailySales)
-		.select(sql`select operator_id, day, sum(seats), sum(revenue) from moves group by 1, 2 order by 2`)
+		.select(
+			sql`select operator_id, day, sum(seats), sum(revenue), ${OWN_LANE} from moves group by 1, 2 order by 2`,
+		)
 		.onConflictDoUpdate({
-			target: [dailySales.operatorId, dailySales.day],
+			target: [dailySales.operatorId, dailySales.day, dailySales.lane],
 			set: {
 				seats: sql`daily_sales.seats + excluded.seats`,
 				revenue: sql`daily_sales.revenue + excluded.revenue`,

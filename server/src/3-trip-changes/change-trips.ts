@@ -10,11 +10,11 @@ import type { BookingRow } from "../1-records/tables/bookings";
 import { keptFares } from "../1-records/tables/fares";
 import { tripLog } from "../1-records/tables/trip-log";
 import { type TripRow, trips } from "../1-records/tables/trips";
-import { loadCurrentOffers } from "../2-pricing/current-offers";
+import { type CurrentOffers, loadCurrentOffers } from "../2-pricing/current-offers";
 import { earliestDay, loadTariffs, pricingOf } from "../2-pricing/tariffs";
 import { addToSalesTotals, type BookingChange, takingsByTrip, writeBookings } from "./bookings";
 import { raiseFullNotices } from "./full-notices";
-import { type LockedTrip, lockTrip, lockTrips } from "./locked-trips";
+import { type LockedTrip, lockTrip, lockTrips, type TripKey } from "./locked-trips";
 import { type HandChange, recordFlips, stepOffersOn } from "./switches";
 import { writeLog } from "./write-log";
 import { type Rewrite, writeTrips } from "./write-trips";
@@ -33,6 +33,8 @@ export interface TripChange extends BookingChange, HandChange {
 	doneKm?: number;
 	/** Switches that the trip had lost. They are stepped from here, and getting them back is no event. */
 	switchesFrom?: Switches;
+	/** The offers that priced the sale, read under the trip's lock. */
+	offers?: CurrentOffers;
 }
 
 export interface ChangeContext {
@@ -97,14 +99,15 @@ const applyChanges = async (db: Db, changes: TripChange[], context: ChangeContex
 	const toStep = changed.map((change) =>
 		change.switchesFrom ? { ...change, trip: { ...change.trip, ...change.after } } : change,
 	);
-	const flips = stepOffersOn(toStep, await loadCurrentOffers(db, changes[0].trip, now), context);
+	const offers = changes[0].offers ?? (await loadCurrentOffers(db, changes[0].trip, now));
+	const flips = stepOffersOn(toStep, offers, context);
 
 	await writeTrips(db, changed, context);
 	await forgetStarts(db, changed);
 	await writeLog(db, changed, context);
 	await recordFlips(db, flips, now);
 	await raiseFullNotices(db, changed, now);
-	// Last, because every sale of this operator waits for the day's total.
+	// Last, because another sale of this operator may be waiting for the same lane of the day's total.
 	await addToSalesTotals(db, moves);
 	return { changed, sold: moves.flatMap(({ booking, sign }) => (sign > 0 ? booking : [])) };
 };
@@ -123,13 +126,13 @@ export const changeTrips = async (
 /** `changeTrips` for one trip, which must exist. `decide` may answer that there is nothing to do. */
 export const changeTrip = async (
 	db: Db,
-	id: string,
+	key: TripKey,
 	context: ChangeContext,
 	decide: (
 		trip: LockedTrip,
 	) => Omit<TripChange, "trip"> | undefined | Promise<Omit<TripChange, "trip"> | undefined>,
 ): Promise<ChangedTrips> => {
-	const trip = await lockTrip(db, id);
+	const trip = await lockTrip(db, key);
 	const change = await decide(trip);
 	return applyChanges(db, change ? [{ trip, ...change }] : [], context);
 };

@@ -1,4 +1,4 @@
-import { type Instant, toIso } from "@bus-console/domain/calendar";
+import type { Instant } from "@bus-console/domain/calendar";
 import type { HandAction, SwitchCause } from "@bus-console/domain/contract/offers";
 import {
 	areSameSwitches,
@@ -10,10 +10,10 @@ import {
 import { placeInWindow, switchesItself } from "@bus-console/domain/offers/terms";
 import { sql } from "drizzle-orm";
 
-import { newId } from "../platform/database/columns";
 import { type Db, uuidArray } from "../platform/database/database";
+import { insertMany } from "../platform/database/many-rows";
 import { touched } from "../platform/database/records";
-import { type OfferRow, offers } from "../1-records/tables/offers";
+import { type OfferRow, offers, offerSwitches } from "../1-records/tables/offers";
 import type { TripRow } from "../1-records/tables/trips";
 import type { CurrentOffers } from "../2-pricing/current-offers";
 import { type Flip, raiseFlipNotices } from "./switch-notices";
@@ -81,24 +81,22 @@ export const stepOffersOn = (
 	});
 };
 
-export const writeSwitchHistory = async (db: Db, flips: Flip[], now: Instant): Promise<void> => {
-	if (flips.length === 0) return;
-	const rows = flips.map(({ offer, trip, isOn, cause, action }) => ({
-		id: newId(),
-		operator_id: offer.operatorId,
-		offer_id: offer.id,
-		trip_id: trip.id,
-		is_on: isOn,
-		cause,
-		action,
-		seats: trip.seats,
-		seats_sold: trip.seatsSold,
-		at: toIso(now),
-	}));
-	await db.execute(
-		sql`insert into offer_switches select * from json_populate_recordset(null::offer_switches, ${JSON.stringify(rows)}::text::json)`,
+export const writeSwitchHistory = (db: Db, flips: Flip[], now: Instant): Promise<void> =>
+	insertMany(
+		db,
+		offerSwitches,
+		flips.map(({ offer, trip, isOn, cause, action }) => ({
+			operatorId: offer.operatorId,
+			offerId: offer.id,
+			tripId: trip.id,
+			isOn,
+			cause,
+			action,
+			seats: trip.seats,
+			seatsSold: trip.seatsSold,
+			at: now,
+		})),
 	);
-};
 
 /** Adds to the history, raises notices, and shows the offers to the channel as changed, since their status may have. */
 export const recordFlips = async (db: Db, flips: Flip[], now: Instant): Promise<void> => {

@@ -3,12 +3,10 @@ import { TRIP_LOG_KINDS } from "@bus-console/domain/contract/trip-log";
 import { eq } from "drizzle-orm";
 
 import type { Db } from "../platform/database/database";
-import { eachSlice } from "../platform/slices";
+import { insertMany } from "../platform/database/many-rows";
 import { type LoggedFields, tripLog, type TripLogRow } from "../1-records/tables/trip-log";
 import type { TripRow } from "../1-records/tables/trips";
 import type { Rewrite } from "./write-trips";
-
-const ROWS_PER_INSERT = 1000;
 
 /** The first field of each says whether it has changed. */
 const LOGGED: Record<TripLogRow["kind"], [keyof LoggedFields, ...(keyof LoggedFields)[]]> = {
@@ -60,5 +58,5 @@ export const writeLog = async (
 			});
 		}
 	}
-	await eachSlice(entries, ROWS_PER_INSERT, (slice) => db.insert(tripLog).values(slice));
+	await insertMany(db, tripLog, entries);
 };

@@ -1,8 +1,8 @@
-import { type Instant, toIso, toIsoOrNull } from "@bus-console/domain/calendar";
+import { type Instant, toIso } from "@bus-console/domain/calendar";
 import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
 
 import type { Db } from "../platform/database/database";
+import { nameOf, rowsAsJson } from "../platform/database/many-rows";
 import { prepared } from "../platform/database/prepared";
 import { edited, touched } from "../platform/database/records";
 import { isAmong } from "../1-records/queries/trips";
@@ -17,18 +17,13 @@ export interface Rewrite {
 const COLUMNS = getTableColumns(trips);
 const FIELDS = Object.keys(COLUMNS) as (keyof TripRow)[];
 
-const jsonOf = (trip: TripRow, field: keyof TripRow): unknown =>
-	COLUMNS[field].getSQLType().startsWith("timestamp")
-		? toIsoOrNull(trip[field] as Instant | null)
-		: trip[field];
-
 interface Shape {
 	fields: (keyof TripRow)[];
 	isEdit: boolean | undefined;
 }
 
 const update = (db: Db, { fields, isEdit }: Shape, which: SQL) => {
-	const values = fields.map((field) => [field, sql`changed.${sql.identifier(toSnakeCase(field))}`]);
+	const values = fields.map((field) => [field, sql`changed.${sql.identifier(nameOf(COLUMNS[field]))}`]);
 	return db
 		.update(trips)
 		.set({ ...Object.fromEntries(values), ...(isEdit ? edited : touched)(trips, sql.placeholder("now")) })
@@ -47,9 +42,10 @@ export const writeTrips = async (
 	{ now, isEdit }: { now: Instant; isEdit?: boolean },
 ): Promise<void> => {
 	const fields = FIELDS.filter((field) => rewrites.some(({ trip, after }) => trip[field] !== after[field]));
-	const sent: typeof fields = ["id", ...fields];
-	const rows = rewrites.map(({ after }) =>
-		Object.fromEntries(sent.map((field) => [toSnakeCase(field), jsonOf(after, field)])),
+	const rows = rowsAsJson(
+		trips,
+		rewrites.map(({ after }) => after),
+		["id", ...fields],
 	);
 	const shape = { fields, isEdit };
 	// Which plan suits many trips depends on how many, so only the statement for one is kept.
@@ -57,5 +53,5 @@ export const writeTrips = async (
 		rewrites.length === 1
 			? oneTripStatement(db, shape)
 			: update(db, shape, isAmong(rewrites.map(({ trip }) => trip)));
-	await statement.execute({ id: rewrites[0]?.trip.id, rows: JSON.stringify(rows), now: toIso(now) });
+	await statement.execute({ id: rewrites[0]?.trip.id, rows, now: toIso(now) });
 };

@@ -3,8 +3,9 @@ import type { Role } from "@bus-console/domain/contract/endpoint";
 import type { TripDetail } from "@bus-console/domain/contract/trips";
 import type { SoldPair } from "@bus-console/domain/routes/sold-stops";
 import { countOf } from "@bus-console/domain/words";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
+import { asJson } from "../../platform/database/as-json";
 import { type Db, only, uuidArray } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
 import { conflict, found } from "../../platform/errors";
@@ -25,6 +26,8 @@ export const isAmong = (rows: readonly { id: string }[]): SQL => hasIdAmong(idsO
 
 /** Whether the query's trip has ever sent a position. */
 export const hasTrack = sql<boolean>`exists (select from tracks where trip_id = trips.id)`;
+
+export const wholeTrip: SQL<TripRow> = asJson(getTableColumns(trips));
 
 export const busOnTrip = (
 	bus: Pick<BusRow, "id" | "name" | "regNo" | "type" | "ac" | "seats">,

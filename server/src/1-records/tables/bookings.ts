@@ -14,7 +14,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { changeColumn } from "../../platform/database/change-column";
-import { instant, paise } from "../../platform/database/columns";
+import { instant, lane, paise } from "../../platform/database/columns";
 import { marketplaceColumn } from "./keys";
 import { operatorId, tenantColumns } from "./operators";
 import { trips } from "./trips";
@@ -82,9 +82,15 @@ export const bookings = pgTable(
 );
 export type BookingRow = typeof bookings.$inferSelect;
 
-/** Totals of the confirmed bookings by the day they were made, so the Dashboard reads one row. */
+/** Totals of the confirmed bookings by the day they were made, so the Dashboard reads no booking. */
 export const dailySales = pgTable(
 	"daily_sales",
-	{ operatorId: operatorId(), day: date().notNull(), seats: integer().notNull(), revenue: paise().notNull() },
-	(table) => [primaryKey({ columns: [table.operatorId, table.day] })],
+	{
+		operatorId: operatorId(),
+		day: date().notNull(),
+		seats: integer().notNull(),
+		revenue: paise().notNull(),
+		lane: lane(),
+	},
+	(table) => [primaryKey({ columns: [table.operatorId, table.day, table.lane] })],
 );

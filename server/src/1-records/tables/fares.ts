@@ -6,7 +6,7 @@ import type { ClassFare, Tariff } from "@bus-console/domain/fares/tariff";
 import type { Paise } from "@bus-console/domain/money";
 import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
-import { instant, paise } from "../../platform/database/columns";
+import { instant, newId, paise } from "../../platform/database/columns";
 import { members } from "./members";
 import { operatorId, tenantColumns } from "./operators";
 import { routes } from "./routes";
@@ -102,6 +102,13 @@ export const keptFares = pgTable(
 		tariff: jsonb().$type<Tariff>(),
 	},
 	(table) => [index().on(table.pairSetId)],
+);
+
+/** Routes whose scheduled trips have yet to take a saved fare change. Each row is one transaction's work. */
+export const repricings = pgTable(
+	"repricings",
+	{ id: uuid().primaryKey().$defaultFn(newId), operatorId: operatorId(), routeIds: uuid().array().notNull() },
+	(table) => [index().on(table.operatorId)],
 );
 
 export const fareEvents = pgTable(

@@ -8,10 +8,10 @@ import {
 import { SEGMENTS } from "@bus-console/domain/contract/pricing";
 import type { Discount, Terms } from "@bus-console/domain/offers/terms";
 import { sql } from "drizzle-orm";
-import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { changeColumn } from "../../platform/database/change-column";
-import { instant, newId, paise } from "../../platform/database/columns";
+import { instant, lane, newId, paise } from "../../platform/database/columns";
 import { operatorId, tenantColumns } from "./operators";
 import { trips } from "./trips";
 
@@ -108,10 +108,15 @@ export const offerRefreshes = pgTable("offer_refreshes", {
 });
 
 /** Totals of the confirmed bookings that an offer priced. */
-export const offerResults = pgTable("offer_results", {
-	offerId: offerId().primaryKey(),
-	operatorId: operatorId(),
-	seats: integer().notNull(),
-	revenue: paise().notNull(),
-	discount: paise().notNull(),
-});
+export const offerResults = pgTable(
+	"offer_results",
+	{
+		offerId: offerId(),
+		operatorId: operatorId(),
+		seats: integer().notNull(),
+		revenue: paise().notNull(),
+		discount: paise().notNull(),
+		lane: lane(),
+	},
+	(table) => [primaryKey({ columns: [table.offerId, table.lane] })],
+);

@@ -1,10 +1,12 @@
 import { HOUR, toIso } from "@bus-console/domain/calendar";
 import { bookingEndpoints } from "@bus-console/domain/contract/bookings";
 import { dashboardEndpoints } from "@bus-console/domain/contract/dashboard";
+import { offerEndpoints } from "@bus-console/domain/contract/offers";
 import { tripEndpoints } from "@bus-console/domain/contract/trips";
 import { expect, test } from "vitest";
 
-import { startTestServer } from "../../testing/test-server";
+import { offerCalls } from "../../testing/offers";
+import { START, startTestServer } from "../../testing/test-server";
 
 const server = await startTestServer();
 
@@ -48,6 +50,21 @@ test("100 bookings racing for 40 seats sell exactly 40", async () => {
 	).toHaveLength(60);
 	expect(await readTrip()).toMatchObject({ seatsSold: 40, revenue: 40_000 });
 	expect((await admin.call(bookingEndpoints.list, { query: { tripId: id } })).items).toHaveLength(40);
+});
+
+test("sales and cancellations on many trips at once add up in the day's total and the offer's", async () => {
+	const { admin, addTrip } = await server.newCompany();
+	const { addOffer, sell, cancel } = offerCalls(admin, START);
+	const offer = await addOffer({ type: "percent" });
+	const trips = await Promise.all(Array.from({ length: 10 }, () => addTrip()));
+	const sold = await Promise.all(trips.map((trip) => sell(trip, 2)));
+	await Promise.all(sold.slice(0, 3).toReversed().map(cancel));
+	expect(await admin.call(dashboardEndpoints.read)).toMatchObject({
+		seatsSoldToday: 14,
+		revenueToday: 12_600,
+	});
+	const { results } = await admin.call(offerEndpoints.read, { id: offer.id });
+	expect(results).toEqual({ seats: 14, revenue: 12_600, discount: 1400 });
 });
 
 test("a sale that is retried sells once, even while the first is still on its way", async () => {

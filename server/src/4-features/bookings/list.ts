@@ -7,6 +7,7 @@ import { and, arrayContains, eq, exists, inArray, or, type SQL, sql } from "driz
 
 import { type Db, only, rowsOf, uuidArray } from "../../platform/database/database";
 import { type Keyset, keyset } from "../../platform/database/keyset";
+import { uncounted } from "../../platform/database/prepared";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { route } from "../../platform/http/route";
 import { bookingView, type NamedBooking, selectBookings } from "../../1-records/queries/bookings";
@@ -69,7 +70,7 @@ const passengersWith = async (db: Db, tenant: Tenant, keys: string[]): Promise<M
 	);
 	return ids.length > FEW_PASSENGERS
 		? [hasKeys, newestPassengerFirst]
-		: [sql`${bookings.id} = any(array(select unnest(${uuidArray(ids)})))`, newestFirst];
+		: [sql`${bookings.id} = any(${uncounted(uuidArray(ids))})`, newestFirst];
 };
 
 /** Each way to match has an index of its own, so each is a query of its own. */

@@ -23,7 +23,7 @@ const read = route(bookingEndpoints.read, async ({ db, params, address }) =>
 const quote = route(
 	bookingEndpoints.quote,
 	async ({ db, actor, params, query, now }) =>
-		quoteView(await priceWith(db, await readSaleContext(db, actor, params.id, now), query, now)),
+		quoteView(await priceWith(db, await readSaleContext(db, actor, { tripId: params.id }, now), query, now)),
 	{ ownTenancyCheck: true },
 );
 
@@ -33,7 +33,7 @@ const searchRides = route(rideEndpoints.search, async ({ db, actor, query, now }
 
 const sell = route(bookingEndpoints.sell, async ({ db, actor, params, body, now, address }) => {
 	const seller = { channel: "counter", soldByMemberId: actor.memberId, payment: body.payment } as const;
-	const sold = await recordSale(db, { tripId: params.id, sale: body, seller, now });
+	const sold = await recordSale(db, actor, { tripId: params.id, sale: body, seller, now });
 	// The refusal rolls the sale back.
 	if (actor.role !== "admin" && sold.booking.farePaid !== sold.booking.quotedTotal)
 		throw forbidden(

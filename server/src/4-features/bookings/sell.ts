@@ -6,6 +6,7 @@ import { isOpen } from "@bus-console/domain/trips/lifecycle";
 import { countOf } from "@bus-console/domain/words";
 
 import { type Db, only } from "../../platform/database/database";
+import type { Tenant } from "../../platform/database/tenancy";
 import { conflict } from "../../platform/errors";
 import type { NamedBooking } from "../../1-records/queries/bookings";
 import { readMemberName } from "../../1-records/queries/members";
@@ -72,16 +73,25 @@ const bookingFor = async (
 /** `check` runs under the trip's lock. It may refuse, or answer with the booking that this sale repeats. */
 export const recordSale = async (
 	db: Db,
+	{ operatorId }: Tenant,
 	{ tripId, sale, seller, now }: { tripId: string; sale: Sale; seller: Seller; now: Instant },
 	check?: (context: SaleContext) => Promise<NamedBooking | undefined>,
 ): Promise<NamedBooking> => {
 	let context!: SaleContext;
 	let repeated: NamedBooking | undefined;
-	const { sold } = await changeTrip(db, tripId, { now, cause: "booking" }, async (trip) => {
-		context = await readSaleContext(db, trip, tripId, now);
-		repeated = await check?.(context);
-		return repeated ? undefined : { sell: await bookingFor(db, context, sale, seller, now) };
-	});
+	const externalRef = seller.channel === "marketplace" ? seller.externalRef : null;
+	const { sold } = await changeTrip(
+		db,
+		{ id: tripId, operatorId },
+		{ now, cause: "booking" },
+		async (trip) => {
+			// A statement of its own, since the one that waited for the lock sees other tables as they were before.
+			context = await readSaleContext(db, trip, { tripId, externalRef }, now);
+			repeated = await check?.(context);
+			if (repeated) return undefined;
+			return { sell: await bookingFor(db, context, sale, seller, now), offers: context.current };
+		},
+	);
 	if (repeated) return repeated;
 	const { origin, destination, nickname, trip } = context;
 	const memberName = seller.channel === "counter" ? await readMemberName(db, seller.soldByMemberId) : null;

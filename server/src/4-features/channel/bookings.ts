@@ -1,20 +1,16 @@
 import type { Instant } from "@bus-console/domain/calendar";
-import type { TicketRequest } from "@bus-console/domain/contract/bookings";
+import type { Booking, TicketRequest } from "@bus-console/domain/contract/bookings";
 import { channelEndpoints, type ChannelSale } from "@bus-console/domain/contract/channel";
 import { allowsPickup } from "@bus-console/domain/routes/stops";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 
-import { isReachable } from "../../platform/access/reach";
-import { type Db, lockNamed } from "../../platform/database/database";
-import { prepared } from "../../platform/database/prepared";
-import { conflict, found, invalid } from "../../platform/errors";
+import { databaseErrorOf, type Db } from "../../platform/database/database";
+import { ApiError, conflict, found, invalid } from "../../platform/errors";
 import { type Route, route } from "../../platform/http/route";
 import { bookingView, type NamedBooking, selectBookings } from "../../1-records/queries/bookings";
 import { isOpenTo, type Marketplace } from "../../1-records/queries/marketplaces";
-import { idsOf } from "../../1-records/queries/trips";
 import { bookings } from "../../1-records/tables/bookings";
-import type { TripRow } from "../../1-records/tables/trips";
 import { priceWith, quoteView } from "../../2-pricing/quote";
 import { readSaleContext, type SaleContext } from "../../2-pricing/sale-context";
 import { cancelBooking } from "../bookings/cancel";
@@ -43,33 +39,17 @@ const list = route(channelEndpoints.bookings, ({ db, actor, query, address }) =>
 	),
 );
 
-const referenceStatement = prepared((db) =>
-	db
-		.select({ id: bookings.id })
-		.from(bookings)
-		.where(
-			and(
-				eq(bookings.operatorId, sql.placeholder("operatorId")),
-				eq(bookings.externalRef, sql.placeholder("externalRef")),
-			),
-		),
-);
-
 /** The marketplace's booking that already has the sale's `externalRef`, if it is the same sale. */
 const findRepeated = async (
 	db: Db,
 	seller: Marketplace,
-	trip: TripRow,
+	{ trip, referenceHolders }: SaleContext,
 	sale: ChannelSale,
 ): Promise<NamedBooking | undefined> => {
-	// The trip's lock is not enough, since one reference may be racing for two trips.
-	await lockNamed(db, `booking:${trip.operatorId}:${sale.externalRef}`);
-	const taken = await referenceStatement(db).execute({
-		operatorId: trip.operatorId,
-		externalRef: sale.externalRef,
-	});
-	if (taken.length === 0) return undefined;
-	const [first] = await selectBookings(db).where(and(inArray(bookings.id, idsOf(taken)), isSoldBy(seller)));
+	if (referenceHolders.length === 0) return undefined;
+	const [first] = await selectBookings(db).where(
+		and(inArray(bookings.id, referenceHolders), isSoldBy(seller)),
+	);
 	if (!first || (await isSameSale(db, first.booking, sale, trip.routeId))) return first;
 	throw conflict("external_ref_reused", "This externalRef already belongs to a different booking.", {
 		bookingId: first.booking.id,
@@ -92,7 +72,7 @@ const refuseClosedPickup = async (
 const quote = route(
 	channelEndpoints.quote,
 	async ({ db, actor, params, query, now }) => {
-		const context = await readSaleContext(db, actor, params.id, now);
+		const context = await readSaleContext(db, actor, { tripId: params.id }, now);
 		refuseClosedSales(context);
 		await refuseClosedPickup(db, context, query, now);
 		return quoteView(await priceWith(db, context, query, now));
@@ -100,25 +80,36 @@ const quote = route(
 	{ ownTenancyCheck: true },
 );
 
-const bookSeats = route(channelEndpoints.book, async ({ db, actor, body: sale, now, address }) => {
-	const { externalRef, tripId } = sale;
-	if (!(await isReachable(db, { table: "trips", id: tripId }, actor)))
-		throw invalid({ tripId: "This is not one of this operator's trips" });
-	const seller = {
-		channel: "marketplace",
-		externalRef,
-		marketplace: actor.marketplace,
-		marketplaceName: actor.marketplaceName,
-	} as const;
-	return bookingView(
-		await recordSale(db, { tripId, sale, seller, now }, async (context) => {
-			const repeated = await findRepeated(db, actor, context.trip, sale);
-			if (!repeated) await refuseClosedPickup(db, context, sale, now);
-			return repeated;
-		}),
-		address,
-	);
-});
+const isReferenceTaken = (error: unknown): boolean =>
+	databaseErrorOf(error).constraint === "bookings_operator_id_external_ref_marketplace_index";
+
+const bookSeats = route(
+	channelEndpoints.book,
+	async ({ actor, body: sale, now, address, transact }) => {
+		const { externalRef, tripId } = sale;
+		const { marketplace, marketplaceName } = actor;
+		const seller = { channel: "marketplace", externalRef, marketplace, marketplaceName } as const;
+		const book = async (db: Db): Promise<Booking> =>
+			bookingView(
+				await recordSale(db, actor, { tripId, sale, seller, now }, async (context) => {
+					const repeated = await findRepeated(db, actor, context, sale);
+					if (!repeated) await refuseClosedPickup(db, context, sale, now);
+					return repeated;
+				}),
+				address,
+			);
+		try {
+			return await transact(book);
+		} catch (error) {
+			if (error instanceof ApiError && error.statusCode === 404)
+				throw invalid({ tripId: "This is not one of this operator's trips" });
+			// One reference raced for two trips. The second try finds the winner, and says so.
+			if (isReferenceTaken(error)) return transact(book);
+			throw error;
+		}
+	},
+	{ ownTransaction: true },
+);
 
 const cancel = route(channelEndpoints.cancel, async ({ db, actor, params, now, address }) => {
 	const isBooking = and(eq(bookings.id, params.id), isSoldBy(actor));

@@ -47,7 +47,7 @@ const moveSalesToToday = async (db: Db, now: Instant): Promise<void> => {
 		with moved as (delete from ${dailySales} where ${gt(dailySales.day, dayOf(now))} returning *)
 		insert into daily_sales (operator_id, day, seats, revenue)
 		select operator_id, ${dayOf(now)}::date, sum(seats), sum(revenue) from moved group by 1
-		on conflict (operator_id, day) do update
+		on conflict (operator_id, day, lane) do update
 			set seats = daily_sales.seats + excluded.seats, revenue = daily_sales.revenue + excluded.revenue`);
 };
 

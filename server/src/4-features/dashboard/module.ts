@@ -26,7 +26,7 @@ const readToday = async (db: Db, { operatorId }: Tenant, today: Day): Promise<To
 	const isOurs = sql`operator_id = ${operatorId}`;
 	const rows = await rowsOf<Today>(
 		db,
-		sql`select load.*, coalesce(sales.revenue, 0)::float8 as revenue, coalesce(sales.seats, 0) as "seatsSoldToday",
+		sql`select load.*, coalesce(sales.revenue, 0)::float8 as revenue, coalesce(sales.seats, 0)::int as "seatsSoldToday",
 				(select count(*)::int from trips where ${isOurs} and ${isRunningTrip}) as "activeTrips",
 				(select count(*)::int from reviews where ${isOurs} and ${isUnread}) as "unreadReviews",
 				(select version from offer_versions where ${isOurs}) as "offersVersion",
@@ -39,8 +39,9 @@ const readToday = async (db: Db, { operatorId }: Tenant, today: Day): Promise<To
 			from (
 				select coalesce(sum(seats), 0)::int as seats, coalesce(sum(seats_sold), 0)::int as "seatsSold" from trips
 				where ${isOurs} and ${departsIn({ from: today, to: today })} and ${isNotCancelled}
-			) load
-			left join daily_sales sales on ${isOurs} and day = ${today}`,
+			) load, (
+				select sum(seats) as seats, sum(revenue) as revenue from daily_sales where ${isOurs} and day = ${today}
+			) sales`,
 	);
 	return only(rows);
 };

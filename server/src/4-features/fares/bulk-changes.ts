@@ -13,7 +13,7 @@ import { found, invalid } from "../../platform/errors";
 import { type Route, route } from "../../platform/http/route";
 import { type BulkChangeRow, bulkFareChanges } from "../../1-records/tables/fares";
 import { chosenRoutes, countAhead, describeModifier, refuseIfOver } from "./modifiers";
-import { previewed } from "./previewed";
+import { previewedWide } from "./previewed";
 import { bulkChangeView } from "./views";
 
 const newestFirst = keyset<BulkChangeRow>({
@@ -33,7 +33,7 @@ const list = route(bulkChangeEndpoints.list, async ({ db, actor, query }) => {
 	return newestFirst.page(rows, query, bulkChangeView);
 });
 
-const create = previewed(bulkChangeEndpoints.create, bulkChangeEndpoints.previewCreate, async (call) => {
+const create = previewedWide(bulkChangeEndpoints.create, bulkChangeEndpoints.previewCreate, async (call) => {
 	const { db, actor, body, now } = call;
 	const { routeIds, name, from, to, weekdays = [] } = body;
 	const change = { id: newId(), name, from, to, weekdays, ...adjustmentOf(body) };
@@ -61,7 +61,7 @@ const create = previewed(bulkChangeEndpoints.create, bulkChangeEndpoints.preview
 	};
 });
 
-const undo = previewed(bulkChangeEndpoints.undo, bulkChangeEndpoints.previewUndo, async (call) => {
+const undo = previewedWide(bulkChangeEndpoints.undo, bulkChangeEndpoints.previewUndo, async (call) => {
 	const { db, params } = call;
 	const isChange = eq(bulkFareChanges.id, params.id);
 	const change = found(await db.select().from(bulkFareChanges).where(isChange));

@@ -3,12 +3,12 @@ import { routeLabel } from "@bus-console/domain/contract/routes";
 import { fareOnSale } from "@bus-console/domain/fares/demand";
 import { fareProblem, fareProblemOn } from "@bus-console/domain/fares/outlook";
 import type { Tariff } from "@bus-console/domain/fares/tariff";
+import type { Paise } from "@bus-console/domain/money";
 import { and, type SQL } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { ownedBy, type Tenant } from "../../platform/database/tenancy";
 import { conflict, invalid } from "../../platform/errors";
-import { eachSlice } from "../../platform/slices";
 import { idsOf, isOnRoutes } from "../../1-records/queries/trips";
 import type { RouteRow } from "../../1-records/tables/routes";
 import { isOpenTrip, type TripRow, trips } from "../../1-records/tables/trips";
@@ -23,8 +23,6 @@ import {
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
 import { type Author, type Happening, recordFareEvents } from "./history";
 import { keepStartedFares, keptSince } from "./kept-fares";
-
-const ROUTES_PER_SLICE = 100;
 
 export interface Context {
 	db: Db;
@@ -47,8 +45,8 @@ export interface TariffChange<Saved> {
 	write(): Promise<Saved>;
 }
 
-export interface Repricing {
-	trip: TripRow;
+export interface Repricing<Trip = TripRow> {
+	trip: Trip;
 	next: Pricing;
 }
 
@@ -82,6 +80,17 @@ export const isScheduled = (trip: TripRow): boolean => trip.state === "scheduled
 export const isOpenOn = (tenant: Tenant, routes: { id: string }[]): SQL | undefined =>
 	and(ownedBy(trips, tenant), isOnRoutes(idsOf(routes)), isOpenTrip);
 
+/** The scheduled trips whose pricing is not that of these tariffs. */
+export const repricingsUnder = <Trip extends TripRow>(
+	tariffs: Tariffs,
+	scheduled: Trip[],
+): Repricing<Trip>[] =>
+	scheduled
+		.map((trip) => ({ trip, next: pricingOf(tariffs, trip) }))
+		.filter(({ trip, next }) =>
+			(Object.keys(next) as (keyof Pricing)[]).some((field) => next[field] !== trip[field]),
+		);
+
 /** On `some` of the change's routes. It writes nothing, and refuses a change that would take a fare out of range. */
 export const effectOf = async (
 	{ db, actor, now }: Context,
@@ -94,49 +103,59 @@ export const effectOf = async (
 	const before: Tariffs = new Map(
 		[...stored].map(([id, tariff]) => [id, change.restore?.(tariff) ?? tariff]),
 	);
+	// A route may have been deleted since the change began to be worked out.
 	const after: Tariffs = new Map(
-		some.map((route) => [route.id, change.revise(tariffOf(before, route.id), route)]),
+		some
+			.filter(({ id }) => before.has(id))
+			.map((route) => [route.id, change.revise(tariffOf(before, route.id), route)]),
 	);
-	const repricings = scheduled
-		.map((trip) => ({ trip, next: pricingOf(after, trip) }))
-		.filter(({ trip, next }) =>
-			(Object.keys(next) as (keyof Pricing)[]).some((field) => next[field] !== trip[field]),
-		);
-	const effect = { before, after, scheduled, repricings };
+	const effect = { before, after, scheduled, repricings: repricingsUnder(after, scheduled) };
 	refuseOutOfRange(change, effect, now);
 	return effect;
 };
 
-/** The operator must be locked. */
+/** By route id. */
+export type TripCounts = Map<string, number>;
+
+export const countByRoute = (some: { routeId: string }[]): TripCounts => {
+	const counts: TripCounts = new Map();
+	for (const { routeId } of some) counts.set(routeId, (counts.get(routeId) ?? 0) + 1);
+	return counts;
+};
+
+/** The trips that would sell at another fare, with that fare. */
+export const movedBy = ({ repricings }: Effect): { trip: TripRow; fare: Paise }[] =>
+	repricings
+		.map(({ trip, next }) => ({ trip, fare: fareOnSale({ ...trip, ...next }) }))
+		.filter(({ trip, fare }) => fare !== fareOnSale(trip));
+
+export const recordChange = (
+	{ db, actor, now }: Context,
+	change: TariffChange<unknown>,
+	moved: TripCounts,
+): Promise<void> =>
+	recordFareEvents(
+		db,
+		actor,
+		change.routes.flatMap(({ id }) =>
+			change.happenings.map((happening) => ({ ...happening, routeId: id, tripCount: moved.get(id) ?? 0 })),
+		),
+		now,
+	);
+
+/** For a change to one route, which reaches its trips in the same transaction. The operator must be locked. */
 export const applyChange = async <Saved>(context: Context, change: TariffChange<Saved>): Promise<Saved> => {
 	const { db, actor, now } = context;
 	let saved!: Saved;
+	let effect!: Effect;
 	// Running trips are locked too, so that a sale sees either the old fares or the kept ones.
-	const { changed } = await changeTrips(db, isOpenOn(actor, change.routes), { now }, async (open) => {
-		const before: Tariffs = new Map();
-		const repriced = new Set<string>();
-		await eachSlice(change.routes, ROUTES_PER_SLICE, async (some) => {
-			const ids = new Set(idsOf(some));
-			const effect = await effectOf(
-				context,
-				change,
-				open.filter(({ routeId }) => ids.has(routeId)),
-				some,
-			);
-			for (const [routeId, tariff] of effect.before) before.set(routeId, tariff);
-			for (const { trip } of effect.repricings) repriced.add(trip.id);
-		});
-		await keepStartedFares(db, [...before.keys()], now, before);
+	await changeTrips(db, isOpenOn(actor, change.routes), { now }, async (open) => {
+		effect = await effectOf(context, change, open, change.routes);
+		await keepStartedFares(db, idsOf(change.routes), now, async () => effect.before);
 		saved = await change.write();
+		const repriced = new Set(effect.repricings.map(({ trip }) => trip.id));
 		return toEach({ reprice: true })(open.filter(({ id }) => repriced.has(id)));
 	});
-
-	const tripCounts = new Map<string, number>();
-	for (const { trip } of changed.filter(({ trip, after }) => fareOnSale(trip) !== fareOnSale(after)))
-		tripCounts.set(trip.routeId, (tripCounts.get(trip.routeId) ?? 0) + 1);
-	const events = change.routes.flatMap(({ id }) =>
-		change.happenings.map((happening) => ({ ...happening, routeId: id, tripCount: tripCounts.get(id) ?? 0 })),
-	);
-	await recordFareEvents(db, actor, events, now);
+	await recordChange(context, change, countByRoute(movedBy(effect).map(({ trip }) => trip)));
 	return saved;
 };

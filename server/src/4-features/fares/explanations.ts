@@ -11,10 +11,10 @@ import { and, eq, gte, lt, ne } from "drizzle-orm";
 
 import { type Route, route } from "../../platform/http/route";
 import { stepsView } from "../../1-records/queries/bookings";
-import { readTrip } from "../../1-records/queries/trips";
 import { type TripRow, trips } from "../../1-records/tables/trips";
+import { readSaleContext } from "../../2-pricing/sale-context";
 import { busClassOf, loadTariff } from "../../2-pricing/tariffs";
-import { ticketFare } from "../../2-pricing/ticket-fare";
+import { wholeWayFare } from "../../2-pricing/ticket-fare";
 
 const total = (numbers: number[]): number => numbers.reduce((sum, number) => sum + number, 0);
 
@@ -78,11 +78,11 @@ const calendar = route(fareEndpoints.calendar, async ({ db, actor, params, query
 	return { today, days };
 });
 
-const explainTrip = route(fareEndpoints.explainTrip, async ({ db, actor, params }) => {
-	const trip = await readTrip(db, params.id);
+const explainTrip = route(fareEndpoints.explainTrip, async ({ db, actor, params, now }) => {
+	const { trip, tariff: soldBy } = await readSaleContext(db, actor, { tripId: params.id }, now);
 	const tariff = await loadTariff(db, actor, trip.routeId, trip.travelDate);
 	return {
-		steps: stepsView((await ticketFare(db, trip)).steps),
+		steps: stepsView(wholeWayFare(soldBy, trip).steps),
 		routeFare: toRupees(
 			withStep(
 				baseFareOf(tariff, busClassOf(trip), trip.travelDate),

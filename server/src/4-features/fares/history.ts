@@ -10,6 +10,7 @@ import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { MemberActor } from "../../platform/access/actors";
 import type { Db } from "../../platform/database/database";
 import { keyset } from "../../platform/database/keyset";
+import { insertMany } from "../../platform/database/many-rows";
 import { created, recordView } from "../../platform/database/records";
 import { ownedBy } from "../../platform/database/tenancy";
 import { found } from "../../platform/errors";
@@ -55,10 +56,11 @@ export const recordFareEvents = async (
 	events: (Happening & { routeId: string; tripId?: string; tripCount: number })[],
 	now: Instant,
 ): Promise<void> => {
-	if (events.length === 0) return;
-	await db
-		.insert(fareEvents)
-		.values(events.map((event) => ({ ...event, operatorId, memberId, ...created(now) })));
+	await insertMany(
+		db,
+		fareEvents,
+		events.map((event) => ({ ...event, operatorId, memberId, ...created(now) })),
+	);
 };
 
 /** For a fare set by hand on a trip, or handed back to its route when `isByHand` is false. */

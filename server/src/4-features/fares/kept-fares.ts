@@ -16,13 +16,13 @@ export const keptSince = (now: Instant): Day => addDays(dayOf(now), -DAYS_KEPT);
 
 /**
  * Call from `changeTrips` before a route's fares change, so that started trips go on selling and
- * explaining the fares that they left with. `tariffs` are those before the change, unless only pairs change.
+ * explaining the fares that they left with. `readTariffs` gives those before the change, unless only pairs change.
  */
 export const keepStartedFares = async (
 	db: Db,
 	routeIds: string[],
 	now: Instant,
-	tariffs?: Tariffs,
+	readTariffs?: (routeIds: string[]) => Promise<Tariffs>,
 ): Promise<void> => {
 	const started = await db
 		.select({
@@ -43,6 +43,8 @@ export const keepStartedFares = async (
 				isNull(keptFares.tariff),
 			),
 		);
+	if (started.length === 0) return;
+	const tariffs = await readTariffs?.([...new Set(started.map(({ routeId }) => routeId))]);
 	const rows = started.map(({ routeId, travelDate, ...kept }) => ({
 		...kept,
 		tariff: tariffs && tariffOn(tariffOf(tariffs, routeId), travelDate),

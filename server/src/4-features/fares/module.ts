@@ -4,6 +4,7 @@ import { cityFareRoutes } from "./city-fares";
 import { explanationRoutes } from "./explanations";
 import { historyRoutes } from "./history";
 import { pairFareRoutes } from "./pair-fares";
+import { finishRepricings } from "./repricing";
 import { ruleRoutes } from "./rules";
 import { standardFareRoutes } from "./standard-fares";
 
@@ -17,4 +18,5 @@ export const faresModule: Module = {
 		...explanationRoutes,
 		...historyRoutes,
 	],
+	jobs: [finishRepricings],
 };

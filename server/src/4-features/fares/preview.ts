@@ -12,7 +12,7 @@ import { type Paise, toRupees } from "@bus-console/domain/money";
 import { eachInTurn, eachSlice } from "../../platform/slices";
 import { type TripRow, trips } from "../../1-records/tables/trips";
 import { pricingOf, tariffOf, type Tariffs } from "../../2-pricing/tariffs";
-import { type Context, effectOf, isOpenOn, type NamedRoute, type TariffChange } from "./change";
+import { type Context, effectOf, isOpenOn, movedBy, type NamedRoute, type TariffChange } from "./change";
 
 export const MOST_LISTED = 50;
 const MOST_DAY_SHIFTS = 5000;
@@ -63,10 +63,9 @@ export const previewChange = async (
 
 	await eachSlice(byName, ROUTES_PER_SLICE, async (routes) => {
 		const open = await db.select().from(trips).where(isOpenOn(actor, routes));
-		const { before, after, scheduled, repricings } = await effectOf(context, change, open, routes);
-		const moved = repricings
-			.map(({ trip, next }) => ({ trip, fare: fareOnSale({ ...trip, ...next }) }))
-			.filter(({ trip, fare }) => fare !== fareOnSale(trip));
+		const effect = await effectOf(context, change, open, routes);
+		const { before, after, scheduled } = effect;
+		const moved = movedBy(effect);
 		const reach = reachOf(moved.map(({ trip }) => trip));
 		preview.tripCount += reach.tripCount;
 		preview.seatsSold += reach.seatsSold;
@@ -82,16 +81,19 @@ export const previewChange = async (
 			(trip) => trip.fareSetByHand && saleUnder(before, trip) !== saleUnder(after, trip),
 		).length;
 
-		await eachInTurn(routes, async (route) => {
-			const [old, next] = [tariffOf(before, route.id), tariffOf(after, route.id)];
-			if (!isDeepStrictEqual(old.demandSteps, next.demandSteps))
-				preview.demandSteps = { before: old.demandSteps, after: next.demandSteps };
-			for (const shift of dayShiftsOf(route, old, next, dayOf(now))) {
-				const listed = shift.after < shift.before ? cheaperDays : dearerDays;
-				if (listed.length < MOST_DAY_SHIFTS) listed.push(shift);
-				preview.dayCount++;
-			}
-		});
+		await eachInTurn(
+			routes.filter(({ id }) => after.has(id)),
+			async (route) => {
+				const [old, next] = [tariffOf(before, route.id), tariffOf(after, route.id)];
+				if (!isDeepStrictEqual(old.demandSteps, next.demandSteps))
+					preview.demandSteps = { before: old.demandSteps, after: next.demandSteps };
+				for (const shift of dayShiftsOf(route, old, next, dayOf(now))) {
+					const listed = shift.after < shift.before ? cheaperDays : dearerDays;
+					if (listed.length < MOST_DAY_SHIFTS) listed.push(shift);
+					preview.dayCount++;
+				}
+			},
+		);
 	});
 
 	return {

@@ -12,13 +12,14 @@ import { eq } from "drizzle-orm";
 
 import { newId } from "../../platform/database/columns";
 import { type Db, only } from "../../platform/database/database";
+import { insertMany } from "../../platform/database/many-rows";
 import { created, edited, refuseStaleEdit } from "../../platform/database/records";
 import { found, invalid, validated } from "../../platform/errors";
 import { type Route, route } from "../../platform/http/route";
 import { type FareRuleRow, fareRules } from "../../1-records/tables/fares";
 import type { Context, NamedRoute } from "./change";
 import { chosenRoutes, countAhead, describeModifier, refuseIfOver } from "./modifiers";
-import { previewed } from "./previewed";
+import { previewed, previewedWide } from "./previewed";
 import { readSheet } from "./sheet";
 import { ruleView } from "./views";
 
@@ -54,7 +55,7 @@ const withRule = (context: Context, tariff: Tariff, rule: Modifier, way: NamedRo
 	return { ...tariff, rules: [...others, rule].sort((one, other) => (one.id < other.id ? -1 : 1)) };
 };
 
-const create = previewed(fareRuleEndpoints.create, fareRuleEndpoints.previewCreate, async (call) => {
+const create = previewedWide(fareRuleEndpoints.create, fareRuleEndpoints.previewCreate, async (call) => {
 	const { db, actor, body, now } = call;
 	const routes = await chosenRoutes(call, body.routeIds);
 	const rule = ruleOf(newId(), body);
@@ -67,7 +68,8 @@ const create = previewed(fareRuleEndpoints.create, fareRuleEndpoints.previewCrea
 		write: async () => {
 			const shared = { ...rule, operatorId: actor.operatorId, ...created(now) };
 			const rows = [...new Set(body.routeIds)].map((routeId) => ({ ...shared, id: newId(), routeId }));
-			return { items: (await db.insert(fareRules).values(rows).returning()).map(ruleView) };
+			await insertMany(db, fareRules, rows);
+			return { items: rows.map(ruleView) };
 		},
 	};
 });

@@ -5,7 +5,7 @@ import { toRupees } from "@bus-console/domain/money";
 import { describeOffer } from "@bus-console/domain/offers/describe";
 import { isInForce, statusOf } from "@bus-console/domain/offers/switches";
 import { termsView } from "@bus-console/domain/offers/terms";
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, sum } from "drizzle-orm";
 
 import type { Db } from "../../platform/database/database";
 import { recordView } from "../../platform/database/records";
@@ -63,14 +63,20 @@ export const offerDetailViews = async (
 	const counts = await readSwitchCounts(db, tenant, rows, now);
 	const archived = await readArchivedRoutes(db, rows);
 	const totals = await db
-		.select()
+		.select({
+			offerId: offerResults.offerId,
+			seats: sum(offerResults.seats).mapWith(Number),
+			revenue: sum(offerResults.revenue).mapWith(Number),
+			discount: sum(offerResults.discount).mapWith(Number),
+		})
 		.from(offerResults)
 		.where(
 			inArray(
 				offerResults.offerId,
 				rows.map(({ id }) => id),
 			),
-		);
+		)
+		.groupBy(offerResults.offerId);
 	return (await viewsWith(db, rows, counts, now)).map((view) => {
 		const { seats = 0, revenue = 0, discount = 0 } = totals.find(({ offerId }) => offerId === view.id) ?? {};
 		const count = counts.get(view.id);

@@ -23,16 +23,12 @@ const selectOwned = (db: Db, table: string, limit?: SQL) =>
 
 const ownedStatement = prepared(selectOwned);
 
-export const isReachable = async (
+/** Another operator's record, or one outside the actor's `limit`, answers as if it did not exist. */
+export const requireReachable = async (
 	db: Db,
 	{ table, id, limit }: Target,
 	{ operatorId }: Tenant,
-): Promise<boolean> => {
+): Promise<void> => {
 	const statement = limit ? selectOwned(db, table, limit) : ownedStatement(db, table);
-	return (await statement.execute({ id, operatorId })).length > 0;
-};
-
-/** Another operator's record, or one outside the actor's `limit`, answers as if it did not exist. */
-export const requireReachable = async (db: Db, target: Target, tenant: Tenant): Promise<void> => {
-	if (!(await isReachable(db, target, tenant))) throw notFound();
+	if ((await statement.execute({ id, operatorId })).length === 0) throw notFound();
 };

@@ -2,7 +2,8 @@ import { randomInt } from "node:crypto";
 
 import { type Instant, toIso } from "@bus-console/domain/calendar";
 import { CLOCK_SLACK } from "@bus-console/domain/clock-runs";
-import { bigint, customType, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { bigint, customType, smallint, uuid } from "drizzle-orm/pg-core";
 import { v7 } from "uuid";
 
 const lastId = { msecs: 0, seq: 0 };
@@ -29,6 +30,10 @@ export const bytes = customType<{ data: Buffer; driverData: Uint8Array }>({
 });
 
 export const paise = () => bigint({ mode: "number" });
+
+/** A total is the sum of its lanes. Each connection adds to its own, so that sales do not wait for each other's commit. */
+export const lane = () => smallint().notNull().default(0);
+export const OWN_LANE = sql`pg_backend_pid() % 32`;
 
 /** `updatedAt` moves with any change; `editedAt` only when a person edits. */
 export const recordColumns = () => ({

@@ -24,5 +24,8 @@ export const prepared = <Result, Shape = void>(
 	};
 };
 
-/** A placeholder for `column = any(...)`. The subquery hides how many ids there are, or each call would be planned anew. */
-export const uuidsAt = (name: string): SQL => sql`(select ${sql.placeholder(name)}::uuid[])::uuid[]`;
+/** Ids for `column = any(...)`, with their number hidden from the planner, which then always looks them up by index. */
+export const uncounted = (ids: SQL): SQL => sql`(select ${ids})::uuid[]`;
+
+/** A placeholder for `column = any(...)`. If the ids could be counted, each call would be planned anew. */
+export const uuidsAt = (name: string): SQL => uncounted(sql`${sql.placeholder(name)}::uuid[]`);

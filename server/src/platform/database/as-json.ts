@@ -1,0 +1,24 @@
+import { type GetColumnData, is, type SQL, sql } from "drizzle-orm";
+import { PgColumn } from "drizzle-orm/pg-core";
+
+type Fields = Record<string, PgColumn | SQL>;
+type ValueOf<Field> = Field extends PgColumn
+	? GetColumnData<Field>
+	: Field extends SQL<infer Value>
+		? Value
+		: never;
+type ObjectOf<Shape extends Fields> = { [Name in keyof Shape]: ValueOf<Shape[Name]> };
+
+export const holdsInstant = (column: PgColumn): boolean => column.getSQLType().startsWith("timestamp");
+
+const valueOf = (field: PgColumn | SQL): SQL =>
+	is(field, PgColumn) && holdsInstant(field)
+		? sql`floor(extract(epoch from ${field}) * 1000)`
+		: sql`${field}`;
+
+/** Up to 50 fields as one value. For a busy call, since the drivers take longer over each column than the query takes. */
+export const asJson = <Shape extends Fields>(fields: Shape): SQL<ObjectOf<Shape>> =>
+	sql`json_build_object(${sql.join(
+		Object.entries(fields).map(([name, field]) => sql`${sql.raw(`'${name}'`)}, ${valueOf(field)}`),
+		sql`, `,
+	)})`;
