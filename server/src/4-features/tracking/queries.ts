@@ -3,14 +3,30 @@ import { NEW_TRACK, type Track, withAllFields } from "@bus-console/domain/tracki
 import { eq, sql } from "drizzle-orm";
 
 import { batched } from "../../platform/batch";
+import { asJson } from "../../platform/database/as-json";
 import { type Db, oncePer } from "../../platform/database/database";
 import { operators } from "../../1-records/tables/operators";
 import { learnedRoads, tracks } from "../../1-records/tables/tracking";
 import { trips } from "../../1-records/tables/trips";
 
+const storedTrack = asJson({
+	version: tracks.version,
+	planId: tracks.planId,
+	departAt: tracks.departAt,
+	startedAt: tracks.startedAt,
+	startedByHand: tracks.startedByHand,
+	discardedUpTo: tracks.discardedUpTo,
+	state: tracks.state,
+	visits: tracks.visits,
+	episodes: tracks.episodes,
+	trail: tracks.trail,
+	isPacked: sql<boolean>`${tracks.packed} is not null`,
+});
+export type StoredTrack = typeof storedTrack._.type;
+
 /** For a select from trips that joins their operators, and left-joins their tracks and learned roads. */
 export const trackedColumns = {
-	trip: {
+	trip: asJson({
 		id: trips.id,
 		operatorId: trips.operatorId,
 		routeId: trips.routeId,
@@ -25,20 +41,8 @@ export const trackedColumns = {
 		endedAt: trips.endedAt,
 		endedAutomatically: trips.endedAutomatically,
 		endsOnlyByHand: trips.endsOnlyByHand,
-	},
-	stored: {
-		version: tracks.version,
-		planId: tracks.planId,
-		departAt: tracks.departAt,
-		startedAt: tracks.startedAt,
-		startedByHand: tracks.startedByHand,
-		discardedUpTo: tracks.discardedUpTo,
-		state: tracks.state,
-		visits: tracks.visits,
-		episodes: tracks.episodes,
-		trail: tracks.trail,
-		isPacked: sql<boolean>`${tracks.packed} is not null`,
-	},
+	}),
+	stored: sql<StoredTrack | null>`case when ${tracks.tripId} is not null then ${storedTrack} end`,
 	speedLimitKmh: operators.speedLimitKmh,
 	learnedDigest: learnedRoads.digest,
 };
@@ -51,7 +55,6 @@ export const selectTracked = (db: Db) =>
 		.leftJoin(tracks, eq(tracks.tripId, trips.id))
 		.leftJoin(learnedRoads, eq(learnedRoads.planId, trips.planId));
 export type TrackRow = Awaited<ReturnType<typeof selectTracked>>[number];
-export type StoredTrack = NonNullable<TrackRow["stored"]>;
 
 /** Calls that arrive together share one query. `db` must be the pool. */
 export const trackedReader = oncePer((db: Db) => {

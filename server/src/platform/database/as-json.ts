@@ -16,9 +16,10 @@ const valueOf = (field: PgColumn | SQL): SQL =>
 		? sql`floor(extract(epoch from ${field}) * 1000)`
 		: sql`${field}`;
 
-/** Up to 50 fields as one value. For a busy call, since the drivers take longer over each column than the query takes. */
-export const asJson = <Shape extends Fields>(fields: Shape): SQL<ObjectOf<Shape>> =>
-	sql`json_build_object(${sql.join(
-		Object.entries(fields).map(([name, field]) => sql`${sql.raw(`'${name}'`)}, ${valueOf(field)}`),
-		sql`, `,
-	)})`;
+/** The fields as one value, for a busy call: the drivers take longer over each column than the query takes. */
+export const asJson = <Shape extends Fields>(fields: Shape): SQL<ObjectOf<Shape>> => {
+	const named = Object.entries(fields).map(
+		([name, field]) => sql`${valueOf(field)} as ${sql.identifier(name)}`,
+	);
+	return sql`(select to_json(fields) from (select ${sql.join(named, sql`, `)}) fields)`;
+};
