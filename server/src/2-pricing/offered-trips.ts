@@ -8,39 +8,43 @@ import { type Db, only, rowsOf } from "../platform/database/database";
 import { ownedBy, type Tenant } from "../platform/database/tenancy";
 import { inSlices } from "../platform/slices";
 import { byDeparture, isOnRoutes } from "../1-records/queries/trips";
-import { isOpenTrip, trips } from "../1-records/tables/trips";
+import { isOpenTrip, isRunningTrip, trips } from "../1-records/tables/trips";
 
 export type TripWithOffers = OfferedTrip & { id: string };
 
 /** In order of departure. They come as one JSON value, which is several times cheaper than a row each. */
-export const readOfferedTrips = async (
-	db: Db,
-	which: SQL | undefined,
-	limit?: number,
-): Promise<TripWithOffers[]> => {
+const readFrom = async (db: Db, source: SQL, limit?: number): Promise<TripWithOffers[]> => {
 	const rows = await rowsOf<{ offered: TripWithOffers[] | null }>(
 		db,
 		sql`select json_agg(offered) as offered from (
 			select id, route_id as "routeId", round(date_part('epoch', depart_at) * 1000) as "departAt", travel_date as "travelDate",
 				state, seats, seats_sold as "seatsSold", base_fare as "baseFare", fare_set_by_hand as "fareSetByHand",
 				demand_steps as "demandSteps", is_festival as "isFestival", switches, paused_offer_ids as "pausedOfferIds"
-			from trips where ${which} order by depart_at, id limit ${limit ?? null}) offered`,
+			from ${source} order by depart_at, id limit ${limit ?? null}) offered`,
 	);
 	return only(rows).offered ?? [];
 };
 
+export const readOfferedTrips = (db: Db, which: SQL | undefined, limit?: number): Promise<TripWithOffers[]> =>
+	readFrom(db, sql`trips where ${which}`, limit);
+
+/**
+ * The open trips among `which`, which must not name a state. The index has each state in order of departure, and
+ * asking for both at once would sort all the trips that are left for every page.
+ */
 export const readOfferedPage = async (
 	db: Db,
 	which: SQL | undefined,
 	query: PageQuery,
-): Promise<Page<TripWithOffers>> =>
-	byDeparture.page(
-		await readOfferedTrips(db, and(which, byDeparture.where(query)), query.limit + 1),
-		query,
-		(trip) => trip,
-	);
+): Promise<Page<TripWithOffers>> => {
+	const limit = query.limit + 1;
+	const firstOf = (isInState: SQL): SQL =>
+		sql`(select * from trips where ${and(isInState, which, byDeparture.where(query))} order by depart_at, id limit ${limit})`;
+	const source = sql`(${firstOf(isRunningTrip)} union all ${firstOf(sql`trips.state = 'scheduled'`)}) trips`;
+	return byDeparture.page(await readFrom(db, source, limit), query, (trip) => trip);
+};
 
-/** The trips among `which` that pass `isWanted`, read `perRead` at a time. */
+/** The open trips among `which` that pass `isWanted`, read `perRead` at a time. */
 export const findOfferedTrips = async (
 	db: Db,
 	which: SQL | undefined,

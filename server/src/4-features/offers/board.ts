@@ -2,22 +2,26 @@ import { offerEndpoints, STANDING_STATES } from "@bus-console/domain/contract/of
 import { standingOf } from "@bus-console/domain/offers/standing";
 import { isInForce, resumedOn } from "@bus-console/domain/offers/switches";
 import { covers } from "@bus-console/domain/offers/terms";
-import { and } from "drizzle-orm";
+import { and, gte } from "drizzle-orm";
 
-import { referencedRows } from "../../platform/database/tenancy";
+import { ownedBy, referencedRows } from "../../platform/database/tenancy";
 import { invalid } from "../../platform/errors";
 import { route } from "../../platform/http/route";
 import { readTrip } from "../../1-records/queries/trips";
 import { trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
-import { isCovered, isOpenFrom, readOfferedPage } from "../../2-pricing/offered-trips";
+import { isCovered, readOfferedPage } from "../../2-pricing/offered-trips";
 import { changeTrip } from "../../3-trip-changes/change-trips";
 import { readOffer } from "./queries";
 import { offerTripViews } from "./trip-views";
 
 const tripsOfOffer = route(offerEndpoints.trips, async ({ db, actor, params, query, now }) => {
 	const offer = await readOffer(db, params.id);
-	const page = await readOfferedPage(db, and(isOpenFrom(actor, now), isCovered(offer)), query);
+	const page = await readOfferedPage(
+		db,
+		and(ownedBy(trips, actor), gte(trips.departAt, now), isCovered(offer)),
+		query,
+	);
 	return {
 		...page,
 		items: await offerTripViews(db, offer, await loadCurrentOffers(db, actor, now), page.items, now),

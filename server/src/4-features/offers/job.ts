@@ -9,7 +9,7 @@ import type { Services } from "../../platform/runtime/services";
 import { eachInTurn, eachSlice } from "../../platform/slices";
 import { isAmong } from "../../1-records/queries/trips";
 import { mayStillChange, offers } from "../../1-records/tables/offers";
-import { isOpenTripOfFleet, trips } from "../../1-records/tables/trips";
+import { trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
 import { findOfferedTrips, isOpenFrom } from "../../2-pricing/offered-trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
@@ -27,7 +27,7 @@ const stepTrips = async ({ database, clock }: Services, tenant: Tenant): Promise
 	const atOnce = tripsSteppedAtOnce(automatic);
 	const behind = await findOfferedTrips(
 		database.db,
-		and(ownedBy(trips, tenant), isOpenTripOfFleet, automatic.length > 0 ? undefined : ne(trips.switches, {})),
+		and(ownedBy(trips, tenant), automatic.length > 0 ? undefined : ne(trips.switches, {})),
 		(trip) => !areSameSwitches(trip.switches, stepSwitches(automatic, trip, now)),
 		Math.min(TRIPS_PER_READ, 10 * atOnce),
 	);

@@ -10,7 +10,7 @@ import type { Services } from "../../platform/runtime/services";
 import { eachInTurn, inSlices } from "../../platform/slices";
 import { isAmong } from "../../1-records/queries/trips";
 import { offerRefreshes } from "../../1-records/tables/offers";
-import { isOpenTripOfFleet, trips } from "../../1-records/tables/trips";
+import { trips } from "../../1-records/tables/trips";
 import { loadCurrentOffers } from "../../2-pricing/current-offers";
 import { hasWindowOpened, isCovered, readOfferedPage } from "../../2-pricing/offered-trips";
 import { changeTrips, toEach } from "../../3-trip-changes/change-trips";
@@ -41,14 +41,10 @@ const refreshSlice = async (db: Db, tenant: Tenant, now: Instant): Promise<boole
 	if (!refresh) return false;
 	// A trip that has left the window is included, since the channel may not have been told yet.
 	const isReached = refresh.terms.map((terms) => and(isCovered(terms), hasWindowOpened(terms, now)));
-	const { items, nextCursor } = await readOfferedPage(
-		db,
-		and(ownedBy(trips, tenant), isOpenTripOfFleet, or(...isReached)),
-		{
-			cursor: refresh.cursor ?? undefined,
-			limit: Math.min(TRIPS_PER_SLICE, tripsSteppedAtOnce(await loadCurrentOffers(db, tenant, now))),
-		},
-	);
+	const { items, nextCursor } = await readOfferedPage(db, and(ownedBy(trips, tenant), or(...isReached)), {
+		cursor: refresh.cursor ?? undefined,
+		limit: Math.min(TRIPS_PER_SLICE, tripsSteppedAtOnce(await loadCurrentOffers(db, tenant, now))),
+	});
 	await changeTrips(db, isAmong(items), { now }, toEach());
 
 	// A save made meanwhile has changed the id, and starts again from the soonest trip.
