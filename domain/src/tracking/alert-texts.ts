@@ -70,10 +70,11 @@ export const episodeText = (tracked: TrackedTrip, episode: Episode): string => {
 export const missedStopText = (tracked: TrackedTrip, missed: Status["missedStops"][number]): string => {
 	const { problem, index, at, seats } = missed;
 	const { name } = tracked.course.stops[index]!;
-	const booked = `${countOf(seats, "seat is", "seats are")} booked`;
+	const hasEnded = tracked.trip.state === "completed";
+	const booked = `${hasEnded ? countOf(seats, "seat was", "seats were") : countOf(seats, "seat is", "seats are")} booked`;
 	// It may have called there long before its time, and before its first position.
 	if (problem === "skipped_stop" && index === 0)
-		return `is on its way without having been at ${name} at its time, and ${booked} to board there.`;
+		return `${hasEnded ? "set out" : "is on its way"} without having been at ${name} at its time, and ${booked} to board there.`;
 	if (problem === "skipped_stop")
 		return `went past ${name} without calling, and ${booked} to board or get off there.`;
 	const early = formatDuration((scheduledAt(plannedOf(tracked), index) - at) / MINUTE);

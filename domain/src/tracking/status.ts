@@ -175,13 +175,14 @@ const afterTheEnd = (tracked: TrackedTrip, arrivedAt: Instant | null): Outlook =
 	return { ahead: null, delayMin: toMinutes(delay) };
 };
 
-/** What has gone wrong on the way. An arrival does not hide it, since a backlog may bring both at once. */
+/** What has gone wrong on the way. An arrival or an End does not hide it, since a backlog may come with or after them. */
 const faultsOf = (
 	tracked: TrackedTrip,
 	arrivedAt: Instant | null,
 ): Pick<Status, "incidents" | "missedStops"> => {
 	const { trip, track, seats = {}, now } = tracked;
-	if (trip.state !== "in_progress") return { incidents: [], missedStops: [] };
+	const isRunning = trip.state === "in_progress";
+	if (!isRunning && trip.state !== "completed") return { incidents: [], missedStops: [] };
 	const { learned = NOTHING_LEARNED, longHaltMin = DEFAULT_LONG_HALT_MIN } = tracked;
 	const planned = plannedOf(tracked);
 	return {
@@ -192,7 +193,7 @@ const faultsOf = (
 			.map((missed) => ({
 				...missed,
 				seats: seatsAffected(planned, seats, missed),
-				isRecent: now - missed.at <= MISSED_STOP_SHOWN_FOR,
+				isRecent: isRunning && now - missed.at <= MISSED_STOP_SHOWN_FOR,
 			}))
 			.filter((missed) => missed.seats > 0),
 	};

@@ -10,6 +10,7 @@ import { eachInTurn } from "../../platform/slices";
 import { isOpenAlert, tripAlerts } from "../../1-records/tables/tracking";
 import { trips } from "../../1-records/tables/trips";
 import { updateAlerts } from "./alerts";
+import { checkEndedTrips } from "./ended-trips";
 import { takeFixes } from "./intake";
 import { isOutdated } from "./queries";
 import { eachWatchedSlice, isWatched, watchTrips } from "./watch";
@@ -24,9 +25,11 @@ const checkSlice = async (database: Database, which: SQL, now: Instant): Promise
 	await updateAlerts(database, watched, now);
 };
 
-const checkAll = async ({ database, clock }: Services): Promise<void> => {
+const checkAll = async (services: Services): Promise<void> => {
+	const { database, clock } = services;
 	const { db } = database;
 	await eachWatchedSlice(db, undefined, clock(), (which) => checkSlice(database, which, clock()));
+	await checkEndedTrips(services);
 	const stillWatched = db
 		.select({ one: sql`1` })
 		.from(trips)
@@ -40,7 +43,7 @@ const checkAll = async ({ database, clock }: Services): Promise<void> => {
 /** Other jobs run this check first, and at start-up they all begin together. */
 const mutexOf = oncePer((_: Services) => new Mutex());
 
-/** Starts and completes the trips that are due, and raises alerts on the rest. */
+/** Starts and completes the trips that are due, and raises alerts on the rest and on those that have just ended. */
 export const checkTrips: Job = {
 	name: "check-trips",
 	cron: "* * * * *",

@@ -109,6 +109,61 @@ test("speeding in a backlog that ends with the arrival is raised, and what follo
 	expect(await bus.noticeKinds()).toEqual(["speeding"]);
 });
 
+/** Leaves B 17 minutes early, stands 70 minutes, passes C 14 km away, and speeds to D, 20 minutes late. */
+const BAD_NIGHT = [
+	...through([0, 0], [41, 60], [43, 60], [53, 70], [123, 70], [173, 120, 14]),
+	...atSpeed(120, through([173.5, 121, 14], [203, 180])),
+];
+
+test.each([
+	["just before the End", null],
+	["just after the End", 205],
+	["after the trail has been packed", 400],
+])("a backlog that comes %s raises each of its incidents once, as past", async (_, sentAt) => {
+	server.clock.now = minute(0);
+	const bus = await roadTrip(server);
+	await sellFrom(bus, 1, 3);
+	await sellFrom(bus, 2, 1);
+	await bus.driveWatched(BAD_NIGHT.slice(0, 10));
+	server.clock.now = minute(204);
+	if (sentAt === null) await bus.post(BAD_NIGHT.slice(10));
+	await bus.press("end");
+	if (sentAt !== null) {
+		await bus.checkAt(sentAt);
+		await server.runJob("tidy-trails");
+		expect(await bus.noticeKinds()).toEqual([]);
+		await bus.post(BAD_NIGHT.slice(10));
+	}
+	for (const later of [1, 2, 30]) await bus.checkAt((sentAt ?? 204) + later);
+
+	const notices = (await bus.notices()).toSorted((a, b) => a.kind.localeCompare(b.kind));
+	expect(notices.map(({ message }) => message)).toEqual([
+		expect.stringContaining("left B at 10:43, 17 min early, and 3 seats were booked"),
+		expect.stringContaining(") stood for 1 h 10 min from 10:53"),
+		expect.stringContaining("went past C without calling, and 1 seat was booked"),
+		expect.stringContaining("was speeding for 30 min from 12:53"),
+	]);
+	expect(await bus.progress()).toMatchObject({ problems: [], missedStops: [] });
+	const { entries } = await bus.admin.call(trackingEndpoints.drivingLog, { id: bus.id });
+	expect(entries.map(({ kind }) => kind).sort()).toEqual(notices.map(({ kind }) => kind));
+});
+
+test("the End repeats no alert, and a backlog from over a day after it is only logged", async () => {
+	server.clock.now = minute(0);
+	const [watched, silent] = [await roadTrip(server), await roadTrip(server)];
+	await watched.driveWatched(atSpeed(120, through([0, 0], [20, 40])));
+	for (const bus of [watched, silent]) await bus.press("end");
+	await watched.checkAt(21);
+	expect(await watched.noticeKinds()).toEqual(["speeding"]);
+
+	server.clock.now = minute(21 + 1440);
+	await silent.post(atSpeed(120, through([0, 0], [20, 40])));
+	await silent.checkAt(22 + 1440);
+	expect(await silent.noticeKinds()).toEqual([]);
+	const { entries } = await silent.admin.call(trackingEndpoints.drivingLog, { id: silent.id });
+	expect(entries.map(({ kind }) => kind)).toEqual(["speeding"]);
+});
+
 test("a late bus that makes its planned halt just past the pin stays one event", async () => {
 	const stops = STRAIGHT.stops.map((stop, index) => ({ ...stop, haltMin: index === 1 ? 25 : 0 }));
 	const bus = await roadTrip(server, { route: { ...STRAIGHT, stops } });
@@ -156,7 +211,7 @@ test("yesterday's delay does not make a bus that waits at its first stop late", 
 	const bus = await roadTrip(server, { company, routeId: trip.routeId, departs: 1440 });
 	await bus.driveWatched(through([1420, 0], [1435, 0]));
 	expect(await bus.progress()).toMatchObject({ delayMin: 0, stops: [{ delayMin: 0 }, {}, {}, {}] });
-	expect(await bus.noticeKinds()).toEqual([]);
+	expect((await bus.notices()).filter(({ tripId }) => tripId === bus.id)).toEqual([]);
 });
 
 test("a bus parked 700 m short of its last pin has arrived, and an automatic end keeps that time", async () => {

@@ -20,7 +20,7 @@ import { isOutdated, trackedColumns, trackOf, wasReplanned, wasStartUndone } fro
 import { readSeatsByStop } from "./seats";
 import { runStages } from "./stages";
 
-const TRIPS_PER_SLICE = 200;
+export const TRIPS_PER_SLICE = 200;
 
 /** Running, or due to have left. */
 export const isWatched = (now: Instant): SQL | undefined =>
@@ -101,10 +101,7 @@ export const watchTrips = async (db: Db, which: SQL | undefined, now: Instant): 
 	const seats = await readSeatsByStop(
 		db,
 		rows
-			.filter(
-				({ trip, tracked }) =>
-					isOpen(trip.state) && missedStopsOf(plannedOf(tracked), tracked.track).length > 0,
-			)
+			.filter(({ tracked }) => missedStopsOf(plannedOf(tracked), tracked.track).length > 0)
 			.map(({ trip }) => trip.id),
 	);
 	return rows.map((row) => ({ ...row, status: statusOf({ ...row.tracked, seats: seats.get(row.trip.id) }) }));
