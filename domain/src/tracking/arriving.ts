@@ -16,7 +16,7 @@ const hasHadTimeToEnd = ({ legs }: Course, { visits }: Progress, at: Instant): b
 	return at - visits.at(-1)!.leftAt >= LEAST_SHARE_OF_TIME * minutes * MINUTE;
 };
 
-/** Whether a bus that comes to stand there at that time is at the end of its trip. */
+/** Whether a bus that is still standing there at that time is at the end of its trip. */
 export const isAtTheEnd = (course: Course, progress: Progress, place: LatLng, at: Instant): boolean => {
 	const { visits } = progress;
 	const rangeKm = arrivalKmOf(course);
@@ -39,14 +39,14 @@ export const hasCutShort = (course: Course, progress: Progress, halt: Halt): boo
 	return (
 		hasPulledIn &&
 		course.stops.slice(index, -1).every((stop) => greatCircleKm(stop, halt) > stop.haltKm) &&
-		hasHadTimeToEnd(course, progress, halt.from) &&
-		!isAtTheEnd(course, progress, halt, halt.from)
+		hasHadTimeToEnd(course, progress, halt.to) &&
+		!isAtTheEnd(course, progress, halt, halt.to)
 	);
 };
 
 export const arrivedAfter = (course: Course, progress: Progress, halt: Halt): Instant | null =>
 	progress.arrivedAt ??
-	(lengthOf(halt) >= ARRIVES_AFTER && isAtTheEnd(course, progress, halt, halt.from) ? halt.from : null);
+	(lengthOf(halt) >= ARRIVES_AFTER && isAtTheEnd(course, progress, halt, halt.to) ? halt.from : null);
 
 /** When the bus reached its last stop's pin, or came to stand near it. */
 export const arrivalOf = ({ stops }: Course, { visits, approach, arrivedAt }: Progress): Instant | null => {

@@ -107,7 +107,7 @@ export const ownDelay = (
 	const halt = presentHalt(progress);
 	const expected = (at: number): number => minutes(forecast(at)) - course.stops[at]!.offsetMin;
 	// The minutes that it takes to be sure of an arrival are no delay.
-	if (halt && isAtTheEnd(course, progress, halt, halt.from))
+	if (halt && isAtTheEnd(course, progress, halt, halt.to))
 		return Math.max(0, minutes(halt.from) - course.stops.at(-1)!.offsetMin);
 
 	const now = minutes(progress.seen.at);

@@ -95,7 +95,7 @@ export const arrivalBy = (course: Course, track: Track, now: Instant): Instant |
 	const hasGoneQuiet = anchor && seen && !isFresh(seen.at, now) && isStanding(track);
 	return (
 		arrivalOf(course, progress) ??
-		(hasGoneQuiet && isAtTheEnd(course, progress, seen, anchor.at) ? anchor.at : null)
+		(hasGoneQuiet && isAtTheEnd(course, progress, seen, now) ? anchor.at : null)
 	);
 };
 

@@ -225,6 +225,21 @@ test("a bus parked 700 m short of its last pin has arrived, and an automatic end
 	expect(await bus.noticeKinds()).toEqual([]);
 });
 
+test.each([
+	["goes on reporting", 110],
+	["goes quiet", 66],
+])(
+	"a bus that beats its timetable to a cluster of last stops has arrived, if its phone %s",
+	async (_, until) => {
+		// C lies just past D, so the bus is never seen to leave it.
+		const bus = await roadTrip(server, { route: routeOf([0, 0], [60, 60], [72, 63.12, 0.08], [74, 63]) });
+		await bus.driveWatched(through([0, 0], [60, 60], [64, 63], [until, 63]).slice(0, -1));
+		await bus.checkAt(110);
+		expect(await bus.marker()).toMatchObject({ motion: "arrived", problems: [] });
+		expect(await bus.noticeKinds()).toEqual([]);
+	},
+);
+
 test("a road that runs 2.7 km from town-centre pins passes those stops", async () => {
 	const stops = STRAIGHT.stops.map((stop) => ({ ...stop, approximate: true }));
 	const bus = await roadTrip(server, { route: { ...STRAIGHT, stops } });
