@@ -2,12 +2,13 @@ import { authEndpoints } from "@bus-console/domain/contract/auth";
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ComponentType, lazy, type ReactElement, useDeferredValue, useLayoutEffect } from "react";
+import { type ComponentType, lazy, type ReactElement, useLayoutEffect } from "react";
 
 import { Button } from "@/components/button.component";
 import { SalesStoppedContext } from "@/components/sales-stopped.context";
 import { Screen } from "@/components/screen.component";
 import { Loaded, Loading } from "@/components/states.component";
+import { WhileFetching } from "@/components/while-fetching.component";
 import { CreateCompanyScene } from "@/scenes/auth/create-company.component";
 import { SignInScene } from "@/scenes/auth/sign-in.component";
 import { holdEnglish, t } from "@/services/language.service";
@@ -32,17 +33,17 @@ const Entrance = ({ scene }: { scene: ComponentType }): ReactElement => (
 	</NavigationContainer>
 );
 
-const MemberNavigator = ({ role }: { role: Role }): ReactElement => {
-	// In place of Suspense, whose fallback React shows for 300 ms however soon the screens arrive.
-	const isLoaded = useDeferredValue(true, false);
-	if (!isLoaded)
-		return (
+const MemberNavigator = ({ role }: { role: Role }): ReactElement => (
+	<WhileFetching
+		fallback={
 			<Screen title="Bus Console">
 				<Loading />
 			</Screen>
-		);
-	return role === "driver" ? <DriverNavigator /> : <OfficeNavigator role={role} />;
-};
+		}
+	>
+		{role === "driver" ? <DriverNavigator /> : <OfficeNavigator role={role} />}
+	</WhileFetching>
+);
 
 const SignedIn = (): ReactElement => {
 	const query = useQuery(authEndpoints.account, {});

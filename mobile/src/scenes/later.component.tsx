@@ -1,6 +1,7 @@
-import { type ComponentType, createElement, type ReactElement, use, useDeferredValue } from "react";
+import { type ComponentType, createElement, type ReactElement, use } from "react";
 
 import { Loading } from "@/components/states.component";
+import { WhileFetching } from "@/components/while-fetching.component";
 
 import type * as LaterScenes from "./later-scenes";
 
@@ -13,10 +14,12 @@ const load = (): Promise<Scenes> =>
 
 /** A scene that the web build fetches only when the first such scene is opened. */
 export const later = <Name extends keyof Scenes>(name: Name): Scenes[Name] => {
-	const LaterScene = (props: object): ReactElement => {
-		// In place of Suspense, whose fallback React shows for 300 ms however soon the scenes arrive.
-		if (!useDeferredValue(true, loaded !== undefined)) return <Loading />;
-		return createElement((loaded ?? use(load()))[name] as ComponentType, props);
-	};
+	const Scene = (props: object): ReactElement =>
+		createElement((loaded ?? use(load()))[name] as ComponentType, props);
+	const LaterScene = (props: object): ReactElement => (
+		<WhileFetching fallback={<Loading />} isFetched={loaded !== undefined}>
+			<Scene {...props} />
+		</WhileFetching>
+	);
 	return LaterScene as Scenes[Name];
 };
