@@ -17,6 +17,12 @@ const importList = async (page: Page, list: string) => {
 	await button(page, "Preview").click();
 };
 
+/** One stop to a line. */
+const takeList = async (page: Page, list: string) => {
+	await importList(page, list);
+	await button(page, `Use ${list.split("\n").length} stops`).click();
+};
+
 const BOARDING_LIST = `Chennai to Bangalore night service
 Koyambedu 9:30 pm
 Vadapalani 9:45 pm
@@ -90,8 +96,7 @@ test("a route to a place that no list has is saved from its times, with a fare t
 	open,
 }) => {
 	await open(company.admin, "/routes/edit");
-	await importList(page, "Majestic 20:30\nHassan 01:20\nUjire 04:30\nDharmasthala 05:00");
-	await button(page, "Use 4 stops").click();
+	await takeList(page, "Majestic 20:30\nHassan 01:20\nUjire 04:30\nDharmasthala 05:00");
 	await field(page, "To").fill("Dharmasthala");
 	await field(page, "Standard fare").fill("750");
 	await field(page, "Fare from Bengaluru to Hassan").fill("450");
@@ -202,8 +207,7 @@ test("after a stop is deleted, a saved estimate is renewed and typed times stay"
 	open,
 }) => {
 	await open(company.admin, "/routes/edit");
-	await importList(page, "Majestic 21:00\nAnantapur 01:00\nKurnool 03:30\nMGBS 07:30");
-	await button(page, "Use 4 stops").click();
+	await takeList(page, "Majestic 21:00\nAnantapur 01:00\nKurnool 03:30\nMGBS 07:30");
 	await field(page, "Standard fare").fill("1000");
 	await button(page, "Save route").click();
 	await button(page, "Edit route").click();
@@ -222,10 +226,8 @@ test("the right list replaces a wrong one with its cities, and a city typed late
 	open,
 }) => {
 	await open(company.admin, "/routes/edit");
-	await importList(page, "Swargate 21:00\nSatara 23:00\nKolhapur 02:00");
-	await button(page, "Use 3 stops").click();
-	await importList(page, "Madiwala 21:00\nSalem 01:00\nAluva 07:20\nOur Office 08:00");
-	await button(page, "Use 4 stops").click();
+	await takeList(page, "Swargate 21:00\nSatara 23:00\nKolhapur 02:00");
+	await takeList(page, "Madiwala 21:00\nSalem 01:00\nAluva 07:20\nOur Office 08:00");
 	await expect(field(page, "From")).toHaveValue("Bengaluru, Karnataka");
 
 	await field(page, "Standard fare").fill("1200");
