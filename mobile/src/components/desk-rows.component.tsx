@@ -18,6 +18,7 @@ export interface DeskColumn<Item> {
 
 /** How a list is shown in a wide window: one row for each item. */
 export interface DeskRows<Item> {
+	/** Every row is drawn again when this is a new array. */
 	columns: DeskColumn<Item>[];
 	onPress(item: Item): void;
 }

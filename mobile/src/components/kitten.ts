@@ -3,4 +3,3 @@ export { ApplicationProvider, StyleService, useStyleSheet, useTheme } from "@ui-
 export { Button } from "@ui-kitten/components/ui/button/button.component";
 export { Input } from "@ui-kitten/components/ui/input/input.component";
 export { Layout } from "@ui-kitten/components/ui/layout/layout.component";
-export { Text } from "@ui-kitten/components/ui/text/text.component";

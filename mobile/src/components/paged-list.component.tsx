@@ -1,5 +1,6 @@
 import { formatCount } from "@bus-console/domain/money";
 import {
+	memo,
 	type ReactElement,
 	type ReactNode,
 	useCallback,
@@ -34,6 +35,12 @@ interface PagedListProps<Item> {
 	onItemsSeen?(items: Item[]): void;
 }
 
+interface OwnRowProps<Item> {
+	item: Item;
+	index: number;
+	render: PagedListProps<Item>["renderItem"];
+}
+
 /** A row counts as seen when it is whole on the screen or fills this much of it, and has stayed a moment. */
 const WHEN_SEEN = { viewAreaCoveragePercentThreshold: 30, minimumViewTime: 400 };
 
@@ -53,6 +60,12 @@ const NextPage = ({ query }: { query: Paged<unknown> }): ReactElement | null => 
 	if (!query.failure) return <Loading />;
 	return canShow(query.data, query.failure) ? <ReadFailure query={query} /> : null;
 };
+
+/** FlatList draws every row again for each batch that it adds. These two then do nothing. */
+const TableRow = memo(DeskRow) as typeof DeskRow;
+const OwnRow = memo(({ item, index, render }: OwnRowProps<never>) => render(item, index)) as <Item>(
+	props: OwnRowProps<Item>,
+) => ReactElement;
 
 /** The frame of every list: paging, pull to refresh, and the loading, empty and error states. Use in a "fill" Screen. */
 export const PagedList = <Item extends { id: string }>({
@@ -74,9 +87,10 @@ export const PagedList = <Item extends { id: string }>({
 	}, [isFetching]);
 	const items = canShow(data, failure) ? rows : undefined;
 
-	// FlatList refuses a viewability callback that changes.
-	const latest = useRef({ onRowShown, onItemsSeen });
-	latest.current = { onRowShown, onItemsSeen };
+	// FlatList refuses a viewability callback that changes, and a new `onPress` would draw every row again.
+	const latest = useRef({ onRowShown, onItemsSeen, desk });
+	latest.current = { onRowShown, onItemsSeen, desk };
+	const onRowPress = useCallback((item: Item) => latest.current.desk?.onPress(item), []);
 	const onViewChange = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
 		const index = viewableItems.at(-1)?.index;
 		if (index != null) latest.current.onRowShown(index);
@@ -94,7 +108,11 @@ export const PagedList = <Item extends { id: string }>({
 					void (heights[index] = nativeEvent.layout.height || (heights[index] ?? 0))
 				}
 			>
-				{desk ? <DeskRow {...desk} item={item} /> : renderItem(item, index)}
+				{desk ? (
+					<TableRow columns={desk.columns} item={item} onPress={onRowPress} />
+				) : (
+					<OwnRow item={item} index={index} render={renderItem} />
+				)}
 			</View>
 		) : (
 			<View style={[gap, styles.blank, { height: heights[index] ?? heights[0] }]} />
@@ -123,7 +141,7 @@ export const PagedList = <Item extends { id: string }>({
 				setIsPulled(true);
 				refetch();
 			}}
-			windowSize={9}
+			windowSize={desk ? 5 : 9}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			stickyHeaderIndices={isGrid ? [0] : undefined}

@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from "react-native";
+import {
+	Platform,
+	StyleSheet,
+	Text as NativeText,
+	type TextProps as NativeTextProps,
+	type TextStyle,
+} from "react-native";
 
-import { Text as KittenText } from "./kitten";
 import { FONTS, textColor, type Tone, useColors } from "./theme";
 
 export interface TextProps extends NativeTextProps {
@@ -16,19 +21,10 @@ export const font = (weight: keyof typeof FONTS): Pick<TextStyle, "fontFamily" |
 	fontWeight: "normal",
 });
 
-export const Text = ({
-	variant = "body",
-	tone = "basic",
-	style,
-	children,
-	...props
-}: TextProps): ReactElement => {
+/** Not UI Kitten's Text, which searches its mapping on every render for styles that are all set here. */
+export const Text = ({ variant = "body", tone = "basic", style, ...props }: TextProps): ReactElement => {
 	const color = useColors()(textColor(tone as Tone));
-	return (
-		<KittenText {...props} style={[variants[variant], { color }, style]}>
-			{children as string}
-		</KittenText>
-	);
+	return <NativeText {...props} style={[variants[variant], { color }, style]} />;
 };
 
 const variants = StyleSheet.create({

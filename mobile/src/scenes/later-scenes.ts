@@ -3,7 +3,6 @@ export { BookingDetailScene } from "./bookings/booking-detail.component";
 export { CounterSaleScene } from "./bookings/counter-sale.component";
 export { FindRideScene } from "./bookings/find-ride.component";
 export { BusEditorScene } from "./buses/bus-editor.component";
-export { BusListScene } from "./buses/bus-list.component";
 export { CampaignDetailScene } from "./campaigns/campaign-detail.component";
 export { CampaignEditorScene } from "./campaigns/campaign-editor.component";
 export { CampaignListScene } from "./campaigns/campaign-list.component";

@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useCallback, useContext, useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { startTransition, useContext, useEffect, useRef, useState } from "react";
 
 import { type ApiFailure, isTemporary } from "@/services/api-failure";
 import { backoffMs } from "@/services/connection.service";
@@ -16,14 +16,19 @@ const LONGEST_RETRY_MS = 60_000;
 /** True outside any screen too. */
 export const useIsInView = (): boolean => {
 	const navigation = useContext(NavigationContext);
-	const subscribe = useCallback(
-		(onChange: () => void) => {
-			const stops = [navigation?.addListener("focus", onChange), navigation?.addListener("blur", onChange)];
-			return () => stops.forEach((stop) => stop?.());
-		},
-		[navigation],
-	);
-	return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+	const [isInView, setIsInView] = useState(() => navigation?.isFocused() ?? true);
+	useEffect(() => {
+		if (!navigation) return undefined;
+		const update = (): void => setIsInView(navigation.isFocused());
+		update();
+		const stops = [
+			navigation.addListener("focus", update),
+			// Drawing the covered screen again must not hold up the new one's request.
+			navigation.addListener("blur", () => startTransition(update)),
+		];
+		return () => stops.forEach((stop) => stop());
+	}, [navigation]);
+	return isInView;
 };
 
 /** Whether reading again unasked is of any use: somebody is looking, and the server is there. */

@@ -3,6 +3,8 @@ import { OFFICE } from "@bus-console/domain/contract/endpoint";
 import { later } from "@/scenes/later.component";
 import { screen, type ScreenEntry } from "@/scenes/shared/screens";
 
+import { BusListScene } from "./bus-list.component";
+
 declare module "@/scenes/shared/screens" {
 	interface ScreenParams {
 		Buses: undefined;
@@ -11,6 +13,6 @@ declare module "@/scenes/shared/screens" {
 }
 
 export const busScreens: ScreenEntry[] = [
-	screen("Buses", "buses", OFFICE, later("BusListScene")),
+	screen("Buses", "buses", OFFICE, BusListScene),
 	screen("BusEditor", "buses/edit/:id?", OFFICE, later("BusEditorScene")),
 ];

@@ -2,7 +2,7 @@ import { type Day, dayOf, daysBetween, formatDay, MINUTE } from "@bus-console/do
 import { day, id } from "@bus-console/domain/contract/fields";
 import { type Trip, TRIP_STATES, tripEndpoints, type TripFilter } from "@bus-console/domain/contract/trips";
 import { isOpen } from "@bus-console/domain/trips/lifecycle";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
 
 import { PagedList } from "@/components/paged-list.component";
 import { Screen } from "@/components/screen.component";
@@ -68,10 +68,14 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 	} as const;
 
 	const open = (trip: Trip): void => navigation.navigate("TripDetail", { id: trip.id });
-	const newsOf = (trip: Trip): ReactNode => {
-		const live = liveTrips.get(trip.id);
-		return live && <TripTags {...live} onlyProblems />;
-	};
+	const newsOf = useCallback(
+		(trip: Trip): ReactNode => {
+			const live = liveTrips.get(trip.id);
+			return live && <TripTags {...live} onlyProblems />;
+		},
+		[liveTrips],
+	);
+	const columns = useMemo(() => tripColumns(newsOf), [newsOf]);
 
 	const renderTrip = (trip: Trip, index: number): ReactElement => {
 		const travelDay = travelDayOf(trip);
@@ -96,7 +100,7 @@ export const TripListScene = ({ navigation, route: { params } }: SceneProps<"Tri
 				header={
 					<TripFilters choice={choice} today={today} options={options} onChange={navigation.setParams} />
 				}
-				desk={{ columns: tripColumns(newsOf), onPress: open }}
+				desk={{ columns, onPress: open }}
 				renderItem={renderTrip}
 				empty={
 					Object.values(choice).some(Boolean)
