@@ -64,6 +64,11 @@
 .map-anchor:hover {
 	z-index: 1000000 !important;
 }
+/* As Leaflet's markerZoomAnimation option would, but that cannot change once the map is made. */
+.map-crowded .leaflet-zoom-anim .map-anchor {
+	visibility: hidden;
+	transition: none;
+}
 @media (pointer: coarse) {
 	.map-marker::before {
 		content: "";

@@ -6,6 +6,8 @@ import type { MapMarker } from "../map-props";
 import { type Box, NameSpace } from "./name-space";
 
 const MAX_NAME_WIDTH = 150;
+/** More markers than this cannot all glide through a zoom without dropping frames. */
+const MOST_GLIDING = 100;
 
 interface Drawn {
 	marker: MapMarker;
@@ -54,6 +56,7 @@ export class MarkerLayer {
 	}
 
 	show(markers: readonly MapMarker[], canDrag: boolean): void {
+		this.map.getContainer().classList.toggle("map-crowded", markers.length > MOST_GLIDING);
 		const ids = new Set(markers.map(({ id }) => id));
 		for (const [id, { layer }] of this.drawn) {
 			if (ids.has(id)) continue;
