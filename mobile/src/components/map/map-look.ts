@@ -61,12 +61,12 @@ export const HOME_VIEW: LatLng[] = [
 
 export const FIT_PADDING = 48;
 
-const KIND_RANKS = { event: -4, stop: 0, bus: 4, pin: 16 };
-const TONE_RANKS = { basic: 0, primary: 1, success: 2, warning: 2, danger: 3 };
+const KIND_RANKS = { event: -5, stop: 0, bus: 5, pin: 20 };
+const TONE_RANKS = { basic: 0, primary: 1, success: 2, warning: 3, danger: 4 };
 
 /** A higher rank is drawn on top, and keeps its name where names would overlap. */
 export const rankOf = ({ kind, tone = "primary", isSelected }: MapMarker): number =>
-	KIND_RANKS[kind] + TONE_RANKS[tone] + (isSelected ? 8 : 0);
+	KIND_RANKS[kind] + TONE_RANKS[tone] + (isSelected ? 10 : 0);
 
 export const pointsToFit = ({ markers, lines = [], fitTo }: MapViewProps): readonly LatLng[] =>
 	fitTo?.length ? fitTo : [...markers, ...lines.flatMap((line) => line.points)];
