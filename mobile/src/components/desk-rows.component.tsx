@@ -55,15 +55,18 @@ export const DeskRow = <Item,>({ columns, onPress, item }: DeskRows<Item> & { it
 		<Touchable style={styles.row} hoverStyle={styles.hovered} onPress={() => onPress(item)}>
 			{fitting.map((column, index) => {
 				const cell = column.cell(item);
-				return (
+				return typeof cell === "string" ? (
+					<Text
+						key={column.label}
+						variant={index === 0 ? "label" : "caption"}
+						numberOfLines={2}
+						style={[{ flex: column.share, minWidth: 0 }, column.isNumeric && styles.figures]}
+					>
+						{cell}
+					</Text>
+				) : (
 					<View key={column.label} style={cellStyle(column)}>
-						{typeof cell === "string" ? (
-							<Text variant={index === 0 ? "label" : "caption"} numberOfLines={2} style={styles.words}>
-								{cell}
-							</Text>
-						) : (
-							cell
-						)}
+						{cell}
 					</View>
 				);
 			})}
@@ -91,6 +94,6 @@ const themedStyles = createStyles({
 		borderTopRightRadius: RADIUS,
 		backgroundColor: "tint-basic",
 	},
+	figures: { textAlign: "right" },
 	hovered: { backgroundColor: "background-basic-color-2" },
-	words: { maxWidth: "100%" },
 });

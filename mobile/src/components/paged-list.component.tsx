@@ -146,7 +146,7 @@ export const PagedList = <Item extends { id: string }>({
 			keyboardShouldPersistTaps="handled"
 			stickyHeaderIndices={isGrid ? [0] : undefined}
 			contentContainerStyle={[desk || isGrid ? wideColumn : contentColumn, isGrid && styles.grid]}
-			initialNumToRender={desk ? 20 : 10}
+			initialNumToRender={desk ? 15 : 10}
 		/>
 	);
 };

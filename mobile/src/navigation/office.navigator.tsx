@@ -1,7 +1,7 @@
 import type { Role } from "@bus-console/domain/contract/endpoint";
 import { StackActions, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useContext, useEffect, useState } from "react";
+import { type ReactElement, startTransition, useContext, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RailContext } from "@/components/rail.context";
@@ -34,13 +34,16 @@ export const OfficeNavigator = ({ role }: { role: Role }): ReactElement => {
 	const [currentModule, setCurrentModule] = useState<string>();
 	const hasRail = useContext(RailContext) > 0;
 	useEffect(() => keepAppForOffline("office"), []);
-	const onStateChange = (): void => setCurrentModule(moduleOf(navigation.getCurrentRoute()?.name));
+	// The rail can follow once the new screen has sent its requests.
+	const onStateChange = (): void =>
+		startTransition(() => setCurrentModule(moduleOf(navigation.getCurrentRoute()?.name)));
 
 	const onModulePress = (name: ModuleName): void => {
 		const routes = navigation.getRootState()?.routes ?? [];
 		const isInStack = TAB_NAMES.includes(name) || routes.some((route) => route.name === name);
+		const current = navigation.getCurrentRoute()?.name;
 		// Replacing an open editor, not covering it, lets it ask about unsaved changes.
-		const isOverEditor = routes.length > 1 && navigation.getCurrentRoute()?.name !== currentModule;
+		const isOverEditor = routes.length > 1 && current !== moduleOf(current);
 		navigation.dispatch(isOverEditor && !isInStack ? StackActions.replace(name) : openModule(name));
 	};
 

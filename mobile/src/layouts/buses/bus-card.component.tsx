@@ -1,8 +1,7 @@
 import { type Bus, busClassLabel } from "@bus-console/domain/contract/buses";
 import { countOf } from "@bus-console/domain/words";
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 
 import { Card } from "@/components/card.component";
 import { Tag } from "@/components/chip.component";
@@ -12,6 +11,7 @@ import { Text } from "@/components/text.component";
 import { createStyles, RADIUS, useStyles } from "@/components/theme";
 import { photoUrl } from "@/services/api-client.service";
 
+/** Has React Native's Image, since expo-image would add 10 KB to the console's first load. */
 export const BusCard = ({ bus, onPress }: { bus: Bus; onPress(): void }): ReactElement => {
 	const styles = useStyles(themedStyles);
 	const [photoId] = bus.photoIds;
@@ -20,7 +20,8 @@ export const BusCard = ({ bus, onPress }: { bus: Bus; onPress(): void }): ReactE
 			<Row gap={12}>
 				{photoId ? (
 					<Image
-						source={photoUrl(photoId)}
+						source={{ uri: photoUrl(photoId) }}
+						resizeMethod="resize"
 						accessibilityLabel={`Photo of ${bus.name}`}
 						style={styles.picture}
 					/>
