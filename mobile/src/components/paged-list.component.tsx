@@ -35,7 +35,7 @@ interface PagedListProps<Item> {
 	onItemsSeen?(items: Item[]): void;
 }
 
-interface OwnRowProps<Item> {
+interface ItemRowProps<Item> {
 	item: Item;
 	index: number;
 	render: PagedListProps<Item>["renderItem"];
@@ -61,11 +61,11 @@ const NextPage = ({ query }: { query: Paged<unknown> }): ReactElement | null => 
 	return canShow(query.data, query.failure) ? <ReadFailure query={query} /> : null;
 };
 
-/** FlatList draws every row again for each batch that it adds. These two then do nothing. */
-const TableRow = memo(DeskRow) as typeof DeskRow;
-const OwnRow = memo(({ item, index, render }: OwnRowProps<never>) => render(item, index)) as <Item>(
-	props: OwnRowProps<Item>,
-) => ReactElement;
+const ItemRow = <Item,>({ item, index, render }: ItemRowProps<Item>): ReactElement => render(item, index);
+
+// FlatList draws every row again for each batch that it adds.
+const MemoDeskRow = memo(DeskRow) as typeof DeskRow;
+const MemoItemRow = memo(ItemRow) as typeof ItemRow;
 
 /** The frame of every list: paging, pull to refresh, and the loading, empty and error states. Use in a "fill" Screen. */
 export const PagedList = <Item extends { id: string }>({
@@ -109,9 +109,9 @@ export const PagedList = <Item extends { id: string }>({
 				}
 			>
 				{desk ? (
-					<TableRow columns={desk.columns} item={item} onPress={onRowPress} />
+					<MemoDeskRow columns={desk.columns} item={item} onPress={onRowPress} />
 				) : (
-					<OwnRow item={item} index={index} render={renderItem} />
+					<MemoItemRow item={item} index={index} render={renderItem} />
 				)}
 			</View>
 		) : (
