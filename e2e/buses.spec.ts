@@ -73,6 +73,8 @@ test("a large photo is shrunk before it is sent, and is kept with the bus even i
 	const [photoId] = (await company.admin.call(busEndpoints.read, { id: bus.id })).photoIds;
 	const stored = await (await fetch(`${server.origin}/api/photos/${photoId}`)).arrayBuffer();
 	expect(await sharp(stored).metadata()).toMatchObject({ format: "jpeg", width: 1600, height: 1200 });
+	await page.setViewportSize({ width: 390, height: 844 });
+	await expect(page.getByAltText(`Photo of ${bus.name}`)).toHaveJSProperty("naturalWidth", 1600);
 });
 
 test("a bus with a future trip cannot be deleted, and an idle one goes without a question about its changes", async ({
