@@ -27,7 +27,7 @@ const ENDS = { from: routePlans.origin, to: routePlans.destination };
 type End = keyof typeof ENDS;
 
 const mayPass = (end: End): SQL =>
-	sql`(${ENDS[end]} = ${param(end)} or ${routePlans.stops} @> jsonb_build_array(jsonb_build_object('city', ${param(end)}::text)))`;
+	sql`(${ENDS[end]} = ${param(end)} or ${routePlans.stops} @> (select jsonb_build_array(jsonb_build_object('city', ${param(end)}::text))))`;
 
 const FIELDS = [
 	"id",
