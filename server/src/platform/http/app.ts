@@ -22,7 +22,7 @@ import { StartError } from "../start-error";
 import { rateLimitKeys } from "./client-address";
 import { mountRoute } from "./mount";
 import type { Route } from "./route";
-import { securityHeaders } from "./security-headers";
+import { apiHeaders, pageHeaders } from "./security-headers";
 import { MAX_BODY_BYTES, toApiError } from "./to-api-error";
 import { serveConsole } from "./web";
 
@@ -115,9 +115,9 @@ export const mountApi = async (
 
 	await parseBodies(app);
 	// Fastify's own plugin for Helmet would work the policy out again for every request.
-	const setSecurityHeaders = helmet(securityHeaders(services.config));
+	const [forApi, forPage] = [helmet(apiHeaders(services.config)), helmet(pageHeaders(services.config))];
 	app.addHook("onRequest", (request, reply, done) =>
-		setSecurityHeaders(request.raw, reply.raw, () => done()),
+		(request.routeOptions.config.endpoint ? forApi : forPage)(request.raw, reply.raw, () => done()),
 	);
 	// For lists on a mobile network. Small replies, and the console's ready-made files, pass through.
 	await app.register(compress, { encodings: ["gzip"], threshold: 8192, globalDecompression: false });

@@ -182,9 +182,10 @@ test("a POST repeated with its Idempotency-Key takes effect once, and the key fi
 	expect((await admin.call(busEndpoints.list)).items).toHaveLength(1);
 });
 
-test("replies carry a content policy that allows no outside host and no inline script", async () => {
-	const { headers } = await server.app.inject("/api/health");
-	expect(headers["content-security-policy"]).toMatch(/^default-src 'self';/);
-	expect(headers["content-security-policy"]).not.toMatch(/https?:|script-src|unsafe-eval/);
-	expect(headers["x-content-type-options"]).toBe("nosniff");
+test("a page's content policy allows no outside host and no inline script, and the API's allows nothing", async () => {
+	const [page, api] = [await server.app.inject("/"), await server.app.inject("/api/health")];
+	expect(page.headers["content-security-policy"]).toMatch(/^default-src 'self';/);
+	expect(page.headers["content-security-policy"]).not.toMatch(/https?:|script-src|unsafe-eval/);
+	expect(api.headers["content-security-policy"]).toBe("default-src 'none';frame-ancestors 'none'");
+	for (const { headers } of [page, api]) expect(headers["x-content-type-options"]).toBe("nosniff");
 });

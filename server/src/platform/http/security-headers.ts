@@ -2,7 +2,7 @@ import type { HelmetOptions } from "helmet";
 
 import { type Config, isEncrypted } from "../config";
 
-export const securityHeaders = (config: Config): HelmetOptions => {
+export const pageHeaders = (config: Config): HelmetOptions => {
 	const tileHost = /^https?:\/\/[^/]+/.exec(config.MAP_TILE_URL ?? "")?.[0].replace("{s}", "*");
 	return {
 		contentSecurityPolicy: {
@@ -22,3 +22,20 @@ export const securityHeaders = (config: Config): HelmetOptions => {
 		strictTransportSecurity: isEncrypted(config),
 	};
 };
+
+/** A reply of the API is never a page. The headers for one would be most of what a driver's phone receives. */
+export const apiHeaders = (config: Config): HelmetOptions => ({
+	contentSecurityPolicy: {
+		useDefaults: false,
+		directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+	},
+	strictTransportSecurity: isEncrypted(config),
+	crossOriginOpenerPolicy: false,
+	originAgentCluster: false,
+	referrerPolicy: false,
+	xDnsPrefetchControl: false,
+	xDownloadOptions: false,
+	xFrameOptions: false,
+	xPermittedCrossDomainPolicies: false,
+	xXssProtection: false,
+});
