@@ -27,6 +27,7 @@ const RELEASED_MIGRATIONS = [
 	"dbb78f93d521b41b31aaba79faeeb3570745dea15a2bac74e816671abfb5fe84",
 	"86e16f2d52824f5a5f5aeb6055aaa4a96858c636daade100fdce3c52a60b7df4",
 	"3c70acf77348fc70aefe5e22b8d5066091c517204a874dc02e54fc1d38ddca6e",
+	"5eaf768c50b06da74a95835588128ef04c0fae881b3905d7996b5f1776a41947",
 ];
 const backupOf = (format: number) => join(FOLDER, `format-${format}.backup`);
 
