@@ -24,10 +24,11 @@ export const identifierOf = (services: Services): AccessRules["identify"] => {
 		where user_id = ${sessions.userId} and status = 'active')`;
 	const email = sql<PersonActor["email"]>`(select email from users where id = ${sessions.userId})`;
 	// The limit keeps it to a look-up for each token. Otherwise a few thousand sessions are read whole every time.
+	// The subquery hides how many tokens there are, or each call would be planned anew.
 	const peopleByToken = db
 		.select({ person: asJson({ tokenHash: sessions.tokenHash, userId: sessions.userId, email, member }) })
 		.from(
-			sql`unnest(${sql.placeholder("hashes")}::text[]) hash cross join lateral (
+			sql`unnest((select ${sql.placeholder("hashes")}::text[])) hash cross join lateral (
 				select * from sessions where token_hash = hash and expires_at > ${sql.placeholder("now")} limit 1) sessions`,
 		)
 		.prepare("people_by_token");
