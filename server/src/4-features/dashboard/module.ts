@@ -11,7 +11,7 @@ import { route } from "../../platform/http/route";
 import { departsIn, isNotCancelled } from "../../1-records/queries/trip-sums";
 import { isUnread } from "../../1-records/tables/reviews";
 import { isRunningTrip } from "../../1-records/tables/trips";
-import { offersAtVersion } from "../../2-pricing/current-offers";
+import { offersAtVersion, offersVersionOf } from "../../2-pricing/current-offers";
 import { offersWithStatus } from "../offers/queries";
 import { readAttention } from "./attention";
 
@@ -29,7 +29,7 @@ const readToday = async (db: Db, { operatorId }: Tenant, today: Day): Promise<To
 		sql`select load.*, coalesce(sales.revenue, 0)::float8 as revenue, coalesce(sales.seats, 0)::int as "seatsSoldToday",
 				(select count(*)::int from trips where ${isOurs} and ${isRunningTrip}) as "activeTrips",
 				(select count(*)::int from reviews where ${isOurs} and ${isUnread}) as "unreadReviews",
-				(select version from offer_versions where ${isOurs}) as "offersVersion",
+				${offersVersionOf(sql.param(operatorId))} as "offersVersion",
 				case
 					when load.seats > 0 then null
 					when not exists (select from buses where ${isOurs}) then 'bus'

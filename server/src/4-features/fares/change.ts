@@ -45,7 +45,7 @@ export interface TariffChange<Saved> {
 	write(): Promise<Saved>;
 }
 
-export interface Repricing<Trip = TripRow> {
+interface Repricing<Trip = TripRow> {
 	trip: Trip;
 	next: Pricing;
 }
@@ -114,20 +114,21 @@ export const effectOf = async (
 	return effect;
 };
 
-/** By route id. */
-export type TripCounts = Map<string, number>;
-
-export const countByRoute = (some: { routeId: string }[]): TripCounts => {
-	const counts: TripCounts = new Map();
-	for (const { routeId } of some) counts.set(routeId, (counts.get(routeId) ?? 0) + 1);
-	return counts;
-};
-
 /** The trips that would sell at another fare, with that fare. */
 export const movedBy = ({ repricings }: Effect): { trip: TripRow; fare: Paise }[] =>
 	repricings
 		.map(({ trip, next }) => ({ trip, fare: fareOnSale({ ...trip, ...next }) }))
 		.filter(({ trip, fare }) => fare !== fareOnSale(trip));
+
+/** By route id. */
+export type TripCounts = Map<string, number>;
+
+/** `movedBy`, counted for each of the effect's routes. */
+export const countMoved = (effect: Effect): TripCounts => {
+	const counts: TripCounts = new Map([...effect.after.keys()].map((routeId) => [routeId, 0]));
+	for (const { trip } of movedBy(effect)) counts.set(trip.routeId, (counts.get(trip.routeId) ?? 0) + 1);
+	return counts;
+};
 
 export const recordChange = (
 	{ db, actor, now }: Context,
@@ -156,6 +157,6 @@ export const applyChange = async <Saved>(context: Context, change: TariffChange<
 		const repriced = new Set(effect.repricings.map(({ trip }) => trip.id));
 		return toEach({ reprice: true })(open.filter(({ id }) => repriced.has(id)));
 	});
-	await recordChange(context, change, countByRoute(movedBy(effect).map(({ trip }) => trip)));
+	await recordChange(context, change, countMoved(effect));
 	return saved;
 };

@@ -15,7 +15,7 @@ const ROWS_PER_INSERT = 5000;
 export const keptSince = (now: Instant): Day => addDays(dayOf(now), -DAYS_KEPT);
 
 /**
- * Call from `changeTrips` before a route's fares change, so that started trips go on selling and
+ * Call before a route's fares change, so that started trips go on selling and
  * explaining the fares that they left with. `readTariffs` gives those before the change, unless only pairs change.
  */
 export const keepStartedFares = async (

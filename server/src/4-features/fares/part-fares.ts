@@ -7,11 +7,9 @@ import { and, eq, ne, notExists } from "drizzle-orm";
 
 import { newId } from "../../platform/database/columns";
 import type { Db } from "../../platform/database/database";
-import { eachSlice } from "../../platform/slices";
+import { insertMany } from "../../platform/database/many-rows";
 import { cityFares, keptFares, pairFares } from "../../1-records/tables/fares";
 import { type Sheet, writeSheet } from "./sheet";
-
-const ROWS_PER_INSERT = 1000;
 
 /** A route's fares between stops and between cities as they were entered, each with the standard fare of that time. */
 export interface StatedFares {
@@ -69,7 +67,7 @@ export const writeStatedFares = async (
 		statedAgainst: stated.citiesAgainst,
 	}));
 	if (pairs.length > 0) await db.insert(pairFares).values(pairs);
-	await eachSlice(cities, ROWS_PER_INSERT, (slice) => db.insert(cityFares).values(slice));
+	await insertMany(db, cityFares, cities);
 	await writeSheet(db, sheet, { pairSetId: setId, pairCount: listPairs(stated.pairs).length }, now);
 	for (const table of [pairFares, cityFares]) {
 		const users = db.select().from(keptFares).where(eq(keptFares.pairSetId, table.setId));

@@ -11,10 +11,9 @@ import { loadTariffs } from "../../2-pricing/tariffs";
 import { changeTrips } from "../../3-trip-changes/change-trips";
 import {
 	type Context,
-	countByRoute,
+	countMoved,
 	effectOf,
 	isOpenOn,
-	movedBy,
 	type NamedRoute,
 	recordChange,
 	type TariffChange,
@@ -75,8 +74,7 @@ const checkRoutes = async (
 	await changeTrips(db, isOpenOn(actor, some), { now }, async (open) => {
 		const effect = await effectOf(context, change, open, some);
 		await keepStartedFares(db, idsOf(some), now, async () => effect.before);
-		const counts = countByRoute(movedBy(effect).map(({ trip }) => trip));
-		for (const { id } of some) moved.set(id, counts.get(id) ?? 0);
+		for (const [routeId, tripCount] of countMoved(effect)) moved.set(routeId, tripCount);
 		return [];
 	});
 };
@@ -109,6 +107,7 @@ export const saveWideChange = async <Saved>(
 	const latest = await countEvents(db, change.routes);
 	const changedSince = change.routes.filter(({ id }) => latest.get(id) !== eventCounts.get(id));
 	if (changedSince.length > 0) await checkRoutes(context, change, changedSince, moved);
+	// For the few trips that have started since the check. A wide change moves no fare of a started trip, so they need no lock.
 	await keepStartedFares(db, idsOf(change.routes), now, (ids) => loadTariffs(db, actor, ids, keptSince(now)));
 	const saved = await change.write();
 	await recordChange(context, change, moved);

@@ -31,7 +31,7 @@ export const bytes = customType<{ data: Buffer; driverData: Uint8Array }>({
 
 export const paise = () => bigint({ mode: "number" });
 
-/** A total is the sum of its lanes. Each connection adds to its own, so that sales do not wait for each other's commit. */
+/** A total is the sum of its lanes. Connections are spread over them, so that sales seldom wait for each other's commit. */
 export const lane = () => smallint().notNull().default(0);
 export const OWN_LANE = sql`pg_backend_pid() % 32`;
 
